@@ -1,0 +1,125 @@
+"""English word forms, and words in sentences."""
+
+import re
+from collections.abc import Collection
+
+import lemminflect
+
+from kumquat.languages.part_of_speech import PartOfSpeech
+from kumquat.languages.query import HAN_CHARACTER, normalize_text
+
+_MIN_ASCII_WORD_RATIO = 0.65
+_MAX_OBJECT_WORDS = 4
+
+# lemminflect names word classes by their Universal Dependencies tags.
+_WORD_CLASSES = {
+    PartOfSpeech.NOUN: ["NOUN"],
+    PartOfSpeech.PROPER_NOUN: ["NOUN"],
+    PartOfSpeech.NUMERAL: ["NOUN"],
+    PartOfSpeech.VERB: ["VERB"],
+    PartOfSpeech.AUXILIARY: ["VERB"],
+    PartOfSpeech.ADJECTIVE: ["ADJ"],
+    PartOfSpeech.ADVERB: ["ADV"],
+    PartOfSpeech.PHRASE: ["NOUN", "VERB"],
+}
+_FORMS_MISSING_FROM_LEXICON = {
+    ("person", "NOUN"): ["people"],
+    ("lie", "VERB"): ["lain"],
+    ("little", "ADJ"): ["less", "least"],
+}
+_SEPARABLE_PARTICLE = re.compile(
+    "about|along|apart|around|aside|away|back|down|in|off|on|out|over|through|together|up"
+)
+# Patterns over normalized text, where an apostrophe has become a space.
+_CONTRACTIONS = {
+    r"\b(can t|cannot)\b": "can not",
+    r"\bwon t\b": "will not",
+    r"n t\b": " not",
+    r" m\b": " am",
+    r" re\b": " are",
+    r"\b(he|she|it|that|there|here|what|who|where) s\b": r"\1 is",
+    r" ve\b": " have",
+    r" ll\b": " will",
+    r" d\b": " would",
+}
+_IPA_TEXT = re.compile("[a-zæðŋɑɒɔəɚɛɜɝɡɪɹɾʃʊʌʒʔθˈˌː\u0329 ]+")
+_IPA_VOWEL = re.compile("[aeɔ]ɪ|[ao]ʊ|[aeiouæɑɒɔəɚɛɜɝɪʊʌ]")
+
+
+def _inflect_word(word: str, word_class: str, *, is_class_certain: bool) -> list[str]:
+    forms_by_tag = lemminflect.getAllInflections(word, word_class)
+    if not forms_by_tag and is_class_certain and word_class in ("NOUN", "VERB"):
+        forms_by_tag = lemminflect.getAllInflectionsOOV(word, word_class)
+    forms = [form for tag_forms in forms_by_tag.values() for form in tag_forms if form.isalpha()]
+    return forms + _FORMS_MISSING_FROM_LEXICON.get((word, word_class), [])
+
+
+def get_inflections(normalized_text: str, parts_of_speech: Collection[PartOfSpeech]) -> list[str]:
+    """Return the text and its inflections: a verb's first word changes, or else the last word."""
+    words = normalized_text.split()
+    inflections = [normalized_text]
+    for part_of_speech in sorted(parts_of_speech):
+        is_class_certain = part_of_speech is not PartOfSpeech.PHRASE
+        for word_class in _WORD_CLASSES.get(part_of_speech, []):
+            index = 0 if word_class == "VERB" else len(words) - 1
+            inflections += [
+                " ".join([*words[:index], form, *words[index + 1 :]])
+                for form in _inflect_word(
+                    words[index], word_class, is_class_certain=is_class_certain
+                )
+            ]
+    return list(dict.fromkeys(inflections))
+
+
+def get_possessives(normalized_text: str, parts_of_speech: Collection[PartOfSpeech]) -> list[str]:
+    """Return the forms in 's. The possessive of a plural in s normalizes to that plural."""
+    if PartOfSpeech.NOUN in parts_of_speech:
+        plurals = get_inflections(normalized_text, [PartOfSpeech.NOUN])[1:]
+        irregular_plurals = [plural for plural in plurals if not plural.endswith("s")]
+        return [f"{form}'s" for form in [normalized_text, *irregular_plurals]]
+    if PartOfSpeech.PROPER_NOUN in parts_of_speech or PartOfSpeech.PRONOUN in parts_of_speech:
+        return [f"{normalized_text}'s"]
+    return []
+
+
+def is_english_text(text: str) -> bool:
+    """Tell `text` from Chinese and Vietnamese: most of its words have no diacritics."""
+    words = [word for word in normalize_text(text).split() if word.isalpha()]
+    if not words or HAN_CHARACTER.search(text):
+        return False
+    return sum(word.isascii() for word in words) >= _MIN_ASCII_WORD_RATIO * len(words)
+
+
+def is_ipa_with_stress(reading: str) -> bool:
+    """Tell whether `reading` is bare IPA with a stress mark in each word of several syllables."""
+    return bool(_IPA_TEXT.fullmatch(reading)) and all(
+        re.search("[ˈˌ]", word) or len(_IPA_VOWEL.findall(word)) <= 1 for word in reading.split()
+    )
+
+
+def _expand_contractions(normalized_text: str) -> str:
+    for pattern, replacement in _CONTRACTIONS.items():
+        normalized_text = re.sub(pattern, replacement, normalized_text)
+    return normalized_text
+
+
+def _build_form_pattern(form: str, *, is_separable: bool) -> str:
+    verb, _, particle = form.partition(" ")
+    if is_separable and _SEPARABLE_PARTICLE.fullmatch(particle):
+        return rf"\b{verb}( \w+){{0,{_MAX_OBJECT_WORDS}}} {particle}\b"
+    return rf"\b{form}\b"
+
+
+def contains_word(
+    sentence: str, word: str, parts_of_speech: Collection[PartOfSpeech], *, is_separable: bool
+) -> bool:
+    """Tell whether `sentence` has a form of `word`, whole or, if `is_separable`, split."""
+    pattern = "|".join(
+        _build_form_pattern(form, is_separable=is_separable)
+        for form in get_inflections(normalize_text(word), parts_of_speech)
+    )
+    normalized_sentence = normalize_text(sentence)
+    return bool(
+        re.search(pattern, normalized_sentence)
+        or re.search(pattern, _expand_contractions(normalized_sentence))
+    )

@@ -1,0 +1,7 @@
+from enum import StrEnum
+
+
+class Language(StrEnum):
+    ZH = "zh"
+    VI = "vi"
+    EN = "en"

@@ -1,0 +1,66 @@
+"""Rules for headwords and sentences that apply to each of the three languages."""
+
+import re
+import unicodedata
+from collections.abc import Collection
+
+from kumquat.languages import chinese, english, vietnamese
+from kumquat.languages.language import Language
+from kumquat.languages.part_of_speech import PartOfSpeech
+from kumquat.languages.query import HAN_CHARACTER, clean_text
+
+MAX_HEADWORD_LENGTH = 60
+MAX_HEADWORD_WORDS = 8
+
+_OUTER_PUNCTUATION = " .,;:!?'\"()“”„«»。、「」『』《》【】"
+_CURLY_APOSTROPHE = re.compile("[\u2018\u2019]")
+# These patterns match lowercase NFD text. English keeps the marks of café, naïve and jalapeño.
+_VIETNAMESE_WORD = "([a-zđ][\u0300-\u0303\u0306\u0309\u031b\u0323]{0,2})+"
+_ENGLISH_WORD = "(e\u0301|i\u0308|n\u0303|c\u0327|[a-z])+"
+_HEADWORD_PATTERNS = {
+    Language.ZH: re.compile(f"{HAN_CHARACTER.pattern}+"),
+    Language.VI: re.compile(f"{_VIETNAMESE_WORD}([ '-]{_VIETNAMESE_WORD})*"),
+    Language.EN: re.compile(f"{_ENGLISH_WORD}(([ '-]|' ){_ENGLISH_WORD})*"),
+}
+
+
+def normalize_headword(text: str, lang: Language) -> str:
+    """Return typed or pasted `text` as a headword is spelled. Case and script are kept."""
+    words = _CURLY_APOSTROPHE.sub("'", clean_text(text)).split()
+    headword = unicodedata.normalize("NFC", " ".join(words)).strip(_OUTER_PUNCTUATION)
+    return vietnamese.standardize_tone_marks(headword) if lang is Language.VI else headword
+
+
+def is_valid_headword(headword: str, lang: Language) -> bool:
+    """Tell whether `headword` is within the limits and has only the letters of `lang`."""
+    return (
+        len(headword) <= MAX_HEADWORD_LENGTH
+        and len(headword.split()) <= MAX_HEADWORD_WORDS
+        and bool(_HEADWORD_PATTERNS[lang].fullmatch(unicodedata.normalize("NFD", headword.lower())))
+    )
+
+
+def is_written_in(text: str, lang: Language) -> bool:
+    match lang:
+        case Language.ZH:
+            return chinese.is_chinese_text(text)
+        case Language.VI:
+            return vietnamese.is_vietnamese_text(text)
+        case Language.EN:
+            return english.is_english_text(text)
+
+
+def contains_headword(
+    sentence: str, *, headword: str, lang: Language, parts_of_speech: Collection[PartOfSpeech]
+) -> bool:
+    """Tell whether `sentence` has `headword` in a form that its parts of speech allow."""
+    is_separable = PartOfSpeech.VERB in parts_of_speech or PartOfSpeech.PHRASE in parts_of_speech
+    match lang:
+        case Language.ZH:
+            return chinese.contains_word(sentence, headword, is_separable=is_separable)
+        case Language.VI:
+            return vietnamese.contains_word(sentence, headword)
+        case Language.EN:
+            return english.contains_word(
+                sentence, headword, parts_of_speech, is_separable=is_separable
+            )

@@ -1,0 +1,38 @@
+import pytest
+
+from kumquat.languages.english import get_inflections, get_possessives, is_ipa_with_stress
+from kumquat.languages.part_of_speech import PartOfSpeech
+
+
+@pytest.mark.parametrize(
+    ("text", "part_of_speech", "expected_form"),
+    [
+        ("go", "verb", "went"),
+        ("be", "auxiliary", "were"),
+        ("mouse", "noun", "mice"),
+        ("person", "noun", "people"),
+        ("good", "adjective", "best"),
+        ("give up", "verb", "gave up"),
+        ("post office", "noun", "post offices"),
+        ("make a mistake", "phrase", "made a mistake"),
+        ("selfie", "noun", "selfies"),
+    ],
+)
+def test_inflections_include_regular_and_irregular_forms(text, part_of_speech, expected_form):
+    assert expected_form in get_inflections(text, [PartOfSpeech(part_of_speech)])
+
+
+def test_word_is_inflected_only_as_its_own_parts_of_speech():
+    assert get_inflections("book", [PartOfSpeech.NOUN]) == ["book", "books"]
+
+
+def test_possessives_include_that_of_an_irregular_plural():
+    assert get_possessives("child", [PartOfSpeech.NOUN]) == ["child's", "children's"]
+
+
+@pytest.mark.parametrize(
+    ("reading", "expected"),
+    [("ˈwɔtɚ", True), ("maʊs", True), ("ɡɪv ˈʌp", True), ("wɔtɚ", False), ("/rʌn/", False)],
+)
+def test_ipa_needs_stress_on_a_word_of_several_syllables(reading, expected):
+    assert is_ipa_with_stress(reading) is expected

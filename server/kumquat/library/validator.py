@@ -1,0 +1,109 @@
+"""Checks of a whole library: each entry, the links between entries, and editorial coverage."""
+
+from collections import Counter
+from collections.abc import Iterator, Sequence
+from typing import NamedTuple
+
+from kumquat.languages import vietnamese
+from kumquat.languages.language import Language
+from kumquat.languages.part_of_speech import PartOfSpeech
+from kumquat.languages.query import normalize_text
+from kumquat.library.checks import find_entry_problems
+from kumquat.library.files import Library, LibraryEntry, Problem
+from kumquat.library.schema import EntryContent
+
+_PARTS_OF_SPEECH_WITH_COLLOCATIONS = {PartOfSpeech.NOUN, PartOfSpeech.VERB, PartOfSpeech.ADJECTIVE}
+_LEVEL_1_COLLOCATION_COUNT = 3
+_LEVEL_1_EXAMPLE_COUNT = 2
+
+
+class EntryCounts(NamedTuple):
+    word_count: int
+    phrase_count: int
+
+
+def count_entries(library: Library) -> dict[Language, EntryCounts]:
+    counts = Counter((entry.lang, entry.content.is_phrase) for entry in library.entries)
+    return {lang: EntryCounts(counts[lang, False], counts[lang, True]) for lang in Language}
+
+
+def find_blocking_problems(library: Library) -> list[Problem]:
+    """Return the problems that prevent an import."""
+    problems = [*library.load_problems, *_find_duplicate_headwords(library.entries)]
+    for entry in library.entries:
+        causes = find_entry_problems(entry.content, entry.lang)
+        problems += [_build_problem(entry, cause) for cause in causes]
+    return problems
+
+
+def find_library_problems(library: Library) -> list[Problem]:
+    """Return the blocking problems and those of editorial quality, ordered by file."""
+    problems = find_blocking_problems(library)
+    for entry in library.entries:
+        problems += [_build_problem(entry, cause) for cause in _check_coverage(entry.content)]
+    problems += _find_unresolved_relations(library.entries)
+    problems += _find_repeated_examples(library.entries)
+    return sorted(problems, key=lambda problem: problem.file_name or "")
+
+
+def _find_duplicate_headwords(entries: Sequence[LibraryEntry]) -> Iterator[Problem]:
+    first_entries: dict[tuple[Language, str], LibraryEntry] = {}
+    for entry in entries:
+        headword = entry.content.headword
+        if entry.lang is Language.VI:
+            headword = min(vietnamese.get_spelling_variants(headword))
+        first_entry = first_entries.setdefault((entry.lang, headword), entry)
+        if first_entry is not entry:
+            yield _build_problem(entry, f"headword is already in {first_entry.file_name}")
+
+
+def _build_problem(entry: LibraryEntry, cause: str) -> Problem:
+    return Problem(entry.file_name, entry.content.headword, cause)
+
+
+def _check_coverage(content: EntryContent) -> Iterator[str]:
+    relations = content.relations
+    if content.is_phrase:
+        if not relations.related:
+            yield "a phrase must list its words under relations.related"
+        return
+    if not (relations.synonym or relations.antonym or relations.related):
+        yield "a word needs a synonym, antonym or related word"
+    first_sense = content.senses[0]
+    is_level_1 = content.frequency_level == 1
+    if first_sense.pos in _PARTS_OF_SPEECH_WITH_COLLOCATIONS:
+        required_count = _LEVEL_1_COLLOCATION_COUNT if is_level_1 else 1
+        if len(relations.collocation) < required_count:
+            yield f"has {len(relations.collocation)} collocations; it needs {required_count}"
+    if is_level_1 and len(first_sense.examples) < _LEVEL_1_EXAMPLE_COUNT:
+        yield f"the first sense of a level 1 word needs {_LEVEL_1_EXAMPLE_COUNT} examples"
+
+
+def _find_unresolved_relations(entries: Sequence[LibraryEntry]) -> Iterator[Problem]:
+    headwords = {(entry.lang, entry.content.headword) for entry in entries}
+    for entry in entries:
+        for kind, target in entry.content.relations.list_targets():
+            if (entry.lang, target) not in headwords:
+                yield _build_problem(entry, f"{kind} {target!r} has no entry")
+
+
+def _find_repeated_examples(entries: Sequence[LibraryEntry]) -> Iterator[Problem]:
+    """Report each example that equals an earlier one, as it is or apart from the headwords."""
+    first_uses: dict[tuple[Language, str], LibraryEntry] = {}
+    for entry in entries:
+        examples = [example for sense in entry.content.senses for example in sense.examples]
+        for example in examples:
+            text = example.get_text(entry.lang)
+            sentence = normalize_text(text)
+            frame = sentence.replace(normalize_text(entry.content.headword), "_")
+            # A greeting can be a sentence by itself, which leaves no frame to compare.
+            patterns = [sentence] if frame == "_" else [sentence, frame]
+            keys = [(entry.lang, pattern) for pattern in patterns]
+            if first_use := next((first_uses[key] for key in keys if key in first_uses), None):
+                yield _build_problem(
+                    entry,
+                    f"example {text!r} repeats a sentence or sentence frame of "
+                    f"{first_use.content.headword} in {first_use.file_name}",
+                )
+            else:
+                first_uses.update(dict.fromkeys(keys, entry))

@@ -1,0 +1,27 @@
+"""Runs Alembic from the installed package, with no alembic.ini."""
+
+from alembic import command
+from alembic.config import Config
+from alembic.runtime.migration import MigrationContext
+from alembic.script import ScriptDirectory
+from sqlalchemy import Connection
+
+from kumquat.database import Database
+
+
+def build_alembic_config(connection: Connection) -> Config:
+    config = Config(attributes={"connection": connection})
+    config.set_main_option("script_location", "kumquat:migrations")
+    return config
+
+
+def upgrade_database(database: Database) -> None:
+    with database.engine.begin() as connection:
+        command.upgrade(build_alembic_config(connection), "head")
+
+
+def is_database_migrated(database: Database) -> bool:
+    with database.engine.connect() as connection:
+        scripts = ScriptDirectory.from_config(build_alembic_config(connection))
+        current_revision = MigrationContext.configure(connection).get_current_revision()
+    return current_revision == scripts.get_current_head()

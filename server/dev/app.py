@@ -1,0 +1,39 @@
+"""The API with its dev services."""
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from pydantic import SecretStr
+
+from dev.databases import DEFAULT_DATABASE_URL
+from dev.sign_in_codes import InMemorySignInCodeSender, build_sign_in_code_router
+from kumquat.app import create_app
+from kumquat.clock import SystemClock
+from kumquat.services import Services
+from kumquat.settings import DatabaseUrl, Settings
+
+LOCAL_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
+
+
+class DevSettings(Settings):
+    database_url: DatabaseUrl = DEFAULT_DATABASE_URL
+    token_secret: SecretStr = SecretStr("kumquat-development-only-token-secret")
+    # Every interface, so that a phone on the same network can connect.
+    host: str = "0.0.0.0"
+
+
+def create_dev_app(settings: DevSettings) -> FastAPI:
+    sender = InMemorySignInCodeSender()
+    services = Services(
+        clock=SystemClock(),
+        sign_in_code_sender=sender,
+    )
+    app = create_app(settings, services)
+    app.include_router(build_sign_in_code_router(sender))
+    # Only the browser preview needs CORS.
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=LOCAL_ORIGIN_PATTERN,
+        allow_methods=["*"],
+        allow_headers=["*"],
+    )
+    return app

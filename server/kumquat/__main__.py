@@ -1,0 +1,3 @@
+from kumquat.cli import app
+
+app(prog_name="kumquat")

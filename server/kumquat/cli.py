@@ -1,0 +1,42 @@
+"""The operator's command line and the production entry point: it builds the real services."""
+
+import typer
+
+from kumquat.app import create_app, serve_app
+from kumquat.auth.sender import SmtpSignInCodeSender
+from kumquat.clock import SystemClock
+from kumquat.console import check_database, load_settings, open_database
+from kumquat.library.commands import commands as library_commands
+from kumquat.logs import configure_logging
+from kumquat.migrations import upgrade_database
+from kumquat.services import Services
+from kumquat.settings import Settings, SmtpSettings
+
+app = typer.Typer(
+    help="Run and maintain a Kumquat server. Settings are KUMQUAT_* environment variables.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+app.add_typer(library_commands)
+
+
+@app.command("serve")
+def serve_api() -> None:
+    """Run one API process."""
+    settings = load_settings(Settings)
+    services = Services(
+        clock=SystemClock(),
+        sign_in_code_sender=SmtpSignInCodeSender(load_settings(SmtpSettings)),
+    )
+    check_database()
+    configure_logging()
+    serve_app(create_app(settings, services))
+
+
+@app.command("migrate")
+def migrate_database() -> None:
+    """Bring the database schema up to date."""
+    with open_database(require_migrated=False) as database:
+        upgrade_database(database)
+    typer.echo("The database schema is up to date.")

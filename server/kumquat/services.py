@@ -1,0 +1,12 @@
+from dataclasses import dataclass
+
+from kumquat.auth.sender import SignInCodeSender
+from kumquat.clock import Clock
+
+
+@dataclass(frozen=True, kw_only=True)
+class Services:
+    """The external systems that the API uses. Each entry point passes in its own."""
+
+    clock: Clock
+    sign_in_code_sender: SignInCodeSender

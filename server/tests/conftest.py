@@ -1,0 +1,147 @@
+"""Each test that needs a database gets its own copy of a template, on a real PostgreSQL server."""
+
+from contextlib import closing
+from pathlib import Path
+
+import pytest
+from fastapi.testclient import TestClient
+from hypothesis import settings as hypothesis_settings
+from sqlalchemy import Engine, event, select
+
+from dev.databases import create_temporary_database, get_database_name
+from dev.sign_in_codes import InMemorySignInCodeSender
+from kumquat.app import create_app
+from kumquat.auth.service import start_session
+from kumquat.database import Database
+from kumquat.dictionary.models import Entry
+from kumquat.languages.language import Language
+from kumquat.library.importer import import_library
+from kumquat.migrations import upgrade_database
+from kumquat.services import Services
+from kumquat.settings import Settings
+from tests.fakes import START_TIME, ControlledClock
+from tests.helpers import save_word
+
+FIXTURE_LIBRARY_DIRECTORY = Path(__file__).parent / "fixtures" / "library"
+
+hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None)
+hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+def empty_template_name():
+    with create_temporary_database() as url:
+        with closing(Database(url)) as database:
+            upgrade_database(database)
+        yield get_database_name(url)
+
+
+@pytest.fixture(scope="session")
+def library_template_name(empty_template_name):
+    with create_temporary_database(empty_template_name) as url:
+        with closing(Database(url)) as database, database.open_transaction() as session:
+            import_library(session, directory=FIXTURE_LIBRARY_DIRECTORY, now=START_TIME)
+        yield get_database_name(url)
+
+
+@pytest.fixture
+def empty_database(empty_template_name):
+    """A migrated database with no rows."""
+    with create_temporary_database(empty_template_name) as url, closing(Database(url)) as database:
+        yield database
+
+
+@pytest.fixture
+def database(library_template_name):
+    """A database that holds the fixture library."""
+    with (
+        create_temporary_database(library_template_name) as url,
+        closing(Database(url)) as database,
+    ):
+        yield database
+
+
+@pytest.fixture
+def clock():
+    return ControlledClock()
+
+
+@pytest.fixture
+def sign_in_code_sender():
+    return InMemorySignInCodeSender()
+
+
+@pytest.fixture
+def services(clock, sign_in_code_sender):
+    return Services(clock=clock, sign_in_code_sender=sign_in_code_sender)
+
+
+@pytest.fixture
+def settings(database):
+    return Settings(database_url=database.url, token_secret="test-secret-" * 3, broker_url=None)
+
+
+@pytest.fixture
+def anonymous_client(settings, services):
+    with TestClient(create_app(settings, services)) as client:
+        yield client
+
+
+@pytest.fixture
+def sign_in(anonymous_client, database, settings, clock):
+    """Return a function that gives the client of a signed-in, onboarded learner's new device."""
+
+    def create_client(email, native_lang="vi", target_lang="zh", timezone="Asia/Ho_Chi_Minh"):
+        with database.open_transaction() as session:
+            token = start_session(
+                session,
+                email=email,
+                ui_lang=Language.EN,
+                token_secret=settings.token_secret,
+                now=clock.get_time(),
+            ).token
+        client = TestClient(anonymous_client.app, headers={"Authorization": f"Bearer {token}"})
+        profile = {"nativeLang": native_lang, "targetLang": target_lang, "timezone": timezone}
+        client.patch("/profile", json=profile).raise_for_status()
+        return client
+
+    return create_client
+
+
+@pytest.fixture
+def client(sign_in):
+    return sign_in("learner@example.com")
+
+
+@pytest.fixture
+def get_entry_id(database):
+    def get_id(headword):
+        with database.open_read_session() as session:
+            return str(session.scalars(select(Entry.id).where(Entry.headword == headword)).one())
+
+    return get_id
+
+
+@pytest.fixture
+def entry_id(get_entry_id):
+    """The id of an English entry with several senses."""
+    return get_entry_id("bank")
+
+
+@pytest.fixture
+def card(client, entry_id):
+    """The new card of a word that `client` has saved."""
+    return save_word(client, entry_id)["card"]
+
+
+@pytest.fixture
+def sql_statements():
+    """The SQL statements that any engine has executed."""
+    statements = []
+
+    def record_statement(statement, **_details):
+        statements.append(statement)
+
+    event.listen(Engine, "before_cursor_execute", record_statement, named=True)
+    yield statements
+    event.remove(Engine, "before_cursor_execute", record_statement)

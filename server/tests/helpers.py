@@ -1,0 +1,69 @@
+import json
+import time
+from concurrent.futures import ThreadPoolExecutor
+from pathlib import Path
+from uuid import uuid4
+
+from sqlalchemy import func, select
+
+CASES_DIRECTORY = Path(__file__).parents[2] / "test" / "cases"
+SCHEDULE_FIELDS = ("state", "ease", "intervalDays", "dueAt", "reps", "lapses")
+
+
+def load_cases(file_name):
+    """Return a case table that the app's tests read too."""
+    return json.loads((CASES_DIRECTORY / file_name).read_bytes())
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
+def count_rows(database, model):
+    with database.open_read_session() as session:
+        return session.scalar(select(func.count()).select_from(model))
+
+
+def load_rows(database, model):
+    with database.open_read_session() as session:
+        return session.scalars(select(model)).all()
+
+
+def call_concurrently(function, call_count):
+    with ThreadPoolExecutor(call_count) as executor:
+        futures = [executor.submit(function) for _ in range(call_count)]
+    return [future.result() for future in futures]
+
+
+def wait_until(get_value, timeout_seconds=60):
+    """Poll another process through `get_value`, and return its first truthy result."""
+    deadline = time.monotonic() + timeout_seconds
+    while not (value := get_value()):
+        assert time.monotonic() < deadline, f"no result within {timeout_seconds} s"
+        time.sleep(0.05)
+    return value
+
+
+def save_word(client, entry_id, **body):
+    return client.put(f"/saved-words/{entry_id}", json=body).raise_for_status().json()
+
+
+def build_review(card, rating, reviewed_at, **fields):
+    """Return a batch row as the app sends it."""
+    return {
+        "id": str(uuid4()),
+        "cardId": card["id"],
+        "rating": rating,
+        "reviewedAt": reviewed_at,
+        "previousCard": {name: card[name] for name in SCHEDULE_FIELDS},
+        **fields,
+    }
+
+
+def submit_reviews(client, *reviews):
+    return client.post("/reviews/batch", json=reviews).raise_for_status().json()["results"]
+
+
+def create_lookup(client, entry_id, **fields):
+    body = {"query": "query", "entryId": entry_id, **fields}
+    return client.post("/lookups", json=body).raise_for_status().json()

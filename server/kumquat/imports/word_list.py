@@ -1,0 +1,74 @@
+"""Reads the words of a list, each with the language that the list declares for it."""
+
+import re
+from dataclasses import replace
+from typing import NamedTuple
+
+from sqlalchemy.orm import Session
+
+from kumquat.dictionary.service import resolve_texts
+from kumquat.errors import ApiError, ErrorCode
+from kumquat.imports.cells import extract_word
+from kumquat.imports.labels import parse_language
+from kumquat.imports.layout import (
+    MAX_PREAMBLE_ROW_COUNT,
+    Layout,
+    detect_layout,
+    extract_sample,
+    is_header,
+)
+from kumquat.imports.schemas import MAX_ROW_COUNT
+from kumquat.imports.table import Row, Table, read_table
+from kumquat.languages.language import Language
+from kumquat.languages.query import detect_language
+
+_LANGUAGE_TAG = re.compile(r"\bkumquat::(\w+)", re.IGNORECASE)
+# Enough rows to tell that a list is over the limit, without reading all of it.
+_MAX_READ_ROW_COUNT = MAX_PREAMBLE_ROW_COUNT + MAX_ROW_COUNT + 1
+
+
+class ListedWord(NamedTuple):
+    text: str
+    declared_lang: Language | None
+
+
+def read_words(session: Session, text: str, target_lang: Language | None) -> list[ListedWord]:
+    table = read_table(text, max_row_count=_MAX_READ_ROW_COUNT)
+    if _is_list_on_one_line(table):
+        table = replace(table, rows=[[cell] for cell in table.rows[0][:_MAX_READ_ROW_COUNT]])
+    sample = extract_sample(table)
+    entries_by_cell = resolve_texts(
+        session, {cell for row in sample for cell in row}, list(Language)
+    )
+    known_words = {cell for cell, entries in entries_by_cell.items() if entries}
+    layout = detect_layout(table, sample, known_words=known_words, target_lang=target_lang)
+    rows = table.rows[layout.first_row_index :]
+    if len(rows) > MAX_ROW_COUNT:
+        raise ApiError(ErrorCode.IMPORT_TOO_MANY_ROWS, f"file has more than {MAX_ROW_COUNT} rows.")
+    words = [word for row in rows if (word := _read_word(row, layout)).text]
+    if not words:
+        raise ApiError(ErrorCode.IMPORT_EMPTY, "file has no words.")
+    return words
+
+
+def _is_list_on_one_line(table: Table) -> bool:
+    """Tell "apple, pear, plum" from one row of a word and its meaning."""
+    if len(table.rows) != 1 or table.separator == "\t" or table.anki_headers:
+        return False
+    cells = [cell for cell in extract_sample(table)[0] if cell]
+    if is_header(cells):
+        return False
+    langs = {detect_language(cell) for cell in cells}
+    # A Vietnamese word without diacritics is detected as English.
+    return len(langs) == 1 or (len(cells) > 2 and Language.ZH not in langs)
+
+
+def _get_cell(row: Row, column: int | None) -> str:
+    return row[column] if column is not None and column < len(row) else ""
+
+
+def _read_word(row: Row, layout: Layout) -> ListedWord:
+    tag = _LANGUAGE_TAG.search(_get_cell(row, layout.tags_column))
+    language_name = tag[1] if tag else _get_cell(row, layout.language_column)
+    declared_lang = parse_language(language_name) if language_name else layout.lang
+    return ListedWord(extract_word(_get_cell(row, layout.word_column)), declared_lang)

@@ -64,6 +64,7 @@ class SearchKey(Schema):
     key: str
     match: MatchKind
     score: int
+    is_written_form: bool
 
 
 class Entry(Schema):

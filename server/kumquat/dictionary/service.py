@@ -9,9 +9,9 @@ from sqlalchemy import ScalarSelect, Uuid, any_, bindparam, func, literal_column
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import QueryableAttribute, Session, aliased
 
+from kumquat.database import is_any_of
 from kumquat.dictionary import schemas
 from kumquat.dictionary.models import Entry, EntryStatus, Relation, SearchKey, Sense
-from kumquat.dictionary.sql import is_any_of
 from kumquat.errors import NotFoundError
 from kumquat.languages.language import Language
 from kumquat.languages.query import normalize_text

@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import delete, func, or_, select, update
 from sqlalchemy.orm import Session, aliased
 
-from kumquat.database import Base, build_bulk_insert
+from kumquat.database import Base, build_bulk_insert, is_any_of
 from kumquat.dictionary.models import Entry, EntrySource, EntryStatus, Relation, SearchKey, Sense
 from kumquat.dictionary.rows import (
     Row,
@@ -19,7 +19,6 @@ from kumquat.dictionary.rows import (
     compute_content_checksum,
     derive_entry_id,
 )
-from kumquat.dictionary.sql import is_any_of
 from kumquat.languages.language import Language
 from kumquat.library.schema import EntryContent, RelationsContent, SenseContent
 

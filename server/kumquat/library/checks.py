@@ -51,7 +51,7 @@ def find_entry_problems(content: EntryContent, lang: Language) -> list[str]:
     if problems := list(_check_headword(content.headword, lang)):
         return problems
     problems += [
-        f"{field} is required in a {lang} entry"
+        f"{field} is required when the language is {lang}"
         for field in _FORM_FIELDS_BY_LANGUAGE[lang]
         if getattr(content, field) is None
     ]
@@ -76,7 +76,7 @@ def _check_headword(headword: str, lang: Language) -> Iterator[str]:
     if lang is Language.ZH:
         standard_headword = chinese.convert_to_simplified(standard_headword)
     if not is_valid_headword(headword, lang):
-        yield f"{headword!r} is too long or has characters that a {lang} headword cannot have"
+        yield f"{headword!r} is too long or has characters that a headword in {lang} cannot have"
     elif headword != standard_headword:
         yield f"{headword!r} must be spelled {standard_headword!r}"
 
@@ -90,9 +90,9 @@ def _check_languages(texts: TrilingualText) -> Iterator[str]:
 def _check_example_reading(example: ExampleContent, lang: Language) -> Iterator[str]:
     if lang is not Language.ZH:
         if example.reading:
-            yield f"reading is not allowed in a {lang} entry"
+            yield f"reading is not allowed when the language is {lang}"
     elif example.reading is None:
-        yield "reading is required in a zh entry"
+        yield "reading is required when the language is zh"
     elif problem := pinyin.find_sentence_reading_problem(example.zh, example.reading):
         yield problem
 
@@ -102,7 +102,7 @@ def _check_forms(
 ) -> Iterator[str]:
     for field in _FORM_FIELDS:
         if getattr(forms, field) and field not in _FORM_FIELDS_BY_LANGUAGE[lang]:
-            yield f"{field} is not allowed in a {lang} entry"
+            yield f"{field} is not allowed when the language is {lang}"
     if lang is Language.ZH:
         yield from _check_chinese_forms(forms, headword)
     if lang is Language.EN and forms.reading and not english.is_ipa_with_stress(forms.reading):
@@ -125,7 +125,7 @@ def _check_chinese_forms(forms: EntryContent | SenseContent, headword: str) -> I
 def _check_sense(sense: SenseContent, content: EntryContent, lang: Language) -> Iterator[str]:
     yield from _check_forms(sense, content.headword, lang)
     if sense.classifier and (lang is Language.EN or not is_valid_headword(sense.classifier, lang)):
-        yield f"classifier {sense.classifier!r} is not a {lang} classifier"
+        yield f"classifier {sense.classifier!r} is not a classifier in {lang}"
     yield from _check_definitions(sense)
     yield from _check_equivalents(sense, lang)
     for example in sense.examples:

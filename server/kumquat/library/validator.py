@@ -40,7 +40,8 @@ def find_library_problems(library: Library) -> list[Problem]:
     """Return the blocking problems and those of editorial quality, ordered by file."""
     problems = find_blocking_problems(library)
     for entry in library.entries:
-        problems += [_build_problem(entry, cause) for cause in _check_coverage(entry.content)]
+        causes = [*_check_coverage(entry.content), *_check_definitions(entry.content)]
+        problems += [_build_problem(entry, cause) for cause in causes]
     problems += _find_unresolved_relations(library.entries)
     problems += _find_repeated_examples(library.entries)
     return sorted(problems, key=lambda problem: problem.file_name or "")
@@ -77,6 +78,14 @@ def _check_coverage(content: EntryContent) -> Iterator[str]:
             yield f"has {len(relations.collocation)} collocations; it needs {required_count}"
     if is_level_1 and len(first_sense.examples) < _LEVEL_1_EXAMPLE_COUNT:
         yield f"the first sense of a level 1 word needs {_LEVEL_1_EXAMPLE_COUNT} examples"
+
+
+def _check_definitions(content: EntryContent) -> Iterator[str]:
+    for sense in content.senses:
+        for lang in Language:
+            equivalents = map(normalize_text, sense.equivalents.get_terms(lang))
+            if normalize_text(sense.definitions.get_text(lang)) in equivalents:
+                yield f"sense {sense.sense_key}: {lang} definition is a bare equivalent"
 
 
 def _find_unresolved_relations(entries: Sequence[LibraryEntry]) -> Iterator[Problem]:

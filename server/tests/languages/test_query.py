@@ -1,6 +1,4 @@
-import json
 import unicodedata
-from pathlib import Path
 
 import pytest
 from hypothesis import given
@@ -16,9 +14,9 @@ from kumquat.languages.query import (
     rank_candidates,
     remove_diacritics,
 )
+from tests.helpers import load_cases
 
-CASES_PATH = Path(__file__).parents[3] / "test" / "cases" / "query-keys.json"
-CASES = [pytest.param(case, id=case["name"]) for case in json.loads(CASES_PATH.read_bytes())]
+CASES = [pytest.param(case, id=case["name"]) for case in load_cases("query-keys.json")]
 
 texts = st.text() | st.text("alnuUv:13 '’-đÐếǚü银行⽅ｂ。\u0301\u0323\u200b\u00a0")
 

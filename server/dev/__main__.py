@@ -2,14 +2,16 @@
 
 import logging
 import socket
+import time
 from collections.abc import Iterator
-from contextlib import closing, contextmanager
+from contextlib import closing, contextmanager, suppress
 from ipaddress import ip_address
 
 import psutil
 import psycopg
 import typer
 from alembic import command
+from sqlalchemy.exc import OperationalError
 
 from dev.app import DevSettings, create_dev_app
 from dev.databases import create_database, create_temporary_database, drop_database
@@ -20,7 +22,8 @@ from kumquat.console import exit_with_error, load_settings
 from kumquat.database import Database
 from kumquat.library.importer import InvalidLibraryError, import_library
 from kumquat.logs import configure_logging
-from kumquat.migrations import build_alembic_config, upgrade_database
+from kumquat.migrations import build_alembic_config, is_database_migrated, upgrade_database
+from kumquat.worker import create_worker, run_worker
 
 EXAMPLE_DATABASE_URL = "postgresql://USER:PASSWORD@localhost/kumquat_dev"
 
@@ -40,6 +43,16 @@ def serve_api(context: typer.Context) -> None:
     typer.echo("Sign in with any e-mail address. No e-mail is sent: the code is printed here.")
     configure_logging(logging.WARNING)
     serve_app(create_dev_app(settings))
+
+
+@cli.command("worker")
+def start_worker() -> None:
+    """Run the worker with beat, once the API has created and migrated the database."""
+    settings = load_settings(DevSettings)
+    configure_logging(logging.WARNING)
+    with closing(Database(settings.database_url)) as database:
+        wait_until_migrated(database)
+        run_worker(create_worker(settings, database, clock=SystemClock()))
 
 
 @cli.command("drop-database")
@@ -75,6 +88,14 @@ def prepare_database(url: str) -> None:
                 import_library(session, now=SystemClock().get_time())
         except InvalidLibraryError as error:
             exit_with_error(str(error))
+
+
+def wait_until_migrated(database: Database) -> None:
+    while True:
+        with suppress(OperationalError):
+            if is_database_migrated(database):
+                return
+        time.sleep(0.5)
 
 
 @contextmanager

@@ -2,6 +2,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, closing
 from importlib.metadata import version
 
+import anyio
 import uvicorn
 from fastapi import APIRouter, Depends, FastAPI
 
@@ -11,24 +12,33 @@ from kumquat.database import Database
 from kumquat.dictionary.router import router as dictionary_router
 from kumquat.error_handlers import add_error_handlers
 from kumquat.errors import ErrorResponse
+from kumquat.events.listener import EventListener
+from kumquat.events.router import router as events_router
 from kumquat.health.router import router as health_router
+from kumquat.imports.router import router as imports_router
 from kumquat.lookups.router import router as lookups_router
 from kumquat.middleware import AccessLogMiddleware, BodyTooLargeMiddleware
 from kumquat.profiles.router import router as profiles_router
+from kumquat.reminders.router import router as reminders_router
 from kumquat.services import Services
 from kumquat.settings import Settings
 from kumquat.study.router import router as study_router
+from kumquat.sync.router import router as sync_router
 
 MAX_BODY_SIZE = 1024 * 1024
 MAX_WEBSOCKET_MESSAGE_SIZE = 4096
 SHUTDOWN_TIMEOUT_SECONDS = 10
 
-PUBLIC_ROUTERS = [health_router, auth_router]
+# A route in these that needs a token checks it itself.
+PUBLIC_ROUTERS = [health_router, auth_router, events_router]
 AUTHENTICATED_ROUTERS = [
     profiles_router,
     dictionary_router,
     lookups_router,
     study_router,
+    sync_router,
+    reminders_router,
+    imports_router,
 ]
 
 
@@ -65,7 +75,11 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
     with closing(Database(settings.database_url, settings.database_pool_size)) as database:
         app.state.database = database
-        yield
+        app.state.event_listener = EventListener(settings.database_url)
+        async with anyio.create_task_group() as task_group:
+            task_group.start_soon(app.state.event_listener.listen_forever)
+            yield
+            task_group.cancel_scope.cancel()
 
 
 def serve_app(app: FastAPI) -> None:

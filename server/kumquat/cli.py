@@ -1,5 +1,7 @@
 """The operator's command line and the production entry point: it builds the real services."""
 
+from typing import Annotated
+
 import typer
 
 from kumquat.app import create_app, serve_app
@@ -10,7 +12,8 @@ from kumquat.library.commands import commands as library_commands
 from kumquat.logs import configure_logging
 from kumquat.migrations import upgrade_database
 from kumquat.services import Services
-from kumquat.settings import Settings, SmtpSettings
+from kumquat.settings import DatabaseSettings, Settings, SmtpSettings
+from kumquat.worker import DEFAULT_CONCURRENCY, create_worker, run_worker
 
 app = typer.Typer(
     help="Run and maintain a Kumquat server. Settings are KUMQUAT_* environment variables.",
@@ -32,6 +35,19 @@ def serve_api() -> None:
     check_database()
     configure_logging()
     serve_app(create_app(settings, services))
+
+
+@app.command("worker")
+def start_worker(
+    concurrency: Annotated[
+        int, typer.Option(min=1, help="The number of tasks that run at once.")
+    ] = DEFAULT_CONCURRENCY,
+) -> None:
+    """Run a job worker, with the scheduler of the periodic tasks."""
+    with open_database() as database:
+        worker = create_worker(load_settings(DatabaseSettings), database, clock=SystemClock())
+        configure_logging()
+        run_worker(worker, concurrency=concurrency)
 
 
 @app.command("migrate")

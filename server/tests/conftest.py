@@ -1,6 +1,6 @@
 """Each test that needs a database gets its own copy of a template, on a real PostgreSQL server."""
 
-from contextlib import closing
+from contextlib import closing, contextmanager
 from pathlib import Path
 
 import pytest
@@ -19,6 +19,7 @@ from kumquat.library.importer import import_library
 from kumquat.migrations import upgrade_database
 from kumquat.services import Services
 from kumquat.settings import Settings
+from kumquat.worker import create_worker
 from tests.fakes import START_TIME, ControlledClock
 from tests.helpers import save_word
 
@@ -111,6 +112,28 @@ def sign_in(anonymous_client, database, settings, clock):
 @pytest.fixture
 def client(sign_in):
     return sign_in("learner@example.com")
+
+
+@pytest.fixture
+def open_websocket(anonymous_client):
+    """Return a context manager that gives an /events connection authenticated as `client`."""
+
+    @contextmanager
+    def connect_client(client):
+        token = client.headers["Authorization"].removeprefix("Bearer ")
+        with anonymous_client.websocket_connect("/events") as websocket:
+            websocket.send_json({"type": "authenticate", "token": token})
+            assert websocket.receive_json() == {"type": "authenticated"}
+            yield websocket
+
+    return connect_client
+
+
+@pytest.fixture
+def run_task(settings, database, services):
+    """Return a function that runs one of the worker's tasks in this process."""
+    worker = create_worker(settings, database, clock=services.clock)
+    return lambda name, *arguments: worker.tasks[name](*arguments)
 
 
 @pytest.fixture

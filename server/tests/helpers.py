@@ -67,3 +67,12 @@ def submit_reviews(client, *reviews):
 def create_lookup(client, entry_id, **fields):
     body = {"query": "query", "entryId": entry_id, **fields}
     return client.post("/lookups", json=body).raise_for_status().json()
+
+
+def get_changes(client, cursor=None):
+    return client.get("/sync", params={"cursor": cursor}).raise_for_status().json()
+
+
+def set_reminder(client, **fields):
+    body = {"mode": "due", "dailyTime": "19:00", "quietStart": "22:00", "quietEnd": "08:00"}
+    return client.put("/reminder-settings", json=body | fields)

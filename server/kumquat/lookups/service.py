@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
@@ -6,6 +7,7 @@ from sqlalchemy.orm import Session, aliased
 
 from kumquat.clock import clamp_client_time
 from kumquat.dictionary.models import EntryStatus
+from kumquat.dictionary.schemas import Entry
 from kumquat.dictionary.service import get_entry, load_entries
 from kumquat.errors import NotFoundError
 from kumquat.lookups import schemas
@@ -32,7 +34,7 @@ def create_lookup(
     if entry.status is not EntryStatus.READY:
         raise NotFoundError(f"Entry {entry.id} is not ready.")
     session.add(lookup)
-    return schemas.Lookup(**dict(schemas.LookupSummary.model_validate(lookup)), entry=entry)
+    return _attach_entry(lookup, entry)
 
 
 def list_lookups(session: Session, *, user_id: UUID) -> schemas.LookupList:
@@ -40,14 +42,11 @@ def list_lookups(session: Session, *, user_id: UUID) -> schemas.LookupList:
     entries = load_entries(session, [lookup.entry_id for lookup in lookups])
     entries_by_id = {entry.id: entry for entry in entries}
     return schemas.LookupList(
-        items=[
-            schemas.Lookup(**dict(lookup), entry=entries_by_id[lookup.entry_id])
-            for lookup in lookups
-        ]
+        items=[_attach_entry(lookup, entries_by_id[lookup.entry_id]) for lookup in lookups]
     )
 
 
-def load_recent_lookups(session: Session, *, user_id: UUID) -> list[schemas.LookupSummary]:
+def load_recent_lookups(session: Session, *, user_id: UUID) -> Sequence[Lookup]:
     """Return the latest lookup of each recently opened entry, newest first."""
     newer = aliased(Lookup)
     has_newer_lookup = exists().where(
@@ -55,10 +54,13 @@ def load_recent_lookups(session: Session, *, user_id: UUID) -> list[schemas.Look
         newer.entry_id == Lookup.entry_id,
         tuple_(newer.at, newer.version) > tuple_(Lookup.at, Lookup.version),
     )
-    lookups = session.scalars(
+    return session.scalars(
         select(Lookup)
         .where(Lookup.user_id == user_id, ~has_newer_lookup)
         .order_by(Lookup.at.desc(), Lookup.version.desc())
         .limit(RECENT_LOOKUP_COUNT)
-    )
-    return [schemas.LookupSummary.model_validate(lookup) for lookup in lookups]
+    ).all()
+
+
+def _attach_entry(lookup: Lookup, entry: Entry) -> schemas.Lookup:
+    return schemas.Lookup(**dict(schemas.LookupSummary.model_validate(lookup)), entry=entry)

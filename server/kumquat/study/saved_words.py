@@ -1,4 +1,7 @@
-"""Saving and deleting words. Between a save and a deletion, the later `changed_at` wins."""
+"""Saving and deleting words. Between a save and a deletion, the later `changed_at` wins.
+
+A change that loses still raises the word's version, so that its device syncs the winner again.
+"""
 
 from collections.abc import Sequence
 from datetime import datetime
@@ -26,7 +29,9 @@ def save_word(
         select(Sense.id).where(Sense.id == sense_id, Sense.entry_id == entry_id)
     )
     _save_entries(session, user_id, [entry_id], existing_sense_id, changed_at, version)
-    return schemas.SavedWord.model_validate(_get_saved_word(session, user_id, entry_id))
+    saved_word = _get_saved_word(session, user_id, entry_id)
+    saved_word.version = version
+    return schemas.SavedWord.model_validate(saved_word)
 
 
 def save_words(
@@ -48,7 +53,6 @@ def delete_saved_word(
     if saved_word.changed_at <= changed_at:
         saved_word.deleted_at = changed_at
         saved_word.changed_at = changed_at
-    # Also if the deletion lost: the device that sent it must sync the word again.
     saved_word.version = version
 
 

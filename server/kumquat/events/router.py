@@ -1,0 +1,22 @@
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
+from sqlalchemy.exc import OperationalError
+
+from kumquat.dependencies import DatabaseDependency
+from kumquat.errors import UnauthorizedError
+from kumquat.events.connection import EventConnection, ListenerDisconnectedError, ProtocolError
+
+router = APIRouter()
+
+
+@router.websocket("/events")
+async def stream_events(websocket: WebSocket, database: DatabaseDependency) -> None:
+    connection = EventConnection(websocket, database, websocket.app.state.event_listener)
+    await websocket.accept()
+    try:
+        await connection.exchange_messages()
+    except* WebSocketDisconnect:
+        pass
+    except* (UnauthorizedError, ProtocolError):
+        await websocket.close(status.WS_1008_POLICY_VIOLATION)
+    except* (TimeoutError, ListenerDisconnectedError, OperationalError):
+        await websocket.close(status.WS_1013_TRY_AGAIN_LATER)

@@ -1,0 +1,44 @@
+"""The Celery worker. Every task is idempotent, so each worker can run its own beat."""
+
+from threading import Thread
+
+from celery import Celery
+from celery.beat import Scheduler, Service
+
+from kumquat.auth.service import purge_expired_credentials
+from kumquat.broker import create_celery_app, purge_consumed_messages
+from kumquat.clock import Clock
+from kumquat.database import Database
+from kumquat.rate_limits.service import purge_expired_counters
+from kumquat.reminders.due_reminders import update_due_reminders
+from kumquat.reminders.push_gateway import WebSocketPushGateway
+from kumquat.settings import DatabaseSettings
+
+DEFAULT_CONCURRENCY = 4
+
+
+def create_worker(settings: DatabaseSettings, database: Database, *, clock: Clock) -> Celery:
+    worker = create_celery_app(settings)
+
+    @worker.task(name="send_due_reminders", shared=False)
+    def send_due_reminders() -> None:
+        with database.open_transaction() as session:
+            update_due_reminders(session, WebSocketPushGateway(session), now=clock.get_time())
+
+    @worker.task(name="purge_expired_rows", shared=False)
+    def purge_expired_rows() -> None:
+        with database.open_transaction() as session:
+            purge_expired_credentials(session, now=clock.get_time())
+            purge_expired_counters(session, now=clock.get_time())
+            purge_consumed_messages(session)
+
+    for task, interval_seconds in [(send_due_reminders, 60), (purge_expired_rows, 600)]:
+        worker.add_periodic_task(interval_seconds, task.s())
+    return worker
+
+
+def run_worker(worker: Celery, *, concurrency: int = DEFAULT_CONCURRENCY) -> None:
+    """Run tasks and beat in threads, so that a killed worker leaves no child process behind."""
+    beat = Service(worker, scheduler_cls=Scheduler)
+    Thread(target=beat.start, name="beat", daemon=True).start()
+    worker.worker_main(["--quiet", "worker", "--pool=threads", f"--concurrency={concurrency}"])

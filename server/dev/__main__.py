@@ -13,7 +13,7 @@ import typer
 from alembic import command
 from sqlalchemy.exc import OperationalError
 
-from dev.app import DevSettings, create_dev_app
+from dev.app import DevSettings, create_dev_app, create_dev_generator
 from dev.databases import create_database, create_temporary_database, drop_database
 from dev.openapi import OPENAPI_PATH, render_openapi
 from kumquat.app import serve_app
@@ -52,7 +52,10 @@ def start_worker() -> None:
     configure_logging(logging.WARNING)
     with closing(Database(settings.database_url)) as database:
         wait_until_migrated(database)
-        run_worker(create_worker(settings, database, clock=SystemClock()))
+        worker = create_worker(
+            settings, database, clock=SystemClock(), entry_generator=create_dev_generator()
+        )
+        run_worker(worker)
 
 
 @cli.command("drop-database")

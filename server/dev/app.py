@@ -5,11 +5,16 @@ from fastapi.middleware.cors import CORSMiddleware
 from pydantic import SecretStr
 
 from dev.databases import DEFAULT_DATABASE_URL
+from dev.sample_generator import SampleGenerator
 from dev.sign_in_codes import InMemorySignInCodeSender, build_sign_in_code_router
 from kumquat.app import create_app
+from kumquat.broker import create_celery_app
 from kumquat.clock import SystemClock
+from kumquat.console import load_settings
+from kumquat.generation.chat_completions import ChatCompletionsGenerator, create_generator
+from kumquat.generation.queue import CeleryJobQueue
 from kumquat.services import Services
-from kumquat.settings import DatabaseUrl, Settings
+from kumquat.settings import DatabaseUrl, GeneratorSettings, Settings
 
 LOCAL_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
 
@@ -21,11 +26,19 @@ class DevSettings(Settings):
     host: str = "0.0.0.0"
 
 
+def create_dev_generator() -> ChatCompletionsGenerator | SampleGenerator:
+    return create_generator(load_settings(GeneratorSettings)) or SampleGenerator()
+
+
 def create_dev_app(settings: DevSettings) -> FastAPI:
     sender = InMemorySignInCodeSender()
+    generator = create_dev_generator()
     services = Services(
         clock=SystemClock(),
         sign_in_code_sender=sender,
+        job_queue=CeleryJobQueue(create_celery_app(settings)),
+        entry_generator=generator,
+        example_generator=generator,
     )
     app = create_app(settings, services)
     app.include_router(build_sign_in_code_router(sender))

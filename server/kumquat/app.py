@@ -14,12 +14,14 @@ from kumquat.error_handlers import add_error_handlers
 from kumquat.errors import ErrorResponse
 from kumquat.events.listener import EventListener
 from kumquat.events.router import router as events_router
+from kumquat.generation.router import router as generation_router
 from kumquat.health.router import router as health_router
 from kumquat.imports.router import router as imports_router
 from kumquat.lookups.router import router as lookups_router
 from kumquat.middleware import AccessLogMiddleware, BodyTooLargeMiddleware
 from kumquat.profiles.router import router as profiles_router
 from kumquat.reminders.router import router as reminders_router
+from kumquat.reports.router import router as reports_router
 from kumquat.services import Services
 from kumquat.settings import Settings
 from kumquat.study.router import router as study_router
@@ -34,6 +36,8 @@ PUBLIC_ROUTERS = [health_router, auth_router, events_router]
 AUTHENTICATED_ROUTERS = [
     profiles_router,
     dictionary_router,
+    generation_router,
+    reports_router,
     lookups_router,
     study_router,
     sync_router,

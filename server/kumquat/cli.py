@@ -6,13 +6,18 @@ import typer
 
 from kumquat.app import create_app, serve_app
 from kumquat.auth.sender import SmtpSignInCodeSender
+from kumquat.broker import create_celery_app
 from kumquat.clock import SystemClock
 from kumquat.console import check_database, load_settings, open_database
+from kumquat.generation.chat_completions import create_generator
+from kumquat.generation.commands import commands as generation_commands
+from kumquat.generation.queue import CeleryJobQueue
 from kumquat.library.commands import commands as library_commands
 from kumquat.logs import configure_logging
 from kumquat.migrations import upgrade_database
+from kumquat.reports.commands import commands as report_commands
 from kumquat.services import Services
-from kumquat.settings import DatabaseSettings, Settings, SmtpSettings
+from kumquat.settings import DatabaseSettings, GeneratorSettings, Settings, SmtpSettings
 from kumquat.worker import DEFAULT_CONCURRENCY, create_worker, run_worker
 
 app = typer.Typer(
@@ -22,15 +27,21 @@ app = typer.Typer(
     pretty_exceptions_enable=False,
 )
 app.add_typer(library_commands)
+app.add_typer(generation_commands)
+app.add_typer(report_commands)
 
 
 @app.command("serve")
 def serve_api() -> None:
     """Run one API process."""
     settings = load_settings(Settings)
+    generator = create_generator(load_settings(GeneratorSettings))
     services = Services(
         clock=SystemClock(),
         sign_in_code_sender=SmtpSignInCodeSender(load_settings(SmtpSettings)),
+        job_queue=CeleryJobQueue(create_celery_app(settings)),
+        entry_generator=generator,
+        example_generator=generator,
     )
     check_database()
     configure_logging()
@@ -45,7 +56,12 @@ def start_worker(
 ) -> None:
     """Run a job worker, with the scheduler of the periodic tasks."""
     with open_database() as database:
-        worker = create_worker(load_settings(DatabaseSettings), database, clock=SystemClock())
+        worker = create_worker(
+            load_settings(DatabaseSettings),
+            database,
+            clock=SystemClock(),
+            entry_generator=create_generator(load_settings(GeneratorSettings)),
+        )
         configure_logging()
         run_worker(worker, concurrency=concurrency)
 

@@ -1,17 +1,21 @@
-"""Helpers for commands: a configuration or connection error ends in one line, not a traceback."""
+"""Helpers for commands: an expected error ends in one line, not a traceback."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from contextlib import closing, contextmanager
 from typing import NoReturn, TypeVar
 
 import typer
 from pydantic import ValidationError
-from sqlalchemy.exc import DBAPIError, OperationalError
+from rich.console import Console
+from rich.progress import track
+from sqlalchemy.exc import OperationalError
 
 from kumquat.database import Database
+from kumquat.errors import ApiError
 from kumquat.migrations import is_database_migrated
 from kumquat.settings import DatabaseSettings, EnvironmentSettings
 
+Item = TypeVar("Item")
 SettingsType = TypeVar("SettingsType", bound=EnvironmentSettings)
 
 
@@ -30,8 +34,9 @@ def load_settings(settings_class: type[SettingsType]) -> SettingsType:
         exit_with_error("\n".join(lines))
 
 
-def summarize_database_error(error: DBAPIError) -> str:
-    return str(error.orig).splitlines()[0]
+def track_progress(items: Iterable[Item], description: str, *, total: int) -> Iterable[Item]:
+    """Yield `items` while a progress bar on standard error counts them."""
+    return track(items, description, total=total, console=Console(stderr=True))
 
 
 @contextmanager
@@ -44,7 +49,9 @@ def open_database(*, require_migrated: bool = True) -> Iterator[Database]:
                 exit_with_error("The database schema is out of date. Run `kumquat migrate`.")
             yield database
         except OperationalError as error:
-            exit_with_error(f"Cannot use KUMQUAT_DATABASE_URL: {summarize_database_error(error)}")
+            exit_with_error(f"Cannot use KUMQUAT_DATABASE_URL: {str(error.orig).splitlines()[0]}")
+        except ApiError as error:
+            exit_with_error(error.message)
 
 
 def check_database() -> None:

@@ -2,6 +2,8 @@ from dataclasses import dataclass
 
 from kumquat.auth.sender import SignInCodeSender
 from kumquat.clock import Clock
+from kumquat.generation.generators import EntryGenerator, ExampleGenerator
+from kumquat.generation.queue import JobQueue
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -10,3 +12,6 @@ class Services:
 
     clock: Clock
     sign_in_code_sender: SignInCodeSender
+    job_queue: JobQueue
+    entry_generator: EntryGenerator | None
+    example_generator: ExampleGenerator | None

@@ -1,7 +1,10 @@
 """The Celery worker. Every task is idempotent, so each worker can run its own beat."""
 
+from datetime import timedelta
 from threading import Thread
+from uuid import UUID
 
+import anyio
 from celery import Celery
 from celery.beat import Scheduler, Service
 
@@ -9,6 +12,9 @@ from kumquat.auth.service import purge_expired_credentials
 from kumquat.broker import create_celery_app, purge_consumed_messages
 from kumquat.clock import Clock
 from kumquat.database import Database
+from kumquat.generation import tasks as generation_tasks
+from kumquat.generation.generators import EntryGenerator
+from kumquat.generation.queue import GENERATE_ENTRY_TASK_NAME, CeleryJobQueue
 from kumquat.rate_limits.service import purge_expired_counters
 from kumquat.reminders.due_reminders import update_due_reminders
 from kumquat.reminders.push_gateway import WebSocketPushGateway
@@ -17,8 +23,22 @@ from kumquat.settings import DatabaseSettings
 DEFAULT_CONCURRENCY = 4
 
 
-def create_worker(settings: DatabaseSettings, database: Database, *, clock: Clock) -> Celery:
+def create_worker(
+    settings: DatabaseSettings,
+    database: Database,
+    *,
+    clock: Clock,
+    entry_generator: EntryGenerator | None,
+) -> Celery:
     worker = create_celery_app(settings)
+
+    @worker.task(name=GENERATE_ENTRY_TASK_NAME, shared=False)
+    def generate_entry(entry_id: str) -> None:
+        anyio.run(generation_tasks.run_job, database, entry_generator, clock, UUID(entry_id))
+
+    @worker.task(name="requeue_expired_jobs", shared=False)
+    def requeue_expired_jobs() -> None:
+        generation_tasks.requeue_expired_jobs(database, CeleryJobQueue(worker), clock)
 
     @worker.task(name="send_due_reminders", shared=False)
     def send_due_reminders() -> None:
@@ -32,8 +52,14 @@ def create_worker(settings: DatabaseSettings, database: Database, *, clock: Cloc
             purge_expired_counters(session, now=clock.get_time())
             purge_consumed_messages(session)
 
-    for task, interval_seconds in [(send_due_reminders, 60), (purge_expired_rows, 600)]:
-        worker.add_periodic_task(interval_seconds, task.s())
+    worker.conf.beat_schedule = {
+        task.name: {"task": task.name, "schedule": interval}
+        for task, interval in [
+            (requeue_expired_jobs, timedelta(seconds=5)),
+            (send_due_reminders, timedelta(minutes=1)),
+            (purge_expired_rows, timedelta(minutes=10)),
+        ]
+    }
     return worker
 
 

@@ -1,15 +1,21 @@
 """Each test that needs a database gets its own copy of a template, on a real PostgreSQL server."""
 
-from contextlib import closing, contextmanager
+import os
+from contextlib import ExitStack, closing, contextmanager
+from itertools import count
 from pathlib import Path
 
 import pytest
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
+from pytest_httpserver import HTTPServer
 from sqlalchemy import Engine, event, select
+from typer.testing import CliRunner
 
 from dev.databases import create_temporary_database, get_database_name
+from dev.processes import KUMQUAT_COMMAND, ServerProcess
 from dev.sign_in_codes import InMemorySignInCodeSender
+from kumquat import cli
 from kumquat.app import create_app
 from kumquat.auth.service import start_session
 from kumquat.database import Database
@@ -20,7 +26,7 @@ from kumquat.migrations import upgrade_database
 from kumquat.services import Services
 from kumquat.settings import Settings
 from kumquat.worker import create_worker
-from tests.fakes import START_TIME, ControlledClock
+from tests.fakes import START_TIME, ControlledClock, FakeGenerator, RecordingJobQueue
 from tests.helpers import save_word
 
 FIXTURE_LIBRARY_DIRECTORY = Path(__file__).parent / "fixtures" / "library"
@@ -73,8 +79,24 @@ def sign_in_code_sender():
 
 
 @pytest.fixture
-def services(clock, sign_in_code_sender):
-    return Services(clock=clock, sign_in_code_sender=sign_in_code_sender)
+def job_queue():
+    return RecordingJobQueue()
+
+
+@pytest.fixture
+def generator():
+    return FakeGenerator()
+
+
+@pytest.fixture
+def services(clock, sign_in_code_sender, job_queue, generator):
+    return Services(
+        clock=clock,
+        sign_in_code_sender=sign_in_code_sender,
+        job_queue=job_queue,
+        entry_generator=generator,
+        example_generator=generator,
+    )
 
 
 @pytest.fixture
@@ -132,8 +154,46 @@ def open_websocket(anonymous_client):
 @pytest.fixture
 def run_task(settings, database, services):
     """Return a function that runs one of the worker's tasks in this process."""
-    worker = create_worker(settings, database, clock=services.clock)
+    worker = create_worker(
+        settings, database, clock=services.clock, entry_generator=services.entry_generator
+    )
     return lambda name, *arguments: worker.tasks[name](*arguments)
+
+
+@pytest.fixture
+def run_command(database):
+    """Return a function that runs `kumquat ARGUMENTS` on `database`, with further variables."""
+
+    def invoke_cli(*arguments, **variables):
+        inherited_variables = {name: None for name in os.environ if name.startswith("KUMQUAT_")}
+        environment = {**inherited_variables, "KUMQUAT_DATABASE_URL": database.url, **variables}
+        return CliRunner().invoke(
+            cli.app, list(map(str, arguments)), env=environment, catch_exceptions=False
+        )
+
+    return invoke_cli
+
+
+@pytest.fixture
+def start_process(database, tmp_path):
+    """Return a function that starts `kumquat COMMAND` on `database`, until the test ends."""
+    log_paths = (tmp_path / f"process-{index}.log" for index in count())
+    with ExitStack() as stack:
+
+        def start_command(command, **variables):
+            variables["KUMQUAT_DATABASE_URL"] = database.url
+            return stack.enter_context(
+                ServerProcess([*KUMQUAT_COMMAND, command], variables, next(log_paths))
+            )
+
+        yield start_command
+
+
+@pytest.fixture
+def model_server():
+    """A local HTTP server in the place of a chat-completions server."""
+    with HTTPServer("127.0.0.1", threaded=True) as server:
+        yield server
 
 
 @pytest.fixture

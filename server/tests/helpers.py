@@ -1,9 +1,9 @@
 import json
-import time
 from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
 from uuid import uuid4
 
+from pydantic_core import to_json
 from sqlalchemy import func, select
 
 CASES_DIRECTORY = Path(__file__).parents[2] / "test" / "cases"
@@ -33,15 +33,6 @@ def call_concurrently(function, call_count):
     with ThreadPoolExecutor(call_count) as executor:
         futures = [executor.submit(function) for _ in range(call_count)]
     return [future.result() for future in futures]
-
-
-def wait_until(get_value, timeout_seconds=60):
-    """Poll another process through `get_value`, and return its first truthy result."""
-    deadline = time.monotonic() + timeout_seconds
-    while not (value := get_value()):
-        assert time.monotonic() < deadline, f"no result within {timeout_seconds} s"
-        time.sleep(0.05)
-    return value
 
 
 def save_word(client, entry_id, **body):
@@ -76,3 +67,21 @@ def get_changes(client, cursor=None):
 def set_reminder(client, **fields):
     body = {"mode": "due", "dailyTime": "19:00", "quietStart": "22:00", "quietEnd": "08:00"}
     return client.put("/reminder-settings", json=body | fields)
+
+
+def create_entry(client, headword, lang="en"):
+    return client.post("/entries", json={"headword": headword, "lang": lang})
+
+
+def get_entry(client, entry_id):
+    return client.get(f"/entries/{entry_id}").raise_for_status().json()
+
+
+def build_completion(output, finish_reason="stop"):
+    """Return a chat-completions reply whose message is `output`, as JSON unless it is text."""
+    content = output if isinstance(output, str) else to_json(output).decode()
+    return {"choices": [{"message": {"content": content}, "finish_reason": finish_reason}]}
+
+
+def build_entry_completion(content):
+    return build_completion({"result": {"kind": "headword", "entry": content}})

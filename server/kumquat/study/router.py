@@ -81,11 +81,11 @@ async def submit_reviews(
 
 @router.delete("/reviews/{id}")
 async def undo_review(
-    review_id: Annotated[UUID, Path(alias="id")],
+    id: UUID,
     learner: CurrentLearner,
     database: DatabaseDependency,
     now: CurrentTime,
 ) -> Card:
     return await database.run_transaction(
-        reviews.undo_review, user_id=learner.id, review_id=review_id, now=now
+        reviews.undo_review, user_id=learner.id, review_id=id, now=now
     )

@@ -24,6 +24,7 @@ def test_deletion_removes_the_rows_of_that_learner_only(sign_in, card, entry_id,
     own_card = save_word(client, entry_id)["card"]
     submit_reviews(client, build_review(own_card, "good", clock.format_time()))
     create_lookup(client, entry_id)
+    client.post(f"/entries/{entry_id}/reports", json={"message": "Wrong."}).raise_for_status()
     set_reminder(client).raise_for_status()
     client.post("/auth/request", json={"email": EMAIL}).raise_for_status()
 

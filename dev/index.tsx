@@ -1,0 +1,31 @@
+import "@expo/metro-runtime";
+
+import { AppRoot } from "@/src/app-root";
+import type { Services } from "@/src/lib/contexts/services-context";
+import { nativeAudioPlayer } from "@/src/lib/device/native-audio-player";
+import { nativeHapticFeedback } from "@/src/lib/device/native-haptic-feedback";
+import { nativeLocaleProvider } from "@/src/lib/device/native-locale-provider";
+import { nativeSpeechSynthesizer } from "@/src/lib/device/native-speech-synthesizer";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { registerRootComponent } from "expo";
+import { randomUUID } from "expo-crypto";
+
+import { browserNetworkMonitor } from "./browser-network-monitor";
+import { browserTokenStore } from "./browser-token-store";
+import { registerFonts } from "./register-fonts";
+import "./preview.css";
+
+const services: Services = {
+  server: { apiUrl: process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:8000", WebSocket },
+  storage: AsyncStorage,
+  createUuid: randomUUID,
+  tokenStore: browserTokenStore,
+  networkMonitor: browserNetworkMonitor,
+  localeProvider: nativeLocaleProvider,
+  hapticFeedback: nativeHapticFeedback,
+  speechSynthesizer: nativeSpeechSynthesizer,
+  audioPlayer: nativeAudioPlayer,
+};
+
+registerFonts();
+registerRootComponent(() => <AppRoot services={services} />);

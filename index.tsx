@@ -1,0 +1,28 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import { randomUUID } from "expo-crypto";
+
+import { AppRoot } from "@/src/app-root";
+import type { Services } from "@/src/lib/contexts/services-context";
+import { nativeAudioPlayer } from "@/src/lib/device/native-audio-player";
+import { nativeHapticFeedback } from "@/src/lib/device/native-haptic-feedback";
+import { nativeLocaleProvider } from "@/src/lib/device/native-locale-provider";
+import { nativeNetworkMonitor } from "@/src/lib/device/native-network-monitor";
+import { nativeSpeechSynthesizer } from "@/src/lib/device/native-speech-synthesizer";
+import { secureTokenStore } from "@/src/lib/device/secure-token-store";
+
+const services: Services = {
+  // app.config.ts validates EXPO_PUBLIC_API_URL and stores it here.
+  server: { apiUrl: Constants.expoConfig?.extra?.apiUrl, WebSocket },
+  storage: AsyncStorage,
+  createUuid: randomUUID,
+  tokenStore: secureTokenStore,
+  networkMonitor: nativeNetworkMonitor,
+  localeProvider: nativeLocaleProvider,
+  hapticFeedback: nativeHapticFeedback,
+  speechSynthesizer: nativeSpeechSynthesizer,
+  audioPlayer: nativeAudioPlayer,
+};
+
+registerRootComponent(() => <AppRoot services={services} />);

@@ -1,0 +1,40 @@
+import type { PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { navigateBack } from "@/src/lib/navigation";
+import { TOP_BAR_HEIGHT } from "@/src/lib/themes";
+
+import { IconButton } from "./icon-button";
+import { Text } from "./text";
+
+type Props = PropsWithChildren<{ title?: string }>;
+
+/** The bar of a stacked screen. `children` are the actions on its right. */
+export function TopBar({ title, children }: Props) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.bar}>
+      <IconButton icon="back" color="text" label={t("common.back")} onPress={navigateBack} />
+      <View style={styles.title}>
+        {title !== undefined && (
+          <Text role="heading" variant="heading" numberOfLines={2}>
+            {title}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: TOP_BAR_HEIGHT,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    paddingHorizontal: 4,
+  },
+  title: { flex: 1 },
+});

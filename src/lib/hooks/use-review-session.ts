@@ -1,0 +1,71 @@
+import { useRef, useState } from "react";
+
+import type { Rating, SavedWord } from "@/src/lib/api/generated";
+import { useAccount } from "@/src/lib/contexts/account-context";
+import { useServices } from "@/src/lib/contexts/services-context";
+import type { Change, ReviewChange } from "@/src/lib/data/changes";
+import { createReviewChange } from "@/src/lib/data/create-changes";
+import { findEarliestDueWord, listDueWords } from "@/src/lib/scheduling/due-cards";
+
+import { useAccountSnapshot } from "./use-account-snapshot";
+import { readClock, useClock } from "./use-clock";
+import { useShowError } from "./use-error-message";
+
+type ReviewSession = {
+  /** Undefined when no card is due. */
+  currentWord: SavedWord | undefined;
+  dueCount: number;
+  /** The ratings given since the screen opened, oldest first. */
+  ratings: Rating[];
+  rateWord: (word: SavedWord, rating: Rating) => void;
+  undoLastRating: () => void;
+};
+
+export function useReviewSession(): ReviewSession {
+  const { store } = useAccount();
+  const { createUuid, hapticFeedback, localeProvider } = useServices();
+  const showError = useShowError();
+  const { savedWords, entrySummaries } = useAccountSnapshot();
+  const { now } = useClock();
+  const [reviews, setReviews] = useState<ReviewChange[]>([]);
+  const isWritingRef = useRef(false);
+
+  /** Ignores a second tap that arrives while the first is being stored. */
+  function commitChange(change: Change, newReviews: ReviewChange[]): void {
+    if (isWritingRef.current) {
+      return;
+    }
+    isWritingRef.current = true;
+    store
+      .enqueueChange(change)
+      .then(() => setReviews(newReviews), showError)
+      .finally(() => {
+        isWritingRef.current = false;
+      });
+  }
+
+  function rateWord(word: SavedWord, rating: Rating): void {
+    const change = createReviewChange(createUuid(), word, rating, readClock(localeProvider));
+    hapticFeedback.playRatingFeedback(rating);
+    commitChange(change, [...reviews, change]);
+  }
+
+  function undoLastRating(): void {
+    const lastReview = reviews.at(-1);
+    if (lastReview) {
+      commitChange({ ...lastReview, type: "undoReview" }, reviews.slice(0, -1));
+    }
+  }
+
+  // A card whose entry is unreadable waits until a sync restores it, and blocks no other card.
+  const dueWords = listDueWords(savedWords.values(), now).filter(({ entryId }) =>
+    entrySummaries.has(entryId),
+  );
+  return {
+    currentWord: findEarliestDueWord(dueWords),
+    dueCount: dueWords.length,
+    ratings: reviews.map(({ review }) => review.rating),
+    rateWord,
+    undoLastRating,
+  };
+}

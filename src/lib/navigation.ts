@@ -1,0 +1,28 @@
+import { router } from "expo-router";
+
+import type { Language } from "@/src/lib/api/generated";
+
+/** Goes back, or to Home if a link or a notification opened the current screen. */
+export function navigateBack(): void {
+  if (router.canGoBack()) {
+    router.back();
+  } else {
+    router.replace("/");
+  }
+}
+
+/** With a `query`, the entry joins the recent lookups. */
+export function openEntry(id: string, query?: string): void {
+  router.push({ pathname: "/entry/[id]", params: { id, query } });
+}
+
+export type WordLink = { text: string; lang: Language; entryId?: string | null };
+
+/** Opens a relation or an equivalent, whose entry may not be known or may not exist yet. */
+export function openWordLink({ text, lang, entryId }: WordLink): void {
+  if (entryId) {
+    openEntry(entryId);
+  } else {
+    router.push({ pathname: "/lookup", params: { text, lang } });
+  }
+}

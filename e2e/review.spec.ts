@@ -8,7 +8,7 @@ import {
   saveWord,
   saveWords,
 } from "./support/accounts";
-import { getButton, getStatistic, lookUpWord, rateCard, signIn } from "./support/app";
+import { getButton, getStatistic, lookUpWord, openTab, rateCard, signIn } from "./support/app";
 import { listReviewLogs } from "./support/database";
 
 test("Good on a new card schedules it for one day later and starts a streak", async ({ page }) => {
@@ -24,6 +24,11 @@ test("Good on a new card schedules it for one day later and starts a streak", as
   await getButton(page, "Done").click();
 
   await expect(getStatistic(page, "Day streak: 1")).toBeVisible();
+  await openTab(page, "Progress");
+  await expect(page.getByRole("img", { name: /: 1 review$/ })).not.toHaveCSS(
+    "background-color",
+    "rgba(0, 0, 0, 0)",
+  );
   await expect.poll(() => listReviewLogs(profile.id)).toHaveLength(1);
   const [log] = await listReviewLogs(profile.id);
   const [{ card }] = (await fetchServerState(api)).savedWords;

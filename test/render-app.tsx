@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
+import { AppState } from "react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { AppProviders } from "@/src/lib/components/app/app-providers";
 import { AccountStore } from "@/src/lib/data/account-store";
@@ -67,9 +69,25 @@ export function pressButton(name: string | RegExp) {
   return pressControl("button", name);
 }
 
+/** Opens a dropdown or a settings row, and picks an option in its sheet. */
+export async function chooseOption(controlName: RegExp, optionName: string) {
+  await pressButton(controlName);
+  await pressControl("radio", optionName);
+}
+
 export async function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
+}
+
+export async function swipeLeft(testId: string) {
+  act(() => fireGestureHandler(getByGestureTestId(testId), [{ translationX: -150, velocityX: 0 }]));
+  await advanceTime();
+}
+
+export async function rateCard(ratingName: RegExp) {
+  await pressButton("Show answer");
+  await pressButton(ratingName);
 }
 
 /** Types into Home's search box and waits out the debounce. */
@@ -86,4 +104,12 @@ export function waitForSync() {
 export async function setOnline(services, isOnline: boolean) {
   act(() => services.networkMonitor.setOnline(isOnline));
   await advanceTime();
+}
+
+/** Sends the app to the background and brings it back. */
+export async function returnToForeground() {
+  for (const state of ["background", "active"]) {
+    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+    await advanceTime();
+  }
 }

@@ -18,6 +18,8 @@ const COLOR_PAIRS = [
   ...TEXT_COLORS.map((color) => [color, "surface"]),
   ...TINTS.map((tint) => [tint, `${tint}Background`]),
   ["text", "inset"],
+  ["text", "lowActivity"],
+  ["text", "mediumActivity"],
   ["secondaryText", "inset"],
   ["onAccent", "accent"],
   ["onToast", "toast"],

@@ -1,3 +1,5 @@
+import type { CardState, Rating } from "@/src/lib/api/generated";
+
 export const THEME_PREFERENCES = ["system", "light", "dark"] as const;
 
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
@@ -28,6 +30,9 @@ const lightPalette = {
   cautionBackground: "#FCF0CC",
   info: "#1D4ED8",
   infoBackground: "#E2EBFD",
+
+  lowActivity: "#FFE1C2",
+  mediumActivity: "#FDAE62",
 
   toast: "#27272C",
   onToast: "#FFFFFF",
@@ -67,6 +72,9 @@ const darkPalette: Palette = {
   info: "#93B8FD",
   infoBackground: "#182849",
 
+  lowActivity: "#4A2A10",
+  mediumActivity: "#8F4511",
+
   toast: "#3A3A42",
   onToast: "#FFFFFF",
   toastAction: "#FDBA74",
@@ -82,6 +90,19 @@ export const PALETTES: Record<ColorScheme, Palette> = { light: lightPalette, dar
 
 /** A text color that has a matching `…Background` color. */
 export type Tint = "accent" | "positive" | "negative" | "caution" | "info";
+
+export const RATING_TINTS: Record<Rating, Tint> = {
+  again: "negative",
+  hard: "caution",
+  good: "positive",
+};
+
+export const CARD_STATE_TINTS: Record<CardState, Tint> = {
+  new: "info",
+  learning: "caution",
+  review: "positive",
+  relearning: "negative",
+};
 
 export const FONT_FAMILY = "Inter";
 export const BORDER_RADIUS = 8;

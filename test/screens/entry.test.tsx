@@ -1,15 +1,14 @@
-import { act, screen } from "@testing-library/react-native";
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { screen } from "@testing-library/react-native";
 
 import { BANK_EN, BANK_ZH, LONG_ZH, ROAD_VI } from "../entries";
 import { createSavedWord } from "../factories";
 import { FakeServer } from "../fake-server";
 import {
-  advanceTime,
   pressButton,
   pressControl,
   renderApp,
   setOnline,
+  swipeLeft,
   waitForSync,
 } from "../render-app";
 
@@ -97,10 +96,7 @@ describe("The sense stack", () => {
   it("moves to the next sense on a swipe", async () => {
     await renderEntry(BANK_EN);
 
-    act(() =>
-      fireGestureHandler(getByGestureTestId("sense-card"), [{ translationX: -150, velocityX: 0 }]),
-    );
-    await advanceTime();
+    await swipeLeft("sense-card");
 
     expect(screen.getByText("Sense 2 of 2")).toBeOnTheScreen();
   });

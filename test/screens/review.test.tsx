@@ -3,15 +3,10 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { BANK_ZH, LONG_ZH } from "../entries";
 import { createId, createSavedWord, getInstantAfter } from "../factories";
 import { FakeServer } from "../fake-server";
-import { advanceTime, pressButton, renderApp, waitForSync } from "../render-app";
+import { advanceTime, pressButton, rateCard, renderApp, waitForSync } from "../render-app";
 
 function renderReview(...savedWords) {
   return renderApp({ url: "/review", server: new FakeServer({ savedWords }) });
-}
-
-async function rateCard(ratingName) {
-  await pressButton("Show answer");
-  await pressButton(ratingName);
 }
 
 describe("Review", () => {

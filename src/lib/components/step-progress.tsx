@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Bar } from "react-native-progress";
 
-import { usePalette } from "@/src/lib/contexts/theme-context";
 import { SCREEN_MARGIN } from "@/src/lib/themes";
 
+import { ProgressBar } from "./progress-bar";
 import { Text } from "./text";
 
 type Props = { completedCount: number; totalCount: number };
@@ -12,7 +11,6 @@ type Props = { completedCount: number; totalCount: number };
 /** Progress through a review queue or a practice round. */
 export function StepProgress({ completedCount, totalCount }: Props) {
   const { t } = useTranslation();
-  const palette = usePalette();
   return (
     <View
       accessible
@@ -20,15 +18,9 @@ export function StepProgress({ completedCount, totalCount }: Props) {
       aria-label={t("common.progress", { completedCount, totalCount })}
       style={styles.row}
     >
-      <Bar
-        progress={completedCount / totalCount}
-        width={null}
-        borderWidth={0}
-        color={palette.accent}
-        unfilledColor={palette.separator}
-        animated={false}
-        style={styles.bar}
-      />
+      <View style={styles.bar}>
+        <ProgressBar fraction={completedCount / totalCount} />
+      </View>
       <Text variant="caption" color="secondaryText">
         {completedCount} / {totalCount}
       </Text>

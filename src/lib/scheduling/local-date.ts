@@ -36,3 +36,16 @@ export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
 export function getEndOfDay(date: LocalDate, timeZone: string): Date {
   return new Date(getInstant(addLocalDays(date, 1), "00:00", timeZone).getTime() - 1);
 }
+
+export function listLocalDates(firstDate: LocalDate, dayCount: number): LocalDate[] {
+  return Array.from({ length: dayCount }, (_, index) => addLocalDays(firstDate, index));
+}
+
+export function createLocalDateFormat(
+  locale: string,
+  options: Intl.DateTimeFormatOptions,
+): (date: LocalDate) => string {
+  // `new Date` reads a date with no time as UTC.
+  const format = new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC" });
+  return (date) => format.format(new Date(date));
+}

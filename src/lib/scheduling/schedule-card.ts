@@ -1,6 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 
-import type { CardSchedule, Rating } from "@/src/lib/api/generated";
+import type { CardSchedule, CardState, Rating } from "@/src/lib/api/generated";
 
 // The server has the same rules in kumquat/study/scheduler.py. Both pass test/cases/scheduler.json.
 const INITIAL_EASE = 2.5;
@@ -14,6 +14,8 @@ const SECOND_INTERVAL_DAYS = 3;
 const MAX_INTERVAL_DAYS = 36_500;
 
 export const RATINGS: readonly Rating[] = ["again", "hard", "good"];
+
+export const CARD_STATES: readonly CardState[] = ["new", "learning", "review", "relearning"];
 
 export function createNewSchedule(dueAt: string): CardSchedule {
   return { state: "new", ease: INITIAL_EASE, intervalDays: 0, dueAt, reps: 0, lapses: 0 };

@@ -9,6 +9,11 @@ type Rank = number[];
 
 const TIERS = { headword: 0, spelling: 1, equivalent: 2, derivedKey: 3, prefix: 4 };
 
+/** Returns whether any of the entry's search keys starts with any of `queryKeys`. */
+export function matchesQuery(entry: SearchableEntry, queryKeys: string[]): boolean {
+  return queryKeys.some((queryKey) => entry.searchKeys.some(({ key }) => key.startsWith(queryKey)));
+}
+
 /** Returns the entries that match `query`, in the order of the server's `rank_candidates`. */
 export function rankEntries<EntryType extends SearchableEntry>(
   entries: Iterable<EntryType>,

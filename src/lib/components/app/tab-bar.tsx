@@ -8,7 +8,11 @@ import { Touchable } from "@/src/lib/components/touchable";
 import { usePalette } from "@/src/lib/contexts/theme-context";
 
 /** `name` selects a tab's icon and its label. */
-const TABS = [{ routeName: "index", name: "home" }] as const;
+const TABS = [
+  { routeName: "index", name: "home" },
+  { routeName: "words", name: "words" },
+  { routeName: "progress", name: "progress" },
+] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();

@@ -7,13 +7,7 @@ import { Touchable } from "@/src/lib/components/touchable";
 import { usePalette } from "@/src/lib/contexts/theme-context";
 import { roundInterval } from "@/src/lib/scheduling/round-interval";
 import { RATINGS, scheduleCard } from "@/src/lib/scheduling/schedule-card";
-import { BORDER_RADIUS, type Tint } from "@/src/lib/themes";
-
-export const RATING_TINTS: Record<Rating, Tint> = {
-  again: "negative",
-  hard: "caution",
-  good: "positive",
-};
+import { BORDER_RADIUS, RATING_TINTS } from "@/src/lib/themes";
 
 type Props = { card: CardSchedule; onRate: (rating: Rating) => void };
 

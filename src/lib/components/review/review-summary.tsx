@@ -13,8 +13,7 @@ import { useDateFormatter } from "@/src/lib/hooks/use-date-formatter";
 import { navigateBack } from "@/src/lib/navigation";
 import { getEarliestDueTime } from "@/src/lib/scheduling/due-cards";
 import { RATINGS } from "@/src/lib/scheduling/schedule-card";
-
-import { RATING_TINTS } from "./rating-buttons";
+import { RATING_TINTS } from "@/src/lib/themes";
 
 type Props = { ratings: Rating[] };
 

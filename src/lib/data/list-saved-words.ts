@@ -1,0 +1,49 @@
+import type { CardState, SavedWord } from "@/src/lib/api/generated";
+import { getQueryKeys } from "@/src/lib/text-processing/query-keys";
+import { matchesQuery } from "@/src/lib/text-processing/rank-entries";
+
+import type { AccountSnapshot } from "./account-store";
+import type { EntrySummary } from "./entry-summary";
+
+export const WORD_ORDERS = ["added", "due"] as const;
+
+export type WordOrder = (typeof WORD_ORDERS)[number];
+export type WordFilter = { text: string; state: CardState | "all" };
+export type ListedWord = { word: SavedWord; summary: EntrySummary };
+
+/** Lists the latest added or the earliest due words first. */
+export function listSavedWords(
+  { savedWords, entrySummaries }: Pick<AccountSnapshot, "savedWords" | "entrySummaries">,
+  order: WordOrder,
+): ListedWord[] {
+  const listedWords: ListedWord[] = [];
+  for (const word of savedWords.values()) {
+    const summary = entrySummaries.get(word.entryId);
+    if (summary) {
+      listedWords.push({ word, summary });
+    }
+  }
+  return listedWords.sort(({ word: first }, { word: second }) =>
+    order === "added"
+      ? compareInstants(second.addedAt, first.addedAt)
+      : compareInstants(first.card.dueAt, second.card.dueAt),
+  );
+}
+
+/** `filter.text` matches as a search does: by pinyin, without diacritics, or by an equivalent. */
+export function filterListedWords(listedWords: ListedWord[], filter: WordFilter): ListedWord[] {
+  const hasText = filter.text.trim() !== "";
+  const queryKeys = getQueryKeys(filter.text);
+  return listedWords.filter(
+    ({ word, summary }) =>
+      (filter.state === "all" || word.card.state === filter.state) &&
+      (!hasText || matchesQuery(summary, queryKeys)),
+  );
+}
+
+function compareInstants(first: string, second: string): number {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
+}

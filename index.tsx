@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
+import { openSettings } from "expo-linking";
 
 import { AppRoot } from "@/src/app-root";
 import type { Services } from "@/src/lib/contexts/services-context";
@@ -9,7 +10,9 @@ import { nativeAudioPlayer } from "@/src/lib/device/native-audio-player";
 import { nativeHapticFeedback } from "@/src/lib/device/native-haptic-feedback";
 import { nativeLocaleProvider } from "@/src/lib/device/native-locale-provider";
 import { nativeNetworkMonitor } from "@/src/lib/device/native-network-monitor";
+import { nativePushGateway } from "@/src/lib/device/native-push-gateway";
 import { nativeSpeechSynthesizer } from "@/src/lib/device/native-speech-synthesizer";
+import { NativeTimePicker } from "@/src/lib/device/native-time-picker";
 import { secureTokenStore } from "@/src/lib/device/secure-token-store";
 
 const services: Services = {
@@ -23,6 +26,9 @@ const services: Services = {
   hapticFeedback: nativeHapticFeedback,
   speechSynthesizer: nativeSpeechSynthesizer,
   audioPlayer: nativeAudioPlayer,
+  pushGateway: nativePushGateway,
+  openSystemSettings: openSettings,
+  TimePicker: NativeTimePicker,
 };
 
 registerRootComponent(() => <AppRoot services={services} />);

@@ -11,7 +11,9 @@ import { registerRootComponent } from "expo";
 import { randomUUID } from "expo-crypto";
 
 import { browserNetworkMonitor } from "./browser-network-monitor";
+import { BrowserTimePicker } from "./browser-time-picker";
 import { browserTokenStore } from "./browser-token-store";
+import { RecordingPushGateway } from "./recording-push-gateway";
 import { registerFonts } from "./register-fonts";
 import "./preview.css";
 
@@ -25,7 +27,14 @@ const services: Services = {
   hapticFeedback: nativeHapticFeedback,
   speechSynthesizer: nativeSpeechSynthesizer,
   audioPlayer: nativeAudioPlayer,
+  pushGateway: new RecordingPushGateway(),
+  openSystemSettings: async () =>
+    alert("On a phone, this opens Kumquat's page in the system settings."),
+  TimePicker: BrowserTimePicker,
 };
+
+// The browser's console and the Playwright tests read the recorded calls here.
+Object.assign(window, { pushGateway: services.pushGateway });
 
 registerFonts();
 registerRootComponent(() => <AppRoot services={services} />);

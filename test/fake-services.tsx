@@ -1,5 +1,9 @@
 import { randomUUID } from "node:crypto";
 
+import { TextInput } from "react-native";
+
+import { RecordingPushGateway } from "@/dev/recording-push-gateway";
+
 import { TIME_ZONE } from "./factories";
 import type { FakeServer } from "./fake-server";
 import { MemoryStorage } from "./memory-storage";
@@ -44,5 +48,10 @@ export function createFakeServices(server: FakeServer, isOnline: boolean) {
       speakText: jest.fn(async () => {}),
     },
     audioPlayer: { playRecording: jest.fn(async () => {}) },
+    pushGateway: new RecordingPushGateway(),
+    openSystemSettings: jest.fn(async () => {}),
+    TimePicker: ({ title, onConfirm }) => (
+      <TextInput aria-label={`${title} picker`} onChangeText={onConfirm} />
+    ),
   };
 }

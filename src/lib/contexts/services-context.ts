@@ -5,7 +5,9 @@ import type {
   HapticFeedback,
   LocaleProvider,
   NetworkMonitor,
+  PushGateway,
   SpeechSynthesizer,
+  TimePicker,
   TokenStore,
 } from "@/src/lib/device/types";
 
@@ -22,6 +24,9 @@ export type Services = {
   hapticFeedback: HapticFeedback;
   speechSynthesizer: SpeechSynthesizer;
   audioPlayer: AudioPlayer;
+  pushGateway: PushGateway;
+  openSystemSettings: () => Promise<void>;
+  TimePicker: TimePicker;
 };
 
 export const [ServicesContext, useServices] = createRequiredContext<Services>("ServicesContext");

@@ -3,7 +3,7 @@ import { EventSocket } from "@/src/lib/api/event-socket";
 import type { KumquatApi, Profile } from "@/src/lib/api/generated";
 
 import { AccountStore } from "./account-store";
-import type { KeyValueStorage } from "./record-storage";
+import { type ReminderDependencies, ReminderScheduler } from "./reminder-scheduler";
 import { Synchronizer } from "./synchronizer";
 
 /** A signed-in account: its data on the device and its connections to the server. */
@@ -12,11 +12,11 @@ export type Account = {
   events: EventSocket;
   store: AccountStore;
   synchronizer: Synchronizer;
+  reminderScheduler: ReminderScheduler;
 };
 
 type Options = {
-  server: ServerConnection;
-  storage: KeyValueStorage;
+  services: ReminderDependencies & { server: ServerConnection };
   profile: Profile;
   token: string;
   onUnauthorized: () => void;
@@ -24,13 +24,14 @@ type Options = {
 };
 
 export async function openAccount(options: Options): Promise<Account> {
-  const { server, storage, profile, token, onUnauthorized, onChangesRejected } = options;
-  const api = createApi(server, { token, onUnauthorized });
-  const store = await AccountStore.load(storage, profile);
+  const { services, profile, token, onUnauthorized, onChangesRejected } = options;
+  const api = createApi(services.server, { token, onUnauthorized });
+  const store = await AccountStore.load(services.storage, profile);
   return {
     api,
     store,
-    events: new EventSocket(server, token),
+    events: new EventSocket(services.server, token),
+    reminderScheduler: new ReminderScheduler(store, services),
     synchronizer: new Synchronizer(api, store, onChangesRejected),
   };
 }

@@ -16,8 +16,7 @@ let synchronizer;
 beforeEach(async () => {
   server = new FakeServer({ savedWords: [createSavedWord(BANK_ZH)] });
   ({ store, synchronizer } = await openAccount({
-    server: server.connection,
-    storage: new MemoryStorage(),
+    services: { server: server.connection, storage: new MemoryStorage() },
     profile: PROFILE,
     token: "token",
     onUnauthorized() {},

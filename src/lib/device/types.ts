@@ -39,18 +39,19 @@ export interface AudioPlayer {
   playRecording(url: string): Promise<void>;
 }
 
+/** The app may still ask for an "undetermined" permission; only the system settings undo "denied". */
 export type NotificationPermission = "granted" | "denied" | "undetermined";
 
 export type ReminderContent = { title: string; body: string };
 
 export interface PushGateway {
-  /** Prepares this installation, identified by `token`, to show reminders. Call it first. */
+  /** Prepares this installation, identified by `token`, to show reminders. Precedes `schedule`. */
   register(token: string, channelName: string): Promise<void>;
   schedule(at: Date, content: ReminderContent): Promise<void>;
   /** Cancels every scheduled reminder. */
   cancel(): Promise<void>;
   getPermission(): Promise<NotificationPermission>;
-  requestPermission(): Promise<NotificationPermission>;
+  requestPermission(channelName: string): Promise<NotificationPermission>;
   /** Calls `listener` when a reminder is tapped, including a tap that launched the app. */
   subscribeToTaps(listener: () => void): Unsubscribe;
 }

@@ -15,10 +15,10 @@ const SESSION_QUERY_KEY = ["session"];
 /** Loads the session from the device; undefined until then. Screens read it through `useSession`. */
 export function useStoredSession(): SessionControls | undefined {
   const { i18n } = useTranslation();
-  const { server, storage, tokenStore } = useServices();
+  const services = useServices();
   const showToast = useShowToast();
   const queryClient = useQueryClient();
-  const sessionStorage = new SessionStorage(storage, tokenStore);
+  const sessionStorage = new SessionStorage(services.storage, services.tokenStore);
 
   const { data: session } = useQuery({
     ...DEVICE_QUERY_OPTIONS,
@@ -44,8 +44,7 @@ export function useStoredSession(): SessionControls | undefined {
 
   async function openSession(profile: Profile, token: string): Promise<Session> {
     const account: Account = await openAccount({
-      server,
-      storage,
+      services,
       profile,
       token,
       onUnauthorized: () => expireSession(account, profile.email),
@@ -71,6 +70,7 @@ export function useStoredSession(): SessionControls | undefined {
 
   async function endSession(): Promise<void> {
     if (session?.status === "signedIn") {
+      await session.account.reminderScheduler.destroy();
       await session.account.store.destroy();
     }
     await sessionStorage.removeSession();

@@ -6,6 +6,7 @@ import { AccountContext } from "@/src/lib/contexts/account-context";
 import type { Account } from "@/src/lib/data/open-account";
 import { useBackgroundSync } from "@/src/lib/hooks/use-background-sync";
 import { useProfileLocale } from "@/src/lib/hooks/use-profile-locale";
+import { useReminders } from "@/src/lib/hooks/use-reminders";
 import { createQueryClient } from "@/src/lib/query-client";
 
 type Props = PropsWithChildren<{ account: Account }>;
@@ -27,5 +28,6 @@ export function AccountProviders({ account, children }: Props) {
 function BackgroundTasks() {
   useBackgroundSync();
   useProfileLocale();
+  useReminders();
   return null;
 }

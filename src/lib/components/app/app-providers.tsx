@@ -3,6 +3,8 @@ import { type PropsWithChildren, useEffect, useState } from "react";
 import { I18nextProvider } from "react-i18next";
 
 import { type Services, ServicesContext } from "@/src/lib/contexts/services-context";
+import { ThemeContext } from "@/src/lib/contexts/theme-context";
+import { useThemePreference } from "@/src/lib/hooks/use-theme-preference";
 import { createI18n } from "@/src/lib/i18n";
 import { connectQueryManagers, createQueryClient } from "@/src/lib/query-client";
 
@@ -18,8 +20,15 @@ export function AppProviders({ services, children }: Props) {
   return (
     <ServicesContext value={services}>
       <I18nextProvider i18n={i18n}>
-        <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider>{children}</ThemeProvider>
+        </QueryClientProvider>
       </I18nextProvider>
     </ServicesContext>
   );
+}
+
+function ThemeProvider({ children }: PropsWithChildren) {
+  const { themePreference } = useThemePreference();
+  return <ThemeContext value={themePreference}>{children}</ThemeContext>;
 }

@@ -1,3 +1,5 @@
+import { randomBytes } from "node:crypto";
+
 import { expect, type Page } from "@playwright/test";
 
 import { fetchSignInCode } from "./accounts";
@@ -62,4 +64,9 @@ export async function installVoices(page: Page) {
     speechSynthesis.getVoices = () =>
       ["zh-CN", "vi-VN", "en-US"].map((lang) => ({ lang, name: lang, voiceURI: lang }));
   });
+}
+
+/** Returns letters that no earlier test has had generated. */
+export function createUnknownWord() {
+  return `zy${Array.from(randomBytes(6), (byte) => String.fromCharCode(97 + (byte % 26))).join("")}`;
 }

@@ -23,6 +23,16 @@ export function openWordLink({ text, lang, entryId }: WordLink): void {
   if (entryId) {
     openEntry(entryId);
   } else {
-    router.push({ pathname: "/lookup", params: { text, lang } });
+    generateWord(text, lang);
   }
+}
+
+/** Opens a word, and generates its entry without asking if there is none. */
+export function generateWord(text: string, lang: Language, query?: string): void {
+  router.push({ pathname: "/lookup", params: { text, lang, query, ifMissing: "generate" } });
+}
+
+/** Opens a word met in a photo or a text, or the offer to generate it. */
+export function lookUpWord(text: string, lang: Language): void {
+  router.push({ pathname: "/lookup", params: { text, lang, query: text, ifMissing: "offer" } });
 }

@@ -1,4 +1,4 @@
-import type { Ref } from "react";
+import { type Ref, useState } from "react";
 // eslint-disable-next-line no-restricted-imports -- This module is the themed wrapper.
 import { TextInput as NativeTextInput, StyleSheet, type TextInputProps } from "react-native";
 
@@ -12,7 +12,9 @@ export type UncontrolledInputProps = Omit<TextInputProps, "value" | "maxLength">
   ref?: Ref<TextInputHandle>;
 };
 
-export function TextInput({ style, ...inputProps }: UncontrolledInputProps) {
+export function TextInput({ style, defaultValue, ...inputProps }: UncontrolledInputProps) {
+  // React Native writes a changed `defaultValue` to the input, as it would a `value`.
+  const [initialValue] = useState(defaultValue);
   const palette = usePalette();
   const colorScheme = useActiveColorScheme();
   return (
@@ -20,6 +22,7 @@ export function TextInput({ style, ...inputProps }: UncontrolledInputProps) {
       placeholderTextColor={palette.secondaryText}
       cursorColor={palette.accent}
       keyboardAppearance={colorScheme}
+      defaultValue={initialValue}
       {...inputProps}
       style={[styles.input, { color: palette.text }, style]}
     />

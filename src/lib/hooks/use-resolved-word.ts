@@ -36,7 +36,9 @@ export function useResolvedWord(text: string, lang: Language): ResolvedWord {
       return entry.id;
     },
     enabled: !isCachedHeadword,
+    // A refetch would interrupt the generation that follows a miss.
     refetchOnWindowFocus: false,
+    refetchOnReconnect: false,
   });
 
   if (serverEntryId === undefined && isFetching) {

@@ -1,4 +1,5 @@
 import { keepPreviousData, skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import { useDeferredValue, useEffect, useMemo } from "react";
 
 import type { Language } from "@/src/lib/api/generated";
@@ -21,7 +22,7 @@ type Search = {
   items: EntryDescription[];
   /** Whether the server has yet to answer the current query. */
   isLoading: boolean;
-  /** Whether the server found the current query to be no known word. */
+  /** Whether the server's latest reply found its query to be no known word. */
   canGenerate: boolean;
   error: Error | null;
   retry: () => void;
@@ -45,6 +46,8 @@ export function useSearch(query: string, lang: Language | undefined): Search {
         : async ({ signal }) =>
             (await api.searchEntries({ query: { q: debouncedQuery, lang }, signal })).data,
     placeholderData: keepPreviousData,
+    // Subscribing again on return refetches, so a word generated meanwhile replaces its offer.
+    subscribed: useIsFocused(),
   });
 
   const isCurrent = isOnline && debouncedQuery === query;
@@ -60,11 +63,11 @@ export function useSearch(query: string, lang: Language | undefined): Search {
   }, [api, queryClient, firstEntryId]);
 
   // The previous reply stays below the cached matches while loading, so the list does not flicker.
-  const previousItems = isLoading ? (data?.items ?? []) : [];
+  const previousReply = isLoading ? data : undefined;
   return {
-    items: reply?.items ?? mergeItems(cachedItems, previousItems),
+    items: reply?.items ?? mergeItems(cachedItems, previousReply?.items ?? []),
     isLoading,
-    canGenerate: reply?.canGenerate ?? false,
+    canGenerate: (reply ?? previousReply)?.canGenerate ?? false,
     error: currentError,
     retry: () => void refetch(),
   };

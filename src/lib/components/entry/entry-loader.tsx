@@ -1,3 +1,4 @@
+import { GenerationStatus } from "@/src/lib/components/generation/generation-status";
 import { StackScreen } from "@/src/lib/components/stack-screen";
 import { useEntry } from "@/src/lib/hooks/use-entry";
 
@@ -17,5 +18,18 @@ export function EntryLoader({ entryId, query }: Props) {
       </StackScreen>
     );
   }
-  return <EntryScreen entry={result.entry} query={query} />;
+
+  const { entry } = result;
+  // Generation found the text to be a mere form of another headword.
+  if (entry.headwordEntryId !== null) {
+    return <EntryLoader entryId={entry.headwordEntryId} query={query} />;
+  }
+  if (entry.status !== "ready") {
+    return (
+      <StackScreen title={entry.headword}>
+        <GenerationStatus entry={entry} />
+      </StackScreen>
+    );
+  }
+  return <EntryScreen entry={entry} query={query} />;
 }

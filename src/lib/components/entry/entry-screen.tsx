@@ -8,6 +8,7 @@ import { useRecordLookup } from "@/src/lib/hooks/use-record-lookup";
 
 import { EntryHeader } from "./entry-header";
 import { RelationSections } from "./relation-sections";
+import { ReportButton } from "./report-button";
 import { SaveButton } from "./save-button";
 import { SenseStack } from "./sense-stack";
 
@@ -28,6 +29,7 @@ export function EntryScreen({ entry, query }: Props) {
         <SenseStack entry={entry} sense={sense} onSelectSense={({ id }) => setSenseId(id)} />
       )}
       <RelationSections entry={entry} />
+      <ReportButton entryId={entry.id} senseId={sense?.id} />
     </StackScreen>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { Entry, Sense } from "@/src/lib/api/generated";
+import { MoreExamplesButton } from "@/src/lib/components/generation/more-examples-button";
 import { IconButton } from "@/src/lib/components/icon-button";
 import { Surface } from "@/src/lib/components/surface";
 import { SwipeableView } from "@/src/lib/components/swipeable-view";
@@ -59,6 +60,7 @@ export function SenseStack({ entry, sense, onSelectSense }: Props) {
           )}
           <SenseMeaning entry={entry} sense={sense} />
           <ExampleList entry={entry} examples={sense.examples} />
+          <MoreExamplesButton key={sense.id} entryId={entry.id} senseId={sense.id} />
         </Surface>
       </SwipeableView>
       {nextSense && <View style={[styles.nextCardEdge, { backgroundColor: palette.separator }]} />}

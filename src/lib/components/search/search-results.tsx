@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { Language } from "@/src/lib/api/generated";
 import { ErrorView } from "@/src/lib/components/error-view";
+import { GenerateOffer } from "@/src/lib/components/generation/generate-offer";
 import { Icon } from "@/src/lib/components/icon";
 import { RowGroup } from "@/src/lib/components/row-group";
 import { ScreenContent } from "@/src/lib/components/screen";
@@ -11,7 +12,7 @@ import { WordRow } from "@/src/lib/components/word-row";
 import { useAccountSnapshot } from "@/src/lib/hooks/use-account-snapshot";
 import { useIsOnline } from "@/src/lib/hooks/use-is-online";
 import { MAX_QUERY_LENGTH, useSearch } from "@/src/lib/hooks/use-search";
-import { openEntry } from "@/src/lib/navigation";
+import { generateWord, openEntry } from "@/src/lib/navigation";
 import { detectLanguage } from "@/src/lib/text-processing/query-keys";
 
 import { LanguageFilter } from "./language-filter";
@@ -42,8 +43,8 @@ function ResultList({ query, filterLang }: Props & { filterLang: Language | unde
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { savedWords } = useAccountSnapshot();
-  const { items, isLoading, error, retry } = useSearch(query, filterLang);
-  const isEmpty = items.length === 0 && error === null;
+  const { items, isLoading, canGenerate, error, retry } = useSearch(query, filterLang);
+  const isEmpty = items.length === 0 && error === null && !canGenerate;
 
   if (isEmpty && isLoading) {
     return <LoadingView label={t("entry.lookingUp")} />;
@@ -61,6 +62,13 @@ function ResultList({ query, filterLang }: Props & { filterLang: Language | unde
             />
           ))}
         </RowGroup>
+      )}
+      {canGenerate && (
+        <GenerateOffer
+          text={query}
+          defaultLang={filterLang ?? detectLanguage(query)}
+          onGenerate={(lang) => generateWord(query, lang, query)}
+        />
       )}
       {error && <ErrorView error={error} onRetry={retry} />}
       {isEmpty && (

@@ -6,6 +6,7 @@ import anyio
 import uvicorn
 from fastapi import APIRouter, Depends, FastAPI
 
+from kumquat.audio.router import router as audio_router
 from kumquat.auth.dependencies import get_current_learner
 from kumquat.auth.router import router as auth_router
 from kumquat.database import Database
@@ -32,7 +33,7 @@ MAX_WEBSOCKET_MESSAGE_SIZE = 4096
 SHUTDOWN_TIMEOUT_SECONDS = 10
 
 # A route in these that needs a token checks it itself.
-PUBLIC_ROUTERS = [health_router, auth_router, events_router]
+PUBLIC_ROUTERS = [health_router, auth_router, events_router, audio_router]
 AUTHENTICATED_ROUTERS = [
     profiles_router,
     dictionary_router,

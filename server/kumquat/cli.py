@@ -5,10 +5,12 @@ from typing import Annotated
 import typer
 
 from kumquat.app import create_app, serve_app
+from kumquat.audio.commands import commands as audio_commands
+from kumquat.audio.store import S3AudioStore
 from kumquat.auth.sender import SmtpSignInCodeSender
 from kumquat.broker import create_celery_app
 from kumquat.clock import SystemClock
-from kumquat.console import check_database, load_settings, open_database
+from kumquat.console import check_database, load_optional_settings, load_settings, open_database
 from kumquat.generation.chat_completions import create_generator
 from kumquat.generation.commands import commands as generation_commands
 from kumquat.generation.queue import CeleryJobQueue
@@ -17,7 +19,13 @@ from kumquat.logs import configure_logging
 from kumquat.migrations import upgrade_database
 from kumquat.reports.commands import commands as report_commands
 from kumquat.services import Services
-from kumquat.settings import DatabaseSettings, GeneratorSettings, Settings, SmtpSettings
+from kumquat.settings import (
+    AudioSettings,
+    DatabaseSettings,
+    GeneratorSettings,
+    Settings,
+    SmtpSettings,
+)
 from kumquat.worker import DEFAULT_CONCURRENCY, create_worker, run_worker
 
 app = typer.Typer(
@@ -29,6 +37,7 @@ app = typer.Typer(
 app.add_typer(library_commands)
 app.add_typer(generation_commands)
 app.add_typer(report_commands)
+app.add_typer(audio_commands)
 
 
 @app.command("serve")
@@ -36,12 +45,14 @@ def serve_api() -> None:
     """Run one API process."""
     settings = load_settings(Settings)
     generator = create_generator(load_settings(GeneratorSettings))
+    audio_settings = load_optional_settings(AudioSettings)
     services = Services(
         clock=SystemClock(),
         sign_in_code_sender=SmtpSignInCodeSender(load_settings(SmtpSettings)),
         job_queue=CeleryJobQueue(create_celery_app(settings)),
         entry_generator=generator,
         example_generator=generator,
+        audio_store=S3AudioStore(audio_settings) if audio_settings else None,
     )
     check_database()
     configure_logging()

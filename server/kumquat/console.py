@@ -1,13 +1,14 @@
 """Helpers for commands: an expected error ends in one line, not a traceback."""
 
-from collections.abc import Iterable, Iterator
+import os
+from collections.abc import Iterator
 from contextlib import closing, contextmanager
 from typing import NoReturn, TypeVar
 
 import typer
 from pydantic import ValidationError
 from rich.console import Console
-from rich.progress import track
+from rich.progress import Progress
 from sqlalchemy.exc import OperationalError
 
 from kumquat.database import Database
@@ -15,7 +16,6 @@ from kumquat.errors import ApiError
 from kumquat.migrations import is_database_migrated
 from kumquat.settings import DatabaseSettings, EnvironmentSettings
 
-Item = TypeVar("Item")
 SettingsType = TypeVar("SettingsType", bound=EnvironmentSettings)
 
 
@@ -34,9 +34,15 @@ def load_settings(settings_class: type[SettingsType]) -> SettingsType:
         exit_with_error("\n".join(lines))
 
 
-def track_progress(items: Iterable[Item], description: str, *, total: int) -> Iterable[Item]:
-    """Yield `items` while a progress bar on standard error counts them."""
-    return track(items, description, total=total, console=Console(stderr=True))
+def load_optional_settings(settings_class: type[SettingsType]) -> SettingsType | None:
+    """Return None if no variable has the prefix of `settings_class`; else load it."""
+    prefix = settings_class.model_config["env_prefix"]
+    is_configured = any(name.startswith(prefix) and value for name, value in os.environ.items())
+    return load_settings(settings_class) if is_configured else None
+
+
+def create_progress() -> Progress:
+    return Progress(console=Console(stderr=True))
 
 
 @contextmanager

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 
+from kumquat.audio.store import AudioStore
 from kumquat.auth.sender import SignInCodeSender
 from kumquat.clock import Clock
 from kumquat.generation.generators import EntryGenerator, ExampleGenerator
@@ -15,3 +16,4 @@ class Services:
     job_queue: JobQueue
     entry_generator: EntryGenerator | None
     example_generator: ExampleGenerator | None
+    audio_store: AudioStore | None

@@ -53,8 +53,8 @@ class GeneratorSettings(EnvironmentSettings):
 class AudioSettings(EnvironmentSettings):
     model_config = SettingsConfigDict(env_prefix="KUMQUAT_AUDIO_")
 
-    bucket: str | None = None
-    endpoint_url: HttpUrl | None = None
+    bucket: str
+    endpoint_url: HttpUrl
     region: str = "us-east-1"
-    access_key_id: str | None = None
-    secret_access_key: SecretStr | None = None
+    access_key_id: str
+    secret_access_key: SecretStr

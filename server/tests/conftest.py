@@ -89,13 +89,19 @@ def generator():
 
 
 @pytest.fixture
-def services(clock, sign_in_code_sender, job_queue, generator):
+def audio_store():
+    return None
+
+
+@pytest.fixture
+def services(clock, sign_in_code_sender, job_queue, generator, audio_store):
     return Services(
         clock=clock,
         sign_in_code_sender=sign_in_code_sender,
         job_queue=job_queue,
         entry_generator=generator,
         example_generator=generator,
+        audio_store=audio_store,
     )
 
 

@@ -97,7 +97,8 @@ class ChatCompletionsGenerator:
                 raise GeneratorError(f"incomplete reply: finish_reason is {choice.finish_reason!r}")
             return output_class.model_validate_json(choice.message.content)
         except ValidationError as error:
-            detail = error.errors()[0]
+            # Of a union's errors, the deepest is in the member that the reply came closest to.
+            detail = max(error.errors(), key=lambda detail: len(detail["loc"]))
             raise GeneratorError(f"malformed reply at {detail['loc']}: {detail['msg']}") from error
 
     async def _post_completion(self, body: dict[str, Any]) -> httpx2.Response:

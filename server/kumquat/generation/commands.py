@@ -8,7 +8,7 @@ from sqlalchemy import select
 
 from kumquat.broker import create_celery_app
 from kumquat.clock import SystemClock
-from kumquat.console import exit_with_error, load_settings, open_database, track_progress
+from kumquat.console import create_progress, exit_with_error, load_settings, open_database
 from kumquat.dictionary.models import Entry, EntrySource
 from kumquat.dictionary.storage import load_entry_contents
 from kumquat.generation import regeneration
@@ -43,11 +43,12 @@ def generate_entries(
         results = generate_words(
             database, job_queue, SystemClock(), texts=texts, lang=lang, concurrency=concurrency
         )
-        failures = [
-            f"{result.text}: {result.failure}"
-            for result in track_progress(results, "Generating entries", total=len(texts))
-            if result.failure
-        ]
+        with create_progress() as progress:
+            failures = [
+                f"{result.text}: {result.failure}"
+                for result in progress.track(results, len(texts), description="Generating entries")
+                if result.failure
+            ]
     typer.echo(f"Words with an entry: {len(texts) - len(failures)} of {len(texts)}")
     if failures:
         exit_with_error("\n".join(failures))

@@ -13,9 +13,9 @@
         - en: We need eggs and milk.
           zh: 我们需要鸡蛋和牛奶。
           vi: Nhà mình cần trứng và sữa.
-        - en: My sister and I share a room.
-          zh: 我和姐姐住一个房间。
-          vi: Tôi và chị gái ở chung một phòng.
+        - en: The kids came home wet and hungry.
+          zh: 孩子们回到家，又湿又饿。
+          vi: Bọn trẻ về nhà, người ướt sũng và bụng đói meo.
     - sense_key: sequence
       pos: conjunction
       definitions:
@@ -603,9 +603,9 @@
         vi: Chỉ hướng từ bên ngoài đến bên trong.
       equivalents: {zh: [进, 进来], vi: [vào]}
       examples:
-        - en: Come in, the door's open.
-          zh: 进来吧，门开着呢。
-          vi: Vào đi, cửa mở đấy.
+        - en: Open the curtains and let the sunshine in.
+          zh: 把窗帘拉开，让阳光照进来。
+          vi: Kéo rèm ra cho nắng vào đi.
   relations:
     collocation: [in order to]
     antonym: [out]
@@ -985,9 +985,9 @@
         vi: Chỉ kết quả sau một sự biến đổi.
       equivalents: {zh: [成], vi: [thành]}
       examples:
-        - en: Cut the cake into eight pieces.
-          zh: 把蛋糕切成八块。
-          vi: Cắt bánh thành tám miếng nhé.
+        - en: They turned the garage into a bedroom.
+          zh: 他们把车库改成了卧室。
+          vi: Họ sửa nhà để xe thành phòng ngủ.
     - sense_key: interested
       pos: preposition
       definitions:
@@ -1649,9 +1649,9 @@
         - en: How long have you lived here?
           zh: 你在这里住了多久了？
           vi: Anh sống ở đây bao lâu rồi?
-        - en: Come here and look at this!
-          zh: 到这儿来看看这个！
-          vi: Lại đây xem cái này đi!
+        - en: The Wi-Fi is better here than upstairs.
+          zh: 这儿的无线网比楼上的好。
+          vi: Wi-Fi ở đây mạnh hơn trên lầu.
     - sense_key: presenting
       pos: adverb
       definitions:

@@ -1714,23 +1714,6 @@
           vi: Sớm muộn gì mẹ cậu cũng biết thôi.
   relations:
     related: [soon, later]
-- headword: right now
-  reading: raɪt ˈnaʊ
-  frequency_level: 3
-  senses:
-    - sense_key: this_moment
-      pos: phrase
-      definitions:
-        en: At exactly this moment.
-        zh: 就在说话的这一刻。
-        vi: Đúng vào thời điểm đang nói.
-      equivalents: {zh: [现在, 此刻], vi: [ngay bây giờ, lúc này]}
-      examples:
-        - en: The doctor is with a patient right now.
-          zh: 医生现在正在给病人看病。
-          vi: Lúc này bác sĩ đang khám cho bệnh nhân.
-  relations:
-    related: [right, now]
 - headword: long ago
   reading: ˌlɔŋ əˈɡoʊ
   frequency_level: 3

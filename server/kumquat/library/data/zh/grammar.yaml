@@ -1706,25 +1706,6 @@
   relations:
     collocation: [越快越好]
     related: [越来越, 更]
-- headword: 是的
-  traditional: 是的
-  reading: shì de
-  sino_vietnamese: thị đích
-  frequency_level: 3
-  senses:
-    - sense_key: confirmation
-      pos: phrase
-      definitions:
-        zh: 回答时表示对方说得没错。
-        vi: Lời đáp xác nhận điều người kia nói là đúng.
-        en: A reply confirming that something is true.
-      equivalents: {vi: [vâng, đúng vậy], en: [yes, that's right]}
-      examples:
-        - zh: 是的，房间是我订的。
-          reading: Shì de, fángjiān shì wǒ dìng de.
-          vi: Vâng, phòng là do tôi đặt.
-          en: Yes, I'm the one who booked the room.
-  relations: {related: [是, 的]}
 - headword: 好的
   traditional: 好的
   reading: hǎo de
@@ -1877,25 +1858,6 @@
           vi: Thôi được, lần này nghe em.
           en: All right, we'll do it your way this time.
   relations: {related: [好, 吧]}
-- headword: 在家
-  traditional: 在家
-  reading: zài jiā
-  sino_vietnamese: tại gia
-  frequency_level: 3
-  senses:
-    - sense_key: at_home
-      pos: phrase
-      definitions:
-        zh: 在自己住的地方，没有出门。
-        vi: Có mặt ở nơi mình sống, không ra ngoài.
-        en: In the place where one lives.
-      equivalents: {vi: [ở nhà], en: [at home]}
-      examples:
-        - zh: 灯亮着，他肯定在家。
-          reading: Dēng liàngzhe, tā kěndìng zài jiā.
-          vi: Đèn đang sáng, chắc chắn anh ấy ở nhà.
-          en: The lights are on, so he must be at home.
-  relations: {related: [在, 家]}
 - headword: 在一起
   traditional: 在一起
   reading: zài yī qǐ

@@ -1688,3 +1688,18 @@
           zh: 别拿自己跟别人比。
           en: Don't compare yourself with others.
   relations: {related: [người, khác]}
+- headword: khác nhau
+  frequency_level: 3
+  senses:
+    - sense_key: differ
+      pos: phrase
+      definitions:
+        vi: Không giống nhau khi đem so sánh.
+        zh: 彼此不一样。
+        en: Unlike one another when compared.
+      equivalents: {zh: [不同, 不一样], en: [different, differ]}
+      examples:
+        - vi: Hai từ này khác nhau ở chỗ nào?
+          zh: 这两个词有什么不同？
+          en: How do these two words differ?
+  relations: {related: [khác, nhau]}

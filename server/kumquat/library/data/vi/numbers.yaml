@@ -731,9 +731,9 @@
         en: Someone's son or daughter.
       equivalents: {zh: [孩子, 子女], en: [child]}
       examples:
-        - vi: Bốn giờ tôi phải đi đón con.
-          zh: 四点我得去接孩子。
-          en: I have to pick up my child at four.
+        - vi: Cưới nhau năm năm họ mới có con.
+          zh: 他们结婚五年才有了孩子。
+          en: They were married for five years before they had a child.
     - sense_key: child_pronoun
       pos: pronoun
       definitions:
@@ -1741,3 +1741,18 @@
           zh: 看里程碑，快到河江了。
           en: Going by the kilometer marker, we're nearly in Ha Giang.
   relations: {related: [cây số]}
+- headword: tiền lẻ
+  frequency_level: 3
+  senses:
+    - sense_key: small_change
+      pos: phrase
+      definitions:
+        vi: Những tờ hoặc đồng tiền có giá trị nhỏ.
+        zh: 面值小的纸币或硬币。
+        en: Bills or coins of low value.
+      equivalents: {zh: [零钱], en: [small change]}
+      examples:
+        - vi: Đi xe buýt thì nên chuẩn bị sẵn tiền lẻ.
+          zh: 坐公交车最好准备好零钱。
+          en: Have some small change ready when you take the bus.
+  relations: {related: [tiền, lẻ]}

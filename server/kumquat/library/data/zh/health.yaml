@@ -1587,7 +1587,7 @@
           en: Close your eyes; I have a surprise for you.
   relations: {related: [眼睛]}
 - headword: 捂住耳朵
-  traditional: 摀住耳朵
+  traditional: 捂住耳朵
   reading: wǔ zhù ěr duo
   sino_vietnamese: ô trụ nhĩ đóa
   frequency_level: 4

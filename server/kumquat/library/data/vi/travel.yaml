@@ -1812,21 +1812,6 @@
           zh: 排了半天队，轮到我时饼卖完了。
           en: I lined up for ages, and when my turn came the cakes were gone.
   relations: {related: [tới]}
-- headword: ra ngoài
-  frequency_level: 3
-  senses:
-    - sense_key: go_outside
-      pos: phrase
-      definitions:
-        vi: Rời khỏi nhà hoặc phòng mình đang ở.
-        zh: 离开所在的房屋或房间。
-        en: To leave the building or room you are in.
-      equivalents: {zh: [出去, 外出], en: [go out, go outside]}
-      examples:
-        - vi: Tôi xin phép ra ngoài nghe điện thoại.
-          zh: 不好意思，我出去接个电话。
-          en: Excuse me while I go outside to take a call.
-  relations: {related: [ra, ngoài]}
 - headword: lối ra
   frequency_level: 3
   senses:
@@ -2292,3 +2277,18 @@
           zh: 大火被迅速扑灭了。
           en: The fire was quickly put out.
   relations: {related: [nhanh]}
+- headword: đi chậm
+  frequency_level: 3
+  senses:
+    - sense_key: go_slowly
+      pos: phrase
+      definitions:
+        vi: Di chuyển với tốc độ thấp.
+        zh: 以较低的速度行进。
+        en: To move at a low speed.
+      equivalents: {zh: [慢行], en: [go slowly, slow down]}
+      examples:
+        - vi: Sương mù dày nên xe nào cũng phải đi chậm.
+          zh: 雾很浓，所有的车都得慢行。
+          en: The fog was so thick that every car had to go slowly.
+  relations: {related: [đi, chậm]}

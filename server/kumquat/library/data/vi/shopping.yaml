@@ -1746,21 +1746,6 @@
           zh: 电影院里很冷，带上外套吧。
           en: It's cold in the theater, so take a jacket.
   relations: {related: [áo]}
-- headword: áo mưa
-  frequency_level: 3
-  senses:
-    - sense_key: raincoat
-      pos: phrase
-      definitions:
-        vi: Áo không thấm nước, mặc ngoài cho khỏi ướt.
-        zh: 穿在外面防止淋湿的不透水衣物。
-        en: A waterproof garment worn to stay dry.
-      equivalents: {zh: [雨衣], en: [raincoat, poncho]}
-      examples:
-        - vi: Trong cốp xe tôi lúc nào cũng có sẵn áo mưa.
-          zh: 我的车座箱里总备着雨衣。
-          en: I always keep a raincoat under my scooter seat.
-  relations: {related: [áo, mưa]}
 - headword: quần đùi
   frequency_level: 4
   senses:

@@ -687,10 +687,10 @@
         en: To request information from someone.
       equivalents: {vi: [hỏi], en: [ask]}
       examples:
-        - zh: 有不懂的地方随时问我。
-          reading: Yǒu bù dǒng de dìfang suíshí wèn wǒ.
-          vi: Có chỗ nào không hiểu cứ hỏi tôi bất cứ lúc nào.
-          en: Ask me anytime if there's something you don't understand.
+        - zh: 别问我，我也是刚来的。
+          reading: Bié wèn wǒ, wǒ yě shì gāng lái de.
+          vi: Đừng hỏi tôi, tôi cũng vừa mới tới.
+          en: Don't ask me. I just got here too.
         - zh: 房东问我们还要不要续租。
           reading: Fángdōng wèn wǒmen hái yào bu yào xùzū.
           vi: Chủ nhà hỏi chúng tôi có thuê tiếp không.

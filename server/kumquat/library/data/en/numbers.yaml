@@ -183,9 +183,9 @@
         - en: I feel best after eight hours of sleep.
           zh: 睡够八个小时，我的状态最好。
           vi: Ngủ đủ tám tiếng là tôi thấy khỏe nhất.
-        - en: Eight is a lucky number in China.
-          zh: 在中国，八是个吉利的数字。
-          vi: Ở Trung Quốc, tám là con số may mắn.
+        - en: Did you know that an octopus has eight arms?
+          zh: 你知道章鱼有八条腕吗？
+          vi: Bạn có biết bạch tuộc có tám xúc tu không?
   relations:
     related: [eighteen, eighty]
 - headword: nine

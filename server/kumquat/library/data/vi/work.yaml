@@ -23,9 +23,9 @@
         en: A regular position that earns you money.
       equivalents: {zh: [工作], en: [job]}
       examples:
-        - vi: Nhà máy đóng cửa, hàng trăm người mất việc.
-          zh: 工厂倒闭，几百人丢了工作。
-          en: The factory closed and hundreds of people lost their jobs.
+        - vi: Chưa tốt nghiệp mà em gái tôi đã có việc rồi.
+          zh: 我妹妹还没毕业就已经有工作了。
+          en: My sister hasn't even graduated and she already has a job.
     - sense_key: matter
       pos: noun
       definitions:

@@ -865,9 +865,9 @@
         - vi: Tôi bị mất vé gửi xe, giờ phải làm sao?
           zh: 我把存车票丢了，现在该怎么办？
           en: I've lost my parking ticket; what do I do now?
-        - vi: Nhà máy đóng cửa, hàng trăm người mất việc.
-          zh: 工厂倒闭，几百人失去了工作。
-          en: The factory closed and hundreds of people lost their jobs.
+        - vi: Điện thoại hỏng, bao nhiêu ảnh của con mất hết.
+          zh: 手机坏了，孩子的那么多照片全丢了。
+          en: My phone died and I lost all those photos of my child.
     - sense_key: take_time_or_money
       pos: verb
       definitions:
@@ -2387,3 +2387,29 @@
           zh: 光背公式却不理解也没有用。
           en: It's useless to memorize formulas without understanding them.
   relations: {related: [học, thuộc]}
+- headword: quay lại
+  frequency_level: 3
+  senses:
+    - sense_key: come_back
+      pos: phrase
+      definitions:
+        vi: Trở về nơi mình đã rời đi.
+        zh: 回到已经离开的地方。
+        en: To return to a place you have left.
+      equivalents: {zh: [回来, 返回], en: [come back, go back]}
+      examples:
+        - vi: Nhất định tôi sẽ quay lại Ninh Bình vào mùa lúa.
+          zh: 稻子成熟的季节，我一定会再回宁平。
+          en: I'll definitely come back to Ninh Binh in the rice season.
+    - sense_key: turn_around
+      pos: phrase
+      definitions:
+        vi: Xoay đầu hoặc người về phía sau.
+        zh: 把头或身体转向后面。
+        en: To move your head or body to face behind you.
+      equivalents: {zh: [回头, 转身], en: [turn around]}
+      examples:
+        - vi: Tôi gọi “Linh ơi” thì cả ba cô cùng quay lại.
+          zh: 我喊了一声“阿玲”，三个姑娘一起回了头。
+          en: I called out “Linh!” and all three women turned around.
+  relations: {related: [quay, lại, về]}

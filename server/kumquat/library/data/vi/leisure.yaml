@@ -617,9 +617,9 @@
         en: (Southern) To grab something quickly as it flies or falls.
       equivalents: {zh: [接住], en: [catch]}
       examples:
-        - vi: Cái ly rớt mà ảnh chụp kịp.
-          zh: 杯子掉下来，他及时接住了。
-          en: The glass fell, but he caught it in time.
+        - vi: Ba thảy chìa khóa xuống, con chụp nha!
+          zh: 爸爸把钥匙扔下去，你接住啊！
+          en: I'm tossing the keys down, so catch them!
   relations:
     collocation: [chụp ảnh]
     related: [ảnh, máy ảnh, quay]
@@ -1373,7 +1373,7 @@
       equivalents: {zh: [唱卡拉OK], en: [sing karaoke]}
       examples:
         - vi: Nhà đối diện hát karaoke từ trưa đến giờ chưa nghỉ.
-          zh: 对门从中午起就开着点歌机唱，到现在还没停。
+          zh: 对门从中午起就在唱卡拉OK，到现在还没停。
           en: The people across the way have been singing karaoke nonstop since noon.
   relations: {related: [hát]}
 - headword: lời bài hát

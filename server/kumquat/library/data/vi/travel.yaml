@@ -31,9 +31,9 @@
         en: A motor vehicle that usually has four wheels.
       equivalents: {zh: [汽车], en: [car, automobile]}
       examples:
-        - vi: Ngõ hẹp lắm, ô tô không vào được đâu.
-          zh: 巷子很窄，汽车开不进去。
-          en: The lane is too narrow for a car to get in.
+        - vi: Có ô tô rồi, anh ấy lại đau đầu tìm chỗ đỗ.
+          zh: 有了汽车，他又为找停车位头疼。
+          en: Now that he has a car, finding parking is his new headache.
   relations:
     collocation: [ô tô điện]
     related: [xe, taxi]

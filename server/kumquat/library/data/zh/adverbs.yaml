@@ -611,7 +611,7 @@
 - headword: 比较
   traditional: 比較
   reading: bǐ jiào
-  sino_vietnamese: tỉ giảo
+  sino_vietnamese: tỷ giảo
   frequency_level: 2
   senses:
     - sense_key: relatively

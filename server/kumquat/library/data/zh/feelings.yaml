@@ -1970,7 +1970,7 @@
 - headword: 记住
   traditional: 記住
   reading: jì zhù
-  sino_vietnamese: ký trụ
+  sino_vietnamese: ký trú
   frequency_level: 3
   senses:
     - sense_key: keep_in_mind

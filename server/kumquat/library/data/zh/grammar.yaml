@@ -1374,7 +1374,7 @@
 - headword: 比
   traditional: 比
   reading: bǐ
-  sino_vietnamese: tỉ
+  sino_vietnamese: tỷ
   frequency_level: 1
   senses:
     - sense_key: than
@@ -2032,7 +2032,7 @@
 - headword: 比如说
   traditional: 比如說
   reading: bǐ rú shuō
-  sino_vietnamese: tỉ như thuyết
+  sino_vietnamese: tỷ như thuyết
   frequency_level: 3
   senses:
     - sense_key: for_example

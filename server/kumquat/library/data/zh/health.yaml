@@ -1589,7 +1589,7 @@
 - headword: 捂住耳朵
   traditional: 捂住耳朵
   reading: wǔ zhù ěr duo
-  sino_vietnamese: ô trụ nhĩ đóa
+  sino_vietnamese: ô trú nhĩ đóa
   frequency_level: 4
   senses:
     - sense_key: cover_ears

@@ -1219,10 +1219,10 @@
         en: A small hopping animal with long ears and a short tail.
       equivalents: {vi: [thỏ], en: [rabbit]}
       examples:
-        - zh: 笼子没关好，兔子跑了。
-          reading: Lóngzi méi guānhǎo, tùzi pǎo le.
-          vi: Chuồng đóng không kỹ, con thỏ chạy mất rồi.
-          en: The cage wasn't shut properly and the rabbit got out.
+        - zh: 兔子的牙会一直长，得多吃干草。
+          reading: Tùzi de yá huì yīzhí zhǎng, děi duō chī gāncǎo.
+          vi: Răng thỏ cứ dài ra mãi nên phải ăn nhiều cỏ khô.
+          en: A rabbit's teeth never stop growing, so it needs plenty of hay.
   relations:
     collocation: [小兔子]
     related: [动物, 耳朵]

@@ -1617,7 +1617,7 @@
 - headword: 卡车司机
   traditional: 卡車司機
   reading: kǎ chē sī jī
-  sino_vietnamese: ca xa tư cơ
+  sino_vietnamese: tạp xa tư cơ
   frequency_level: 4
   senses:
     - sense_key: truck_driver
@@ -2104,7 +2104,7 @@
 - headword: 抓住机会
   traditional: 抓住機會
   reading: zhuā zhù jī huì
-  sino_vietnamese: trảo trụ cơ hội
+  sino_vietnamese: trảo trú cơ hội
   frequency_level: 4
   senses:
     - sense_key: seize_chance

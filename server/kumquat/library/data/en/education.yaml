@@ -104,6 +104,17 @@
         - en: We always fly economy class.
           zh: 我们总是坐经济舱。
           vi: Chúng tôi luôn bay hạng phổ thông.
+    - sense_key: social_rank
+      pos: noun
+      definitions:
+        en: A group of people in society with a similar income and position.
+        zh: 社会上收入和地位相近的一群人。
+        vi: Nhóm người có thu nhập và địa vị tương tự nhau trong xã hội.
+      equivalents: {zh: [阶层, 阶级], vi: [tầng lớp, giai cấp]}
+      examples:
+        - en: Even the middle class can't afford homes here.
+          zh: 这里的房子连中产阶层都买不起。
+          vi: Nhà ở đây đến tầng lớp trung lưu cũng không mua nổi.
   relations:
     collocation: [take a class, skip class]
     synonym: [lesson]
@@ -169,7 +180,7 @@
       examples:
         - en: Losing all my photos was a painful lesson.
           zh: 照片全丢了，这是个惨痛的教训。
-          vi: Mất hết ảnh là một bài học đau đớn với tôi.
+          vi: Lần mất hết ảnh ấy là một bài học nhớ đời với tôi.
   relations:
     collocation: [driving lesson]
     synonym: [class]
@@ -200,6 +211,17 @@
         - en: For the main course, I'll have the fish.
           zh: 主菜我要鱼。
           vi: Món chính thì tôi chọn cá.
+    - sense_key: sports_ground
+      pos: noun
+      definitions:
+        en: An area of land or water used for golf or a race.
+        zh: 打高尔夫球或进行竞速比赛的场地。
+        vi: Khu vực dùng để chơi gôn hoặc tổ chức cuộc đua.
+      equivalents: {zh: [球场, 赛道], vi: [sân, đường đua]}
+      examples:
+        - en: The resort has its own golf course.
+          zh: 这个度假村有自己的高尔夫球场。
+          vi: Khu nghỉ dưỡng này có sân gôn riêng.
     - sense_key: route
       pos: noun
       definitions:
@@ -269,6 +291,17 @@
         - en: Test the brakes before you ride off.
           zh: 骑走之前先试试刹车。
           vi: Thử phanh trước rồi hãy đạp đi.
+    - sense_key: assess_knowledge
+      pos: verb
+      definitions:
+        en: To ask someone questions to find out how much they know.
+        zh: 通过提问了解别人掌握了多少知识。
+        vi: Đặt câu hỏi để biết ai đó nắm kiến thức đến đâu.
+      equivalents: {zh: [考, 测验], vi: [kiểm tra]}
+      examples:
+        - en: Can you test me on this week's vocabulary?
+          zh: 你能考考我这周的单词吗？
+          vi: Cậu kiểm tra từ vựng tuần này giúp tớ được không?
   relations:
     collocation: [take a test]
     synonym: [exam]
@@ -349,7 +382,7 @@
         vi: Điều nói hay viết ra để được trả lời.
       equivalents: {zh: [问题, 题], vi: [câu hỏi]}
       examples:
-        - en: That's a good question, let me think.
+        - en: That's a good question. Let me think.
           zh: 这个问题问得好，让我想想。
           vi: Câu hỏi hay đấy, để tôi nghĩ xem.
         - en: I ran out of time on the last two questions.
@@ -399,6 +432,17 @@
         - en: We asked the driver to slow down.
           zh: 我们请司机开慢一点儿。
           vi: Chúng tôi nhờ tài xế chạy chậm lại.
+    - sense_key: invite
+      pos: verb
+      definitions:
+        en: To invite someone to go somewhere or come to an event.
+        zh: 请别人一起去某处或来参加活动。
+        vi: Ngỏ lời muốn ai cùng đi đâu hoặc đến dự một dịp nào đó.
+      equivalents: {zh: [邀请, 约], vi: [mời, rủ]}
+      examples:
+        - en: Our new neighbors have asked us to dinner.
+          zh: 新邻居邀请我们去吃晚饭。
+          vi: Hàng xóm mới mời nhà mình sang ăn tối.
   relations:
     collocation: [ask a question, ask for, ask around]
     antonym: [answer]
@@ -495,6 +539,17 @@
         - en: A red flag means no swimming.
           zh: 红旗表示禁止游泳。
           vi: Cờ đỏ có nghĩa là cấm bơi.
+    - sense_key: refer_to
+      pos: verb
+      definitions:
+        en: To have a certain person, thing or idea in mind when you speak.
+        zh: 说话时心里所指的是某个人、某样东西或某个意思。
+        vi: Muốn nhắc đến một người, một vật hay một ý nào đó khi nói.
+      equivalents: {zh: [指, 是说], vi: [muốn nói, ý là]}
+      examples:
+        - en: Do you mean the tall guy by the door?
+          zh: 你是说门口那个高个子吗？
+          vi: Ý bạn là cái anh cao cao đứng cạnh cửa à?
     - sense_key: intend
       pos: verb
       definitions:
@@ -577,7 +632,18 @@
           vi: Từ này phát âm thế nào?
         - en: Describe your hometown in fifty words.
           zh: 用五十个词描述你的家乡。
-          vi: Hãy tả quê em trong năm mươi từ.
+          vi: Hãy tả quê em bằng năm mươi từ.
+    - sense_key: brief_talk
+      pos: noun
+      definitions:
+        en: A short talk with someone, or a short remark.
+        zh: 简短的交谈或几句话。
+        vi: Cuộc trao đổi ngắn hoặc đôi ba câu nói.
+      equivalents: {zh: [话, 几句话], vi: [lời, vài lời]}
+      examples:
+        - en: Could I have a word with you after class?
+          zh: 下课后我能跟你说几句话吗？
+          vi: Hết giờ học mình nói với bạn vài lời được không?
     - sense_key: promise
       pos: noun
       definitions:
@@ -741,6 +807,17 @@
         - en: A Chinese friend showed me how to make dumplings.
           zh: 一位中国朋友教我包饺子。
           vi: Một người bạn Trung Quốc chỉ tôi cách gói sủi cảo.
+    - sense_key: people
+      pos: noun
+      definitions:
+        en: The people of China as a group, usually after "the".
+        zh: 对中国人民的总称，前面通常加 the。
+        vi: Cách gọi chung người dân Trung Quốc, thường đứng sau "the".
+      equivalents: {zh: [中国人], vi: [người Trung Quốc]}
+      examples:
+        - en: The Chinese invented paper about two thousand years ago.
+          zh: 中国人大约在两千年前发明了纸。
+          vi: Người Trung Quốc phát minh ra giấy cách đây khoảng hai nghìn năm.
   relations:
     collocation: [Chinese character]
     related: [China, language]
@@ -770,6 +847,17 @@
         - en: Many Vietnamese families live in this neighborhood.
           zh: 这一带住着很多越南家庭。
           vi: Khu này có nhiều gia đình Việt Nam sinh sống.
+    - sense_key: people
+      pos: noun
+      definitions:
+        en: The people of Vietnam as a group.
+        zh: 对越南人民的总称。
+        vi: Cách gọi chung người dân Việt Nam.
+      equivalents: {zh: [越南人], vi: [người Việt, người Việt Nam]}
+      examples:
+        - en: For most Vietnamese, Tet means going home.
+          zh: 对大多数越南人来说，过年就意味着回家。
+          vi: Với phần lớn người Việt, Tết là dịp về nhà.
   relations:
     collocation: [speak Vietnamese]
     related: [Vietnam, language]
@@ -850,7 +938,7 @@
         vi: Trường hợp cụ thể nêu ra để minh họa.
       equivalents: {zh: [例子], vi: [ví dụ]}
       examples:
-        - en: I'm not sure I follow, can you give an example?
+        - en: I'm not sure I follow. Can you give an example?
           zh: 我没太听懂，你能举个例子吗？
           vi: Tôi chưa hiểu lắm, bạn cho một ví dụ được không?
     - sense_key: role_model
@@ -998,6 +1086,28 @@
         - en: I can't sing the high notes.
           zh: 高音我唱不上去。
           vi: Tôi không hát được các nốt cao.
+    - sense_key: take_notice
+      pos: verb
+      definitions:
+        en: To pay attention to a fact and remember it.
+        zh: 留心某个情况并记住。
+        vi: Để tâm đến một thông tin và ghi nhớ.
+      equivalents: {zh: [注意, 留意], vi: [lưu ý, chú ý]}
+      examples:
+        - en: Please note that the pool is closed on Mondays.
+          zh: 请注意，游泳池每周一不开放。
+          vi: Xin lưu ý, bể bơi đóng cửa vào thứ Hai hằng tuần.
+    - sense_key: banknote
+      pos: noun
+      definitions:
+        en: (British) A piece of paper money.
+        zh: （英式）纸做的钱。
+        vi: (Anh) Tiền được in trên giấy.
+      equivalents: {zh: [纸币, 钞票], vi: [tờ tiền, tiền giấy]}
+      examples:
+        - en: Can you change a twenty-pound note?
+          zh: 二十英镑的纸币你能换开吗？
+          vi: Anh đổi giúp tôi tờ hai mươi bảng ra tiền lẻ được không?
   relations:
     collocation: [take notes]
     related: [write, message]
@@ -1368,7 +1478,7 @@
       equivalents: {zh: [规则, 规定], vi: [quy tắc, quy định, luật]}
       examples:
         - en: Touching the net is against the rules.
-          zh: 触网是违反规则的。
+          zh: 触网算犯规。
           vi: Chạm lưới là phạm luật.
     - sense_key: govern
       pos: verb
@@ -1537,7 +1647,7 @@
       definitions:
         en: A series of lessons that you follow on the internet.
         zh: 通过互联网学习的一系列课。
-        vi: Loạt bài học theo qua internet.
+        vi: Loạt bài học được dạy qua internet.
       equivalents: {zh: [网课, 在线课程], vi: [khóa học trực tuyến]}
       examples:
         - en: She learned accounting through an online course.
@@ -1618,7 +1728,7 @@
         en: Worse at something because you have not done it lately.
         zh: 因为很久没做而不再熟练。
         vi: Không còn thạo vì đã lâu không làm.
-      equivalents: {zh: [生疏], vi: [lâu không tập, xuống tay]}
+      equivalents: {zh: [生疏], vi: [lâu không tập, lụt nghề]}
       examples:
         - en: I can play the violin, but I'm out of practice.
           zh: 我会拉小提琴，不过已经生疏了。
@@ -1685,7 +1795,7 @@
       equivalents: {zh: [要, 请求], vi: [xin, yêu cầu]}
       examples:
         - en: Don't be afraid to ask for help.
-          zh: 别害怕请求帮助。
+          zh: 别不敢开口请人帮忙。
           vi: Đừng ngại nhờ người khác giúp.
   relations: {related: [ask]}
 - headword: ask around
@@ -1759,7 +1869,7 @@
     - sense_key: mutual_understanding
       pos: phrase
       definitions:
-        en: To each know what the other means or feels.
+        en: Of two people, to know what the other means or feels.
         zh: 双方都明白对方的意思或感受。
         vi: Bên này biết được ý và tâm trạng của bên kia.
       equivalents: {zh: [互相理解], vi: [hiểu nhau]}
@@ -1830,7 +1940,7 @@
       examples:
         - en: What do you mean, the tickets are gone?
           zh: 票没了？你这是什么意思？
-          vi: Vé mất rồi à, ý bạn là sao?
+          vi: Ý bạn là sao, hết vé rồi á?
   relations: {related: [what, mean]}
 - headword: double meaning
   reading: ˈdʌbəl ˈminɪŋ
@@ -2049,7 +2159,7 @@
       examples:
         - en: Watch my mouth and repeat after me.
           zh: 看着我的口型，跟我读。
-          vi: Hãy nhìn miệng cô và nhắc lại theo cô.
+          vi: Các em nhìn khẩu hình rồi nhắc lại theo cô nhé.
   relations: {related: [repeat]}
 - headword: explain in detail
   reading: ɪkˈspleɪn ɪn ˈditeɪl
@@ -2127,7 +2237,7 @@
         vi: Giở tờ sách để xem mặt tiếp theo.
       equivalents: {zh: [翻页], vi: [lật trang]}
       examples:
-        - en: Don't turn the page yet, I'm still reading.
+        - en: Don't turn the page yet. I'm still reading.
           zh: 先别翻页，我还没看完。
           vi: Khoan lật trang, mình chưa đọc xong.
   relations: {related: [turn, page]}
@@ -2139,7 +2249,7 @@
       pos: phrase
       definitions:
         en: To write down the main points as you listen or read.
-        zh: 边听边看，把要点写下来。
+        zh: 在听讲或阅读时把要点写下来。
         vi: Viết lại ý chính trong lúc nghe hay đọc.
       equivalents: {zh: [记笔记], vi: [ghi chép]}
       examples:
@@ -2161,7 +2271,7 @@
       examples:
         - en: A great teacher made chemistry my favorite subject.
           zh: 一位好老师让化学成了我最喜欢的科目。
-          vi: Nhờ một người thầy giỏi mà hóa thành môn học yêu thích của tôi.
+          vi: Nhờ một người thầy giỏi mà hóa học trở thành môn học yêu thích của tôi.
   relations: {related: [favorite, subject]}
 - headword: math problem
   reading: ˈmæθ ˌprɑbləm
@@ -2353,7 +2463,7 @@
       examples:
         - en: I have a hard time remembering names.
           zh: 我记人名很费劲。
-          vi: Tôi rất khó nhớ tên người.
+          vi: Tôi thấy nhớ tên người khác khó lắm.
   relations: {related: [hard, time]}
 - headword: good idea
   reading: ɡʊd aɪˈdiə
@@ -2369,7 +2479,7 @@
       examples:
         - en: A picnic sounds like a good idea.
           zh: 去野餐听起来是个好主意。
-          vi: Đi dã ngoại nghe là ý hay đấy.
+          vi: Đi dã ngoại à, ý hay đấy.
   relations: {related: [good, idea]}
 - headword: no idea
   reading: ˈnoʊ aɪˈdiə
@@ -2401,7 +2511,7 @@
       examples:
         - en: Let's make a list of what to pack.
           zh: 我们把要带的东西列个清单吧。
-          vi: Mình lập danh sách những thứ cần mang đi.
+          vi: Mình lập danh sách những thứ cần mang theo nhé.
   relations: {related: [make, list]}
 - headword: follow the rules
   reading: ˈfɑloʊ ðə ˈrulz

@@ -32,7 +32,7 @@
       definitions:
         en: The place where you do your job.
         zh: 一个人上班的地方。
-        vi: Nơi một người đến để làm nghề của mình.
+        vi: Nơi một người đến làm việc hằng ngày.
       equivalents: {zh: [单位, 公司], vi: [chỗ làm, cơ quan]}
       examples:
         - en: I left my umbrella at work.
@@ -123,7 +123,7 @@
       examples:
         - en: The air conditioning in our office is freezing.
           zh: 我们办公室的空调冷得要命。
-          vi: Điều hòa ở văn phòng tôi lạnh cóng.
+          vi: Điều hòa ở văn phòng tôi lạnh buốt.
     - sense_key: service_point
       pos: noun
       definitions:
@@ -194,6 +194,17 @@
         - en: The bank lends money to small businesses.
           zh: 这家银行向小企业发放贷款。
           vi: Ngân hàng này cho các doanh nghiệp nhỏ vay vốn.
+    - sense_key: work_duties
+      pos: noun
+      definitions:
+        en: The things you do for your job, especially when you travel for it.
+        zh: 因工作而要办的事，多指需要外出办理的。
+        vi: Việc phải làm cho cơ quan, nhất là khi phải đi xa.
+      equivalents: {zh: [公事, 公务], vi: [công tác, công việc]}
+      examples:
+        - en: My wife is in Shanghai on business this week.
+          zh: 我太太这周在上海出差。
+          vi: Tuần này vợ tôi đi công tác ở Thượng Hải.
     - sense_key: personal_concern
       pos: noun
       definitions:
@@ -367,7 +378,7 @@
         vi: Dịp mọi người tập trung lại để bàn bạc hoặc quyết định công việc.
       equivalents: {zh: [会议, 会], vi: [cuộc họp]}
       examples:
-        - en: She's in a meeting, can I take a message?
+        - en: She's in a meeting. Can I take a message?
           zh: 她正在开会，需要我转告吗？
           vi: Chị ấy đang họp, anh có nhắn gì không ạ?
     - sense_key: encounter
@@ -375,7 +386,7 @@
       definitions:
         en: An occasion when two people see each other and talk.
         zh: 两个人碰到一起并交谈的一次经历。
-        vi: Dịp hai người thấy nhau và trò chuyện.
+        vi: Dịp hai người gặp nhau và trò chuyện.
       equivalents: {zh: [见面, 相遇], vi: [cuộc gặp, lần gặp]}
       examples:
         - en: At our first meeting, I thought he was rude.
@@ -529,7 +540,7 @@
       equivalents: {zh: [做, 烹制], vi: [chế biến]}
       examples:
         - en: The chef prepares the duck right at your table.
-          zh: 厨师就在你的桌边烹制鸭子。
+          zh: 鸭子由厨师在客人桌边现场烹制。
           vi: Đầu bếp chế biến món vịt ngay tại bàn của khách.
   relations:
     collocation: [prepare for]
@@ -604,7 +615,7 @@
       pos: noun
       definitions:
         en: How likely it is that something will happen.
-        zh: 某事会发生的把握有多大。
+        zh: 某事有多大可能会发生。
         vi: Mức độ mà một việc có thể xảy ra.
       equivalents: {zh: [可能性, 概率], vi: [khả năng]}
       examples:
@@ -770,7 +781,7 @@
       examples:
         - en: I phoned the airline about my lost bag.
           zh: 我给航空公司打电话询问丢失的行李。
-          vi: Tôi đã gọi điện cho hãng bay về chiếc túi bị thất lạc.
+          vi: Tôi đã gọi điện cho hãng bay để hỏi về chiếc túi bị thất lạc.
   relations:
     collocation: [phone number, cell phone, phone call]
     related: [call, message]
@@ -813,7 +824,7 @@
       examples:
         - en: Somebody call an ambulance!
           zh: 快叫救护车！
-          vi: Ai đó gọi xe cấp cứu đi!
+          vi: Ai gọi xe cấp cứu giúp với!
     - sense_key: shout
       pos: verb
       definitions:
@@ -834,7 +845,7 @@
       equivalents: {zh: [电话, 通话], vi: [cuộc gọi]}
       examples:
         - en: I have six missed calls from Mom.
-          zh: 我有六个妈妈的未接电话。
+          zh: 我有六个未接电话，都是妈妈打来的。
           vi: Tôi có sáu cuộc gọi nhỡ của mẹ.
   relations:
     collocation: [call back, phone call, video call, call the police]
@@ -894,7 +905,7 @@
     - sense_key: send_mail
       pos: verb
       definitions:
-        en: To send a message or a file in this way.
+        en: To send someone a written message or a file over the internet.
         zh: 用电子邮件发送消息或文件。
         vi: Chuyển lời nhắn hay tệp bằng thư điện tử.
       equivalents: {zh: [发邮件], vi: [gửi email]}
@@ -920,6 +931,17 @@
         - en: He read my message but didn't reply.
           zh: 他看了我的消息，却没有回复。
           vi: Anh ấy đọc tin nhắn của tôi rồi mà không trả lời.
+    - sense_key: send_text
+      pos: verb
+      definitions:
+        en: To send someone a short text from a phone or a computer.
+        zh: 用手机或电脑给别人发简短的文字。
+        vi: Gửi vài dòng cho ai bằng điện thoại hay máy tính.
+      equivalents: {zh: [发消息, 发信息], vi: [nhắn tin]}
+      examples:
+        - en: Message me when you land.
+          zh: 落地以后给我发个消息。
+          vi: Hạ cánh thì nhắn tin cho mình nhé.
     - sense_key: main_idea
       pos: noun
       definitions:
@@ -1118,6 +1140,17 @@
         - en: Record yourself speaking and listen for mistakes.
           zh: 把自己说的话录下来，听听哪里有错。
           vi: Hãy tự ghi âm lúc mình nói rồi nghe lại để tìm lỗi.
+    - sense_key: write_down
+      pos: verb
+      definitions:
+        en: To write down facts or numbers so that they can be checked later.
+        zh: 把事实或数字写下来，供以后查看。
+        vi: Viết lại sự việc hay số liệu để sau này tra cứu.
+      equivalents: {zh: [记录, 记下], vi: [ghi lại, ghi chép]}
+      examples:
+        - en: The nurse records his temperature every four hours.
+          zh: 护士每四个小时记录一次他的体温。
+          vi: Cứ bốn tiếng y tá lại ghi nhiệt độ của anh ấy một lần.
     - sense_key: stored_information
       pos: noun
       reading: ˈrɛkɚd
@@ -1219,6 +1252,17 @@
         - en: Hold on, I'll check my calendar.
           zh: 稍等，我查一下日程。
           vi: Đợi chút, để tôi xem lịch đã.
+    - sense_key: mark_box
+      pos: verb
+      definitions:
+        en: To put a small mark next to something to choose it or show that it is done.
+        zh: 在某一项旁边做记号，表示选中或已完成。
+        vi: Ghi một dấu nhỏ cạnh một mục để chọn hoặc cho biết đã làm xong.
+      equivalents: {zh: [打钩, 勾选], vi: [đánh dấu, tích]}
+      examples:
+        - en: Check this box if you need a vegetarian meal.
+          zh: 如果需要素食，请在这个方框里打钩。
+          vi: Nếu cần suất ăn chay, hãy đánh dấu vào ô này.
     - sense_key: restaurant_bill
       pos: noun
       definitions:
@@ -1305,10 +1349,10 @@
         en: To tell the people in charge about a problem or a crime.
         zh: 把问题或违法的事告诉负责的人。
         vi: Cho người có trách nhiệm biết về một sự cố hay vụ phạm pháp.
-      equivalents: {zh: [报告, 举报], vi: [báo, trình báo]}
+      equivalents: {zh: [报告, 反映, 举报], vi: [báo, trình báo]}
       examples:
         - en: Did you report the leak to the landlord?
-          zh: 漏水的事你报告房东了吗？
+          zh: 漏水的事你跟房东反映了吗？
           vi: Cậu báo cho chủ nhà vụ rò nước chưa?
     - sense_key: give_news
       pos: verb
@@ -1348,7 +1392,7 @@
       equivalents: {zh: [课题, 专题作业], vi: [bài tập lớn, đề tài]}
       examples:
         - en: For our science project, we built a model volcano.
-          zh: 我们为科学课题做了一个火山模型。
+          zh: 科学课的专题作业，我们做的是一个火山模型。
           vi: Bọn em làm mô hình núi lửa cho đề tài khoa học.
   relations:
     collocation: [project manager]
@@ -1462,7 +1506,7 @@
       definitions:
         en: Finished and able to be used or eaten.
         zh: 已经完成，可以使用或食用的。
-        vi: Đã làm hoàn tất, có thể dùng hoặc ăn được.
+        vi: Đã hoàn tất, có thể dùng hoặc ăn được.
       equivalents: {zh: [好, 做好], vi: [xong]}
       examples:
         - en: When will my new glasses be ready?
@@ -1865,7 +1909,7 @@
       definitions:
         en: To pick one thing after considering several.
         zh: 考虑几个选项之后确定一个。
-        vi: Lấy một phương án sau khi cân nhắc nhiều phương án.
+        vi: Chọn lấy một trong nhiều phương án sau khi cân nhắc.
       equivalents: {zh: [选定, 定下], vi: [chọn, chốt]}
       examples:
         - en: They still can't decide on a name for the baby.
@@ -1971,7 +2015,7 @@
       equivalents: {zh: [加入, 参与], vi: [tham gia, hòa theo]}
       examples:
         - en: One fan began to sing, and the whole stadium joined in.
-          zh: 一个球迷唱了起来，全场都跟着加入。
+          zh: 一个球迷起了个头，全场都跟着唱了起来。
           vi: Một cổ động viên cất tiếng hát, rồi cả sân hòa theo.
   relations:
     related: [join, in]
@@ -2278,7 +2322,7 @@
       examples:
         - en: My earphones went through the washing machine.
           zh: 我的耳机被放进洗衣机里洗了。
-          vi: Tai nghe của tôi bị quay trong máy giặt mất rồi.
+          vi: Tôi lỡ cho cả tai nghe vào máy giặt mất rồi.
   relations:
     related: [wash, machine]
 - headword: double-check
@@ -2345,7 +2389,7 @@
       equivalents: {zh: [团队成员, 队员], vi: [thành viên nhóm]}
       examples:
         - en: Everyone, please welcome our newest team member.
-          zh: 请大家欢迎我们的新团队成员。
+          zh: 请大家欢迎我们团队的新成员。
           vi: Mọi người cùng chào đón thành viên mới của nhóm nào.
   relations:
     related: [team]

@@ -90,7 +90,7 @@
       equivalents: {zh: [训练, 培训], vi: [tập luyện, đào tạo]}
       examples:
         - en: She's training for a marathon.
-          zh: 她正在为马拉松训练。
+          zh: 她正在训练，准备跑马拉松。
           vi: Cô ấy đang tập luyện để chạy marathon.
   relations:
     collocation: [train station]
@@ -260,6 +260,17 @@
         - en: The nearest gas station is ten miles from here.
           zh: 最近的加油站离这儿十英里。
           vi: Trạm xăng gần nhất cách đây mười dặm.
+    - sense_key: broadcaster
+      pos: noun
+      definitions:
+        en: A company that sends out radio or television programs.
+        zh: 播出广播或电视节目的机构。
+        vi: Cơ quan phát các chương trình phát thanh hay truyền hình.
+      equivalents: {zh: [电台, 电视台], vi: [đài, kênh]}
+      examples:
+        - en: This station plays old love songs all night.
+          zh: 这个电台整晚都在放老情歌。
+          vi: Đài này phát tình ca xưa suốt đêm.
   relations:
     collocation: [train station]
     related: [stop, airport]
@@ -542,6 +553,17 @@
         - en: The coast is a three-hour drive from here.
           zh: 从这里到海边有三个小时车程。
           vi: Từ đây ra biển mất ba tiếng lái xe.
+    - sense_key: cause_state
+      pos: verb
+      definitions:
+        en: To push someone into a bad state of mind.
+        zh: 使某人陷入难以忍受的情绪。
+        vi: Đẩy ai vào một tâm trạng khó chịu.
+      equivalents: {zh: [逼, 使], vi: [khiến, làm cho]}
+      examples:
+        - en: That dripping faucet is driving me crazy.
+          zh: 那个水龙头一直滴水，快把我逼疯了。
+          vi: Cái vòi nước cứ nhỏ giọt làm tôi phát điên.
   relations:
     collocation: [drive a car]
     related: [driver, ride]
@@ -582,6 +604,17 @@
         - en: Do you need a ride home?
           zh: 你要搭车回家吗？
           vi: Bạn có cần đi nhờ xe về nhà không?
+    - sense_key: amusement
+      pos: noun
+      definitions:
+        en: A large machine at a fair or a park that moves people around for fun.
+        zh: 游乐场里供人乘坐玩耍的大型设备。
+        vi: Thiết bị lớn ở khu vui chơi mà người ta ngồi lên để giải trí.
+      equivalents: {zh: [游乐项目], vi: [trò chơi]}
+      examples:
+        - en: You're not tall enough for this ride yet.
+          zh: 你的个子还不够高，不能玩这个项目。
+          vi: Con chưa đủ cao để chơi trò này đâu.
   relations:
     collocation: [ride a bike]
     related: [drive, horse]
@@ -670,6 +703,17 @@
         - en: Please return the car with a full tank.
           zh: 还车时请加满油。
           vi: Vui lòng đổ đầy xăng khi trả xe.
+    - sense_key: arrival_back
+      pos: noun
+      definitions:
+        en: The act of going or coming back to a place.
+        zh: 回到原来的地方这件事。
+        vi: Việc đến lại nơi mình đã rời đi.
+      equivalents: {zh: [返回, 归来], vi: [sự trở về, lượt về]}
+      examples:
+        - en: The storm delayed our return by two days.
+          zh: 因为暴风雨，我们晚了两天才返回。
+          vi: Cơn bão làm chuyến về của chúng tôi chậm mất hai ngày.
   relations:
     collocation: [return home]
     synonym: [come back, give back]
@@ -692,6 +736,17 @@
         - en: My watch has stopped again.
           zh: 我的手表又停了。
           vi: Đồng hồ của tôi lại ngừng chạy rồi.
+    - sense_key: quit_activity
+      pos: verb
+      definitions:
+        en: To no longer do something that you were doing.
+        zh: 不再继续做原来在做的事。
+        vi: Không tiếp tục làm việc mình đang làm nữa.
+      equivalents: {zh: [停止, 不再], vi: [ngừng, thôi]}
+      examples:
+        - en: The baby stopped crying as soon as I picked her up.
+          zh: 我一抱起宝宝，她就不哭了。
+          vi: Tôi vừa bế lên là con bé thôi khóc.
     - sense_key: prevent
       pos: verb
       definitions:
@@ -740,7 +795,7 @@
       definitions:
         en: The time you spend before something can happen.
         zh: 事情开始以前要耗去的那段时间。
-        vi: Quãng phải bỏ ra trước khi việc gì diễn ra.
+        vi: Khoảng thời gian phải bỏ ra trước khi việc gì diễn ra.
       equivalents: {zh: [等待时间], vi: [thời gian chờ]}
       examples:
         - en: There's a forty-minute wait for a table.
@@ -786,6 +841,17 @@
         - en: I drank coffee to stay awake.
           zh: 我喝咖啡来保持清醒。
           vi: Tôi uống cà phê để giữ tỉnh táo.
+    - sense_key: visit_period
+      pos: noun
+      definitions:
+        en: A period of time that you spend somewhere as a guest or a visitor.
+        zh: 作为客人或游客在某处度过的一段时间。
+        vi: Quãng thời gian một người ở đâu đó với tư cách khách.
+      equivalents: {zh: [停留, 逗留], vi: [thời gian lưu trú, kỳ nghỉ]}
+      examples:
+        - en: We'd like to extend our stay by one night.
+          zh: 我们想再多住一晚。
+          vi: Chúng tôi muốn ở thêm một đêm nữa.
   relations:
     collocation: [stay overnight]
     antonym: [leave]
@@ -826,7 +892,7 @@
       examples:
         - en: His face turned red when she smiled at him.
           zh: 她冲他一笑，他的脸就红了。
-          vi: Cô ấy vừa cười với cậu là mặt cậu đỏ bừng.
+          vi: Thấy cô ấy cười với mình, cậu ấy đỏ bừng mặt.
     - sense_key: opportunity
       pos: noun
       definitions:
@@ -835,9 +901,20 @@
         vi: Lần một người được làm việc gì theo thứ tự.
       equivalents: {zh: [轮到], vi: [lượt]}
       examples:
-        - en: Roll the dice, it's your turn.
+        - en: Roll the dice. It's your turn.
           zh: 掷骰子吧，轮到你了。
           vi: Đổ xúc xắc đi, đến lượt bạn rồi.
+    - sense_key: road_turn
+      pos: noun
+      definitions:
+        en: A change of direction, or a place where you can go left or right.
+        zh: 方向的改变，也指可以向左或向右走的地方。
+        vi: Sự đổi hướng đi, hoặc nơi có thể đi sang trái hay sang phải.
+      equivalents: {zh: [转弯, 路口], vi: [chỗ rẽ, khúc cua]}
+      examples:
+        - en: I think we just missed our turn.
+          zh: 我们好像刚错过了该拐弯的路口。
+          vi: Hình như mình vừa đi quá chỗ rẽ rồi.
   relations:
     collocation: [turn around, turn left, turn right]
     related: [corner, change]
@@ -866,7 +943,7 @@
       examples:
         - en: The pharmacy has a green cross above the door.
           zh: 药店门上有一个绿色的十字。
-          vi: Trên cửa hiệu thuốc có hình chữ thập xanh.
+          vi: Hiệu thuốc có hình chữ thập xanh lá phía trên cửa.
   relations:
     collocation: [cross the street]
     related: [across, bridge]
@@ -882,7 +959,7 @@
         vi: Đi sau ai hoặc đi dọc một lối.
       equivalents: {zh: [跟着, 沿着], vi: [đi theo]}
       examples:
-        - en: Follow me, I know a shortcut.
+        - en: Follow me. I know a shortcut.
           zh: 跟我来，我知道一条近路。
           vi: Đi theo tôi, tôi biết đường tắt.
     - sense_key: obey
@@ -896,6 +973,17 @@
         - en: I followed the recipe exactly.
           zh: 我完全是按照菜谱做的。
           vi: Tôi đã làm theo đúng công thức.
+    - sense_key: come_after
+      pos: verb
+      definitions:
+        en: To happen or come after something else.
+        zh: 在另一件事之后发生或出现。
+        vi: Xảy ra hoặc xuất hiện sau một việc khác.
+      equivalents: {zh: [接着, 随后], vi: [tiếp theo, theo sau]}
+      examples:
+        - en: The ceremony will be followed by lunch.
+          zh: 仪式结束后接着吃午饭。
+          vi: Tiếp theo buổi lễ sẽ là bữa trưa.
     - sense_key: understand
       pos: verb
       definitions:
@@ -958,6 +1046,28 @@
         - en: He swung at the ball and missed.
           zh: 他挥棒击球，可是没打中。
           vi: Cậu ấy vung gậy đánh bóng nhưng bị hụt.
+    - sense_key: fail_to_notice
+      pos: verb
+      definitions:
+        en: To fail to see, hear or notice something.
+        zh: 没有看见、听见或留意到某事物。
+        vi: Không nhìn thấy, nghe thấy hay để ý đến điều gì.
+      equivalents: {zh: [漏掉, 没注意到], vi: [bỏ sót, không thấy]}
+      examples:
+        - en: You missed a question on the back of the page.
+          zh: 你漏掉了背面的一道题。
+          vi: Em bỏ sót một câu ở mặt sau rồi.
+    - sense_key: title
+      pos: noun
+      definitions:
+        en: A polite word for a girl or an unmarried woman, with a capital letter before a name.
+        zh: 对女孩或未婚女子的礼貌称呼，用在姓名前时首字母大写。
+        vi: Từ lịch sự để gọi cô gái hay phụ nữ chưa chồng, viết hoa khi đứng trước họ tên.
+      equivalents: {zh: [小姐], vi: [cô]}
+      examples:
+        - en: Miss Chen, the doctor will see you now.
+          zh: 陈小姐，医生请您现在进去。
+          vi: Cô Trần, mời cô vào gặp bác sĩ.
   relations:
     collocation: [miss the bus]
     antonym: [catch]
@@ -1042,12 +1152,12 @@
       pos: noun
       definitions:
         en: How something is done.
-        zh: 做事的门路或样子。
+        zh: 做某件事所用的办法。
         vi: Lối làm một việc gì.
       equivalents: {zh: [方法, 方式], vi: [cách]}
       examples:
         - en: What's the best way to learn new words?
-          zh: 学生词最好的方法是什么？
+          zh: 记生词最好的方法是什么？
           vi: Cách học từ mới tốt nhất là gì?
         - en: I like the way she tells stories.
           zh: 我喜欢她讲故事的方式。
@@ -1074,6 +1184,17 @@
         - en: We still have a long way to go.
           zh: 我们还有很长的路要走。
           vi: Chúng ta còn một quãng đường dài phải đi.
+    - sense_key: respect
+      pos: noun
+      definitions:
+        en: One part or view of a situation that you are thinking about.
+        zh: 看待一件事的某个角度。
+        vi: Một góc độ để nhìn nhận sự việc.
+      equivalents: {zh: [方面], vi: [mặt, phương diện]}
+      examples:
+        - en: In many ways, she's just like her father.
+          zh: 她在很多方面都跟她爸爸一模一样。
+          vi: Về nhiều mặt, cô ấy giống hệt bố.
   relations:
     collocation: [on the way, in the way, all the way, this way]
     related: [road, how]
@@ -1092,6 +1213,17 @@
         - en: Don't swim too far from the shore.
           zh: 别游得离岸太远。
           vi: Đừng bơi xa bờ quá.
+    - sense_key: more_distant
+      pos: adjective
+      definitions:
+        en: At the greatest distance from you, or a long way off.
+        zh: 离自己最远或距离很长的。
+        vi: Nằm cách mình nhiều nhất hoặc cách một quãng dài.
+      equivalents: {zh: [远, 远处], vi: [xa, đằng kia]}
+      examples:
+        - en: The restrooms are at the far end of the hall.
+          zh: 洗手间在走廊的尽头。
+          vi: Nhà vệ sinh ở tít cuối hành lang đằng kia.
     - sense_key: by_much
       pos: adverb
       definitions:
@@ -1162,6 +1294,17 @@
         - en: You'll get hiccups if you eat so fast.
           zh: 吃这么快会打嗝的。
           vi: Ăn nhanh thế là bị nấc đấy.
+    - sense_key: ahead_of_time
+      pos: adjective
+      definitions:
+        en: Of a clock, showing a time later than the real time.
+        zh: 指钟表走在实际时间的前面。
+        vi: Nói về đồng hồ chạy trước giờ thực.
+      equivalents: {zh: [快], vi: [nhanh]}
+      examples:
+        - en: Don't panic. The kitchen clock is ten minutes fast.
+          zh: 别慌，厨房的钟快了十分钟。
+          vi: Đừng cuống, đồng hồ trong bếp nhanh mười phút đấy.
   relations:
     collocation: [fast lane, fast food]
     synonym: [quick]
@@ -1181,6 +1324,28 @@
         - en: The food is good, but the service is slow.
           zh: 菜不错，就是上得慢。
           vi: Đồ ăn ngon nhưng phục vụ chậm.
+    - sense_key: behind_time
+      pos: adjective
+      definitions:
+        en: Of a clock, showing a time earlier than the real time.
+        zh: 指钟表落在实际时间的后面。
+        vi: Nói về đồng hồ chạy sau giờ thực.
+      equivalents: {zh: [慢], vi: [chậm]}
+      examples:
+        - en: Is it noon already? My watch must be slow.
+          zh: 已经中午了？我的表肯定慢了。
+          vi: Đã mười hai giờ rồi à? Chắc đồng hồ của tôi bị chậm.
+    - sense_key: reduce_speed
+      pos: verb
+      definitions:
+        en: To begin to move less quickly, or to make something do this.
+        zh: 速度降下来，或使速度降下来。
+        vi: Giảm tốc độ, hoặc làm cho thứ gì giảm tốc độ.
+      equivalents: {zh: [放慢, 减速], vi: [chậm lại, làm chậm]}
+      examples:
+        - en: The train slowed as it neared the bridge.
+          zh: 火车快到大桥时放慢了速度。
+          vi: Gần đến cầu, đoàn tàu chạy chậm lại.
   relations:
     collocation: [slow down]
     antonym: [fast, quick]
@@ -1815,7 +1980,7 @@
         vi: Ở yên cho tới khi một người hay một việc đến.
       equivalents: {zh: [等, 等候], vi: [đợi, chờ]}
       examples:
-        - en: Start eating, don't wait for me.
+        - en: Start eating. Don't wait for me.
           zh: 你们先吃，别等我。
           vi: Mọi người ăn trước đi, đừng đợi tôi.
   relations: {related: [wait]}
@@ -1940,7 +2105,7 @@
       definitions:
         en: A bridge that is only for people on foot.
         zh: 只供行人通过的桥。
-        vi: Cây cầu chỉ dành cho người không đi xe.
+        vi: Cây cầu chỉ dành cho người đi bộ.
       equivalents: {zh: [人行天桥], vi: [cầu đi bộ]}
       examples:
         - en: It's safer to use the pedestrian bridge over the highway.
@@ -2169,7 +2334,7 @@
       examples:
         - en: You look busy, so I'll come back later.
           zh: 你好像很忙，我待会儿再来。
-          vi: Trông anh đang bận, tôi sẽ quay lại sau.
+          vi: Anh có vẻ đang bận, để tôi quay lại sau.
   relations: {related: [come back, later]}
 - headword: hurry up
   reading: ˈhɝi ˈʌp
@@ -2199,7 +2364,7 @@
         vi: Phải làm nhanh vì không còn nhiều thời gian.
       equivalents: {zh: [赶时间, 匆忙], vi: [đang vội, vội vàng]}
       examples:
-        - en: You go first, I'm not in a hurry.
+        - en: You go first. I'm not in a hurry.
           zh: 您先请，我不赶时间。
           vi: Chị cứ đi trước, tôi không vội.
   relations: {related: [hurry]}

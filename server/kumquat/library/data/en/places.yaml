@@ -123,7 +123,7 @@
         vi: Nói về hệ thống máy tính tạm thời không hoạt động.
       equivalents: {zh: [瘫痪, 出故障], vi: [sập, ngừng hoạt động]}
       examples:
-        - en: Cash only today, our system is down.
+        - en: Cash only today. Our system is down.
           zh: 今天只收现金，我们的系统出故障了。
           vi: Hôm nay chỉ nhận tiền mặt vì hệ thống bị sập ạ.
   relations:
@@ -167,9 +167,9 @@
         vi: Chỉ lửa thôi cháy hoặc đèn thôi sáng.
       equivalents: {zh: [灭, 熄灭], vi: [tắt]}
       examples:
-        - en: Make sure the campfire is out before you sleep.
-          zh: 睡觉前要确认篝火已经熄灭。
-          vi: Trước khi ngủ nhớ xem lửa trại đã tắt hẳn chưa.
+        - en: Put the campfire out before you go to sleep.
+          zh: 睡觉前要把篝火熄灭。
+          vi: Trước khi đi ngủ nhớ dập tắt lửa trại nhé.
     - sense_key: published
       pos: adverb
       definitions:
@@ -241,7 +241,7 @@
       definitions:
         en: During a period or a meal.
         zh: 表示在某段时间里或吃饭的过程中。
-        vi: Trong lúc diễn ra một khoảng thời gian hay một bữa ăn.
+        vi: Trong một khoảng thời gian hoặc trong khi đang dùng bữa.
       equivalents: {zh: [期间], vi: [trong, trong lúc]}
       examples:
         - en: We can discuss the details over lunch.
@@ -258,6 +258,17 @@
         - en: Come over and see our new kittens.
           zh: 过来看看我们家刚出生的小猫吧。
           vi: Sang nhà mình xem lũ mèo con mới đẻ đi.
+    - sense_key: onto_other_side
+      pos: adverb
+      definitions:
+        en: Down from a standing position, or so that the other side faces up.
+        zh: 表示由直立变为躺倒，或使另一面朝上。
+        vi: Từ thế đứng chuyển sang nằm, hoặc sao cho mặt kia quay lên trên.
+      equivalents: {zh: [倒, 翻过来], vi: [đổ, lật lại]}
+      examples:
+        - en: Who knocked the vase over?
+          zh: 是谁把花瓶碰倒了？
+          vi: Ai làm đổ lọ hoa thế?
   relations:
     collocation: [all over, over there]
     synonym: [above]
@@ -329,6 +340,17 @@
         - en: Her grades are well above average.
           zh: 她的成绩远高于平均水平。
           vi: Điểm của em ấy cao hơn hẳn mức trung bình.
+    - sense_key: higher_location
+      pos: adverb
+      definitions:
+        en: In a higher place, or earlier on a page.
+        zh: 在较高的地方，或在页面靠前的位置。
+        vi: Ở chỗ cao hơn, hoặc ở phần trước của trang.
+      equivalents: {zh: [上面, 上文], vi: [bên trên, ở trên]}
+      examples:
+        - en: Seen from above, the island looks like a turtle.
+          zh: 从上面看，这个岛像一只乌龟。
+          vi: Nhìn từ trên cao, hòn đảo trông như một con rùa.
   relations:
     collocation: [above all]
     synonym: [over]
@@ -347,7 +369,7 @@
       examples:
         - en: At the temple, skirts should come below the knee.
           zh: 进寺庙时，裙子应长到膝盖以下。
-          vi: Vào chùa thì váy nên dài dưới đầu gối.
+          vi: Vào chùa thì váy nên dài quá đầu gối.
     - sense_key: lower_location
       pos: adverb
       definitions:
@@ -389,6 +411,17 @@
         - en: At halftime we were two goals behind.
           zh: 半场结束时我们落后两球。
           vi: Hết hiệp một, đội tôi bị dẫn trước hai bàn.
+    - sense_key: remaining
+      pos: adverb
+      definitions:
+        en: In the place that others have left.
+        zh: 表示别人离开后仍在原处。
+        vi: Vẫn ở chỗ cũ sau khi người khác đã rời đi.
+      equivalents: {zh: [留下], vi: [lại, ở lại]}
+      examples:
+        - en: Two of us stayed behind to stack the chairs.
+          zh: 我们有两个人留下来摞椅子。
+          vi: Hai người trong nhóm tôi ở lại để xếp ghế.
   relations:
     collocation: [fall behind, leave behind]
     antonym: [in front of]
@@ -502,8 +535,8 @@
         vi: Ở trong hoặc vào trong một tòa nhà.
       equivalents: {zh: [屋里, 室内], vi: [trong nhà, vào trong]}
       examples:
-        - en: Let's go inside, the mosquitoes are biting.
-          zh: 我们进屋里去吧，蚊子咬人了。
+        - en: Let's go inside. The mosquitoes are biting.
+          zh: 我们进屋里去吧，蚊子咬得厉害。
           vi: Mình vào trong nhà đi, muỗi đốt quá.
     - sense_key: inner_part
       pos: noun
@@ -533,7 +566,7 @@
       equivalents: {zh: [外面, 户外], vi: [bên ngoài, ngoài trời]}
       examples:
         - en: It's a nice evening, so why don't we eat outside?
-          zh: 今晚天气不错，我们到外面吃吧？
+          zh: 今晚天气不错，我们坐在外面吃吧？
           vi: Tối nay trời đẹp, hay mình ăn ngoài trời nhé?
     - sense_key: beyond
       pos: preposition
@@ -638,6 +671,17 @@
         - en: There's an ATM just across the street.
           zh: 街对面就有一台取款机。
           vi: Ngay bên kia đường có một cây ATM.
+    - sense_key: throughout
+      pos: preposition
+      definitions:
+        en: In every part of a country or an area.
+        zh: 表示遍及一个国家或地区的各处。
+        vi: Ở mọi nơi trong một nước hay một vùng.
+      equivalents: {zh: [遍及, 各地], vi: [khắp]}
+      examples:
+        - en: Schools across the country reopen on Monday.
+          zh: 全国各地的学校星期一复课。
+          vi: Thứ Hai, các trường trên khắp cả nước sẽ mở cửa trở lại.
   relations:
     collocation: [across from]
     related: [cross, through, opposite]
@@ -664,7 +708,7 @@
         vi: Đi chung với người đang đến một nơi.
       equivalents: {zh: [一起, 一道], vi: [theo, cùng]}
       examples:
-        - en: We're going to the night market, want to come along?
+        - en: We're going to the night market. Want to come along?
           zh: 我们要去夜市，想一起去吗？
           vi: Bọn mình đi chợ đêm đây, cậu đi cùng không?
   relations:
@@ -775,7 +819,7 @@
       equivalents: {zh: [顶尖, 最高], vi: [hàng đầu, cao nhất]}
       examples:
         - en: He got into one of the country's top universities.
-          zh: 他考上了全国顶尖的大学之一。
+          zh: 他考上了一所全国顶尖的大学。
           vi: Cậu ấy đỗ vào một trong những trường đại học hàng đầu cả nước.
     - sense_key: garment
       pos: noun
@@ -829,6 +873,17 @@
         - en: Batteries are in the bottom drawer.
           zh: 电池在最下面的抽屉里。
           vi: Pin để ở ngăn kéo dưới cùng.
+    - sense_key: buttocks
+      pos: noun
+      definitions:
+        en: The part of your body that you sit on.
+        zh: 人坐下时接触座位的身体部位。
+        vi: Phần cơ thể chạm vào ghế khi ngồi.
+      equivalents: {zh: [屁股], vi: [mông]}
+      examples:
+        - en: I slipped on the ice and landed on my bottom.
+          zh: 我在冰上滑了一下，一屁股坐在了地上。
+          vi: Tôi trượt chân trên băng, ngã dập mông.
   relations:
     collocation: [from top to bottom]
     antonym: [top]
@@ -877,13 +932,13 @@
       examples:
         - en: Which side of the road do they drive on in Thailand?
           zh: 在泰国开车靠路的哪一边？
-          vi: Ở Thái Lan xe chạy bên nào của đường?
+          vi: Ở Thái Lan xe chạy bên trái hay bên phải đường?
     - sense_key: surface
       pos: noun
       definitions:
         en: One of the flat surfaces of an object.
         zh: 物体的某一个表面。
-        vi: Một trong các bề phẳng của đồ vật.
+        vi: Một trong các bề mặt phẳng của đồ vật.
       equivalents: {zh: [面], vi: [mặt]}
       examples:
         - en: Cook the fish for three minutes on each side.
@@ -999,6 +1054,17 @@
         - en: Drive north until you reach the border.
           zh: 一直往北开，开到边境为止。
           vi: Cứ lái về phía bắc cho tới biên giới.
+    - sense_key: northern
+      pos: adjective
+      definitions:
+        en: In or facing the north, or, of a wind, coming from there.
+        zh: 位于或朝向北边的，也指风从北边来的。
+        vi: Nằm ở hoặc quay về hướng bắc; với gió thì là thổi từ hướng đó tới.
+      equivalents: {zh: [北, 北部], vi: [bắc, phía bắc]}
+      examples:
+        - en: A cold north wind blew all night.
+          zh: 寒冷的北风刮了一整夜。
+          vi: Gió bắc lạnh buốt thổi suốt đêm.
   relations:
     collocation: [North Pole]
     antonym: [south]
@@ -1029,6 +1095,17 @@
         - en: Wild geese fly south for the winter.
           zh: 大雁往南飞去过冬。
           vi: Ngỗng trời bay về phía nam tránh rét.
+    - sense_key: southern
+      pos: adjective
+      definitions:
+        en: On the side of a place that is toward the south.
+        zh: 位于某处靠南那一侧的。
+        vi: Nằm ở mạn nam của một nơi.
+      equivalents: {zh: [南, 南部], vi: [nam, phía nam]}
+      examples:
+        - en: I'm waiting for you at the south gate.
+          zh: 我在南门等你。
+          vi: Mình đang đợi cậu ở cổng phía nam.
   relations:
     collocation: [south coast]
     antonym: [north]
@@ -1053,12 +1130,23 @@
       definitions:
         en: Toward the side where the sun comes up.
         zh: 朝着日出的那一边。
-        vi: Theo chiều hướng tới nơi mặt trời lên.
+        vi: Theo hướng mặt trời mọc.
       equivalents: {zh: [向东, 往东], vi: [về phía đông]}
       examples:
         - en: The Yangtze flows east into the sea.
           zh: 长江向东流入大海。
           vi: Sông Trường Giang chảy về phía đông rồi đổ ra biển.
+    - sense_key: eastern
+      pos: adjective
+      definitions:
+        en: On the side of a place that is toward the sunrise.
+        zh: 位于某处靠日出那一侧的。
+        vi: Nằm ở mạn mặt trời mọc của một nơi.
+      equivalents: {zh: [东, 东部], vi: [đông, phía đông]}
+      examples:
+        - en: Take the east exit for the bus station.
+          zh: 去汽车站请走东出口。
+          vi: Muốn ra bến xe thì đi lối ra phía đông.
   relations:
     collocation: [East Asia]
     antonym: [west]
@@ -1083,12 +1171,23 @@
       definitions:
         en: Toward the side where the sun goes down.
         zh: 朝着日落的那一边。
-        vi: Theo chiều hướng tới nơi mặt trời khuất.
+        vi: Theo hướng mặt trời lặn.
       equivalents: {zh: [向西, 朝西], vi: [về phía tây]}
       examples:
         - en: My room faces west, so it's hot in the afternoon.
           zh: 我的房间朝西，所以下午很热。
           vi: Phòng tôi quay về phía tây nên buổi chiều rất nóng.
+    - sense_key: western
+      pos: adjective
+      definitions:
+        en: On the side of a place that is toward the sunset.
+        zh: 位于某处靠日落那一侧的。
+        vi: Nằm ở mạn mặt trời lặn của một nơi.
+      equivalents: {zh: [西, 西部], vi: [tây, phía tây]}
+      examples:
+        - en: Rents are lower on the west side of town.
+          zh: 城西的房租比较便宜。
+          vi: Giá thuê nhà ở khu phía tây thành phố rẻ hơn.
     - sense_key: western_countries
       pos: noun
       definitions:
@@ -1142,7 +1241,7 @@
       equivalents: {zh: [位子, 名额], vi: [chỗ, suất]}
       examples:
         - en: Could you hold my place in line?
-          zh: 能帮我在队里占一下位子吗？
+          zh: 我在排队，能帮我占一下位子吗？
           vi: Chị giữ chỗ trong hàng giúp em được không?
     - sense_key: rank
       pos: noun
@@ -1306,7 +1405,7 @@
       definitions:
         en: The town or city where you are, or its main shopping area.
         zh: 说话人所在的城镇，或它的商业中心。
-        vi: Nơi đô thị mình đang ở, hoặc khu mua bán chính của nó.
+        vi: Thị trấn hay thành phố nơi mình đang ở, hoặc khu mua bán chính ở đó.
       equivalents: {zh: [城里, 本地], vi: [phố, thành phố]}
       examples:
         - en: An old classmate is in town this week.
@@ -1365,7 +1464,7 @@
       examples:
         - en: He came to Vietnam for a month and never left.
           zh: 他本来只打算来越南一个月，结果再也没走。
-          vi: Anh ấy định sang Việt Nam một tháng rồi ở lại luôn.
+          vi: Anh ấy vốn chỉ tính sang Việt Nam một tháng, thế mà ở lại luôn.
   relations:
     related: [Vietnamese, country]
 - headword: America
@@ -1580,7 +1679,7 @@
       equivalents: {zh: [领域, 方面], vi: [lĩnh vực]}
       examples:
         - en: Tax law isn't really my area.
-          zh: 税法其实不是我的领域。
+          zh: 税法其实不是我擅长的领域。
           vi: Luật thuế không hẳn là lĩnh vực của tôi.
     - sense_key: surface_size
       pos: noun
@@ -1712,6 +1811,17 @@
         - en: Beach or mountains, it's up to you.
           zh: 去海边还是去山里，由你决定。
           vi: Đi biển hay lên núi là tùy em.
+    - sense_key: occupied_with
+      pos: phrase
+      definitions:
+        en: (Informal) Doing or secretly planning something.
+        zh: （口语）正在做或暗中打算做某事。
+        vi: (Khẩu ngữ) Đang làm hoặc đang ngấm ngầm tính làm việc gì.
+      equivalents: {zh: [在做, 在忙], vi: [đang làm, bày trò]}
+      examples:
+        - en: The kids are too quiet. What are they up to?
+          zh: 孩子们太安静了，他们在搞什么鬼？
+          vi: Bọn trẻ im ắng quá, không biết đang bày trò gì đây?
   relations:
     related: [up, to]
 - headword: upside down
@@ -1726,7 +1836,7 @@
         vi: Có phần trên quay xuống dưới.
       equivalents: {zh: [颠倒, 倒], vi: [ngược, lộn ngược]}
       examples:
-        - en: No wonder we're lost, you're holding the map upside down!
+        - en: No wonder we're lost. You're holding the map upside down!
           zh: 难怪我们迷路了，你把地图拿倒了！
           vi: Thảo nào lạc đường, anh cầm ngược bản đồ rồi!
   relations:
@@ -1944,10 +2054,10 @@
         en: At points during a trip or a long process.
         zh: 在旅途或较长的过程当中。
         vi: Vào những lúc trong chuyến đi hay một quá trình dài.
-      equivalents: {zh: [一路上, 沿途], vi: [dọc đường]}
+      equivalents: {zh: [一路上, 沿途, 途中], vi: [dọc đường]}
       examples:
         - en: We stopped for sugarcane juice along the way.
-          zh: 我们沿途停下来喝了甘蔗汁。
+          zh: 我们途中停下来喝了甘蔗汁。
           vi: Dọc đường chúng tôi dừng lại uống nước mía.
   relations:
     related: [along, way]
@@ -2066,7 +2176,7 @@
       equivalents: {zh: [半夜], vi: [nửa đêm, giữa đêm]}
       examples:
         - en: The fire alarm went off in the middle of the night.
-          zh: 火警半夜响了起来。
+          zh: 半夜里火灾警报响了起来。
           vi: Chuông báo cháy reo lên giữa đêm.
   relations:
     related: [middle, night]
@@ -2270,7 +2380,7 @@
       equivalents: {zh: [祖国, 本国], vi: [quê hương, nước nhà]}
       examples:
         - en: Each student cooked a dish from their home country.
-          zh: 每个学生都做了一道本国的菜。
+          zh: 每个学生都做了一道自己国家的菜。
           vi: Mỗi sinh viên nấu một món của quê hương mình.
   relations:
     related: [home, country]
@@ -2507,7 +2617,7 @@
         vi: Ở hoặc tới một nơi không phải nơi này.
       equivalents: {zh: [别处, 别的地方], vi: [chỗ khác, nơi khác]}
       examples:
-        - en: The line is too long, let's eat somewhere else.
+        - en: The line is too long. Let's eat somewhere else.
           zh: 队太长了，我们去别的地方吃吧。
           vi: Xếp hàng dài quá, mình đi chỗ khác ăn đi.
   relations:

@@ -296,7 +296,7 @@
         en: A series of movements for training the body.
       equivalents: {zh: [训练动作, 练习], en: [exercise]}
       examples:
-        - vi: Có bài tập nào giúp đỡ mỏi vai không?
+        - vi: Có bài tập nào giúp giảm mỏi vai không?
           zh: 有什么练习能缓解肩膀酸痛吗？
           en: Is there an exercise that eases stiff shoulders?
   relations:
@@ -557,6 +557,17 @@
         - vi: Bài luận không được dài quá năm trăm chữ.
           zh: 作文不能超过五百字。
           en: The essay must not exceed five hundred words.
+    - sense_key: script
+      pos: noun
+      definitions:
+        vi: Hệ thống ký hiệu dùng để viết một ngôn ngữ.
+        zh: 用来书写某种语言的整套符号。
+        en: The set of signs in which a language is written.
+      equivalents: {zh: [文字], en: [script, writing]}
+      examples:
+        - vi: Thực đơn viết toàn chữ Thái, tôi không đọc được.
+          zh: 菜单上全是泰文，我看不懂。
+          en: The menu is all in Thai script, and I can't read it.
     - sense_key: handwriting
       pos: noun
       definitions:
@@ -600,9 +611,9 @@
         en: The system of words and rules a community uses to communicate.
       equivalents: {zh: [语言], en: [language]}
       examples:
-        - vi: Con họ lớn lên với hai ngôn ngữ.
-          zh: 他们的孩子是在两种语言中长大的。
-          en: Their children grew up with two languages.
+        - vi: Con họ từ nhỏ đã nói được hai ngôn ngữ.
+          zh: 他们的孩子从小就会说两种语言。
+          en: Their children have spoken two languages since they were little.
   relations:
     collocation: [ngôn ngữ ký hiệu]
     synonym: [tiếng]
@@ -646,6 +657,17 @@
         - vi: Bay từ Hà Nội vào Sài Gòn mất hai tiếng.
           zh: 从河内飞到西贡要两个小时。
           en: Flying from Hanoi to Saigon takes two hours.
+    - sense_key: word
+      pos: noun
+      definitions:
+        vi: Một âm tiết, hoặc một lời ngắn nói với ai.
+        zh: 一个音节，也指对人说的一句简短的话。
+        en: A syllable, or something brief said to someone.
+      equivalents: {zh: [声, 音节], en: [word, syllable]}
+      examples:
+        - vi: Con đi đâu cũng phải nói với mẹ một tiếng chứ.
+          zh: 你去哪儿总得跟妈妈说一声啊。
+          en: Don't go off anywhere without a word to me.
   relations:
     collocation: [tiếng Việt, tiếng Trung, tiếng mẹ đẻ]
     synonym: [ngôn ngữ, giờ]
@@ -901,6 +923,17 @@
         - vi: Anh gửi cho tôi bảng giá mới nhất nhé.
           zh: 请把最新的价目表发给我。
           en: Please send me the latest price list.
+    - sense_key: pound
+      pos: noun
+      definitions:
+        vi: Đơn vị tiền của nước Anh và một số nước khác.
+        zh: 英国等国家的货币单位。
+        en: The unit of money of Britain and some other countries.
+      equivalents: {zh: [英镑, 镑], en: [pound]}
+      examples:
+        - vi: Ở Luân Đôn, một bát phở giá tới mười lăm bảng.
+          zh: 在伦敦，一碗河粉要十五英镑。
+          en: In London, a bowl of pho costs as much as fifteen pounds.
   relations:
     collocation: [lau bảng]
     related: [lớp]
@@ -1146,7 +1179,7 @@
         - vi: Mẹ nói đúng, lẽ ra con nên mang áo ấm.
           zh: 妈妈说得对，我本该带件厚衣服的。
           en: You were right, Mom; I should have brought a warm coat.
-        - vi: Mình đi có đúng đường không nhỉ?
+        - vi: Mình có đi đúng đường không nhỉ?
           zh: 咱们走的路对不对啊？
           en: Are we going the right way?
     - sense_key: exactly
@@ -1160,6 +1193,17 @@
         - vi: Đúng tám giờ xe sẽ khởi hành.
           zh: 八点整发车。
           en: The bus leaves at eight sharp.
+    - sense_key: truly
+      pos: adverb
+      definitions:
+        vi: Thường đi với “là”, nhấn mạnh rằng sự thật quả như vậy.
+        zh: 常跟“là”连用，强调事实的确如此。
+        en: Usually with “là”, stresses that something really is so.
+      equivalents: {zh: [真是, 确实], en: [really, indeed]}
+      examples:
+        - vi: Cơm mẹ nấu đúng là ngon nhất.
+          zh: 妈妈做的饭确实是最好吃的。
+          en: Mom's cooking really is the best.
   relations:
     collocation: [đúng rồi, đúng giờ, trả lời đúng]
     antonym: [sai]
@@ -1348,12 +1392,12 @@
       definitions:
         vi: Dự kỳ thi để được nhận vào trường đại học.
         zh: 参加升入大学的考试。
-        en: To sit the exam for admission to university.
+        en: To take the exam for admission to a university.
       equivalents: {zh: [考大学, 高考], en: [take the university entrance exam]}
       examples:
         - vi: Con thi đại học mà bố mẹ còn lo hơn con.
           zh: 孩子考大学，父母比孩子还紧张。
-          en: Their child is taking the university entrance exam, and the parents are the more nervous.
+          en: It's the child who's taking the university entrance exam, but the parents are even more nervous.
   relations: {related: [thi, đại học]}
 - headword: ôn thi
   frequency_level: 3
@@ -1441,9 +1485,9 @@
         en: A pupil with high grades, also a title awarded by schools.
       equivalents: {zh: [优等生], en: [top student, honor student]}
       examples:
-        - vi: Được học sinh giỏi, Bình được ông thưởng xe đạp.
+        - vi: Đạt danh hiệu học sinh giỏi, Bình được ông thưởng xe đạp.
           zh: 阿平评上了优等生，爷爷奖给他一辆自行车。
-          en: Binh made honor student, and his grandfather rewarded him with a bike.
+          en: Binh was named an honor student, and his grandfather rewarded him with a bike.
   relations: {related: [học sinh, giỏi]}
 - headword: học sinh tiểu học
   frequency_level: 4
@@ -1473,7 +1517,7 @@
       examples:
         - vi: Đêm giao thừa, du học sinh tụ tập nấu món quê nhà.
           zh: 除夕夜，留学生们聚在一起做家乡菜。
-          en: On New Year's Eve the international students gather to cook food from home.
+          en: On Lunar New Year's Eve the international students gather to cook food from home.
   relations: {related: [học sinh, nước ngoài]}
 - headword: thầy cô
   frequency_level: 3
@@ -1798,7 +1842,7 @@
       definitions:
         vi: Tiếng Trung viết bằng dạng chữ đã được giảm bớt nét.
         zh: 用笔画经过简化的汉字书写的中文。
-        en: Chinese written with characters that have been reduced in strokes.
+        en: Chinese written with the forms of characters that have fewer strokes.
       equivalents: {zh: [简体中文], en: [Simplified Chinese]}
       examples:
         - vi: Tài liệu gửi đi Thượng Hải cần có bản tiếng Trung giản thể.
@@ -1894,6 +1938,17 @@
         - vi: Họa sĩ thường gọt bút chì bằng dao.
           zh: 画家常用小刀削铅笔。
           en: Artists often sharpen their pencils with a knife.
+    - sense_key: pencil_sharpener
+      pos: phrase
+      definitions:
+        vi: Dụng cụ nhỏ có lưỡi dao để làm nhọn bút chì.
+        zh: 带刀片、用来把铅笔削尖的小文具。
+        en: A small tool with a blade for putting a point on pencils.
+      equivalents: {zh: [卷笔刀], en: [pencil sharpener]}
+      examples:
+        - vi: Cái gọt bút chì hình con gấu này là của ai?
+          zh: 这个小熊卷笔刀是谁的？
+          en: Whose is this bear-shaped pencil sharpener?
   relations: {related: [bút chì]}
 - headword: giấy tờ
   frequency_level: 3

@@ -219,9 +219,9 @@
         en: A person paid to do manual work in a factory or on a building site.
       equivalents: {zh: [工人], en: [worker]}
       examples:
-        - vi: Hết ca, công nhân ùa ra khỏi xưởng may.
-          zh: 一下班，工人们就涌出了制衣车间。
-          en: At the end of the shift, workers poured out of the garment factory.
+        - vi: Xưởng may đang tuyển thêm năm mươi công nhân.
+          zh: 制衣厂正在增招五十名工人。
+          en: The garment factory is hiring fifty more workers.
   relations:
     collocation: [công nhân xây dựng]
     related: [nông dân, kỹ sư]
@@ -271,7 +271,7 @@
       equivalents: {zh: [司机], en: [driver]}
       examples:
         - vi: Tài xế sẽ cầm bảng tên đón anh ở cửa ra.
-          zh: 司机会举着名牌在出口接您。
+          zh: 司机会举着姓名牌在出口接您。
           en: The driver will meet you at the exit with a name sign.
   relations:
     collocation: [tài xế taxi]
@@ -390,7 +390,7 @@
     - sense_key: way
       pos: noun
       definitions:
-        vi: Lối hoặc các bước để làm một việc.
+        vi: Phương pháp hoặc các bước để làm một việc.
         zh: 做一件事的途径或步骤。
         en: The steps or means by which something is done.
       equivalents: {zh: [方法, 办法], en: [way, method]}
@@ -497,6 +497,17 @@
         - vi: Mẹ tôn trọng quyết định của con.
           zh: 妈妈尊重你的决定。
           en: I respect your decision, dear.
+    - sense_key: determine
+      pos: verb
+      definitions:
+        vi: Là nguyên nhân chính làm nên một kết quả.
+        zh: 成为造成某种结果的主要因素。
+        en: To be the main thing that shapes a result.
+      equivalents: {zh: [决定], en: [determine]}
+      examples:
+        - vi: Nước dùng quyết định bát phở có ngon hay không.
+          zh: 汤底决定了一碗河粉好不好吃。
+          en: The broth determines whether a bowl of pho is any good.
   relations:
     collocation: [đưa ra quyết định]
     related: [chọn, định]
@@ -809,7 +820,7 @@
       classifier: cuộc
       definitions:
         vi: Một lần nói chuyện qua máy với người ở xa.
-        zh: 通过话机进行的一次交谈。
+        zh: 通过电话进行的一次交谈。
         en: One conversation held over the telephone.
       equivalents: {zh: [电话], en: [call, phone call]}
       examples:
@@ -971,6 +982,17 @@
         - vi: Vào chợ thì gửi xe ở đâu hả chú?
           zh: 叔叔，进市场的话车存在哪儿？
           en: Where can I leave my bike while I'm in the market?
+    - sense_key: give_politely
+      pos: verb
+      definitions:
+        vi: Cách nói lịch sự khi đưa tiền hoặc đồ cho người khác.
+        zh: 把钱或东西交给别人时的客气说法。
+        en: A polite word used when handing someone money or an item.
+      equivalents: {zh: [给, 付], en: [give, pay]}
+      examples:
+        - vi: Em gửi chị tiền thừa ạ.
+          zh: 这是找给您的钱。
+          en: Here's your change, ma'am.
   relations:
     collocation: [gửi thư, gửi tin nhắn]
     antonym: [nhận]
@@ -1003,7 +1025,7 @@
     - sense_key: admit
       pos: verb
       definitions:
-        vi: Chịu rằng một điều là đúng hoặc là do mình làm.
+        vi: Đồng ý rằng một điều là đúng hoặc là do mình làm.
         zh: 承认某事属实或是自己做的。
         en: To agree that something is true or was your doing.
       equivalents: {zh: [承认, 认], en: [admit]}
@@ -1125,9 +1147,9 @@
       pos: noun
       classifier: tấm
       definitions:
-        vi: Hình người hoặc cảnh vật được ghi lại bằng máy; hay dùng ở miền Bắc.
-        zh: 用相机记录下来的人或景物的图像，北方常用。
-        en: An image of a person or scene made with a camera; the usual word in the North.
+        vi: (Miền Bắc) Hình người hoặc cảnh vật được ghi lại bằng máy.
+        zh: （北方）用相机记录下来的人或景物的图像。
+        en: (Northern) An image of a person or scene made with a camera.
       equivalents: {zh: [照片], en: [photo, picture]}
       examples:
         - vi: Đố cậu tìm được tớ trong tấm ảnh lớp này.
@@ -1214,7 +1236,7 @@
       examples:
         - vi: Tiếc quá, tối nay mình có hẹn rồi.
           zh: 真不巧，我今晚已经有约了。
-          en: What a shame, I already have a date tonight.
+          en: What a shame, I'm already meeting someone tonight.
   relations:
     collocation: [lịch hẹn, hẹn gặp lại]
     related: [gặp, hứa]
@@ -1355,7 +1377,7 @@
         en: To share a task with several people and do it together.
       equivalents: {zh: [团队合作], en: [teamwork, work in a team]}
       examples:
-        - vi: Chơi bóng rổ dạy bọn trẻ biết làm việc nhóm.
+        - vi: Chơi bóng rổ giúp bọn trẻ học cách làm việc nhóm.
           zh: 打篮球能让孩子们学会团队合作。
           en: Playing basketball teaches kids teamwork.
   relations:
@@ -1469,7 +1491,7 @@
       examples:
         - vi: Chỗ làm này do một đồng nghiệp cũ giới thiệu cho tôi.
           zh: 这份工作是一位老同事介绍给我的。
-          en: A former colleague told me about this job.
+          en: A former colleague referred me for this job.
   relations:
     related: [đồng nghiệp, cũ]
 - headword: tổng giám đốc
@@ -1670,7 +1692,7 @@
     - sense_key: usage
       pos: phrase
       definitions:
-        vi: Lối sử dụng đúng một đồ vật hoặc một từ.
+        vi: Phương pháp sử dụng đúng một đồ vật hoặc một từ.
         zh: 正确使用某样东西或某个词的方式。
         en: The proper way to use an object or a word.
       equivalents: {zh: [用法], en: [usage, how to use]}
@@ -1942,7 +1964,7 @@
         en: To dial a number in order to talk to someone elsewhere.
       equivalents: {zh: [打电话], en: [make a phone call, phone]}
       examples:
-        - vi: Nhắn tin lâu quá, mình gọi điện thoại cho nhanh.
+        - vi: Nhắn tin lâu quá, mình gọi điện thoại cho nhanh đi.
           zh: 发消息太慢了，我们还是打电话吧。
           en: Texting takes too long. A phone call will be quicker.
   relations:
@@ -1985,7 +2007,7 @@
     - sense_key: call_back
       pos: phrase
       definitions:
-        vi: Điện thoại cho người vừa tìm mình, hoặc điện thêm lần nữa.
+        vi: Gọi điện cho người vừa gọi mình, hoặc gọi thêm lần nữa.
         zh: 给刚来过电话的人回电，或再打一次。
         en: To phone someone who tried to reach you, or to phone again.
       equivalents: {zh: [回电话, 再打], en: [call back]}

@@ -27,8 +27,8 @@
       classifier: chiếc
       definitions:
         vi: Xe có động cơ, thường có bốn bánh, ở miền Nam gọi là xe hơi.
-        zh: 有发动机、一般有四个轮子的车。
-        en: A motor vehicle that usually has four wheels.
+        zh: 有发动机、一般有四个轮子的车，南方叫“xe hơi”。
+        en: A motor vehicle that usually has four wheels, called “xe hơi” in the South.
       equivalents: {zh: [汽车], en: [car, automobile]}
       examples:
         - vi: Có ô tô rồi, anh ấy lại đau đầu tìm chỗ đỗ.
@@ -150,8 +150,8 @@
       classifier: đoàn
       definitions:
         vi: Đoàn toa do đầu máy kéo trên đường sắt, ở miền Nam gọi là xe lửa.
-        zh: 由机车牵引、在铁路上行驶的一列车厢。
-        en: A line of railroad cars pulled by a locomotive.
+        zh: 由机车牵引、在铁路上行驶的一列车厢，南方叫“xe lửa”。
+        en: A line of railroad cars pulled by a locomotive, called “xe lửa” in the South.
       equivalents: {zh: [火车], en: [train]}
       examples:
         - vi: Ở khu phố này, tàu hỏa chạy sát cửa nhà dân.
@@ -219,9 +219,20 @@
         en: The fuel used for cooking, or the fizz in a drink.
       equivalents: {zh: [煤气, 气], en: [gas]}
       examples:
-        - vi: Đang rán cá thì bình ga hết.
+        - vi: Đang rán cá thì hết ga.
           zh: 正煎着鱼，煤气罐就没气了。
           en: The gas ran out while I was frying fish.
+    - sense_key: throttle
+      pos: noun
+      definitions:
+        vi: Bộ phận điều chỉnh lượng nhiên liệu vào máy để xe chạy nhanh hay chậm.
+        zh: 调节发动机进油量、控制车速的装置。
+        en: The control that feeds fuel to an engine to set a vehicle's speed.
+      equivalents: {zh: [油门], en: [throttle, accelerator]}
+      examples:
+        - vi: Mới tập xe thì vặn ga nhẹ thôi.
+          zh: 刚学骑车，油门要轻轻地拧。
+          en: Go easy on the throttle while you're learning to ride.
     - sense_key: bedsheet
       pos: noun
       classifier: tấm
@@ -332,7 +343,7 @@
       pos: noun
       classifier: cái
       definitions:
-        vi: Hòm có tay cầm, dùng đựng quần áo khi đi xa.
+        vi: Đồ hình hộp có tay cầm, dùng để đựng quần áo khi đi xa.
         zh: 出行时装衣物用的带提手的箱子。
         en: A case with a handle for carrying clothes on a trip.
       equivalents: {zh: [行李箱, 箱子], en: [suitcase]}
@@ -471,7 +482,7 @@
     - sense_key: operate
       pos: verb
       definitions:
-        vi: Đang làm việc, nói về máy móc hoặc phần mềm.
+        vi: Đang hoạt động, nói về máy móc hoặc phần mềm.
         zh: 机器或软件处于工作状态。
         en: Of a machine or program, to be working.
       equivalents: {zh: [运转, 运行], en: [run, work]}
@@ -482,9 +493,9 @@
     - sense_key: ride
       pos: verb
       definitions:
-        vi: Điều khiển xe, hay dùng ở miền Nam.
-        zh: 驾驶车辆，多用于南方。
-        en: To operate a vehicle, mostly in southern speech.
+        vi: (Miền Nam) Điều khiển xe đi trên đường.
+        zh: （南方）驾驶车辆在路上行进。
+        en: (Southern) To operate a vehicle on the road.
       equivalents: {zh: [骑, 开], en: [ride, drive]}
       examples:
         - vi: Chú chạy từ từ thôi, con không gấp.
@@ -646,6 +657,17 @@
         - vi: Nhóm nhạc ấy vừa ra bài mới.
           zh: 那个乐队刚出了新歌。
           en: That band has just released a new song.
+    - sense_key: become_more
+      pos: adverb
+      definitions:
+        vi: Từ đứng sau tính từ để chỉ sự thay đổi theo hướng tăng lên hoặc tốt lên.
+        zh: 用在形容词后，表示程度增加或变得更好。
+        en: Follows an adjective to show a change toward more or better.
+      equivalents: {zh: [起来], en: [more]}
+      examples:
+        - vi: Cắt tóc ngắn trông chị trẻ ra đấy.
+          zh: 剪了短发，你显得更年轻了。
+          en: You look younger with your hair cut short.
   relations:
     collocation: [ra ngoài, lối ra, ra sân bay]
     antonym: [vào]
@@ -688,6 +710,17 @@
         - vi: Bụi bay vào mắt tôi rồi.
           zh: 灰尘吹进我眼睛里了。
           en: Some dust blew into my eye.
+    - sense_key: join
+      pos: verb
+      definitions:
+        vi: Bắt đầu học, làm việc hoặc tham gia ở một tổ chức.
+        zh: 开始在某个机构学习、工作或成为其成员。
+        en: To start studying, working or taking part in an organization.
+      equivalents: {zh: [进, 加入], en: [join, enter]}
+      examples:
+        - vi: Chị Hoa vào công ty trước tôi hai năm.
+          zh: 花姐比我早两年进公司。
+          en: Hoa joined the company two years before I did.
     - sense_key: go_south
       pos: verb
       definitions:
@@ -716,9 +749,9 @@
         - vi: Chúng tôi lên đỉnh núi để ngắm bình minh.
           zh: 我们上山顶去看日出。
           en: We went up to the summit to watch the sunrise.
-        - vi: Con lên gác gọi anh xuống ăn cơm.
-          zh: 你上楼叫哥哥下来吃饭。
-          en: Go upstairs and call your brother down to eat.
+        - vi: Thang máy hỏng, mình phải lên bằng cầu thang bộ thôi.
+          zh: 电梯坏了，咱们只能走楼梯上去了。
+          en: The elevator is broken, so we'll have to go up by the stairs.
     - sense_key: board
       pos: verb
       definitions:
@@ -752,6 +785,28 @@
         - vi: Ai đồng ý thì giơ tay lên.
           zh: 同意的请把手举起来。
           en: Put your hand up if you agree.
+    - sense_key: onto
+      pos: preposition
+      definitions:
+        vi: Từ đứng sau động từ để chỉ bề mặt mà một vật được đưa tới.
+        zh: 用在动词后，引出东西所到达的表面。
+        en: Follows a verb to show the surface that something is put on.
+      equivalents: {zh: [上], en: [on, onto]}
+      examples:
+        - vi: Đừng để khăn ướt lên giường.
+          zh: 别把湿毛巾放在床上。
+          en: Don't put a wet towel on the bed.
+    - sense_key: draw_up
+      pos: verb
+      definitions:
+        vi: Soạn ra một kế hoạch, lịch hay danh sách.
+        zh: 拟出计划、日程或清单。
+        en: To prepare a plan, schedule or list.
+      equivalents: {zh: [制订, 列], en: [draw up]}
+      examples:
+        - vi: Hai đứa đã lên danh sách khách mời chưa?
+          zh: 你们俩列好宾客名单了吗？
+          en: Have you two drawn up the guest list yet?
   relations:
     collocation: [lên xe, lên đường, nhanh lên]
     antonym: [xuống]
@@ -783,6 +838,17 @@
         - vi: Vừa xuống máy bay tôi đã thấy nóng hầm hập.
           zh: 一下飞机我就觉得热气扑面。
           en: The heat hit me as soon as I got off the plane.
+    - sense_key: fall
+      pos: verb
+      definitions:
+        vi: Giảm đến một mức hay một bậc thấp hơn.
+        zh: 降到更低的程度或等级。
+        en: To reach a lower level or rank.
+      equivalents: {zh: [降, 下降], en: [drop, fall]}
+      examples:
+        - vi: Đêm nay ở Sa Pa nhiệt độ có thể xuống dưới không độ.
+          zh: 今晚沙坝的气温可能降到零度以下。
+          en: The temperature in Sa Pa may drop below zero tonight.
     - sense_key: downward
       pos: adverb
       definitions:
@@ -825,6 +891,17 @@
         - vi: Lát nữa tôi qua lấy cái thang nhé.
           zh: 我一会儿过去拿梯子。
           en: I'll come over for the ladder in a bit.
+    - sense_key: across
+      pos: preposition
+      definitions:
+        vi: Từ đứng sau động từ để chỉ nơi hay vật mà hành động vượt sang phía bên kia.
+        zh: 用在动词后，引出动作穿过或越过的地方。
+        en: Follows a verb to show what the action goes over or through.
+      equivalents: {zh: [过], en: [over, across, through]}
+      examples:
+        - vi: Con chó lại nhảy qua hàng rào rồi.
+          zh: 狗又跳过篱笆去了。
+          en: The dog has jumped over the fence again.
     - sense_key: via
       pos: preposition
       definitions:
@@ -847,6 +924,28 @@
         - vi: Chuyện qua rồi, đừng nghĩ nữa.
           zh: 事情都过去了，别再想了。
           en: It's over now, so stop thinking about it.
+    - sense_key: last
+      pos: adjective
+      definitions:
+        vi: Vừa trôi đi, ngay trước hiện tại, nói về một khoảng thời gian.
+        zh: 指一段时间刚刚过去的。
+        en: Of a period of time, just gone by.
+      equivalents: {zh: [上, 过去], en: [last, past]}
+      examples:
+        - vi: Tuần qua cửa hàng đón hơn một nghìn lượt khách.
+          zh: 过去一周，店里接待了一千多人次。
+          en: The store had over a thousand visitors this past week.
+    - sense_key: briefly
+      pos: adverb
+      definitions:
+        vi: Từ đứng sau động từ, cho biết việc được làm nhanh và không kỹ.
+        zh: 用在动词后，表示做得快而不细致。
+        en: Follows a verb to show that it is done quickly and not in depth.
+      equivalents: {zh: [大致, 粗略], en: [briefly]}
+      examples:
+        - vi: Tôi mới xem qua hợp đồng chứ chưa đọc kỹ.
+          zh: 合同我只是大致看了看，还没细读。
+          en: I've only looked at the contract briefly and haven't read it closely.
   relations:
     collocation: [qua đường, đi qua, qua đêm]
     synonym: [sang]
@@ -874,7 +973,7 @@
       examples:
         - vi: Lá bàng đã ngả sang màu đỏ.
           zh: 榄仁树的叶子已经变成红色了。
-          en: The tropical almond leaves have turned to red.
+          en: The tropical almond leaves have turned red.
     - sense_key: luxurious
       pos: adjective
       definitions:
@@ -896,8 +995,8 @@
       pos: verb
       definitions:
         vi: Đổi hướng để đi vào một đường khác, ở miền Nam hay nói là quẹo.
-        zh: 改变方向，走上另一条路。
-        en: To change direction onto another road.
+        zh: 改变方向，走上另一条路，南方多说“quẹo”。
+        en: To change direction onto another road; Southerners usually say “quẹo”.
       equivalents: {zh: [拐, 转弯], en: [turn]}
       examples:
         - vi: Muốn rẽ thì phải bật xi nhan trước.
@@ -985,6 +1084,17 @@
         - vi: Cả nhà cùng thức để đón năm mới.
           zh: 全家人一起守夜迎接新年。
           en: The whole family stayed up to welcome the new year.
+    - sense_key: catch_ride
+      pos: verb
+      definitions:
+        vi: Đứng chờ và vẫy xe để đi.
+        zh: 在路边等车并招手乘坐。
+        en: To wait for a bus or taxi and get it to stop for you.
+      equivalents: {zh: [拦, 搭], en: [catch, hail]}
+      examples:
+        - vi: Anh ra quốc lộ đón xe đi Cần Thơ cho tiện.
+          zh: 你到国道上拦车去芹苴比较方便。
+          en: It's easier to go out to the highway and catch a bus to Can Tho.
   relations:
     collocation: [đưa đón]
     antonym: [đưa]
@@ -1019,7 +1129,7 @@
         vi: Nêu một tin tức hay ý kiến cho mọi người biết.
         zh: 把消息或意见公布出来。
         en: To present news or an idea for others to consider.
-      equivalents: {zh: [提出, 发布], en: [put forward, report]}
+      equivalents: {zh: [提出, 报道], en: [put forward, report]}
       examples:
         - vi: Báo chí đều đưa tin về vụ cháy.
           zh: 各家报纸都报道了那场火灾。
@@ -1184,7 +1294,7 @@
       equivalents: {zh: [十字路口], en: [intersection, crossroads]}
       examples:
         - vi: Ngã tư này hay xảy ra va chạm.
-          zh: 这个十字路口经常发生碰撞。
+          zh: 这个十字路口经常发生撞车事故。
           en: There are often collisions at this intersection.
   relations:
     collocation: [góc ngã tư]
@@ -1251,9 +1361,9 @@
         en: At a great distance in space or time.
       equivalents: {zh: [远], en: [far, distant]}
       examples:
-        - vi: Chỗ làm mới lương cao nhưng xa quá.
-          zh: 新单位工资高，就是太远了。
-          en: The new job pays well, but it's too far away.
+        - vi: Từ đây ra bến phà có xa không bác?
+          zh: 大叔，从这儿到渡口远吗？
+          en: Is it far from here to the ferry?
         - vi: Ngồi xa màn hình ra một chút, con.
           zh: 孩子，坐得离屏幕远一点儿。
           en: Sit a little farther from the screen, dear.
@@ -1344,9 +1454,9 @@
         en: Moving at low speed or taking a long time.
       equivalents: {zh: [慢], en: [slow]}
       examples:
-        - vi: Mạng chậm quá, ảnh mãi chưa tải xong.
-          zh: 网太慢了，图片半天都没加载完。
-          en: The internet is so slow that the picture still hasn't loaded.
+        - vi: Bé ăn chậm lắm, một bát cháo mất cả tiếng.
+          zh: 孩子吃得特别慢，一碗粥要吃一个小时。
+          en: She's such a slow eater that a bowl of porridge takes a whole hour.
     - sense_key: late
       pos: adjective
       definitions:
@@ -1376,6 +1486,17 @@
         - vi: Vừa lái xe vừa nhắn tin rất nguy hiểm.
           zh: 一边开车一边发消息很危险。
           en: Texting while driving is very dangerous.
+    - sense_key: driver
+      pos: phrase
+      definitions:
+        vi: (Miền Bắc) Người làm nghề điều khiển ô tô.
+        zh: （北方）以驾驶汽车为职业的人。
+        en: (Northern) A person whose job is driving.
+      equivalents: {zh: [司机], en: [driver]}
+      examples:
+        - vi: Bác lái xe đã xếp đồ vào cốp giúp chúng tôi.
+          zh: 司机帮我们把东西装进了后备箱。
+          en: The driver helped us load our things into the trunk.
   relations: {related: [lái, xe]}
 - headword: lên xe
   frequency_level: 3
@@ -1805,7 +1926,7 @@
       definitions:
         vi: Đến lúc một người được hoặc phải làm, theo thứ tự.
         zh: 按次序该某人了。
-        en: To come to someone's place in an order.
+        en: To be someone's turn to do something.
       equivalents: {zh: [轮到], en: [be next]}
       examples:
         - vi: Xếp hàng mãi, tới lượt tôi thì hết bánh.
@@ -1923,7 +2044,7 @@
     - sense_key: go_past
       pos: phrase
       definitions:
-        vi: Di chuyển ngang hoặc xuyên một nơi mà không dừng.
+        vi: Di chuyển ngang qua hoặc xuyên qua một nơi mà không dừng.
         zh: 从某处旁边或中间通过而不停留。
         en: To move by or through a place without stopping.
       equivalents: {zh: [经过, 路过], en: [go past, pass through]}
@@ -2183,9 +2304,9 @@
         en: Asks about a distance.
       equivalents: {zh: [多远], en: [how far]}
       examples:
-        - vi: Thác nước còn cách đây bao xa?
-          zh: 瀑布离这儿还有多远？
-          en: How far is the waterfall from here?
+        - vi: Sạc đầy pin thì xe này đi được bao xa?
+          zh: 这辆车充满电能跑多远？
+          en: How far can this bike go on a full charge?
   relations: {related: [xa, bao lâu]}
 - headword: xa nhà
   frequency_level: 3
@@ -2246,6 +2367,17 @@
         - vi: Làm ơn chở tôi đến bệnh viện gần nhất!
           zh: 请送我去最近的医院！
           en: Please take me to the nearest hospital!
+    - sense_key: most_recent
+      pos: phrase
+      definitions:
+        vi: Xảy ra sau cùng, tính đến bây giờ.
+        zh: 到现在为止最后发生的。
+        en: Being the last to have happened so far.
+      equivalents: {zh: [最近], en: [latest, most recent]}
+      examples:
+        - vi: Lần gần nhất anh đi khám răng là khi nào?
+          zh: 你最近一次看牙是什么时候？
+          en: When was your most recent dental checkup?
   relations: {related: [gần, nhất]}
 - headword: nhanh lên
   frequency_level: 3

@@ -69,6 +69,17 @@
         - vi: Mình ngồi dưới gốc cây kia cho đỡ nắng.
           zh: 我们坐到那棵树下躲躲太阳吧。
           en: Let's sit under that tree, out of the sun.
+    - sense_key: down_in
+      pos: preposition
+      definitions:
+        vi: Ở trong nước, trên mặt đất hoặc ở một nơi được coi là thấp hơn.
+        zh: 表示在水里、地上或被看作较低的地方。
+        en: In water, on the ground, or in a place thought of as lower.
+      equivalents: {zh: [在, 里], en: [in, down in]}
+      examples:
+        - vi: Bọn trẻ nghịch dưới nước cả buổi, gọi mãi không lên.
+          zh: 孩子们在水里玩了半天，怎么叫都不上来。
+          en: The kids have been playing in the water for hours and won't come out.
     - sense_key: less_than
       pos: preposition
       definitions:
@@ -174,7 +185,7 @@
       equivalents: {zh: [以后, 之后], en: [after]}
       examples:
         - vi: Sau cơn mưa, không khí dễ chịu hẳn.
-          zh: 下过雨以后，空气舒服多了。
+          zh: 下过雨以后，空气清爽多了。
           en: The air feels much fresher after the rain.
     - sense_key: later
       pos: adverb
@@ -195,9 +206,9 @@
         en: Following the present one in time or order.
       equivalents: {zh: [下], en: [next, following]}
       examples:
-        - vi: Đáp án nằm ở trang sau.
-          zh: 答案在下一页。
-          en: The answers are on the next page.
+        - vi: Chuyến này hết chỗ rồi, anh đi chuyến sau nhé.
+          zh: 这班没座位了，您坐下一班吧。
+          en: This one is full, so please take the next one.
   relations:
     collocation: [phía sau, sau này, sau khi]
     antonym: [trước]
@@ -212,9 +223,9 @@
         en: Within the space that something encloses.
       equivalents: {zh: [里, 里面], en: [in, inside]}
       examples:
-        - vi: Trong hộp có gì mà nặng thế?
-          zh: 盒子里装了什么，这么重？
-          en: What's in this box that makes it so heavy?
+        - vi: Trong tủ lạnh chỉ còn hai quả trứng.
+          zh: 冰箱里只剩两个鸡蛋了。
+          en: There are only two eggs left in the fridge.
         - vi: Anh cứ ngồi trong xe đợi, em ra ngay.
           zh: 你坐在车里等着，我马上出来。
           en: Just wait in the car. I'll be right out.
@@ -349,7 +360,7 @@
       examples:
         - vi: Phí vận chuyển do bên bán chịu.
           zh: 运费由卖方承担。
-          en: The selling party pays for shipping.
+          en: The seller pays for shipping.
     - sense_key: beside
       pos: preposition
       definitions:
@@ -361,6 +372,17 @@
         - vi: Cảm ơn em đã ở bên anh lúc khó khăn.
           zh: 谢谢你在我困难的时候陪在我身边。
           en: Thank you for standing by me when times were hard.
+    - sense_key: over_in
+      pos: preposition
+      definitions:
+        vi: Đứng trước tên một nước hoặc một nơi khác với nơi mình đang ở.
+        zh: 用在别的国家或别处的名称前。
+        en: Placed before the name of a country or place other than where you are.
+      equivalents: {zh: [那边], en: [over in]}
+      examples:
+        - vi: Bên Nhật mùa này có hoa anh đào chưa anh?
+          zh: 日本那边这个时候樱花开了吗？
+          en: Are the cherry blossoms out yet over in Japan?
   relations:
     collocation: [bên trong, bên dưới, bên kia, bên cạnh]
     synonym: [phía]
@@ -421,7 +443,7 @@
         en: The side of the hand that most people write with.
       equivalents: {zh: [右边], en: [right, right side]}
       examples:
-        - vi: Tai nghe của tôi bị hỏng mất bên phải.
+        - vi: Tai nghe của tôi bị hỏng bên phải rồi.
           zh: 我的耳机右边坏了。
           en: The right side of my headphones has stopped working.
   relations:
@@ -467,7 +489,7 @@
       equivalents: {zh: [周围, 四周], en: [around, surrounding]}
       examples:
         - vi: Bọn trẻ ngồi xung quanh đống lửa nướng khoai.
-          zh: 孩子们围坐在火堆周围烤红薯。
+          zh: 孩子们坐在火堆周围烤红薯。
           en: The children sat around the fire roasting sweet potatoes.
   relations:
     related: [gần, giữa, khu vực]
@@ -532,9 +554,9 @@
         en: One of the groups in a dispute or relationship.
       equivalents: {zh: [方, 方面], en: [side]}
       examples:
-        - vi: Lần nào cãi nhau mẹ cũng đứng về phía em.
-          zh: 每次吵架，妈妈都站在弟弟那一方。
-          en: Whenever we argue, Mom takes my little brother's side.
+        - vi: Lần nào hai anh em cãi nhau, mẹ cũng đứng về phía em tôi.
+          zh: 我们兄弟俩每次吵架，妈妈都站在弟弟那一边。
+          en: Whenever my little brother and I argue, Mom takes his side.
   relations:
     collocation: [phía trước, phía sau, phía đông]
     synonym: [bên, hướng]
@@ -716,9 +738,9 @@
         en: A particular part of a text, story or problem.
       equivalents: {zh: [地方, 之处], en: [part, point]}
       examples:
-        - vi: Thầy giảng lại chỗ này giúp em được không ạ?
-          zh: 老师，这个地方您能再讲一遍吗？
-          en: Could you explain this part again, please?
+        - vi: Phim đang đến chỗ hay thì mất điện.
+          zh: 电影正演到精彩的地方就停电了。
+          en: The power went out just as the movie got to the good part.
   relations:
     collocation: [chỗ ngồi, chỗ ở, nhường chỗ]
     synonym: [nơi]
@@ -844,7 +866,7 @@
     - sense_key: united_states
       pos: proper_noun
       definitions:
-        vi: Nước lớn gồm năm mươi bang, còn gọi là Hoa Kỳ.
+        vi: Nước lớn ở Bắc Mỹ, gồm năm mươi bang, còn gọi là Hoa Kỳ.
         zh: 由五十个州组成的北美洲国家。
         en: A large North American country made up of fifty states.
       equivalents: {zh: [美国], en: [United States, America]}
@@ -978,8 +1000,8 @@
         en: To become aware again after sleeping, fainting or being drunk.
       equivalents: {zh: [醒, 苏醒], en: [wake up, come to]}
       examples:
-        - vi: Bệnh nhân đã tỉnh và đang hỏi người nhà.
-          zh: 病人已经醒了，正在找家人。
+        - vi: Bệnh nhân đã tỉnh và đang đòi gặp người nhà.
+          zh: 病人已经醒了，说要见家人。
           en: The patient has come to and is asking for his family.
     - sense_key: alert
       pos: adjective
@@ -1001,9 +1023,9 @@
     - sense_key: urban_district
       pos: noun
       definitions:
-        vi: Khu vực nội thành được chia ra để quản lý trong một thành phố lớn.
-        zh: 大城市的市区为便于管理而划分出的区域。
-        en: One of the areas into which a large city is divided for administration.
+        vi: Khu vực hành chính trong một thành phố lớn; Việt Nam bỏ cấp này năm 2025 nhưng tên cũ vẫn quen dùng.
+        zh: 大城市里的行政区域；越南在2025年取消了这一级，但旧名仍然常用。
+        en: An administrative part of a large city; Vietnam abolished this level in 2025, but the names are still used.
       equivalents: {zh: [区, 郡], en: [district]}
       examples:
         - vi: Tôi lớn lên ở quận Năm, nơi có nhiều người Hoa sinh sống.
@@ -1169,7 +1191,7 @@
       equivalents: {zh: [中心], en: [center]}
       examples:
         - vi: Càng gần trung tâm, tiền thuê nhà càng đắt.
-          zh: 离中心越近，房租越贵。
+          zh: 离市中心越近，房租越贵。
           en: The closer you get to the center, the higher the rent.
     - sense_key: institution
       pos: noun
@@ -1346,6 +1368,17 @@
         - vi: Trên đường về, anh ghé mua giúp em chục trứng.
           zh: 回来的路上，你顺便帮我买十个鸡蛋。
           en: Pick up ten eggs for me on the way home.
+    - sense_key: on_the_road
+      pos: phrase
+      definitions:
+        vi: Ở chỗ người và xe cộ đi lại.
+        zh: 在行人和车辆通行的地方。
+        en: In the place where people and vehicles travel.
+      equivalents: {zh: [路上], en: [on the road, in the street]}
+      examples:
+        - vi: Sáng mùng một Tết, trên đường hầu như không có xe.
+          zh: 大年初一早上，路上几乎没有车。
+          en: On the first morning of Tet there's hardly any traffic on the road.
   relations:
     related: [trên, đường]
 - headword: trên thế giới
@@ -1375,9 +1408,9 @@
         en: In a lower position than the thing being talked about.
       equivalents: {zh: [下面, 下方], en: [below, underneath]}
       examples:
-        - vi: Đọc đoạn văn rồi trả lời các câu hỏi bên dưới.
-          zh: 阅读短文，然后回答下面的问题。
-          en: Read the passage and answer the questions below.
+        - vi: Nhà tôi ở tầng hai, bên dưới là tiệm bánh.
+          zh: 我家在二楼，下面是一家面包店。
+          en: I live on the second floor, with a bakery below.
   relations:
     related: [bên, dưới]
 - headword: phía trước
@@ -1455,9 +1488,9 @@
         en: Introduces something more that has not been mentioned yet.
       equivalents: {zh: [此外, 另外], en: [in addition, besides]}
       examples:
-        - vi: Cháu chỉ hơi ho, ngoài ra không có triệu chứng gì.
-          zh: 孩子只是有点儿咳嗽，此外没有别的症状。
-          en: He has a slight cough but no symptoms besides that.
+        - vi: Tiền phòng là ba triệu, ngoài ra còn tiền điện nước.
+          zh: 房租是三百万盾，另外还有水电费。
+          en: The rent is three million dong, and in addition there are utilities.
   relations:
     related: [ngoài, ra]
 - headword: ra ngoài
@@ -1697,7 +1730,7 @@
       examples:
         - vi: Chưa tìm được chỗ ở thì cứ đến nhà tớ vài hôm.
           zh: 还没找到住处的话，就先来我家住几天。
-          en: If you haven't found a place to stay, come to mine for a few days.
+          en: If you haven't found a place to stay, come to my place for a few days.
   relations:
     related: [chỗ, ở]
 - headword: nhường chỗ
@@ -1791,9 +1824,9 @@
         en: The main part of a city, where shops and offices are concentrated.
       equivalents: {zh: [市中心], en: [city center, downtown]}
       examples:
-        - vi: Xe buýt số mấy chạy vào trung tâm thành phố?
-          zh: 几路公交车开往市中心？
-          en: Which bus goes downtown?
+        - vi: Ban ngày, xe tải không được vào trung tâm thành phố.
+          zh: 白天卡车不能进市中心。
+          en: Trucks aren't allowed downtown during the day.
   relations:
     related: [trung tâm, thành phố]
 - headword: thành phố lớn
@@ -1823,7 +1856,7 @@
         en: A city that lies on the seashore.
       equivalents: {zh: [海滨城市], en: [coastal city]}
       examples:
-        - vi: Hè nào thành phố biển Nha Trang cũng kín phòng khách sạn.
+        - vi: Hè nào khách sạn ở thành phố biển Nha Trang cũng kín phòng.
           zh: 每年夏天，海滨城市芽庄的酒店都会客满。
           en: Hotels in the coastal city of Nha Trang fill up every summer.
   relations:
@@ -1869,11 +1902,11 @@
         vi: Quận nằm ở phần lõi đông dân của một thành phố.
         zh: 位于城市人口密集的核心地带的区。
         en: A district in the densely built core of a city.
-      equivalents: {zh: [中心城区], en: [inner-city district]}
+      equivalents: {zh: [中心城区], en: [urban district, central district]}
       examples:
         - vi: Hồi mẹ tôi còn nhỏ, Hà Nội chỉ có bốn quận nội thành.
           zh: 我妈妈小时候，河内只有四个中心城区。
-          en: When my mother was little, Hanoi had only four inner-city districts.
+          en: When my mother was little, Hanoi had only four urban districts.
   relations:
     related: [quận, thành phố]
 - headword: làng nghề

@@ -101,6 +101,17 @@
         - vi: Ông có thể ngồi ngắm bể cá hàng giờ.
           zh: 爷爷能坐着看鱼缸看上好几个小时。
           en: Grandpa can sit watching the fish tank for hours.
+    - sense_key: every
+      pos: determiner
+      definitions:
+        vi: Từ đứng trước ngày, tuần, tháng, năm để chỉ sự lặp lại đều đặn, cũng viết là “hằng”.
+        zh: 用在日、周、月、年前，表示定期重复，也写作“hằng”。
+        en: Goes before day, week, month or year to show regular repetition; also spelled “hằng”.
+      equivalents: {zh: [每], en: [every]}
+      examples:
+        - vi: Phí gửi xe được thu hàng tháng.
+          zh: 停车费每月收一次。
+          en: The parking fee is collected every month.
   relations:
     collocation: [giao hàng, xếp hàng, cửa hàng]
     related: [đồ]
@@ -144,6 +155,17 @@
         - vi: Đọc xong xin để sách lại lên giá.
           zh: 看完请把书放回架子上。
           en: Please put books back on the shelf when you finish.
+    - sense_key: if_only
+      pos: conjunction
+      definitions:
+        vi: Thường đi với “mà” hoặc “như”, nêu điều mong ước trái với thực tế.
+        zh: 常跟“mà”或“như”连用，提出与事实相反的愿望。
+        en: Usually with “mà” or “như”, introduces a wish that is contrary to fact.
+      equivalents: {zh: [要是], en: [if only]}
+      examples:
+        - vi: Giá mà hôm đó tôi nghe lời anh.
+          zh: 那天我要是听你的话就好了。
+          en: If only I had listened to you that day.
   relations:
     collocation: [trả giá, giá rẻ, giảm giá]
     related: [tiền, đắt]
@@ -206,7 +228,7 @@
       definitions:
         vi: Bị một căn bệnh hoặc phạm phải một điều sai.
         zh: 得某种病或犯某种错。
-        en: To come down with an illness or fall into an error.
+        en: To come down with an illness or make an error.
       equivalents: {zh: [患, 犯], en: [contract, suffer from]}
       examples:
         - vi: Bà mắc bệnh tiểu đường nên phải kiêng đồ ngọt.
@@ -240,7 +262,7 @@
       examples:
         - vi: Cơm căng tin vừa rẻ vừa nhiều.
           zh: 食堂的饭又便宜量又大。
-          en: Meals at the canteen are cheap and generous.
+          en: The cafeteria food is cheap, and you get a lot.
   relations:
     collocation: [giá rẻ]
     antonym: [đắt, mắc]
@@ -426,9 +448,9 @@
         en: A small piece of plastic or stiff paper used for payment or identification.
       equivalents: {zh: [卡], en: [card]}
       examples:
-        - vi: Máy rút tiền nuốt mất thẻ của tôi rồi.
-          zh: 取款机把我的卡吞了。
-          en: The ATM has swallowed my card.
+        - vi: Mất ví thì gọi ngân hàng khóa thẻ ngay.
+          zh: 丢了钱包要马上给银行打电话把卡冻结。
+          en: If you lose your wallet, call the bank right away to block your card.
   relations:
     collocation: [quẹt thẻ, thẻ sinh viên]
     related: [tiền mặt, ngân hàng]
@@ -440,7 +462,7 @@
       classifier: cái
       definitions:
         vi: Đồ dùng nhỏ có ngăn để đựng tiền và giấy tờ mang theo người.
-        zh: 随身装钱和证件的小夹子。
+        zh: 随身装钱和证件的小包。
         en: A small case with pockets for carrying money and cards.
       equivalents: {zh: [钱包], en: [wallet, purse]}
       examples:
@@ -475,6 +497,17 @@
         - vi: Của chị hết tám mươi nghìn đồng ạ.
           zh: 您一共是八万盾。
           en: That comes to eighty thousand dong.
+    - sense_key: money_classifier
+      pos: classifier
+      definitions:
+        vi: Từ đứng trước tên một loại tiền, hoặc chỉ từng đơn vị tiền nói chung.
+        zh: 用在货币名称前，也泛指一个单位的钱。
+        en: Goes before the name of a currency, or stands for any single unit of money.
+      equivalents: {zh: [币], en: [currency]}
+      examples:
+        - vi: Dạo này đồng yên xuống nên đi Nhật rẻ hơn.
+          zh: 最近日元跌了，去日本便宜了一些。
+          en: The yen is down these days, so trips to Japan are cheaper.
     - sense_key: field
       pos: noun
       classifier: cánh
@@ -720,13 +753,13 @@
       classifier: cái
       definitions:
         vi: Đồ đội trên đầu để che nắng hoặc giữ ấm, ở miền Nam gọi là nón.
-        zh: 戴在头上遮阳或保暖的东西。
-        en: Something worn on the head for shade or warmth.
+        zh: 戴在头上遮阳或保暖的东西，南方叫“nón”。
+        en: Something worn on the head for shade or warmth, called “nón” in the South.
       equivalents: {zh: [帽子], en: [hat, cap]}
       examples:
-        - vi: Gió thổi bay cái mũ xuống hồ.
-          zh: 风把帽子吹到湖里去了。
-          en: The wind blew the hat into the lake.
+        - vi: Nắng thế này, con đội mũ vào rồi hãy ra sân.
+          zh: 太阳这么大，戴上帽子再去院子里。
+          en: It's so sunny; put on a hat before you go out in the yard.
   relations:
     collocation: [mũ bảo hiểm]
     related: [đội, đầu]
@@ -757,6 +790,17 @@
         - vi: Cửa kính sạch đến nỗi tôi đâm sầm vào.
           zh: 玻璃门干净得让我一头撞了上去。
           en: The glass door was so clean that I walked right into it.
+    - sense_key: respectfully
+      pos: adverb
+      definitions:
+        vi: Từ đứng trước “gửi”, “chào”, “mời”, “chúc” để tỏ ý tôn trọng.
+        zh: 用在表示致信、问候、邀请、祝愿的动词前，表示尊敬。
+        en: Goes before verbs of addressing, greeting, inviting or wishing to show respect.
+      equivalents: {zh: [敬], en: [respectfully]}
+      examples:
+        - vi: Chúng cháu kính chúc ông bà mạnh khỏe.
+          zh: 我们敬祝爷爷奶奶身体健康。
+          en: We respectfully wish you good health, Grandma and Grandpa.
   relations:
     collocation: [đeo kính]
     related: [mắt, gương]
@@ -1005,9 +1049,9 @@
         en: With nothing written on it or added to it.
       equivalents: {zh: [空白], en: [blank, plain]}
       examples:
-        - vi: Không chắc thì cứ đoán, đừng bỏ trắng câu nào.
-          zh: 不确定就猜一个，别空着任何一题。
-          en: If you're not sure, guess; don't leave any question blank.
+        - vi: Đề khó quá, có bạn đành nộp giấy trắng.
+          zh: 题太难了，有的同学只好交白卷。
+          en: The exam was so hard that some students handed in blank papers.
   relations:
     collocation: [đen trắng]
     antonym: [đen]
@@ -1022,9 +1066,9 @@
         en: Having the color of coal.
       equivalents: {zh: [黑], en: [black, dark]}
       examples:
-        - vi: Mây đen kéo đến kín cả bầu trời.
-          zh: 乌云涌来，遮住了整个天空。
-          en: Black clouds rolled in and covered the sky.
+        - vi: Bác ngoài sáu mươi rồi mà tóc vẫn đen nhỉ.
+          zh: 您都六十多了，头发还这么黑啊。
+          en: You're over sixty and your hair is still black!
     - sense_key: unlucky
       pos: adjective
       definitions:
@@ -1226,7 +1270,7 @@
       equivalents: {zh: [尺码, 号], en: [size]}
       examples:
         - vi: Chân tôi đi cỡ ba mươi chín.
-          zh: 我的脚穿三十九码。
+          zh: 我穿三十九码的鞋。
           en: I wear a size thirty-nine shoe.
     - sense_key: roughly
       pos: adverb
@@ -1296,9 +1340,9 @@
         en: A market held in the evening, often selling food and souvenirs.
       equivalents: {zh: [夜市], en: [night market]}
       examples:
-        - vi: Để bụng lát nữa ra chợ đêm ăn mực nướng.
-          zh: 留着肚子，一会儿去夜市吃烤鱿鱼。
-          en: Save room for grilled squid at the night market later.
+        - vi: Ăn ít thôi, lát nữa còn ra chợ đêm ăn mực nướng.
+          zh: 少吃点儿，一会儿还要去夜市吃烤鱿鱼。
+          en: Don't eat too much; we're having grilled squid at the night market later.
   relations: {related: [chợ, đêm]}
 - headword: chợ nổi
   frequency_level: 4
@@ -1437,7 +1481,7 @@
     - sense_key: make_mistake
       pos: phrase
       definitions:
-        vi: Làm phải một điều sai.
+        vi: Làm điều gì đó không đúng.
         zh: 做出不对的事。
         en: To do something wrong.
       equivalents: {zh: [犯错], en: [make a mistake]}
@@ -1893,7 +1937,7 @@
       equivalents: {zh: [红色], en: [red]}
       examples:
         - vi: Phong bao lì xì có màu đỏ để cầu may.
-          zh: 压岁钱的红包是红色的，图个吉利。
+          zh: 装压岁钱的纸袋是红色的，图个吉利。
           en: Lucky money envelopes are red for good fortune.
   relations: {related: [màu, đỏ]}
 - headword: màu vàng
@@ -1939,7 +1983,7 @@
       examples:
         - vi: Nhắc đến Huế, người ta nghĩ ngay tới màu tím.
           zh: 一提到顺化，人们就会想到紫色。
-          en: When Hue is mentioned, people think at once of purple.
+          en: Mention the city of Hue and people immediately think of purple.
   relations: {related: [màu, tím]}
 - headword: xanh lá cây
   frequency_level: 3
@@ -1967,7 +2011,7 @@
         en: The light blue of a clear sky.
       equivalents: {zh: [天蓝色], en: [sky blue, blue]}
       examples:
-        - vi: Tình nguyện viên là những người mặc áo xanh da trời.
+        - vi: Các bạn mặc áo xanh da trời kia là tình nguyện viên.
           zh: 穿天蓝色上衣的是志愿者。
           en: The volunteers are the ones in sky blue shirts.
   relations: {related: [xanh, trời]}

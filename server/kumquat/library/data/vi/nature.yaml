@@ -9,9 +9,9 @@
         en: The vast space that you see when you look up outdoors.
       equivalents: {zh: [天, 天空], en: [sky]}
       examples:
-        - vi: Quả bóng tuột khỏi tay bé và bay lên trời.
-          zh: 气球从孩子手里滑脱，飞上了天。
-          en: The balloon slipped from her hand and floated up into the sky.
+        - vi: Bé vừa buông tay, chùm bóng đã bay lên trời.
+          zh: 孩子一松手，那串气球就飞上了天。
+          en: The moment she let go, the balloons floated up into the sky.
         - vi: Chúng tôi nằm trên bãi cỏ ngắm trời xanh.
           zh: 我们躺在草地上看蓝天。
           en: We lay on the grass gazing at the blue sky.
@@ -21,7 +21,7 @@
         vi: Làm chủ ngữ khi nói về thời tiết hoặc về lúc sáng, tối.
         zh: 说到天气或天色时用作主语。
         en: Serves as the subject when talking about weather or daylight.
-      equivalents: {zh: [天气, 天], en: [weather, it]}
+      equivalents: {zh: [天气, 天], en: [weather]}
       examples:
         - vi: Trời thế này thì phơi quần áo bao giờ mới khô?
           zh: 这种天气，衣服什么时候才能晾干？
@@ -192,9 +192,9 @@
         en: Water that falls from clouds in drops.
       equivalents: {zh: [雨], en: [rain]}
       examples:
-        - vi: Tôi thích nằm nghe tiếng mưa trên mái tôn.
-          zh: 我喜欢躺着听雨打在铁皮屋顶上的声音。
-          en: I love lying down and listening to the rain on a tin roof.
+        - vi: Đóng cửa sổ lại kẻo mưa hắt vào.
+          zh: 把窗户关上，免得雨飘进来。
+          en: Close the window so the rain doesn't blow in.
         - vi: Mưa tạnh rồi, mình đi tiếp thôi.
           zh: 雨停了，我们继续走吧。
           en: The rain has stopped. Let's keep going.
@@ -203,7 +203,7 @@
       definitions:
         vi: Có nước từ trên trời rơi xuống.
         zh: 有水滴从天上落下。
-        en: To have drops of water falling from the sky.
+        en: Of water, to fall from the sky in drops.
       equivalents: {zh: [下雨], en: [rain]}
       examples:
         - vi: Ở Huế có khi mưa cả tuần liền.
@@ -461,9 +461,20 @@
         en: The time of year when something is plentiful or an activity takes place.
       equivalents: {zh: [季, 时节], en: [season]}
       examples:
-        - vi: Đến mùa thi, thư viện không còn một ghế trống.
-          zh: 一到考试季，图书馆就一个空位也没有。
-          en: In exam season there isn't one empty seat in the library.
+        - vi: Đang mùa cưới nên tuần nào tôi cũng có thiệp mời.
+          zh: 现在是结婚旺季，我每周都收到请帖。
+          en: It's wedding season, so I get an invitation every week.
+    - sense_key: harvest
+      pos: noun
+      definitions:
+        vi: Kết quả thu hoạch của một vụ trồng trọt.
+        zh: 一季庄稼或水果的收获情况。
+        en: What is gathered from one growing season.
+      equivalents: {zh: [收成], en: [harvest, crop]}
+      examples:
+        - vi: Năm nay nhãn được mùa, cành nào cũng trĩu quả.
+          zh: 今年龙眼收成好，每根枝条都挂满了果。
+          en: The longan harvest is good this year, with every branch heavy with fruit.
   relations:
     collocation: [mùa mưa, gió mùa]
     related: [mùa xuân, mùa hè, mùa thu, mùa đông]
@@ -531,7 +542,7 @@
       equivalents: {zh: [冬天, 冬季], en: [winter]}
       examples:
         - vi: Mùa đông không gì bằng ngồi quanh nồi lẩu.
-          zh: 冬天没有什么比围着火锅坐更好的了。
+          zh: 冬天最舒服的就是围在一起吃火锅。
           en: In winter nothing beats sitting around a hot pot.
   relations:
     collocation: [mùa đông lạnh giá]
@@ -719,9 +730,9 @@
         en: A living thing with roots, a trunk or stem, and leaves.
       equivalents: {zh: [树, 植物], en: [tree, plant]}
       examples:
-        - vi: Con diều bị mắc trên cây rồi.
-          zh: 风筝挂在树上了。
-          en: The kite is stuck in the tree.
+        - vi: Đêm qua gió to, một cái cây đổ chắn ngang đường.
+          zh: 昨晚风很大，一棵树倒下来挡住了路。
+          en: A tree blew down last night and blocked the road.
         - vi: Cây này mấy năm thì ra quả hả bác?
           zh: 请问这种树几年能结果？
           en: How many years does this tree take to bear fruit?
@@ -736,6 +747,17 @@
         - vi: Mất điện mà cả nhà chỉ còn một cây nến.
           zh: 停电了，家里却只剩一根蜡烛。
           en: The power is out and we have only one candle left.
+    - sense_key: service_machine
+      pos: noun
+      definitions:
+        vi: Trụ máy đặt cố định để bán xăng hoặc rút tiền, cũng chỉ nơi có máy ấy.
+        zh: 固定设置的加油机或取款机，也指设有这种机器的地方。
+        en: An upright machine that dispenses gas or cash, or the place where it stands.
+      equivalents: {zh: [站, 机], en: [station, machine]}
+      examples:
+        - vi: Phía trước có cây xăng, mình ghé vào nhé.
+          zh: 前面有个加油站，咱们进去一下吧。
+          en: There's a gas station up ahead; let's pull in.
     - sense_key: kilometer
       pos: noun
       definitions:
@@ -776,6 +798,28 @@
         - vi: Người mặc váy hoa là cô giáo của con tôi.
           zh: 穿花裙子的那位是我孩子的老师。
           en: The woman in the floral dress is my child's teacher.
+    - sense_key: uppercase
+      pos: adjective
+      definitions:
+        vi: Nói về dạng chữ cái lớn, dùng ở đầu câu và đầu tên riêng.
+        zh: 指用在句首和专名开头的那种字母形式。
+        en: Of a letter, in the large form that begins sentences and names.
+      equivalents: {zh: [大写], en: [capital, uppercase]}
+      examples:
+        - vi: Mật khẩu phải có ít nhất một chữ hoa.
+          zh: 密码里至少要有一个大写字母。
+          en: The password must have at least one capital letter.
+    - sense_key: chinese
+      pos: proper_noun
+      definitions:
+        vi: Viết là “Hoa”, chỉ người gốc Trung Quốc và tiếng nói của họ.
+        zh: 写作“Hoa”，指祖籍中国的人及其语言。
+        en: Written “Hoa”, refers to people of Chinese descent and their language.
+      equivalents: {zh: [华, 华人], en: [Chinese]}
+      examples:
+        - vi: Tiệm mì này của một gia đình người Hoa ở Chợ Lớn.
+          zh: 这家面馆是堤岸的一户华人开的。
+          en: This noodle shop belongs to an ethnic Chinese family in Cho Lon.
   relations:
     collocation: [bó hoa]
     related: [lá, cây, vườn]
@@ -1218,7 +1262,7 @@
       examples:
         - vi: Pháo hoa thắp sáng cả bầu trời đêm giao thừa.
           zh: 烟花照亮了除夕夜的整片天空。
-          en: Fireworks lit up the whole sky on New Year's Eve.
+          en: Fireworks lit up the whole sky on Lunar New Year's Eve.
   relations:
     related: [trời]
 - headword: ngoài trời
@@ -1312,9 +1356,9 @@
         en: The round moon on the fifteenth night of a lunar month.
       equivalents: {zh: [满月], en: [full moon]}
       examples:
-        - vi: Cả nhà trải chiếu ra sân, vừa ăn bánh vừa ngắm trăng rằm.
-          zh: 全家在院子里铺上席子，边吃月饼边赏满月。
-          en: We spread a mat in the yard and ate cakes under the full moon.
+        - vi: Cả nhà trải chiếu ra sân, vừa ăn bánh trung thu vừa ngắm trăng rằm.
+          zh: 全家在院子里铺上席子，边吃月饼边赏十五的圆月。
+          en: We spread a mat in the yard and ate mooncakes while admiring the full moon.
   relations:
     related: [trăng]
 - headword: ngôi sao điện ảnh
@@ -1339,7 +1383,7 @@
     - sense_key: cloudy
       pos: phrase
       definitions:
-        vi: Nói về trời bị mây che phần lớn, ít nắng.
+        vi: Nói về bầu trời bị mây che gần hết, ít nắng.
         zh: 指天空大部分被云遮住，阳光少。
         en: Describes a sky that is mostly covered, with little sun.
       equivalents: {zh: [多云], en: [cloudy]}
@@ -1794,7 +1838,7 @@
       examples:
         - vi: Trước khi ra trường, lớp tôi trồng cây làm kỷ niệm.
           zh: 毕业前，我们班种树留作纪念。
-          en: Before graduating, our class planted trees to remember it by.
+          en: Before graduating, our class planted trees to mark the occasion.
   relations:
     related: [trồng, cây]
 - headword: tưới cây
@@ -1938,7 +1982,7 @@
       examples:
         - vi: Ở Mũi Né, bọn trẻ thích nhất trò trượt từ trên đồi cát xuống.
           zh: 在美奈，孩子们最喜欢从沙丘上滑下来。
-          en: In Mui Ne, the kids loved sliding down the sand dunes best.
+          en: In Mui Ne, the kids' favorite thing was sliding down the sand dunes.
   relations:
     related: [cát]
 - headword: động vật hoang dã

@@ -40,8 +40,8 @@
         vi: Ngôi nhà hay gian phòng dùng để bán hàng.
       equivalents: {zh: [商店], vi: [cửa hàng]}
       examples:
-        - en: I'm going to the store, do we need eggs?
-          zh: 我要去商店，家里需要鸡蛋吗？
+        - en: I'm going to the store. Do we need eggs?
+          zh: 我要去商店，家里要买鸡蛋吗？
           vi: Anh ra cửa hàng đây, nhà mình có cần trứng không?
     - sense_key: keep_for_later
       pos: verb
@@ -119,7 +119,7 @@
       examples:
         - en: My feet hurt after a day of shopping.
           zh: 逛街买了一天东西，我的脚都疼了。
-          vi: Mua sắm cả ngày nên chân tôi đau nhừ.
+          vi: Mua sắm cả ngày nên chân tôi mỏi nhừ.
   relations:
     collocation: [go shopping, shopping mall]
     related: [shop, buy]
@@ -150,7 +150,7 @@
       definitions:
         en: To have a certain price.
         zh: 需要付一定数目的钱。
-        vi: Đòi hỏi một số tiền nhất định.
+        vi: Cần một số tiền nhất định mới mua hay làm được.
       equivalents: {zh: [花费, 要], vi: [có giá, tốn]}
       examples:
         - en: The repair cost more than the phone itself.
@@ -326,6 +326,17 @@
         - en: The power went out before I could save the file.
           zh: 我还没来得及保存文件就停电了。
           vi: Tôi chưa kịp lưu tệp thì mất điện.
+    - sense_key: reserve
+      pos: verb
+      definitions:
+        en: To keep something for another person or for a later time.
+        zh: 把东西留着给别人或以后用。
+        vi: Giữ lại thứ gì cho người khác hoặc cho lúc khác.
+      equivalents: {zh: [留], vi: [để phần, giữ]}
+      examples:
+        - en: Save me a slice of that cake!
+          zh: 那个蛋糕给我留一块！
+          vi: Để phần tớ một miếng bánh nhé!
   relations:
     collocation: [save money, save time]
     antonym: [spend]
@@ -339,7 +350,7 @@
       definitions:
         en: To take something from someone with a promise to return it.
         zh: 暂时使用别人的东西，用后归还。
-        vi: Lấy dùng tạm của người khác rồi sẽ trả.
+        vi: Lấy dùng tạm đồ hay tiền của người khác rồi sẽ trả.
       equivalents: {zh: [借, 借用], vi: [mượn, vay]}
       examples:
         - en: We borrowed a ladder from the neighbors.
@@ -357,7 +368,7 @@
       definitions:
         en: To let someone use something that they will return later.
         zh: 把东西暂时给别人用，以后收回。
-        vi: Để người khác dùng tạm của mình rồi nhận lại sau.
+        vi: Để người khác dùng tạm đồ hay tiền của mình rồi nhận lại sau.
       equivalents: {zh: [借给], vi: [cho mượn, cho vay]}
       examples:
         - en: I lent him my tent and never saw it again.
@@ -633,9 +644,9 @@
         vi: Đồ mặc từ eo trở xuống, không chia ống.
       equivalents: {zh: [裙子, 半身裙], vi: [váy, chân váy]}
       examples:
-        - en: Does this blouse go with my skirt?
-          zh: 这件上衣跟我的裙子配吗？
-          vi: Cái áo này có hợp với chân váy của mình không?
+        - en: The waist on this skirt is a little tight.
+          zh: 这条裙子的腰有点儿紧。
+          vi: Cái chân váy này hơi chật ở eo.
   relations:
     collocation: [short skirt]
     related: [dress, pants]
@@ -766,7 +777,7 @@
       pos: noun
       definitions:
         en: A soft container for carrying things.
-        zh: 用软材料做的、装东西随身带的用具。
+        zh: 用软材料做成、可以装东西随身携带的用具。
         vi: Đồ đựng bằng vật liệu mềm để mang theo.
       equivalents: {zh: [包, 袋子], vi: [túi]}
       examples:
@@ -788,7 +799,7 @@
         vi: Đồ có cán, xòe gập được, dùng che mưa nắng.
       equivalents: {zh: [伞, 雨伞], vi: [ô, dù]}
       examples:
-        - en: Come under my umbrella, you're getting wet.
+        - en: Come under my umbrella. You're getting wet.
           zh: 到我伞下来吧，你都淋湿了。
           vi: Vào đây che chung ô đi, bạn ướt hết rồi.
   relations:
@@ -931,7 +942,7 @@
       definitions:
         en: To fill in a picture using crayons or paint.
         zh: 用蜡笔或颜料填满图画。
-        vi: Dùng bút sáp hay sơn phủ kín hình vẽ.
+        vi: Dùng bút sáp hay màu vẽ phủ kín một hình.
       equivalents: {zh: [涂色], vi: [tô màu]}
       examples:
         - en: My niece colored the elephant purple.
@@ -1038,6 +1049,17 @@
         - en: White sneakers get dirty so easily.
           zh: 白色运动鞋太容易脏了。
           vi: Giày thể thao trắng rất dễ bẩn.
+    - sense_key: light_skinned
+      pos: adjective
+      definitions:
+        en: Belonging to a group of people with light skin, originally from Europe.
+        zh: 属于肤色较浅、祖先来自欧洲的人群的。
+        vi: Thuộc nhóm người có màu da sáng, gốc châu Âu.
+      equivalents: {zh: [白人], vi: [da trắng]}
+      examples:
+        - en: Her mother is Vietnamese and her father is white.
+          zh: 她妈妈是越南人，爸爸是白人。
+          vi: Mẹ cô ấy là người Việt, còn bố là người da trắng.
   relations:
     collocation: [black and white]
     antonym: [black]
@@ -1068,6 +1090,17 @@
         - en: I take my coffee black.
           zh: 我喝咖啡不加奶。
           vi: Tôi uống cà phê đen.
+    - sense_key: dark_skinned
+      pos: adjective
+      definitions:
+        en: Belonging to a group of people with dark skin, originally from Africa; often with a capital letter.
+        zh: 属于肤色较深、祖先来自非洲的人群的，首字母常大写。
+        vi: Thuộc nhóm người có màu da sẫm, gốc châu Phi; thường được viết hoa.
+      equivalents: {zh: [黑人], vi: [da đen]}
+      examples:
+        - en: She became the city's first Black mayor.
+          zh: 她成了这座城市的第一位黑人市长。
+          vi: Bà trở thành thị trưởng da đen đầu tiên của thành phố.
   relations:
     collocation: [black and white]
     antonym: [white]
@@ -1141,9 +1174,20 @@
         - en: Is that a new haircut?
           zh: 你换新发型了？
           vi: Bạn vừa cắt kiểu tóc mới à?
-        - en: The band's new album comes out on Friday.
-          zh: 乐队的新专辑星期五发行。
-          vi: Album mới của ban nhạc ra mắt vào thứ Sáu.
+        - en: These new boots are still a bit stiff.
+          zh: 这双新靴子还有点儿硬。
+          vi: Đôi bốt mới này đi vẫn còn hơi cứng.
+    - sense_key: replacement
+      pos: adjective
+      definitions:
+        en: Different from the one that you had or knew before.
+        zh: 跟原来的不同，或以前不知道的。
+        vi: Khác với cái mình có hoặc biết trước đây.
+      equivalents: {zh: [新], vi: [mới]}
+      examples:
+        - en: This is my new number, so delete the old one.
+          zh: 这是我的新号码，把旧的删了吧。
+          vi: Đây là số mới của mình, cậu xóa số cũ đi nhé.
     - sense_key: unfamiliar
       pos: adjective
       definitions:
@@ -1152,7 +1196,7 @@
         vi: Vừa tới và chưa quen với một nơi hay công việc.
       equivalents: {zh: [新来的], vi: [mới đến]}
       examples:
-        - en: I'm new here, where's the cafeteria?
+        - en: I'm new here. Where's the cafeteria?
           zh: 我是新来的，请问食堂在哪儿？
           vi: Tôi mới đến, cho hỏi căng tin ở đâu?
   relations:
@@ -1216,7 +1260,7 @@
     - sense_key: small_grocery
       pos: phrase
       definitions:
-        en: A small store with long hours that sells snacks and daily needs.
+        en: A small store with long hours that sells snacks and everyday items.
         zh: 营业时间长、卖零食和日用品的小商店。
         vi: Cửa hàng nhỏ mở đến khuya, bán đồ ăn vặt và đồ dùng hằng ngày.
       equivalents: {zh: [便利店], vi: [cửa hàng tiện lợi]}
@@ -1362,7 +1406,7 @@
       definitions:
         en: To give the money that something costs.
         zh: 为某样东西出钱。
-        vi: Bỏ ra số tiền mà một thứ đòi hỏi.
+        vi: Bỏ tiền ra để mua hay dùng một thứ gì.
       equivalents: {zh: [付钱, 买单], vi: [trả tiền]}
       examples:
         - en: You bought the tickets, so let me pay for dinner.
@@ -1397,7 +1441,7 @@
         vi: Tập trung nhìn hay nghe.
       equivalents: {zh: [注意], vi: [chú ý]}
       examples:
-        - en: Pay attention, I'll only show you once.
+        - en: Pay attention. I'll only show you once.
           zh: 注意看，我只演示一遍。
           vi: Chú ý nhé, tôi chỉ làm mẫu một lần thôi.
   relations: {related: [pay, listen]}
@@ -1536,7 +1580,7 @@
     - sense_key: share_payment
       pos: phrase
       definitions:
-        en: To each pay a share of the total.
+        en: To divide the total so that each person pays a share.
         zh: 每个人各付总数的一部分。
         vi: Mỗi người trả một phần của tổng số tiền.
       equivalents: {zh: [分摊账单, 平摊], vi: [chia tiền]}
@@ -1591,7 +1635,7 @@
       examples:
         - en: He can iron a shirt in three minutes.
           zh: 他三分钟就能熨好一件衬衫。
-          vi: Anh ấy là xong một chiếc áo chỉ trong ba phút.
+          vi: Anh ấy chỉ mất ba phút để ủi xong một chiếc áo sơ mi.
   relations: {related: [shirt]}
 - headword: long pants
   reading: lɔŋ ˈpænts
@@ -1669,9 +1713,9 @@
         vi: Áo ngoài dày để mặc khi trời rất lạnh.
       equivalents: {zh: [冬季大衣], vi: [áo rét, áo khoác mùa đông]}
       examples:
-        - en: You won't need a winter coat in Saigon.
-          zh: 在西贡用不着冬季大衣。
-          vi: Ở Sài Gòn bạn không cần đến áo rét đâu.
+        - en: My winter coat takes up half the suitcase.
+          zh: 我冬天穿的大衣占了半个箱子。
+          vi: Riêng cái áo rét của tôi đã chiếm nửa va li.
   relations: {related: [winter, coat]}
 - headword: leather jacket
   reading: ˈlɛðɚ ˈdʒækɪt
@@ -1816,6 +1860,17 @@
         - en: Tires wear out faster on rough roads.
           zh: 路不平，轮胎就磨损得更快。
           vi: Đi đường xấu thì lốp mau mòn hơn.
+    - sense_key: exhaust
+      pos: phrase
+      definitions:
+        en: To make someone very tired.
+        zh: 使人非常疲劳。
+        vi: Làm cho ai đó rất mệt.
+      equivalents: {zh: [累坏], vi: [làm kiệt sức, làm mệt lử]}
+      examples:
+        - en: Looking after three grandchildren wears me out.
+          zh: 照看三个孙子可把我累坏了。
+          vi: Trông ba đứa cháu làm tôi mệt lử.
   relations: {related: [wear]}
 - headword: put on weight
   reading: pʊt ɑn ˈweɪt

@@ -100,6 +100,17 @@
         - en: The driver was so friendly that I gave him five stars.
           zh: 司机特别热情，我给了他五颗星。
           vi: Tài xế thân thiện quá nên tôi chấm năm sao.
+    - sense_key: play_lead_role
+      pos: verb
+      definitions:
+        en: To be one of the main actors in a movie or a play.
+        zh: 在电影或戏剧中担任主要角色。
+        vi: Đảm nhận một trong những vai quan trọng nhất trong phim hay vở kịch.
+      equivalents: {zh: [主演], vi: [đóng vai chính]}
+      examples:
+        - en: He has starred in more than twenty action movies.
+          zh: 他主演过二十多部动作片。
+          vi: Anh ấy đã đóng vai chính trong hơn hai mươi phim hành động.
   relations:
     collocation: [shooting star]
     related: [sky, moon, famous]
@@ -194,7 +205,7 @@
       examples:
         - en: I like falling asleep to the sound of rain.
           zh: 我喜欢听着雨声入睡。
-          vi: Tôi thích nghe tiếng mưa mà ngủ.
+          vi: Tôi thích chìm vào giấc ngủ trong tiếng mưa.
     - sense_key: fall_as_rain
       pos: verb
       definitions:
@@ -203,7 +214,7 @@
         vi: Có nước từ trên trời rơi xuống thành giọt.
       equivalents: {zh: [下雨], vi: [mưa]}
       examples:
-        - en: Bring in the laundry, it's starting to rain!
+        - en: Bring in the laundry! It's starting to rain!
           zh: 快收衣服，开始下雨了！
           vi: Rút quần áo vào đi, trời bắt đầu mưa rồi!
   relations:
@@ -251,7 +262,7 @@
       equivalents: {zh: [暴风雨, 风暴], vi: [bão, giông]}
       examples:
         - en: The storm left us without power for two days.
-          zh: 那场暴风雨让我们停了两天电。
+          zh: 那场暴风雨害得我们家停了两天电。
           vi: Cơn bão làm nhà tôi mất điện hai ngày.
   relations:
     collocation: [tropical storm]
@@ -345,6 +356,17 @@
         - en: She's been cold to me ever since our argument.
           zh: 自从我们吵过架，她对我一直很冷淡。
           vi: Từ hôm cãi nhau, cô ấy cứ lạnh nhạt với tôi.
+    - sense_key: cold_air
+      pos: noun
+      definitions:
+        en: Weather or air with a low temperature.
+        zh: 气温很低的天气或环境。
+        vi: Thời tiết hay không khí có nhiệt độ thấp.
+      equivalents: {zh: [寒冷], vi: [cái lạnh, cái rét]}
+      examples:
+        - en: After five winters here, I'm used to the cold.
+          zh: 在这儿过了五个冬天，我已经习惯这种寒冷了。
+          vi: Ở đây năm mùa đông rồi nên tôi đã quen với cái lạnh.
   relations:
     collocation: [catch a cold, cold weather, freezing cold]
     antonym: [hot]
@@ -361,10 +383,10 @@
         vi: Có nhiệt độ cao hoặc cảm thấy nhiệt độ cao.
       equivalents: {zh: [热, 烫], vi: [nóng]}
       examples:
-        - en: It's hot in here, can we turn on the fan?
+        - en: It's hot in here. Can we turn on the fan?
           zh: 这儿好热，能开一下电扇吗？
           vi: Trong này nóng quá, bật quạt lên được không?
-        - en: Don't touch the iron, it's still hot.
+        - en: Don't touch the iron. It's still hot.
           zh: 别碰熨斗，还烫着呢。
           vi: Đừng chạm vào bàn là, nó vẫn còn nóng đấy.
     - sense_key: spicy
@@ -417,7 +439,7 @@
       equivalents: {zh: [热情, 亲切], vi: [nồng hậu, ấm áp]}
       examples:
         - en: Thank you all for such a warm welcome.
-          zh: 谢谢大家这么热情的欢迎。
+          zh: 谢谢大家的热情欢迎。
           vi: Cảm ơn mọi người đã đón tiếp nồng hậu như vậy.
     - sense_key: heat_gently
       pos: verb
@@ -457,9 +479,20 @@
         vi: (Khẩu ngữ) Sành điệu hoặc gây ấn tượng.
       equivalents: {zh: [酷, 棒], vi: [ngầu, hay]}
       examples:
-        - en: Cool sneakers, where did you get them?
+        - en: Cool sneakers! Where did you get them?
           zh: 这双运动鞋真酷，在哪儿买的？
           vi: Giày ngầu thế, cậu mua ở đâu vậy?
+    - sense_key: calm
+      pos: adjective
+      definitions:
+        en: Calm, and not easily upset or excited.
+        zh: 沉着，不容易激动或慌张的。
+        vi: Điềm đạm, không dễ nổi nóng hay cuống lên.
+      equivalents: {zh: [冷静], vi: [bình tĩnh]}
+      examples:
+        - en: The pilot stayed cool when the engine failed.
+          zh: 发动机出故障时，飞行员依然很冷静。
+          vi: Lúc động cơ hỏng, phi công vẫn rất bình tĩnh.
     - sense_key: lose_heat
       pos: verb
       definitions:
@@ -556,11 +589,11 @@
         en: The heat of a person's body, measured to see if they are sick.
         zh: 人身体的热度，可据此判断是否生病。
         vi: Độ nóng của cơ thể, được đo để biết có bị bệnh không.
-      equivalents: {zh: [体温], vi: [thân nhiệt]}
+      equivalents: {zh: [体温], vi: [thân nhiệt, nhiệt độ]}
       examples:
         - en: Your forehead feels hot, so let's take your temperature.
           zh: 你额头很烫，量一下体温吧。
-          vi: Trán con nóng quá, để mẹ đo thân nhiệt xem.
+          vi: Trán con nóng quá, để mẹ đo nhiệt độ xem.
   relations:
     collocation: [room temperature, body temperature]
     related: [weather, hot, cold]
@@ -590,6 +623,17 @@
         - en: The graduates threw their caps into the air.
           zh: 毕业生们把帽子抛向空中。
           vi: Các tân cử nhân tung mũ lên không trung.
+    - sense_key: aviation
+      pos: noun
+      definitions:
+        en: Travel or transport in planes.
+        zh: 用飞机载人或运货的方式。
+        vi: Hình thức đi lại hay vận chuyển bằng máy bay.
+      equivalents: {zh: [航空, 空运], vi: [đường hàng không]}
+      examples:
+        - en: The lychees are sent to Japan by air.
+          zh: 这些荔枝是空运到日本的。
+          vi: Vải thiều được chuyển sang Nhật bằng đường hàng không.
   relations:
     collocation: [fresh air, air pollution]
     related: [wind, sky]
@@ -795,7 +839,7 @@
     - sense_key: woody_plant
       pos: noun
       definitions:
-        en: A tall plant with a wooden trunk, branches and leaves.
+        en: A tall plant with a woody trunk, branches and leaves.
         zh: 有木质主干、枝和叶的高大植物。
         vi: Thực vật cao lớn, có thân gỗ, cành và lá.
       equivalents: {zh: [树], vi: [cây]}
@@ -856,7 +900,7 @@
       examples:
         - en: Each cake is wrapped in a banana leaf.
           zh: 每块糕都用一片香蕉叶包着。
-          vi: Mỗi chiếc bánh được gói trong một tấm lá chuối.
+          vi: Mỗi chiếc bánh được gói trong một miếng lá chuối.
   relations:
     collocation: [autumn leaves]
     related: [tree, plant, flower]
@@ -912,9 +956,9 @@
         vi: Mảnh đá nhỏ.
       equivalents: {zh: [石头, 石子], vi: [hòn đá, viên sỏi]}
       examples:
-        - en: Hang on, there's a stone in my shoe.
-          zh: 等等，我鞋里有颗石子。
-          vi: Đợi chút, có viên sỏi trong giày tôi.
+        - en: The boys were throwing stones into the pond.
+          zh: 男孩们在往池塘里扔石子。
+          vi: Mấy cậu bé đang ném đá xuống ao.
     - sense_key: material
       pos: noun
       definitions:
@@ -966,6 +1010,17 @@
         - en: He was fired for lying to a customer.
           zh: 他因为欺骗顾客被解雇了。
           vi: Anh ta bị sa thải vì nói dối khách hàng.
+    - sense_key: shoot
+      pos: verb
+      definitions:
+        en: To make a gun shoot.
+        zh: 使枪炮射出子弹或炮弹。
+        vi: Làm cho đạn bay ra khỏi nòng súng.
+      equivalents: {zh: [开枪, 开火], vi: [bắn, nổ súng]}
+      examples:
+        - en: The ranger fired into the air to scare off the bear.
+          zh: 护林员朝天开枪，想把熊吓跑。
+          vi: Anh kiểm lâm bắn chỉ thiên để dọa con gấu bỏ đi.
   relations:
     collocation: [forest fire, catch fire]
     related: [smoke, hot]
@@ -1029,7 +1084,7 @@
         vi: Bề mặt rắn mà ta bước lên khi ở ngoài trời.
       equivalents: {zh: [地面, 地上], vi: [mặt đất, đất]}
       examples:
-        - en: Don't eat that, it fell on the ground.
+        - en: Don't eat that. It fell on the ground.
           zh: 别吃那个了，都掉到地上了。
           vi: Đừng ăn nữa, rơi xuống đất rồi.
     - sense_key: site
@@ -1038,10 +1093,10 @@
         en: An area of land used for one purpose, or the land around a building.
         zh: 有专门用途的一块地，或建筑物周围的土地。
         vi: Khu đất dùng cho một mục đích, hoặc phần đất quanh một tòa nhà.
-      equivalents: {zh: [场地, 园区], vi: [bãi, khuôn viên]}
+      equivalents: {zh: [场地, 庭院], vi: [bãi, khuôn viên]}
       examples:
         - en: Peacocks wander around the palace grounds.
-          zh: 孔雀在宫殿的园区里四处走动。
+          zh: 孔雀在宫殿的庭院里四处走动。
           vi: Những con công đi lại thong thả trong khuôn viên cung điện.
     - sense_key: finely_cut
       pos: adjective
@@ -1174,7 +1229,7 @@
       definitions:
         en: A fat farm animal with short legs and a flat nose, kept for meat.
         zh: 身体肥、腿短、鼻子扁平，养来吃肉的家畜。
-        vi: Gia súc mình béo, chân ngắn, mũi tẹt, được nuôi để lấy thịt.
+        vi: Gia súc mình béo, chân ngắn, mõm bẹt, được nuôi để lấy thịt.
       equivalents: {zh: [猪], vi: [lợn, heo]}
       examples:
         - en: The pigs are rolling in the mud to stay cool.
@@ -1201,7 +1256,7 @@
     - sense_key: meat
       pos: noun
       definitions:
-        en: The meat of this bird, eaten as food.
+        en: The meat of a duck, eaten as food.
         zh: 鸭子身上供食用的肉。
         vi: Thịt của con vịt, dùng làm món ăn.
       equivalents: {zh: [鸭肉], vi: [thịt vịt]}
@@ -1237,7 +1292,7 @@
       examples:
         - en: The elephant sprayed us with water.
           zh: 大象喷了我们一身水。
-          vi: Con voi phun nước ướt hết chúng tôi.
+          vi: Con voi phun nước làm chúng tôi ướt hết.
   relations:
     collocation: [herd of elephants]
     related: [animal, zoo]
@@ -1454,7 +1509,7 @@
       examples:
         - en: Heavy rain has closed the mountain pass.
           zh: 大雨导致山口封路。
-          vi: Mưa lớn khiến đường đèo phải đóng.
+          vi: Đường đèo bị cấm lưu thông do mưa lớn.
   relations:
     related: [heavy, rain]
 - headword: covered in snow
@@ -1631,11 +1686,11 @@
         en: To lose heat and reach a more comfortable temperature.
         zh: 热度减退，达到比较舒服的温度。
         vi: Bớt nóng và về mức nhiệt dễ chịu hơn.
-      equivalents: {zh: [凉下来, 降温], vi: [mát xuống, nguội bớt]}
+      equivalents: {zh: [凉下来, 降温], vi: [dịu mát, nguội bớt]}
       examples:
         - en: Let's go out later, when it cools down.
           zh: 等凉下来我们再出门吧。
-          vi: Đợi trời mát xuống rồi mình hãy ra ngoài.
+          vi: Đợi trời dịu mát rồi mình hãy ra ngoài.
     - sense_key: become_calm
       pos: phrase
       definitions:
@@ -1646,7 +1701,7 @@
       examples:
         - en: Give your dad an hour to cool down.
           zh: 给你爸爸一个小时消消气。
-          vi: Cứ để bố con một tiếng cho nguôi giận đã.
+          vi: Con cứ đợi một tiếng cho bố nguôi giận đã.
   relations:
     related: [cool, down]
 - headword: dry season
@@ -1760,7 +1815,7 @@
       definitions:
         en: A hill that rises so sharply that it is hard to go up.
         zh: 倾斜得很厉害、上去很费力的坡。
-        vi: Đoạn đường hay sườn đồi lên cao gấp, rất khó leo.
+        vi: Đoạn đường hay sườn đồi có độ nghiêng lớn, rất khó leo.
       equivalents: {zh: [陡坡], vi: [dốc đứng, con dốc cao]}
       examples:
         - en: The old bus barely made it up the steep hill.
@@ -1986,7 +2041,7 @@
       examples:
         - en: My brother dropped an ice cube down my back!
           zh: 我哥哥往我后背塞了一个冰块！
-          vi: Anh trai thả một viên đá vào lưng áo tôi!
+          vi: Anh tôi thả một viên đá vào lưng áo tôi!
   relations:
     related: [ice]
 - headword: on earth
@@ -2013,8 +2068,8 @@
       equivalents: {zh: [到底, 究竟], vi: [rốt cuộc]}
       examples:
         - en: What on earth did you do to your hair?
-          zh: 你到底把头发怎么了？
-          vi: Rốt cuộc con đã làm gì với mái tóc thế hả?
+          zh: 你的头发到底是怎么弄的？
+          vi: Rốt cuộc con làm gì mà tóc tai ra thế này hả?
   relations:
     related: [on, earth]
 - headword: ground floor

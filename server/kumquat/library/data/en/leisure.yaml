@@ -31,19 +31,19 @@
       pos: verb
       definitions:
         en: To make music with an instrument.
-        zh: 用乐器发出乐曲。
+        zh: 用乐器奏出乐曲。
         vi: Dùng nhạc cụ tạo ra âm nhạc.
-      equivalents: {zh: [演奏, 弹, 吹], vi: [chơi, đàn]}
+      equivalents: {zh: [演奏, 弹, 吹], vi: [chơi, đàn, thổi]}
       examples:
         - en: She plays the flute in the school band.
           zh: 她在学校乐队里吹长笛。
-          vi: Cô bé chơi sáo trong ban nhạc của trường.
+          vi: Cô bé thổi sáo trong ban nhạc của trường.
     - sense_key: run_recording
       pos: verb
       definitions:
         en: To make recorded sound or video run.
         zh: 让录好的声音或影像放出来。
-        vi: Cho âm thanh hay hình ảnh đã thu chạy.
+        vi: Cho chạy đoạn âm thanh hay hình ảnh đã thu sẵn.
       equivalents: {zh: [播放], vi: [phát, mở]}
       examples:
         - en: Could you play that part again?
@@ -194,6 +194,17 @@
         - en: Manchester has two famous football clubs.
           zh: 曼彻斯特有两家著名的足球俱乐部。
           vi: Manchester có hai câu lạc bộ bóng đá nổi tiếng.
+    - sense_key: ball
+      pos: noun
+      definitions:
+        en: The ball that is used in American football or in soccer.
+        zh: 美式橄榄球或足球比赛用的球。
+        vi: Quả bóng dùng trong môn bóng bầu dục Mỹ hoặc bóng đá.
+      equivalents: {zh: [橄榄球, 足球], vi: [quả bóng bầu dục, quả bóng đá]}
+      examples:
+        - en: Dad and I tossed a football around after lunch.
+          zh: 午饭后我和爸爸扔了一会儿橄榄球。
+          vi: Ăn trưa xong, hai bố con tôi ném quả bóng bầu dục qua lại.
   relations:
     collocation: [football fan]
     related: [soccer, sport]
@@ -212,6 +223,17 @@
         - en: He twisted his ankle playing basketball.
           zh: 他打篮球时扭伤了脚踝。
           vi: Cậu ấy bị trẹo cổ chân khi chơi bóng rổ.
+    - sense_key: ball
+      pos: noun
+      definitions:
+        en: The large orange ball that is used in basketball.
+        zh: 打篮球时用的橙色大球。
+        vi: Quả bóng to màu cam dùng trong môn bóng rổ.
+      equivalents: {zh: [篮球], vi: [quả bóng rổ]}
+      examples:
+        - en: Someone upstairs keeps bouncing a basketball.
+          zh: 楼上有人一直在拍篮球。
+          vi: Tầng trên có ai cứ đập quả bóng rổ mãi.
   relations:
     collocation: [basketball court]
     related: [ball, sport]
@@ -248,6 +270,17 @@
         - en: Is it safe to swim in this lake?
           zh: 在这个湖里游泳安全吗？
           vi: Bơi ở hồ này có an toàn không?
+    - sense_key: swimming_session
+      pos: noun
+      definitions:
+        en: A period of time that you spend swimming.
+        zh: 下水游泳的一段时间。
+        vi: Một lần xuống nước để bơi.
+      equivalents: {zh: [游泳], vi: [lần bơi, buổi bơi]}
+      examples:
+        - en: How about a quick swim before breakfast?
+          zh: 早饭前去游一会儿泳怎么样？
+          vi: Mình đi bơi một lát trước bữa sáng nhé?
   relations:
     collocation: [go swimming, swimming pool]
     related: [water, beach]
@@ -289,12 +322,23 @@
       definitions:
         en: To move suddenly because you are surprised.
         zh: 因为受惊而身体猛地一动。
-        vi: Bất chợt rung người vì bị bất ngờ.
+        vi: Đột ngột nảy người lên vì bị bất ngờ.
       equivalents: {zh: [吓一跳], vi: [giật mình]}
       examples:
         - en: The thunder made me jump.
           zh: 雷声把我吓了一跳。
           vi: Tiếng sấm làm tôi giật mình.
+    - sense_key: leap_action
+      pos: noun
+      definitions:
+        en: One movement of pushing yourself into the air with your legs.
+        zh: 腿部用力使身体离地的一次动作。
+        vi: Một lần dùng sức chân bật người lên.
+      equivalents: {zh: [跳, 跳跃], vi: [cú nhảy]}
+      examples:
+        - en: Her last jump won her the gold medal.
+          zh: 她凭最后一跳拿到了金牌。
+          vi: Cú nhảy cuối cùng đã mang về cho cô huy chương vàng.
   relations:
     collocation: [jump rope]
     related: [run, climb]
@@ -324,6 +368,17 @@
         - en: The villagers taught us a traditional dance.
           zh: 村民教了我们一种传统舞蹈。
           vi: Dân làng dạy chúng tôi một điệu múa truyền thống.
+    - sense_key: social_event
+      pos: noun
+      definitions:
+        en: An organized event where people come to dance.
+        zh: 专门让大家来跳舞的聚会。
+        vi: Buổi họp mặt được tổ chức để mọi người khiêu vũ.
+      equivalents: {zh: [舞会], vi: [buổi khiêu vũ, vũ hội]}
+      examples:
+        - en: Who are you taking to the school dance?
+          zh: 学校的舞会你打算带谁去？
+          vi: Cậu định rủ ai đi buổi khiêu vũ của trường?
   relations:
     collocation: [lion dance]
     related: [music, sing]
@@ -413,7 +468,7 @@
       examples:
         - en: This old piano is out of tune.
           zh: 这架旧钢琴音不准了。
-          vi: Cây đàn piano cũ này bị lạc tiếng rồi.
+          vi: Cây đàn piano cũ này bị phô rồi.
   relations:
     collocation: [play the piano]
     related: [guitar, music]
@@ -450,6 +505,17 @@
         - en: Don't tell me how the movie ends!
           zh: 别告诉我电影的结局！
           vi: Đừng kể cho tôi đoạn kết phim!
+    - sense_key: cinema
+      pos: noun
+      definitions:
+        en: In "the movies", a theater where films are shown.
+        zh: 用于 the movies，指放映电影的场所。
+        vi: Trong cụm "the movies", chỉ nơi chiếu phim cho khán giả.
+      equivalents: {zh: [电影院], vi: [rạp chiếu phim]}
+      examples:
+        - en: On our first date, he took me to the movies.
+          zh: 第一次约会，他带我去了电影院。
+          vi: Buổi hẹn đầu tiên, anh ấy đưa tôi ra rạp xem phim.
   relations:
     collocation: [watch a movie, movie theater]
     synonym: [film]
@@ -514,7 +580,7 @@
       definitions:
         en: To make a fact clear.
         zh: 使某个事实清楚地表现出来。
-        vi: Làm lộ rõ một sự thật.
+        vi: Làm cho một sự thật trở nên rõ ràng.
       equivalents: {zh: [表明, 显示], vi: [cho thấy]}
       examples:
         - en: The X-ray shows that nothing is broken.
@@ -693,6 +759,17 @@
         - en: My uncle won a refrigerator in a raffle.
           zh: 我叔叔抽奖中了一台冰箱。
           vi: Chú tôi bốc thăm trúng một cái tủ lạnh.
+    - sense_key: victory
+      pos: noun
+      definitions:
+        en: A result in which you beat the other side.
+        zh: 在比赛中胜过对方的结果。
+        vi: Kết quả hơn đối thủ trong một cuộc đấu.
+      equivalents: {zh: [胜利], vi: [chiến thắng, trận thắng]}
+      examples:
+        - en: That was our first win of the season.
+          zh: 那是我们本赛季的第一场胜利。
+          vi: Đó là trận thắng đầu tiên của chúng tôi trong mùa giải.
   relations:
     collocation: [win a prize]
     antonym: [lose]
@@ -751,6 +828,28 @@
         - en: The boat race draws huge crowds.
           zh: 划船比赛吸引了大批观众。
           vi: Hội đua thuyền thu hút rất đông người xem.
+    - sense_key: pull
+      pos: verb
+      definitions:
+        en: To pull something smoothly in one direction.
+        zh: 把东西平稳地朝一个方向拽动。
+        vi: Làm một vật di chuyển nhẹ nhàng về một phía.
+      equivalents: {zh: [拉], vi: [kéo]}
+      examples:
+        - en: She drew the curtains and went back to bed.
+          zh: 她拉上窗帘，又回到了床上。
+          vi: Cô ấy kéo rèm lại rồi quay về giường.
+    - sense_key: tied_game
+      pos: noun
+      definitions:
+        en: A game that ends with neither side winning.
+        zh: 双方不分胜负的比赛结果。
+        vi: Trận đấu kết thúc mà không bên nào thắng.
+      equivalents: {zh: [平局], vi: [trận hòa]}
+      examples:
+        - en: We only need a draw to reach the final.
+          zh: 我们只要打成平局就能进决赛。
+          vi: Chỉ cần một trận hòa là đội mình vào chung kết.
   relations:
     collocation: [draw a picture]
     related: [paint, pencil]
@@ -814,7 +913,7 @@
       definitions:
         en: An image made with a camera.
         zh: 用相机拍下的影像。
-        vi: Hình ghi lại bằng máy chụp.
+        vi: Hình ghi lại bằng máy ảnh.
       equivalents: {zh: [照片], vi: [ảnh, hình]}
       examples:
         - en: My eyes are closed in every picture!
@@ -857,6 +956,17 @@
         - en: There's a sad story behind this song.
           zh: 这首歌背后有一个悲伤的故事。
           vi: Đằng sau bài hát này là một câu chuyện buồn.
+    - sense_key: news_report
+      pos: noun
+      definitions:
+        en: A report about an event in a newspaper, on television or online.
+        zh: 报纸、电视或网络上关于某件事的新闻。
+        vi: Bài đưa tin về một sự việc trên báo, truyền hình hay mạng.
+      equivalents: {zh: [报道, 新闻], vi: [bài báo, tin]}
+      examples:
+        - en: Tonight's top story is the earthquake.
+          zh: 今晚的头条新闻是这次地震。
+          vi: Tin nổi bật nhất tối nay là trận động đất.
     - sense_key: building_level
       pos: noun
       definitions:
@@ -903,7 +1013,7 @@
       examples:
         - en: Bargaining is half the fun of shopping here.
           zh: 在这儿买东西，一半的乐趣在于讲价。
-          vi: Mua sắm ở đây, mặc cả đã là một nửa niềm vui.
+          vi: Mua sắm ở đây vui một nửa là nhờ được mặc cả.
     - sense_key: enjoyable
       pos: adjective
       definitions:
@@ -913,7 +1023,7 @@
       equivalents: {zh: [好玩, 有趣], vi: [vui]}
       examples:
         - en: Thanks for such a fun evening.
-          zh: 谢谢你，今晚真好玩。
+          zh: 谢谢你，今晚玩得真开心。
           vi: Cảm ơn bạn, tối nay vui quá.
   relations:
     collocation: [have fun, make fun of]
@@ -980,7 +1090,7 @@
       equivalents: {zh: [感兴趣], vi: [quan tâm, hứng thú]}
       examples:
         - en: I have an extra ticket, if you're interested.
-          zh: 你要是感兴趣，我多一张票。
+          zh: 我多了一张票，你要是感兴趣就给你。
           vi: Nếu bạn có hứng thì tôi còn dư một vé đấy.
   relations:
     collocation: [interested in]
@@ -1017,7 +1127,7 @@
         vi: Dịp mọi người tụ họp để ăn uống, vui chơi.
       equivalents: {zh: [聚会, 派对], vi: [bữa tiệc, tiệc]}
       examples:
-        - en: Keep it a secret, it's a surprise party.
+        - en: Keep it a secret. It's a surprise party.
           zh: 要保密，这是个惊喜派对。
           vi: Giữ bí mật nhé, đây là bữa tiệc bất ngờ.
     - sense_key: political_group
@@ -1047,8 +1157,8 @@
       equivalents: {zh: [俱乐部, 社团], vi: [câu lạc bộ]}
       examples:
         - en: The chess club is looking for new members.
-          zh: 象棋俱乐部正在招新成员。
-          vi: Câu lạc bộ cờ đang tuyển thành viên mới.
+          zh: 国际象棋俱乐部正在招新成员。
+          vi: Câu lạc bộ cờ vua đang tuyển thành viên mới.
     - sense_key: nightclub
       pos: noun
       definitions:
@@ -1078,6 +1188,17 @@
         - en: I enjoy cooking for other people.
           zh: 我喜欢给别人做饭。
           vi: Tôi thích nấu ăn cho người khác.
+    - sense_key: have_good_time
+      pos: verb
+      definitions:
+        en: With "yourself" or a similar word, to have a good time.
+        zh: 与 yourself 等词连用，表示过得很愉快。
+        vi: Đi với "yourself" hay từ tương tự, nghĩa là có khoảng thời gian vui vẻ.
+      equivalents: {zh: [玩得开心], vi: [vui vẻ, chơi vui]}
+      examples:
+        - en: Did you enjoy yourself at the wedding?
+          zh: 你在婚礼上玩得开心吗？
+          vi: Cậu đi đám cưới có vui không?
   relations:
     collocation: [enjoy your meal]
     synonym: [like]
@@ -1138,6 +1259,17 @@
         - en: Our band still needs a bass player.
           zh: 我们乐队还缺一个贝斯手。
           vi: Ban nhạc chúng tôi còn thiếu một người chơi bass.
+    - sense_key: playback_device
+      pos: noun
+      definitions:
+        en: A machine or an app that plays recorded sound or video.
+        zh: 用来放录音或影像的机器或软件。
+        vi: Thiết bị hay ứng dụng dùng để phát âm thanh, hình ảnh đã thu.
+      equivalents: {zh: [播放器, 播放机], vi: [máy nghe nhạc, đầu phát, trình phát]}
+      examples:
+        - en: My old car still has a CD player.
+          zh: 我那辆旧车上还有光盘播放器。
+          vi: Chiếc xe cũ của tôi vẫn còn đầu phát CD.
   relations:
     collocation: [professional player]
     related: [play, team]
@@ -1214,6 +1346,17 @@
         - en: The novel jumps between the past and the present.
           zh: 这部小说在过去和现在之间来回切换。
           vi: Cuốn tiểu thuyết đan xen giữa quá khứ và hiện tại.
+    - sense_key: current
+      pos: adjective
+      definitions:
+        en: Existing or happening now.
+        zh: 眼下存在或正在发生的。
+        vi: Đang có hoặc đang diễn ra vào lúc này.
+      equivalents: {zh: [目前, 现在], vi: [hiện tại, hiện nay]}
+      examples:
+        - en: How long have you lived at your present address?
+          zh: 您在目前的住址住了多久了？
+          vi: Anh đã sống ở địa chỉ hiện tại bao lâu rồi?
     - sense_key: in_attendance
       pos: adjective
       definitions:
@@ -1362,7 +1505,7 @@
       examples:
         - en: The village kids play soccer barefoot.
           zh: 村里的孩子光着脚踢足球。
-          vi: Trẻ con trong làng đá bóng bằng chân đất.
+          vi: Trẻ con trong làng đi chân đất đá bóng.
   relations: {related: [play, soccer]}
 - headword: play the guitar
   reading: pleɪ ðə ɡɪˈtɑr
@@ -1585,7 +1728,7 @@
       equivalents: {zh: [舞狮], vi: [múa lân]}
       examples:
         - en: The new restaurant opened with a lion dance.
-          zh: 新餐厅开业时请来了舞狮。
+          zh: 新餐厅开业时请来了舞狮队。
           vi: Nhà hàng mới khai trương bằng một màn múa lân.
   relations: {related: [dance]}
 - headword: sing along
@@ -1794,7 +1937,7 @@
       examples:
         - en: If you listen carefully, you can hear the sea.
           zh: 仔细听，你能听到海的声音。
-          vi: Nếu nghe kỹ, bạn sẽ thấy tiếng biển.
+          vi: Nếu lắng tai, bạn sẽ nghe thấy tiếng biển.
   relations: {related: [listen, carefully]}
 - headword: listen to the radio
   reading: ˈlɪsən tə ðə ˈreɪdiˌoʊ
@@ -1868,12 +2011,12 @@
       pos: phrase
       definitions:
         en: To create an image with pencils, pens or crayons.
-        zh: 用铅笔、钢笔或蜡笔作图。
+        zh: 用铅笔、钢笔或蜡笔作画。
         vi: Tạo ra một bức hình bằng bút chì, bút mực hay sáp màu.
       equivalents: {zh: [画画], vi: [vẽ tranh]}
       examples:
         - en: The teacher asked us to draw a picture of our family.
-          zh: 老师让我们画一幅全家的画。
+          zh: 老师让我们画一张全家福。
           vi: Cô giáo bảo chúng em vẽ tranh về gia đình.
   relations: {related: [draw, picture]}
 - headword: paint a portrait
@@ -1986,7 +2129,7 @@
       examples:
         - en: Both tours sound interesting, so you decide.
           zh: 两条线路听起来都有意思，你来定吧。
-          vi: Cả hai chuyến đều nghe thú vị, bạn quyết định đi.
+          vi: Chuyến nào nghe cũng thú vị, bạn quyết định đi.
   relations: {related: [interesting]}
 - headword: interested in
   reading: ˈɪntrəstɪd ɪn
@@ -2017,7 +2160,7 @@
       equivalents: {zh: [变得无聊], vi: [trở nên nhàm chán]}
       examples:
         - en: Even lying on the beach can get boring.
-          zh: 就连躺在沙滩上也会变得无聊。
+          zh: 就算是躺在沙滩上，时间长了也会无聊。
           vi: Ngay cả nằm trên bãi biển mãi cũng chán.
   relations: {related: [get, boring]}
 - headword: birthday party
@@ -2064,7 +2207,7 @@
         vi: Lời lịch sự nói với người sắp dùng bữa.
       equivalents: {zh: [请慢用], vi: [chúc ngon miệng]}
       examples:
-        - en: Here's your steak, enjoy your meal.
+        - en: Here's your steak. Enjoy your meal.
           zh: 这是您的牛排，请慢用。
           vi: Bít tết của anh đây, chúc anh ngon miệng.
   relations: {related: [enjoy, meal]}
@@ -2129,7 +2272,7 @@
       equivalents: {zh: [时尚杂志], vi: [tạp chí thời trang]}
       examples:
         - en: The tailor copied the design from a fashion magazine.
-          zh: 裁缝照着时尚杂志上的款式做的。
+          zh: 这个款式是裁缝照着时尚杂志做的。
           vi: Người thợ may làm theo mẫu trong một tạp chí thời trang.
   relations: {related: [magazine, clothes]}
 - headword: wrap a present
@@ -2176,7 +2319,7 @@
         vi: Thông tin mới khiến người ta vui và háo hức.
       equivalents: {zh: [令人兴奋的消息], vi: [tin vui]}
       examples:
-        - en: Call me back, I have some exciting news!
+        - en: Call me back. I have some exciting news!
           zh: 给我回电话，我有个特别好的消息！
           vi: Gọi lại cho mình nhé, mình có tin vui đây!
   relations: {related: [exciting, news]}

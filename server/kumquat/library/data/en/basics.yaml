@@ -63,7 +63,7 @@
         vi: Từ chỉ người nam đã được nhắc đến, dùng làm chủ ngữ.
       equivalents: {zh: [他], vi: [anh ấy, ông ấy, cậu ấy]}
       examples:
-        - en: Ask my brother, he knows the way.
+        - en: Ask my brother. He knows the way.
           zh: 问我哥哥吧，他认识路。
           vi: Hỏi anh tôi đi, anh ấy biết đường.
         - en: Does he still work at the hospital?
@@ -173,6 +173,17 @@
         - en: Lock your bike or it might be stolen.
           zh: 把自行车锁好，不然可能会被偷。
           vi: Khóa xe đạp lại kẻo bị lấy trộm đấy.
+    - sense_key: age_or_price
+      pos: verb
+      definitions:
+        en: Used to give an age, a price or the time.
+        zh: 用来说明年龄、价格或时间。
+        vi: Dùng để nói tuổi, giá cả hay giờ giấc.
+      equivalents: {zh: [是], vi: [là]}
+      examples:
+        - en: The tickets are twelve dollars each.
+          zh: 票价是每张十二美元。
+          vi: Giá mỗi vé là mười hai đô la.
   relations:
     collocation: [be good at, be able to, be going to]
     related: [have, do]
@@ -216,6 +227,17 @@
         - en: Both boys have the flu.
           zh: 两个男孩都得了流感。
           vi: Cả hai cậu bé đều bị cúm.
+    - sense_key: experience
+      pos: verb
+      definitions:
+        en: To take part in an event or go through an experience.
+        zh: 进行某项活动或经历某件事。
+        vi: Tham gia một hoạt động hoặc trải qua một việc.
+      equivalents: {zh: [举行, 度过, 经历], vi: [tổ chức, trải qua]}
+      examples:
+        - en: We're having a barbecue on Saturday.
+          zh: 我们星期六要办一场烧烤聚会。
+          vi: Thứ Bảy này nhà mình tổ chức tiệc nướng.
     - sense_key: perfect
       pos: auxiliary
       definitions:
@@ -227,6 +249,17 @@
         - en: The guests have already left.
           zh: 客人已经走了。
           vi: Khách đã về rồi.
+    - sense_key: causative
+      pos: verb
+      definitions:
+        en: To arrange for someone else to do something for you.
+        zh: 安排别人替自己做某事。
+        vi: Thu xếp để người khác làm một việc cho mình.
+      equivalents: {zh: [请, 让], vi: [nhờ, thuê]}
+      examples:
+        - en: We had the air conditioner fixed yesterday.
+          zh: 我们昨天请人把空调修好了。
+          vi: Hôm qua chúng tôi đã thuê người sửa điều hòa.
   relations:
     collocation: [have a look, have fun, have a drink]
     related: [be, take]
@@ -259,6 +292,39 @@
         - en: Do your parents speak English?
           zh: 你父母会说英语吗？
           vi: Bố mẹ bạn có nói được tiếng Anh không?
+    - sense_key: verb_substitute
+      pos: auxiliary
+      definitions:
+        en: Used in place of an earlier verb to avoid repeating it.
+        zh: 代替前面出现过的动词，避免重复。
+        vi: Dùng thay cho động từ đã nói trước đó để khỏi lặp lại.
+      equivalents: {zh: [], vi: []}
+      examples:
+        - en: My wife earns more than I do.
+          zh: 我妻子挣得比我多。
+          vi: Vợ tôi kiếm được nhiều tiền hơn tôi.
+    - sense_key: progress
+      pos: verb
+      definitions:
+        en: Used to ask or say how well someone's life or work is going.
+        zh: 用来询问或说明某人生活、工作的情况好不好。
+        vi: Dùng để hỏi hoặc nói cuộc sống, công việc của ai đang ra sao.
+      equivalents: {zh: [过得, 表现], vi: [tiến triển]}
+      examples:
+        - en: How is your son doing at his new school?
+          zh: 你儿子在新学校过得怎么样？
+          vi: Con trai chị học ở trường mới thế nào rồi?
+    - sense_key: emphasis
+      pos: auxiliary
+      definitions:
+        en: Used before a verb to stress that something is true.
+        zh: 用在动词前，强调事情是真的。
+        vi: Đứng trước động từ để nhấn mạnh điều mình nói là đúng.
+      equivalents: {zh: [确实, 的确], vi: [thật sự, quả thật]}
+      examples:
+        - en: But I did lock the car, I promise!
+          zh: 可我确实锁车了，我保证！
+          vi: Nhưng em khóa xe rồi thật mà, em thề đấy!
     - sense_key: be_enough
       pos: verb
       definitions:
@@ -374,8 +440,30 @@
       equivalents: {zh: [擅长, 优秀], vi: [giỏi]}
       examples:
         - en: Your father is a really good cook.
-          zh: 你爸爸真擅长做菜。
+          zh: 你爸爸真会做菜。
           vi: Bố bạn nấu ăn giỏi thật.
+    - sense_key: beneficial
+      pos: adjective
+      definitions:
+        en: Helping someone's health or having a useful effect.
+        zh: 对健康有帮助或能带来好处的。
+        vi: Giúp ích cho sức khỏe hoặc đem lại tác dụng tích cực.
+      equivalents: {zh: [有益, 有好处], vi: [tốt, có lợi]}
+      examples:
+        - en: Swimming is good for your back.
+          zh: 游泳对腰背有好处。
+          vi: Bơi lội tốt cho lưng.
+    - sense_key: kind
+      pos: adjective
+      definitions:
+        en: Kind and honest in the way you treat people.
+        zh: 待人友善、正直的。
+        vi: Đối xử với người khác nhân hậu và ngay thẳng.
+      equivalents: {zh: [善良, 好心], vi: [tốt bụng, tử tế]}
+      examples:
+        - en: It was good of you to drive me home.
+          zh: 你开车送我回家，真是太好心了。
+          vi: Anh đưa tôi về tận nhà, thật tốt bụng quá.
     - sense_key: well_behaved
       pos: adjective
       definitions:
@@ -430,6 +518,28 @@
         - en: Her cough gets bad at night.
           zh: 她夜里咳嗽得很厉害。
           vi: Về đêm cô ấy ho nặng hơn.
+    - sense_key: unskilled
+      pos: adjective
+      definitions:
+        en: Not able to do something well.
+        zh: 在某方面能力弱的。
+        vi: Không có khả năng làm tốt một việc.
+      equivalents: {zh: [不擅长, 差], vi: [kém, dở]}
+      examples:
+        - en: I've always been bad at spelling.
+          zh: 我一直不擅长拼写。
+          vi: Xưa nay tôi vẫn kém chính tả.
+    - sense_key: immoral
+      pos: adjective
+      definitions:
+        en: Doing things that are wrong or unkind.
+        zh: 品行不好或不守规矩的。
+        vi: Hay làm điều sai trái hoặc không biết nghe lời.
+      equivalents: {zh: [坏], vi: [xấu, hư]}
+      examples:
+        - en: He lied, but that doesn't make him a bad person.
+          zh: 他是撒了谎，但这不代表他是坏人。
+          vi: Anh ấy nói dối thật, nhưng không vì thế mà là người xấu.
   relations:
     collocation: [not bad, go bad, bad luck]
     antonym: [good]
@@ -525,7 +635,7 @@
       examples:
         - en: His parents run a hotel by the sea.
           zh: 他父母在海边经营一家酒店。
-          vi: Bố mẹ anh ấy quản lý một khách sạn ven biển.
+          vi: Bố mẹ anh ấy điều hành một khách sạn ven biển.
     - sense_key: operate
       pos: verb
       definitions:
@@ -596,7 +706,7 @@
       definitions:
         en: A trip on foot, often for pleasure.
         zh: 步行的一段路，常为了放松。
-        vi: Một lượt đi bằng chân, thường để thư giãn.
+        vi: Một lượt đi bộ, thường để thư giãn.
       equivalents: {zh: [散步, 步行], vi: [đi dạo]}
       examples:
         - en: How about a walk around the lake?
@@ -703,6 +813,17 @@
         - en: Do you sell stamps here?
           zh: 你们这儿卖邮票吗？
           vi: Ở đây có bán tem không?
+    - sense_key: be_bought
+      pos: verb
+      definitions:
+        en: To be bought in a certain amount or at a certain price.
+        zh: 商品以某种数量或价格被人买走。
+        vi: Được người ta mua với số lượng hay mức giá nào đó.
+      equivalents: {zh: [卖, 销售], vi: [bán được, bán chạy]}
+      examples:
+        - en: Raincoats sell well at this time of year.
+          zh: 每年这个时候雨衣都卖得很好。
+          vi: Mùa này áo mưa bán rất chạy.
   relations:
     collocation: [sell out]
     antonym: [buy]
@@ -863,6 +984,17 @@
         - en: It's late, I really must go.
           zh: 不早了，我真得走了。
           vi: Muộn rồi, tôi phải về thôi.
+    - sense_key: do_activity
+      pos: verb
+      definitions:
+        en: Used with an -ing form for an activity that you leave home to do.
+        zh: 与动词的 -ing 形式连用，表示外出进行某项活动。
+        vi: Đi với động từ đuôi -ing để nói việc ra ngoài tham gia một hoạt động.
+      equivalents: {zh: [去], vi: [đi]}
+      examples:
+        - en: We went hiking with the kids.
+          zh: 我们带孩子们去徒步了。
+          vi: Chúng tôi đi leo núi cùng bọn trẻ.
     - sense_key: progress
       pos: verb
       definitions:
@@ -885,6 +1017,17 @@
         - en: Dad's hair is going gray.
           zh: 爸爸的头发渐渐变白了。
           vi: Tóc bố đang bạc dần.
+    - sense_key: belong
+      pos: verb
+      definitions:
+        en: To have a usual or correct place somewhere.
+        zh: 东西通常或应该摆在某处。
+        vi: Có chỗ quen thuộc hay đúng vị trí ở một nơi, nói về đồ vật.
+      equivalents: {zh: [放], vi: [để, đặt]}
+      examples:
+        - en: Where do these plates go?
+          zh: 这些盘子放哪儿？
+          vi: Mấy cái đĩa này để ở đâu?
   relations:
     collocation: [go home, go bad, go for a run]
     antonym: [come]
@@ -915,9 +1058,20 @@
         vi: Đi đâu đó với người nói hoặc người nghe.
       equivalents: {zh: [一起去], vi: [đi cùng]}
       examples:
-        - en: We're going swimming, do you want to come?
+        - en: We're going swimming. Do you want to come?
           zh: 我们去游泳，你想一起去吗？
           vi: Bọn mình đi bơi đây, bạn đi cùng không?
+    - sense_key: be_available
+      pos: verb
+      definitions:
+        en: To be sold in a certain color or size, or with something included.
+        zh: 商品以某种颜色、尺寸出售，或附带某物。
+        vi: Được bán với màu, cỡ nào đó hoặc kèm theo thứ gì.
+      equivalents: {zh: [有, 附带], vi: [có, kèm theo]}
+      examples:
+        - en: Do these boots come in a bigger size?
+          zh: 这款靴子有大一号的吗？
+          vi: Đôi bốt này có cỡ lớn hơn không?
   relations:
     collocation: [come in, come from, come true]
     antonym: [go, leave]
@@ -972,6 +1126,17 @@
         - en: Which movie did you see?
           zh: 你们看了哪部电影？
           vi: Các bạn đã xem phim nào?
+    - sense_key: find_out
+      pos: verb
+      definitions:
+        en: To find something out by looking, asking or waiting.
+        zh: 通过查看、询问或等待来弄清情况。
+        vi: Tìm hiểu điều gì bằng cách nhìn, hỏi hay chờ đợi.
+      equivalents: {zh: [看看], vi: [xem, xem thử]}
+      examples:
+        - en: I'll see if there's a table free.
+          zh: 我去看看有没有空桌。
+          vi: Để tôi xem còn bàn trống không.
   relations:
     collocation: [see you tomorrow, see off, I see]
     related: [saw, hear]
@@ -1447,7 +1612,7 @@
           zh: 明天会下雨。
           vi: Ngày mai trời sẽ mưa.
         - en: Can we finish this tomorrow?
-          zh: 我们明天再做完行吗？
+          zh: 剩下的我们明天再做行吗？
           vi: Để mai mình làm nốt được không?
   relations:
     collocation: [see you tomorrow]
@@ -1703,6 +1868,28 @@
         - en: Take this medicine after meals.
           zh: 这个药饭后吃。
           vi: Thuốc này uống sau bữa ăn.
+    - sense_key: perform_action
+      pos: verb
+      definitions:
+        en: Used with a noun such as "shower" or "break" to mean doing that action.
+        zh: 与表示动作的名词连用，表示做这个动作。
+        vi: Đi với danh từ chỉ hành động để nói làm hành động đó.
+      equivalents: {zh: [做, 进行], vi: [làm, thực hiện]}
+      examples:
+        - en: Take a deep breath and relax.
+          zh: 做个深呼吸，放松一下。
+          vi: Hít một hơi thật sâu rồi thả lỏng nào.
+    - sense_key: class_or_exam
+      pos: verb
+      definitions:
+        en: To study a subject in a class, or to do an exam.
+        zh: 学习某门课程或应考。
+        vi: Theo một khóa học hoặc làm một bài thi.
+      equivalents: {zh: [上, 参加], vi: [học, thi]}
+      examples:
+        - en: I'm taking the entrance exam in June.
+          zh: 我六月要参加入学考试。
+          vi: Tháng Sáu em sẽ thi đầu vào.
     - sense_key: accept
       pos: verb
       definitions:
@@ -1787,6 +1974,28 @@
         - en: There's something in my left eye.
           zh: 我的左眼里进了东西。
           vi: Có cái gì bay vào mắt trái của tôi.
+    - sense_key: direction
+      pos: adverb
+      definitions:
+        en: Toward the side opposite the right.
+        zh: 朝着与右相反的一边。
+        vi: Về phía ngược với bên phải.
+      equivalents: {zh: [向左, 往左], vi: [sang trái]}
+      examples:
+        - en: Swipe left to see the next photo.
+          zh: 往左滑就能看下一张照片。
+          vi: Vuốt sang trái để xem ảnh tiếp theo.
+    - sense_key: left_side
+      pos: noun
+      definitions:
+        en: The side or direction that is opposite the right.
+        zh: 与右相对的那一侧。
+        vi: Phía đối lập với bên phải.
+      equivalents: {zh: [左边, 左侧], vi: [bên trái]}
+      examples:
+        - en: The man on the left is my uncle.
+          zh: 左边那个男的是我叔叔。
+          vi: Người đứng bên trái là chú tôi.
     - sense_key: remaining
       pos: adjective
       definitions:
@@ -1842,6 +2051,39 @@
         - en: Slowly lift your right arm.
           zh: 慢慢抬起你的右臂。
           vi: Từ từ nâng cánh tay phải lên.
+    - sense_key: direction
+      pos: adverb
+      definitions:
+        en: Toward the side opposite the left.
+        zh: 朝着与左相反的一边。
+        vi: Về phía ngược với bên trái.
+      equivalents: {zh: [向右, 往右], vi: [sang phải]}
+      examples:
+        - en: The road bends right after the bridge.
+          zh: 过了桥，路就往右拐了。
+          vi: Qua cầu là con đường ngoặt sang phải.
+    - sense_key: right_side
+      pos: noun
+      definitions:
+        en: The side or direction that is opposite the left.
+        zh: 与左相对的那一侧。
+        vi: Phía đối lập với bên trái.
+      equivalents: {zh: [右边, 右侧], vi: [bên phải]}
+      examples:
+        - en: In Vietnam, people drive on the right.
+          zh: 在越南，车辆靠右侧行驶。
+          vi: Ở Việt Nam, xe cộ đi bên phải.
+    - sense_key: suitable
+      pos: adjective
+      definitions:
+        en: Best for a certain person or situation.
+        zh: 最符合某人或某种情况的需要的。
+        vi: Đáp ứng tốt nhất nhu cầu của một người hay một hoàn cảnh.
+      equivalents: {zh: [合适, 适合], vi: [phù hợp, thích hợp]}
+      examples:
+        - en: This job isn't right for me.
+          zh: 这份工作不适合我。
+          vi: Công việc này không phù hợp với tôi.
     - sense_key: exactly
       pos: adverb
       definitions:
@@ -1853,6 +2095,17 @@
         - en: The bus stop is right outside the hotel.
           zh: 公交车站就在酒店外面。
           vi: Trạm xe buýt ở ngay ngoài khách sạn.
+    - sense_key: confirmation
+      pos: interjection
+      definitions:
+        en: Said to agree, or to check that what you said is true.
+        zh: 表示同意，或向对方确认自己说得没错。
+        vi: Lời tỏ ý đồng tình, hoặc hỏi lại cho chắc điều vừa nói.
+      equivalents: {zh: [对, 对吧], vi: [đúng rồi, phải không]}
+      examples:
+        - en: You're Anna's brother, right?
+          zh: 你是安娜的哥哥，对吧？
+          vi: Anh là anh trai của Anna, phải không?
     - sense_key: entitlement
       pos: noun
       definitions:
@@ -1965,7 +2218,7 @@
       equivalents: {zh: [开, 开着], vi: [bật, mở]}
       examples:
         - en: Who left the television on?
-          zh: 谁把电视一直开着？
+          zh: 谁没关电视？
           vi: Ai bật ti vi rồi để đấy thế?
     - sense_key: topic
       pos: preposition
@@ -1989,6 +2242,28 @@
         - en: We talked on the phone for an hour.
           zh: 我们在电话里聊了一个小时。
           vi: Chúng tôi nói chuyện qua điện thoại cả tiếng.
+    - sense_key: aboard
+      pos: preposition
+      definitions:
+        en: Traveling in a bus, train, plane or ship.
+        zh: 表示在公交车、火车、飞机或船里。
+        vi: Chỉ việc đang đi xe buýt, tàu hay máy bay.
+      equivalents: {zh: [上], vi: [trên]}
+      examples:
+        - en: It was so crowded on the subway this morning.
+          zh: 今天早上地铁上太挤了。
+          vi: Sáng nay trên tàu điện ngầm đông quá.
+    - sense_key: worn
+      pos: adverb
+      definitions:
+        en: Being worn, when talking about clothes.
+        zh: 表示衣物穿戴在身上。
+        vi: Đang ở trên người, nói về quần áo, giày mũ.
+      equivalents: {zh: [穿着, 戴着], vi: [mặc, đội, đeo]}
+      examples:
+        - en: Keep your coat on. It's cold in here.
+          zh: 外套就穿着吧，这里面冷。
+          vi: Cứ mặc áo khoác đi, trong này lạnh lắm.
   relations:
     collocation: [on the house]
     antonym: [off]
@@ -2018,6 +2293,17 @@
         - en: Get your feet off the sofa.
           zh: 把脚从沙发上放下来。
           vi: Bỏ chân xuống khỏi ghế sofa đi.
+    - sense_key: removed
+      pos: adverb
+      definitions:
+        en: No longer worn or attached.
+        zh: 表示不再穿戴着或不再连在一起。
+        vi: Không còn ở trên người hay gắn vào vật nữa.
+      equivalents: {zh: [掉, 下来], vi: [ra, rời ra]}
+      examples:
+        - en: A button came off in the wash.
+          zh: 洗衣服的时候掉了一颗扣子。
+          vi: Lúc giặt, một cái cúc bị bung ra.
     - sense_key: not_at_work
       pos: adverb
       definitions:
@@ -2040,6 +2326,17 @@
         - en: All coats are twenty percent off.
           zh: 所有外套一律打八折。
           vi: Tất cả áo khoác đều giảm giá hai mươi phần trăm.
+    - sense_key: departing
+      pos: adverb
+      definitions:
+        en: Leaving for another place.
+        zh: 表示动身到别处去。
+        vi: Chỉ việc rời chỗ này để đến nơi khác.
+      equivalents: {zh: [走, 出发], vi: [đi, lên đường]}
+      examples:
+        - en: I'm off to the gym. See you later!
+          zh: 我去健身房了，回头见！
+          vi: Anh đi tập đây, lát gặp nhé!
   relations:
     collocation: [cut off, see off]
     antonym: [on]
@@ -2058,6 +2355,17 @@
         - en: Cut the cake into eight pieces.
           zh: 把蛋糕切成八块。
           vi: Cắt bánh thành tám miếng nhé.
+    - sense_key: injure
+      pos: verb
+      definitions:
+        en: To hurt a part of your body on something sharp.
+        zh: 身体某处被锋利的东西弄伤。
+        vi: Bị vật sắc làm rách da thịt.
+      equivalents: {zh: [割伤, 划破], vi: [làm đứt, cứa]}
+      examples:
+        - en: He cut his foot on a shell.
+          zh: 他的脚被贝壳划破了。
+          vi: Cậu ấy bị vỏ sò cứa vào chân.
     - sense_key: reduce
       pos: verb
       definitions:
@@ -2287,8 +2595,8 @@
         vi: Lời chúc ai đó thành công.
       equivalents: {zh: [祝你好运], vi: [chúc may mắn]}
       examples:
-        - en: Good luck with your driving test!
-          zh: 考驾照祝你好运！
+        - en: Good luck on your driving test!
+          zh: 祝你考驾照顺利！
           vi: Chúc bạn thi bằng lái may mắn nhé!
   relations: {related: [good, bad luck]}
 - headword: go bad
@@ -2335,7 +2643,7 @@
         vi: Việc rất quan trọng, hay dùng trong câu phủ định.
       equivalents: {zh: [大事], vi: [chuyện lớn]}
       examples:
-        - en: It's only a cup, it's no big deal.
+        - en: It's only a cup. It's no big deal.
           zh: 一个杯子而已，不是什么大事。
           vi: Có cái cốc thôi mà, không phải chuyện lớn đâu.
   relations: {related: [big]}
@@ -2524,7 +2832,7 @@
       definitions:
         en: An arrangement for keeping your money at a bank.
         zh: 在银行开设、用来存取钱的户头。
-        vi: Nơi ghi giữ tiền của một người tại ngân hàng.
+        vi: Hình thức ngân hàng ghi nhận và quản lý tiền gửi của một khách hàng.
       equivalents: {zh: [银行账户], vi: [tài khoản ngân hàng]}
       examples:
         - en: You need a passport to open a bank account.
@@ -2828,7 +3136,7 @@
       definitions:
         en: To enter the room or building where the speaker is.
         zh: 从外面到说话人所在的屋里。
-        vi: Bước từ ngoài tới căn phòng nơi người nói đang ở.
+        vi: Bước từ bên ngoài vào nơi người nói đang có mặt.
       equivalents: {zh: [进来], vi: [vào, đi vào]}
       examples:
         - en: Come in, the door's open.
@@ -3057,7 +3365,7 @@
       examples:
         - en: She could read and write at the age of five.
           zh: 她五岁就会读书写字了。
-          vi: Năm tuổi cô bé đã biết đọc biết viết.
+          vi: Mới năm tuổi cô bé đã biết đọc biết viết.
   relations: {related: [read, write]}
 - headword: write down
   reading: raɪt ˈdaʊn
@@ -3263,9 +3571,9 @@
         vi: Người đứng lớp để tập dạy trong thời gian học nghề.
       equivalents: {zh: [实习老师], vi: [giáo sinh, giáo viên thực tập]}
       examples:
-        - en: A student teacher is taking our class this month.
-          zh: 这个月由一位实习老师给我们上课。
-          vi: Tháng này một giáo viên thực tập dạy lớp tôi.
+        - en: We have a student teacher for math this month.
+          zh: 这个月由一位实习老师给我们上数学课。
+          vi: Tháng này một giáo viên thực tập dạy toán lớp tôi.
   relations: {related: [student, teacher]}
 - headword: English teacher
   reading: ˈɪŋɡlɪʃ ˌtitʃɚ
@@ -3562,9 +3870,9 @@
         vi: Gửi lại điều muốn nói cho người đang vắng mặt.
       equivalents: {zh: [留言], vi: [để lại lời nhắn]}
       examples:
-        - en: She's in a meeting, but you can leave a message.
-          zh: 她在开会，您可以留言。
-          vi: Chị ấy đang họp, anh có thể để lại lời nhắn.
+        - en: Please leave a message after the beep.
+          zh: 请在提示音后留言。
+          vi: Xin vui lòng để lại lời nhắn sau tiếng bíp.
   relations: {related: [leave]}
 - headword: leave behind
   reading: liv bɪˈhaɪnd
@@ -3626,7 +3934,7 @@
         vi: Bình an hoặc ở mức chấp nhận được.
       equivalents: {zh: [没事, 还行], vi: [ổn, không sao]}
       examples:
-        - en: That was a bad fall, are you all right?
+        - en: That was a bad fall. Are you all right?
           zh: 这一跤摔得不轻，你没事吧？
           vi: Ngã đau thế, bạn có sao không?
     - sense_key: agreement

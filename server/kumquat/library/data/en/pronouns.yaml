@@ -27,6 +27,17 @@
         - en: It gets dark early in winter.
           zh: 冬天天黑得早。
           vi: Mùa đông trời tối sớm.
+    - sense_key: anticipatory_subject
+      pos: pronoun
+      definitions:
+        en: Used as the subject when the real subject comes later in the sentence.
+        zh: 作形式主语，真正的主语放在句子后面。
+        vi: Làm chủ ngữ giả khi chủ ngữ thật đứng ở phần sau của câu.
+      equivalents: {zh: [], vi: []}
+      examples:
+        - en: It isn't easy to park around here.
+          zh: 在这附近停车不容易。
+          vi: Quanh đây không dễ tìm chỗ đỗ xe.
   relations:
     collocation: [it depends]
     related: [its, they]
@@ -130,7 +141,7 @@
       examples:
         - en: Her English is better than mine.
           zh: 她的英语比我好。
-          vi: Tiếng Anh của cô ấy giỏi hơn tôi.
+          vi: Cô ấy giỏi tiếng Anh hơn tôi.
   relations:
     related: [she, him, his]
 - headword: us
@@ -170,8 +181,8 @@
           zh: 邻居们人很好，咱们请他们来吧。
           vi: Hàng xóm dễ mến lắm, mình mời họ sang đi.
         - en: Your shoes are wet, so leave them outside.
-          zh: 你的鞋湿了，把它们放在外面吧。
-          vi: Giày con ướt rồi, để chúng ở ngoài đi.
+          zh: 你的鞋湿了，放在外面吧。
+          vi: Giày con ướt rồi, để ở ngoài đi.
   relations:
     related: [they, their, us]
 - headword: my
@@ -190,7 +201,7 @@
           zh: 我找不到我的钱包了。
           vi: Tôi không tìm thấy ví của mình.
         - en: My hometown is famous for its oranges.
-          zh: 我的家乡盛产橙子，很有名。
+          zh: 我的家乡以橙子出名。
           vi: Quê tôi có cam ngon nổi tiếng.
   relations:
     collocation: [my pleasure]
@@ -277,7 +288,7 @@
       examples:
         - en: Our flight leaves at noon.
           zh: 我们的航班中午起飞。
-          vi: Chuyến bay của chúng ta cất cánh lúc trưa.
+          vi: Chuyến bay của chúng ta cất cánh lúc mười hai giờ trưa.
         - en: We grow tomatoes in our garden.
           zh: 我们在自家园子里种西红柿。
           vi: Chúng tôi trồng cà chua trong vườn nhà.
@@ -343,9 +354,20 @@
         vi: Đứng một mình, chỉ thứ thuộc về người nghe.
       equivalents: {zh: [你的, 你们的], vi: [của bạn]}
       examples:
-        - en: My charger is broken, can I use yours?
+        - en: My charger is broken. Can I use yours?
           zh: 我的充电器坏了，能用一下你的吗？
           vi: Sạc của mình hỏng rồi, cho mình dùng nhờ của bạn nhé?
+    - sense_key: letter_closing
+      pos: pronoun
+      definitions:
+        en: Written before your name to end a letter politely.
+        zh: 写在信末署名之前的客套语。
+        vi: Lời lịch sự viết ở cuối thư, trước tên người gửi.
+      equivalents: {zh: [敬上, 谨上], vi: [kính thư, trân trọng]}
+      examples:
+        - en: I look forward to your reply. Sincerely yours, Lan.
+          zh: 期待您的回复。小兰敬上。
+          vi: Rất mong nhận được hồi âm của ông. Kính thư, Lan.
   relations:
     related: [your, mine]
 - headword: myself
@@ -390,7 +412,7 @@
       equivalents: {zh: [你自己], vi: [bản thân bạn, mình]}
       examples:
         - en: Don't blame yourself for what happened.
-          zh: 别为发生的事责怪你自己。
+          zh: 事情都发生了，别责怪自己。
           vi: Đừng tự trách mình vì chuyện đã xảy ra.
     - sense_key: emphatic
       pos: pronoun
@@ -508,6 +530,17 @@
         - en: I lost the pen that you gave me.
           zh: 我把你送我的笔弄丢了。
           vi: Mình làm mất cây bút mà bạn tặng rồi.
+    - sense_key: degree
+      pos: adverb
+      definitions:
+        en: Used before an adjective or adverb to mean "to such a degree".
+        zh: 用在形容词或副词前，表示达到所说的程度。
+        vi: Đứng trước tính từ hay trạng từ để chỉ mức độ vừa nói tới.
+      equivalents: {zh: [那么], vi: [đến thế, đến vậy]}
+      examples:
+        - en: Come on, the water isn't that cold.
+          zh: 来吧，水没那么凉。
+          vi: Xuống đi, nước không lạnh đến thế đâu.
   relations:
     collocation: [that's why]
     antonym: [this]
@@ -530,6 +563,17 @@
         - en: These boxes go in the bedroom.
           zh: 这些箱子放到卧室去。
           vi: Những thùng này để vào phòng ngủ.
+    - sense_key: near_pronoun
+      pos: pronoun
+      definitions:
+        en: Used alone to point to or introduce several people or things near you.
+        zh: 单独使用，指出或介绍身边的几个人或事物。
+        vi: Đứng một mình để chỉ hay giới thiệu nhiều người, vật ở gần.
+      equivalents: {zh: [这些], vi: [đây, những cái này]}
+      examples:
+        - en: These are the photos from our trip.
+          zh: 这些是我们旅行时拍的照片。
+          vi: Đây là những tấm ảnh chụp trong chuyến đi của chúng tôi.
   relations:
     collocation: [these days]
     antonym: [those]
@@ -552,6 +596,17 @@
         - en: I still have all those old letters.
           zh: 那些旧信我都还留着。
           vi: Tôi vẫn giữ tất cả những lá thư cũ đó.
+    - sense_key: far_pronoun
+      pos: pronoun
+      definitions:
+        en: Used alone for several things that are farther away or were just mentioned.
+        zh: 单独使用，指较远的或刚提到的几样东西。
+        vi: Đứng một mình để chỉ nhiều vật ở xa hay vừa nhắc đến.
+      equivalents: {zh: [那些], vi: [những cái đó, những cái kia]}
+      examples:
+        - en: Those are for the guests, so don't eat them.
+          zh: 那些是给客人的，别吃。
+          vi: Mấy cái đó để mời khách, con đừng ăn.
   relations:
     antonym: [these]
     related: [that]
@@ -604,6 +659,17 @@
         - en: What is inside this bag?
           zh: 这个袋子里是什么？
           vi: Trong túi này có gì thế?
+    - sense_key: kind_question
+      pos: determiner
+      definitions:
+        en: Used before a noun to ask which one or which kind.
+        zh: 用在名词前，询问是哪一个或哪一种。
+        vi: Đứng trước danh từ để hỏi đó là cái nào hay loại nào.
+      equivalents: {zh: [什么, 哪], vi: [gì, nào]}
+      examples:
+        - en: What flavor do the kids want?
+          zh: 孩子们想要什么口味的？
+          vi: Bọn trẻ muốn ăn vị gì?
     - sense_key: the_thing_that
       pos: pronoun
       definitions:
@@ -612,9 +678,9 @@
         vi: Mở đầu mệnh đề, chỉ sự vật đang được nói đến.
       equivalents: {zh: [所], vi: [điều mà, những gì]}
       examples:
-        - en: A hot shower is just what I need.
-          zh: 我现在需要的就是洗个热水澡。
-          vi: Tắm nước nóng đúng là điều tôi đang cần.
+        - en: Show me what you bought.
+          zh: 给我看看你买的东西。
+          vi: Cho mình xem những gì bạn mua được đi.
     - sense_key: exclamation
       pos: determiner
       definitions:
@@ -655,9 +721,9 @@
         vi: Mở đầu mệnh đề nói thêm về sự vật vừa nhắc đến.
       equivalents: {zh: [的], vi: [mà]}
       examples:
-        - en: We stayed in a hotel which had no elevator.
-          zh: 我们住的是一家没有电梯的酒店。
-          vi: Chúng tôi ở một khách sạn không có thang máy.
+        - en: We stayed at the Lotus Hotel, which had no elevator.
+          zh: 我们住的莲花酒店没有电梯。
+          vi: Chúng tôi ở khách sạn Hoa Sen, mà chỗ đó lại không có thang máy.
   relations:
     related: [what, that]
 - headword: where
@@ -679,7 +745,7 @@
           zh: 我忘了把车停在哪里了。
           vi: Tôi quên mất đã đỗ xe ở đâu.
     - sense_key: relative
-      pos: conjunction
+      pos: adverb
       definitions:
         en: Used to say what happens in a place just mentioned.
         zh: 引出从句，说明在某处发生的事。
@@ -783,6 +849,17 @@
         - en: How deep is the pool?
           zh: 游泳池有多深？
           vi: Bể bơi sâu bao nhiêu?
+    - sense_key: exclamation
+      pos: adverb
+      definitions:
+        en: Used before an adjective or adverb to show strong feeling.
+        zh: 用在形容词或副词前，表示感叹。
+        vi: Đứng trước tính từ hay trạng từ để bộc lộ cảm xúc mạnh.
+      equivalents: {zh: [多么, 真], vi: [thật, biết bao]}
+      examples:
+        - en: How strange! The door was open a minute ago.
+          zh: 真奇怪！门刚才还开着呢。
+          vi: Lạ thật! Vừa nãy cửa còn mở mà.
   relations:
     collocation: [how about, how are you]
     related: [what, why]
@@ -831,7 +908,7 @@
           vi: Có một con nhện trong nhà tắm!
         - en: She's looking for a job.
           zh: 她在找一份工作。
-          vi: Cô ấy đang tìm một công việc.
+          vi: Cô ấy đang tìm việc làm.
     - sense_key: per
       pos: determiner
       definitions:
@@ -926,6 +1003,17 @@
         - en: Some people can't stand the smell of durian.
           zh: 有些人受不了榴莲的味道。
           vi: Một số người không chịu được mùi sầu riêng.
+    - sense_key: standalone_amount
+      pos: pronoun
+      definitions:
+        en: Used alone for an amount or part of something already mentioned.
+        zh: 单独使用，指前面提到的事物的一部分。
+        vi: Đứng một mình, chỉ một phần của thứ đã nhắc đến.
+      equivalents: {zh: [一些, 一点儿], vi: [một ít, một chút]}
+      examples:
+        - en: I just made lemonade. Do you want some?
+          zh: 我刚做了柠檬水，你要来一点儿吗？
+          vi: Mình vừa pha nước chanh, bạn uống một ít không?
   relations:
     related: [any, several, few]
 - headword: any
@@ -977,6 +1065,28 @@
         - en: Did you drink all the juice?
           zh: 你把果汁全喝了？
           vi: Con uống hết cả chỗ nước ép rồi à?
+    - sense_key: whole_period
+      pos: determiner
+      definitions:
+        en: Used for the whole of a period of time.
+        zh: 表示一段时间从头到尾。
+        vi: Chỉ trọn một khoảng thời gian, từ đầu đến cuối.
+      equivalents: {zh: [整, 整个], vi: [cả, suốt]}
+      examples:
+        - en: Where have you been all afternoon?
+          zh: 你整个下午都去哪儿了？
+          vi: Cả buổi chiều con đi đâu thế?
+    - sense_key: everything
+      pos: pronoun
+      definitions:
+        en: Everything, or the only thing.
+        zh: 指每一样事物，或仅有的那一样。
+        vi: Chỉ mọi thứ, hoặc thứ duy nhất.
+      equivalents: {zh: [一切, 全部], vi: [tất cả]}
+      examples:
+        - en: I've told you all I know.
+          zh: 我把知道的一切都告诉你了。
+          vi: Tôi đã kể cho anh tất cả những gì tôi biết.
     - sense_key: completely
       pos: adverb
       definitions:
@@ -1038,6 +1148,17 @@
         - en: Each player gets seven cards.
           zh: 每个玩家拿七张牌。
           vi: Mỗi người chơi được chia bảy lá bài.
+    - sense_key: apiece
+      pos: adverb
+      definitions:
+        en: For or to every one, counted separately.
+        zh: 表示按一个一个分别计算。
+        vi: Tính riêng cho từng người hay từng vật.
+      equivalents: {zh: [每个, 各], vi: [mỗi cái, mỗi người]}
+      examples:
+        - en: The postcards are a dollar each.
+          zh: 明信片每张一美元。
+          vi: Bưu thiếp giá một đô la mỗi tấm.
   relations:
     collocation: [each other]
     related: [every, both]
@@ -1056,6 +1177,28 @@
         - en: Hold the bowl with both hands.
           zh: 用两只手端碗。
           vi: Bưng bát bằng cả hai tay nhé.
+    - sense_key: standalone_pair
+      pos: pronoun
+      definitions:
+        en: Used without a noun for the two people or things already mentioned.
+        zh: 不带名词，指前面提到的两个人或事物。
+        vi: Dùng không kèm danh từ, chỉ hai người hay vật đã nhắc đến.
+      equivalents: {zh: [两个都, 两者], vi: [cả hai]}
+      examples:
+        - en: I couldn't choose, so I bought both.
+          zh: 我挑不出来，就两个都买了。
+          vi: Tôi không chọn được nên mua cả hai.
+    - sense_key: correlative
+      pos: conjunction
+      definitions:
+        en: Used with "and" to stress that two things are true together.
+        zh: 与 and 连用，强调两种情况同时存在。
+        vi: Đi với "and" để nhấn mạnh hai điều cùng đúng.
+      equivalents: {zh: [既, 又], vi: [vừa, cả]}
+      examples:
+        - en: On my first day I was both excited and scared.
+          zh: 第一天，我既兴奋又害怕。
+          vi: Ngày đầu tiên, tôi vừa háo hức vừa sợ.
   relations:
     collocation: [both of us]
     antonym: [neither]
@@ -1089,6 +1232,17 @@
         - en: Where's my other sock?
           zh: 我的另一只袜子呢？
           vi: Chiếc tất còn lại của tôi đâu rồi?
+    - sense_key: remaining_ones
+      pos: pronoun
+      definitions:
+        en: Used without a noun for the remaining or different people or things.
+        zh: 不带名词，指其余的或另外的人或事物。
+        vi: Dùng không kèm danh từ, chỉ người hay vật ngoài những cái đã nói.
+      equivalents: {zh: [其他人, 别人, 另一个], vi: [người khác, cái còn lại]}
+      examples:
+        - en: One twin is shy, and the other never stops talking.
+          zh: 这对双胞胎一个很害羞，另一个却说个不停。
+          vi: Hai bé sinh đôi, một bé thì nhút nhát, bé còn lại thì nói suốt.
   relations:
     collocation: [the other day, every other, each other]
     related: [another, else]
@@ -1135,7 +1289,7 @@
       examples:
         - en: I smell something burning.
           zh: 我闻到有东西烧焦了。
-          vi: Tôi ngửi thấy mùi gì đó cháy.
+          vi: Tôi ngửi thấy mùi gì đó khen khét.
         - en: Can I ask you something?
           zh: 我能问你件事吗？
           vi: Tôi hỏi bạn điều này được không?
@@ -1155,9 +1309,9 @@
         vi: Dùng thay "something" trong câu hỏi và câu phủ định.
       equivalents: {zh: [什么], vi: [gì]}
       examples:
-        - en: I haven't eaten anything since breakfast.
-          zh: 早饭以后我什么都没吃。
-          vi: Từ bữa sáng đến giờ tôi chưa ăn gì.
+        - en: Did you buy anything at the night market?
+          zh: 你在夜市买什么了吗？
+          vi: Bạn có mua gì ở chợ đêm không?
     - sense_key: whatever
       pos: pronoun
       definitions:
@@ -1346,9 +1500,9 @@
         vi: Lời đáp khi mình giống điều người kia vừa nói.
       equivalents: {zh: [我也是], vi: [tôi cũng vậy]}
       examples:
-        - en: You like spicy food? Me too!
-          zh: 你喜欢吃辣？我也是！
-          vi: Bạn thích ăn cay à? Tôi cũng vậy!
+        - en: You're from Hai Phong? Me too!
+          zh: 你是海防人？我也是！
+          vi: Bạn là người Hải Phòng à? Tôi cũng vậy!
   relations: {related: [me, too]}
 - headword: both of us
   reading: ˈboʊθ əv ʌs
@@ -1380,7 +1534,7 @@
       examples:
         - en: No need to thank me, it was my pleasure.
           zh: 不用谢，这是我的荣幸。
-          vi: Không cần cảm ơn đâu, tôi rất hân hạnh mà.
+          vi: Không cần cảm ơn đâu, giúp được anh là tôi vui rồi.
   relations: {related: [my, thank you]}
 - headword: by myself
   reading: baɪ maɪˈsɛlf
@@ -1442,9 +1596,20 @@
         vi: Theo hướng người nói đang chỉ.
       equivalents: {zh: [这边], vi: [lối này]}
       examples:
-        - en: Your table is ready, this way, please.
+        - en: Your table is ready. This way, please.
           zh: 您的位子准备好了，这边请。
           vi: Bàn của quý khách đã sẵn sàng, mời đi lối này.
+    - sense_key: manner
+      pos: phrase
+      definitions:
+        en: In the manner that is being shown or described.
+        zh: 用正在演示或所说的方法。
+        vi: Theo cách đang được chỉ hay nói tới.
+      equivalents: {zh: [这样], vi: [thế này, cách này]}
+      examples:
+        - en: The mango is easier to peel this way.
+          zh: 芒果这样削皮更容易。
+          vi: Gọt xoài cách này dễ hơn.
   relations: {related: [this, way]}
 - headword: that's why
   reading: ˈðæts waɪ
@@ -1490,7 +1655,7 @@
         vi: Dùng để chuyển câu hỏi sang người hay việc khác.
       equivalents: {zh: [呢, 怎么样], vi: [thì sao]}
       examples:
-        - en: I'm having tea, what about you?
+        - en: I'm having tea. What about you?
           zh: 我喝茶，你呢？
           vi: Tôi uống trà, còn bạn thì sao?
   relations: {related: [what, about]}
@@ -1540,7 +1705,7 @@
       examples:
         - en: If Monday is no good, how about Tuesday?
           zh: 星期一不行的话，星期二怎么样？
-          vi: Thứ Hai không được thì hay là thứ Ba nhé?
+          vi: Thứ Hai không được à? Hay là thứ Ba nhé?
   relations: {related: [how, about]}
 - headword: how are you
   reading: haʊ ˈɑr ju
@@ -1554,7 +1719,7 @@
         vi: Lời chào hỏi thăm sức khỏe người nghe.
       equivalents: {zh: [你好吗], vi: [bạn khỏe không]}
       examples:
-        - en: It's been so long, how are you?
+        - en: It's been so long! How are you?
           zh: 好久不见，你好吗？
           vi: Lâu quá không gặp, bạn khỏe không?
   relations: {related: [how, you]}
@@ -1635,7 +1800,7 @@
       equivalents: {zh: [只, 只有], vi: [chỉ, toàn]}
       examples:
         - en: He talks about nothing but soccer.
-          zh: 他只会聊足球。
+          zh: 他除了足球什么都不聊。
           vi: Anh ấy chỉ toàn nói chuyện bóng đá.
   relations: {related: [nothing, but]}
 - headword: no one

@@ -14,7 +14,7 @@
           zh: 我们需要鸡蛋和牛奶。
           vi: Nhà mình cần trứng và sữa.
         - en: The kids came home wet and hungry.
-          zh: 孩子们回到家，又湿又饿。
+          zh: 孩子们回到家时浑身湿透，而且饿坏了。
           vi: Bọn trẻ về nhà, người ướt sũng và bụng đói meo.
     - sense_key: sequence
       pos: conjunction
@@ -143,7 +143,7 @@
       equivalents: {zh: [这么, 那么, 真], vi: [quá, đến thế]}
       examples:
         - en: Your hands are so cold!
-          zh: 你的手这么凉！
+          zh: 你的手真凉！
           vi: Tay em lạnh quá!
     - sense_key: purpose
       pos: conjunction
@@ -167,6 +167,28 @@
         - en: Do you really think so?
           zh: 你真的这样想吗？
           vi: Bạn nghĩ vậy thật à?
+    - sense_key: likewise
+      pos: adverb
+      definitions:
+        en: Says that what is true of one person is true of another too.
+        zh: 表示前面说的情况也适用于另一方。
+        vi: Cho biết điều vừa nói cũng đúng với người khác.
+      equivalents: {zh: [也], vi: [cũng vậy, cũng thế]}
+      examples:
+        - en: My sister is left-handed, and so am I.
+          zh: 我姐姐是左撇子，我也是。
+          vi: Chị tôi thuận tay trái, tôi cũng vậy.
+    - sense_key: opener
+      pos: interjection
+      definitions:
+        en: Starts a question or moves the conversation to a new topic.
+        zh: 用来引出问题或转入新的话题。
+        vi: Dùng để mở đầu câu hỏi hoặc chuyển sang chuyện khác.
+      equivalents: {zh: [那么, 那], vi: [thế, vậy]}
+      examples:
+        - en: So, what did the doctor say?
+          zh: 那医生是怎么说的？
+          vi: Thế bác sĩ bảo sao?
   relations:
     collocation: [so that, so far]
     related: [because, very]
@@ -197,7 +219,7 @@
       equivalents: {zh: [是否, 是不是], vi: [liệu, xem]}
       examples:
         - en: Ask him if he's coming to dinner.
-          zh: 问问他是不是来吃晚饭。
+          zh: 问问他来不来吃晚饭。
           vi: Hỏi xem anh ấy có đến ăn tối không.
   relations:
     collocation: [even if, as if]
@@ -399,6 +421,17 @@
         - en: I haven't eaten since breakfast.
           zh: 从早饭到现在我还没吃过东西。
           vi: Từ bữa sáng đến giờ tôi chưa ăn gì.
+    - sense_key: from_event
+      pos: conjunction
+      definitions:
+        en: Introduces the past event that a present situation started from.
+        zh: 引出过去的一件事，表示从那时一直到现在。
+        vi: Nêu một việc đã qua, tính từ lúc đó đến nay.
+      equivalents: {zh: [自从], vi: [từ khi, kể từ khi]}
+      examples:
+        - en: The house has been quiet since the kids moved out.
+          zh: 自从孩子们搬出去，家里就一直很安静。
+          vi: Từ khi các con ra ở riêng, nhà cửa vắng lặng hẳn.
     - sense_key: reason
       pos: conjunction
       definitions:
@@ -407,9 +440,9 @@
         vi: Nêu một lý do mà người nghe đã biết.
       equivalents: {zh: [既然, 因为], vi: [vì, bởi vì]}
       examples:
-        - en: Since you cooked, I'll wash the dishes.
-          zh: 既然饭是你做的，碗就我来洗吧。
-          vi: Vì em đã nấu cơm rồi nên để anh rửa bát.
+        - en: Since you're up, could you get me some water?
+          zh: 既然你站起来了，能帮我倒点儿水吗？
+          vi: Anh đã đứng dậy rồi thì lấy giúp em cốc nước nhé?
   relations:
     synonym: [because]
     related: [until, for]
@@ -479,9 +512,9 @@
         vi: Chỉ hướng hoặc đích của sự di chuyển.
       equivalents: {zh: [到, 往, 向], vi: [đến, tới]}
       examples:
-        - en: Does this bus go to the airport?
-          zh: 这趟公交车到机场吗？
-          vi: Xe buýt này có đến sân bay không?
+        - en: Does this path lead to the beach?
+          zh: 这条小路通往海滩吗？
+          vi: Lối này có dẫn đến bãi biển không?
         - en: They moved to Hanoi last year.
           zh: 他们去年搬到了河内。
           vi: Năm ngoái họ chuyển đến Hà Nội.
@@ -595,6 +628,17 @@
         - en: Can I answer in Vietnamese?
           zh: 我可以用越南语回答吗？
           vi: Em trả lời bằng tiếng Việt được không ạ?
+    - sense_key: wearing
+      pos: preposition
+      definitions:
+        en: Wearing certain clothes or a certain color.
+        zh: 表示穿着某种衣服或某种颜色。
+        vi: Chỉ trang phục hay màu áo quần của ai đó.
+      equivalents: {zh: [穿着], vi: [mặc]}
+      examples:
+        - en: Who's the woman in the green dress?
+          zh: 那个穿着绿裙子的女士是谁？
+          vi: Người phụ nữ mặc váy xanh lá kia là ai thế?
     - sense_key: inward
       pos: adverb
       definitions:
@@ -661,6 +705,17 @@
         - en: I'm terrible at remembering names.
           zh: 我特别不擅长记名字。
           vi: Tôi rất kém về khoản nhớ tên.
+    - sense_key: rate
+      pos: preposition
+      definitions:
+        en: Shows a speed, a price or a temperature.
+        zh: 表示速度、价格或温度。
+        vi: Chỉ tốc độ, mức giá hoặc nhiệt độ.
+      equivalents: {zh: [以], vi: [với, ở mức]}
+      examples:
+        - en: The truck was moving at full speed.
+          zh: 卡车当时正以最快的速度行驶。
+          vi: Lúc đó chiếc xe tải đang chạy với tốc độ tối đa.
   relations:
     related: [in, on]
 - headword: for
@@ -725,6 +780,17 @@
         - en: She sold her bike for fifty dollars.
           zh: 她以五十美元的价格卖掉了自行车。
           vi: Cô ấy bán chiếc xe đạp với giá năm mươi đô la.
+    - sense_key: destination
+      pos: preposition
+      definitions:
+        en: Shows the place that a person or a vehicle is going to.
+        zh: 表示人或交通工具要去的地方。
+        vi: Chỉ nơi mà một người hay phương tiện sẽ tới.
+      equivalents: {zh: [往, 去], vi: [đi]}
+      examples:
+        - en: We leave for Singapore in the morning.
+          zh: 我们明天一早动身去新加坡。
+          vi: Sáng mai chúng tôi lên đường đi Singapore.
     - sense_key: support
       pos: preposition
       definitions:
@@ -790,6 +856,17 @@
         - en: Tofu is made from soybeans.
           zh: 豆腐是用黄豆做的。
           vi: Đậu phụ được làm từ đậu nành.
+    - sense_key: prevention
+      pos: preposition
+      definitions:
+        en: Names what is stopped, avoided or kept away.
+        zh: 引出被阻止、避免或隔开的事物。
+        vi: Nêu điều bị ngăn lại hoặc cần tránh.
+      equivalents: {zh: [免受], vi: [khỏi]}
+      examples:
+        - en: A hat will protect your face from the sun.
+          zh: 帽子能让脸免受日晒。
+          vi: Đội mũ sẽ giúp bảo vệ da mặt khỏi nắng.
   relations:
     collocation: [from now on]
     antonym: [to]
@@ -834,6 +911,17 @@
         - en: I'd like a room with a balcony.
           zh: 我想要一间带阳台的房间。
           vi: Tôi muốn một phòng có ban công.
+    - sense_key: concerning
+      pos: preposition
+      definitions:
+        en: Shows who or what a feeling, a problem or an action concerns.
+        zh: 引出某种感情、问题或行为所涉及的对象。
+        vi: Chỉ đối tượng mà một cảm xúc, vấn đề hay hành động liên quan tới.
+      equivalents: {zh: [对], vi: [với, đối với]}
+      examples:
+        - en: Please be patient with the new staff.
+          zh: 请对新员工耐心一点儿。
+          vi: Mong anh chị kiên nhẫn với nhân viên mới.
   relations:
     antonym: [without]
     related: [together]
@@ -877,9 +965,9 @@
         vi: Chỉ cách thức làm một việc hoặc phương tiện đi lại.
       equivalents: {zh: [通过, 乘, 用], vi: [bằng, bằng cách]}
       examples:
-        - en: It's faster to go by subway.
-          zh: 乘地铁去更快。
-          vi: Đi bằng tàu điện ngầm thì nhanh hơn.
+        - en: Can I pay by card?
+          zh: 可以用银行卡付款吗？
+          vi: Tôi trả bằng thẻ được không?
         - en: He learned English by watching cartoons.
           zh: 他通过看动画片学会了英语。
           vi: Cậu ấy học tiếng Anh bằng cách xem phim hoạt hình.
@@ -1136,6 +1224,17 @@
         - en: Bring something warm, like a sweater.
           zh: 带件暖和的衣服，比如毛衣。
           vi: Nhớ mang đồ ấm, như áo len chẳng hạn.
+    - sense_key: description
+      pos: preposition
+      definitions:
+        en: Used with "what" to ask for a description of someone or something.
+        zh: 与 what 连用，请对方描述某人或某物。
+        vi: Đi với "what" để hỏi một người hay một vật có đặc điểm gì.
+      equivalents: {zh: [怎么样, 什么样], vi: [thế nào, ra sao]}
+      examples:
+        - en: What's your new roommate like?
+          zh: 你的新室友人怎么样？
+          vi: Bạn cùng phòng mới của cậu là người thế nào?
   relations:
     collocation: [would like, feel like, look like]
     synonym: [enjoy]
@@ -1240,12 +1339,12 @@
         vi: Cho biết ai đó có khả năng hoặc điều kiện làm một việc.
       equivalents: {zh: [能, 会], vi: [có thể, biết]}
       examples:
-        - en: She can speak three languages.
-          zh: 她会说三种语言。
-          vi: Cô ấy biết nói ba thứ tiếng.
-        - en: You can see the sea from our roof.
-          zh: 从我们家屋顶能看到海。
-          vi: Từ sân thượng nhà tôi có thể nhìn thấy biển.
+        - en: My nephew can already ride a bike.
+          zh: 我侄子已经会骑自行车了。
+          vi: Cháu trai tôi đã biết đi xe đạp rồi.
+        - en: I can finish the report by noon.
+          zh: 我中午之前能写完报告。
+          vi: Tôi có thể làm xong báo cáo trước buổi trưa.
     - sense_key: permission
       pos: auxiliary
       definitions:
@@ -1296,9 +1395,9 @@
         vi: Cho biết khả năng làm một việc trong quá khứ.
       equivalents: {zh: [能, 会], vi: [có thể, biết]}
       examples:
-        - en: He could read when he was four.
-          zh: 他四岁就会看书了。
-          vi: Mới bốn tuổi cậu bé đã biết đọc.
+        - en: When I was younger, I could run for hours.
+          zh: 我年轻的时候能一连跑好几个小时。
+          vi: Hồi trẻ tôi có thể chạy hàng tiếng liền.
     - sense_key: possibility
       pos: auxiliary
       definitions:
@@ -1501,9 +1600,20 @@
         vi: Dùng để xin phép hoặc cho phép một cách trang trọng.
       equivalents: {zh: [可以], vi: [được phép, xin phép]}
       examples:
-        - en: May I see your ticket?
-          zh: 我可以看一下您的票吗？
-          vi: Tôi xin phép xem vé của quý khách ạ.
+        - en: May I leave early today?
+          zh: 我今天可以早点儿走吗？
+          vi: Hôm nay em xin phép về sớm được không ạ?
+    - sense_key: wish
+      pos: auxiliary
+      definitions:
+        en: (Formal) Begins a sentence that expresses a wish for someone.
+        zh: （正式）用在句首，表示祝愿。
+        vi: (Trang trọng) Đứng đầu câu để bày tỏ lời cầu chúc.
+      equivalents: {zh: [祝, 愿], vi: [chúc, cầu mong]}
+      examples:
+        - en: May you both have a long and happy life together.
+          zh: 祝你们白头偕老，幸福美满。
+          vi: Chúc hai bạn trăm năm hạnh phúc.
   relations:
     synonym: [might]
     related: [can, maybe]
@@ -1519,7 +1629,7 @@
         vi: Nêu một phỏng đoán mà người nói không chắc lắm.
       equivalents: {zh: [可能, 说不定], vi: [có thể, có khi]}
       examples:
-        - en: Keep the receipt, you might need it.
+        - en: Keep the receipt. You might need it.
           zh: 把收据留着，说不定用得上。
           vi: Giữ hóa đơn lại đi, có khi lại cần đấy.
   relations:
@@ -1616,14 +1726,14 @@
         - en: Just put the boxes there.
           zh: 把箱子放在那儿就行。
           vi: Cứ để mấy cái thùng ở đó.
-        - en: Hue is lovely, have you been there?
+        - en: Hue is lovely. Have you been there?
           zh: 顺化很美，你去过那里吗？
           vi: Huế đẹp lắm, bạn đến đó bao giờ chưa?
     - sense_key: existence
       pos: pronoun
       definitions:
         en: Comes before "be" to say that something exists or happens.
-        zh: 与系动词连用，表示某物存在或某事发生。
+        zh: 用在 be 前面，表示某物存在或某事发生。
         vi: Đi với động từ "be" để nói một thứ tồn tại hoặc xảy ra.
       equivalents: {zh: [有], vi: [có]}
       examples:
@@ -1655,7 +1765,7 @@
     - sense_key: presenting
       pos: adverb
       definitions:
-        en: Is said when you hand something over or show it.
+        en: Said when you hand something over or show it.
         zh: 把东西递给别人或让别人看时说的话。
         vi: Dùng khi đưa hoặc chỉ cho ai một thứ.
       equivalents: {zh: [给, 这是], vi: [đây]}
@@ -1755,14 +1865,14 @@
     - sense_key: choice
       pos: conjunction
       definitions:
-        en: Is used with "or" to present two choices.
-        zh: 用来列出两个选择，表示只取其一。
+        en: Used with "or" to present two choices.
+        zh: 与 or 连用，列出两个选择，表示只取其一。
         vi: Đi với "or" để nêu hai lựa chọn.
       equivalents: {zh: [要么, 或者], vi: [hoặc]}
       examples:
         - en: We can either cook or eat out.
           zh: 我们要么自己做，要么出去吃。
-          vi: Mình hoặc tự nấu, hoặc ra ngoài ăn.
+          vi: Hoặc là mình tự nấu, hoặc là ra ngoài ăn.
     - sense_key: any_of_two
       pos: determiner
       definitions:
@@ -1772,7 +1882,7 @@
       equivalents: {zh: [任何一个], vi: [một trong hai]}
       examples:
         - en: Either day is fine with me.
-          zh: 这两天我哪天都行。
+          zh: 这两天里哪天我都行。
           vi: Trong hai ngày đó, ngày nào với tôi cũng được.
   relations:
     related: [neither, or, both]
@@ -1802,6 +1912,17 @@
         - en: My wife doesn't drive, and neither do I.
           zh: 我妻子不开车，我也不开。
           vi: Vợ tôi không lái xe, và tôi cũng không.
+    - sense_key: correlative
+      pos: conjunction
+      definitions:
+        en: Used with "nor" to say that two things are both untrue.
+        zh: 与 nor 连用，同时否定两种情况。
+        vi: Đi với "nor" để phủ định cùng lúc hai điều.
+      equivalents: {zh: [既不], vi: [không]}
+      examples:
+        - en: The weather in October is neither hot nor cold.
+          zh: 十月的天气既不热也不冷。
+          vi: Thời tiết tháng Mười không nóng cũng không lạnh.
   relations:
     antonym: [both]
     related: [either]
@@ -1864,7 +1985,7 @@
       examples:
         - en: The pool was closed, so we went to the park instead.
           zh: 游泳池没开，我们就改去公园了。
-          vi: Bể bơi đóng cửa nên thay vào đó chúng tôi ra công viên.
+          vi: Bể bơi đóng cửa nên chúng tôi chuyển sang đi công viên.
   relations:
     collocation: [instead of]
     related: [rather than]
@@ -2035,7 +2156,7 @@
       examples:
         - en: Text me as soon as you land.
           zh: 你一落地就给我发消息。
-          vi: Nhắn cho mẹ ngay khi con hạ cánh nhé.
+          vi: Xuống máy bay là nhắn cho mẹ ngay nhé.
   relations:
     related: [as, soon]
 - headword: as long as
@@ -2245,6 +2366,17 @@
         - en: You look like your mother in this photo.
           zh: 这张照片里你看起来像你妈妈。
           vi: Trong ảnh này trông cháu giống mẹ ghê.
+    - sense_key: seem_likely
+      pos: phrase
+      definitions:
+        en: To seem likely to happen or to be true.
+        zh: 从迹象上看很可能会这样。
+        vi: Có dấu hiệu cho thấy một việc dễ xảy ra hoặc là đúng.
+      equivalents: {zh: [看样子, 好像], vi: [có vẻ, hình như]}
+      examples:
+        - en: It looks like we'll have to wait.
+          zh: 看样子我们得等一等了。
+          vi: Có vẻ mình phải đợi rồi.
   relations:
     related: [look, like]
 - headword: after all
@@ -2259,7 +2391,7 @@
         vi: Dùng để nhắc một lý do không nên bỏ qua.
       equivalents: {zh: [毕竟], vi: [dù sao, suy cho cùng]}
       examples:
-        - en: Don't be hard on him, he's only six after all.
+        - en: Don't be hard on him. He's only six, after all.
           zh: 别对他太严了，他毕竟才六岁。
           vi: Đừng khắt khe quá, dù sao thằng bé cũng mới sáu tuổi.
     - sense_key: unexpected_outcome
@@ -2333,7 +2465,7 @@
     - sense_key: handing_over
       pos: phrase
       definitions:
-        en: Is said as you give someone what they asked for.
+        en: Said as you give someone what they asked for.
         zh: 把对方要的东西递过去时说的话。
         vi: Câu nói khi đưa cho ai thứ họ cần.
       equivalents: {zh: [给你], vi: [của bạn đây]}

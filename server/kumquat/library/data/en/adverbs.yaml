@@ -129,9 +129,9 @@
         vi: Chỉ việc xảy ra cách đây rất ít lâu.
       equivalents: {zh: [刚, 刚刚], vi: [vừa, vừa mới]}
       examples:
-        - en: The train just left.
-          zh: 火车刚开走。
-          vi: Tàu vừa chạy mất rồi.
+        - en: I just got your message.
+          zh: 我刚收到你的消息。
+          vi: Mình vừa nhận được tin nhắn của bạn.
         - en: Don't come in, I just mopped the floor.
           zh: 别进来，我刚刚拖了地。
           vi: Đừng vào, mẹ vừa mới lau nhà.
@@ -156,7 +156,29 @@
       examples:
         - en: A hot bath is just what I need.
           zh: 我正需要泡个热水澡。
-          vi: Tắm nước nóng đúng là thứ tôi đang cần.
+          vi: Đúng lúc tôi đang cần ngâm nước nóng.
+    - sense_key: emphasis
+      pos: adverb
+      definitions:
+        en: Makes a statement or an instruction stronger.
+        zh: 用来加强陈述或要求的语气。
+        vi: Dùng để nhấn mạnh một lời nói hay lời yêu cầu.
+      equivalents: {zh: [就是, 实在], vi: [thật sự, cứ]}
+      examples:
+        - en: I just don't understand this rule.
+          zh: 我就是搞不懂这条规则。
+          vi: Tôi thật sự không hiểu nổi quy tắc này.
+    - sense_key: barely
+      pos: adverb
+      definitions:
+        en: By a very small amount of time, space or quantity.
+        zh: 表示时间、距离或数量只差一点儿。
+        vi: Chỉ chênh một chút về thời gian, khoảng cách hay số lượng.
+      equivalents: {zh: [刚好, 稍微], vi: [ngay, vừa vặn]}
+      examples:
+        - en: We got home just before the storm.
+          zh: 我们刚好在暴风雨来之前到了家。
+          vi: Chúng tôi về đến nhà ngay trước cơn bão.
   relations:
     collocation: [just now]
     synonym: [only, exactly]
@@ -401,9 +423,9 @@
         vi: Vào bất cứ lúc nào, thường dùng trong câu hỏi và câu phủ định.
       equivalents: {zh: [曾经], vi: [bao giờ, từng]}
       examples:
-        - en: Have you ever tried durian?
-          zh: 你吃过榴莲吗？
-          vi: Bạn đã bao giờ ăn thử sầu riêng chưa?
+        - en: Has he ever been to Japan?
+          zh: 他去过日本吗？
+          vi: Anh ấy đã bao giờ đi Nhật chưa?
     - sense_key: of_all_time
       pos: adverb
       definitions:
@@ -1000,9 +1022,9 @@
         vi: Với tốc độ cao hoặc trong thời gian ngắn.
       equivalents: {zh: [快, 迅速], vi: [nhanh, nhanh chóng]}
       examples:
-        - en: Children learn languages so quickly.
-          zh: 小孩子学语言真快。
-          vi: Trẻ con học ngoại ngữ nhanh thật.
+        - en: The fire spread quickly through the dry grass.
+          zh: 火在干草中迅速蔓延开来。
+          vi: Lửa lan nhanh qua bãi cỏ khô.
   relations:
     synonym: [fast]
     antonym: [slowly]
@@ -1090,8 +1112,8 @@
       pos: adjective
       definitions:
         en: Not bothered or touched, after the verb "leave".
-        zh: 不被别人打搅或触碰的。
-        vi: Không bị ai quấy rầy hay động đến.
+        zh: 用在 leave 后面，表示不去打搅或触碰。
+        vi: Dùng sau "leave", chỉ việc không quấy rầy hay động đến.
       equivalents: {zh: [不受打扰], vi: [yên]}
       examples:
         - en: Leave the dog alone while he's eating.
@@ -1112,9 +1134,9 @@
         vi: Một cách đáng hài lòng hoặc suôn sẻ.
       equivalents: {zh: [好], vi: [tốt, giỏi, hay]}
       examples:
-        - en: Did you sleep well?
-          zh: 你睡得好吗？
-          vi: Bạn ngủ có ngon không?
+        - en: Your husband cooks so well!
+          zh: 你先生菜做得真好！
+          vi: Chồng chị nấu ăn giỏi quá!
         - en: The whole team played well today.
           zh: 今天全队都发挥得很好。
           vi: Hôm nay cả đội chơi tốt.
@@ -1126,7 +1148,7 @@
         vi: Có sức khỏe tốt, không ốm đau.
       equivalents: {zh: [健康, 舒服], vi: [khỏe]}
       examples:
-        - en: I don't feel well, can I go home?
+        - en: I don't feel well. Can I go home?
           zh: 我不太舒服，可以回家吗？
           vi: Em thấy không khỏe, em xin về được không ạ?
     - sense_key: hesitation
@@ -1234,7 +1256,7 @@
           vi: Khi nào anh từ Bắc Kinh về?
         - en: Put the scissors back in the drawer.
           zh: 把剪刀放回抽屉里。
-          vi: Để kéo lại vào ngăn kéo nhé.
+          vi: Cất cái kéo lại vào ngăn bàn nhé.
     - sense_key: body_part
       pos: noun
       definitions:
@@ -1298,6 +1320,17 @@
         - en: Would you like anything else?
           zh: 您还要别的吗？
           vi: Anh chị có dùng gì nữa không ạ?
+    - sense_key: otherwise
+      pos: adverb
+      definitions:
+        en: Follows "or" to say what will happen if something is not done.
+        zh: 用在 or 后面，说明不这样做会有什么结果。
+        vi: Đứng sau "or" để nêu điều sẽ xảy ra nếu không làm một việc.
+      equivalents: {zh: [否则, 不然], vi: [nếu không, kẻo]}
+      examples:
+        - en: Write it down, or else you'll forget.
+          zh: 记下来吧，不然你会忘的。
+          vi: Ghi lại đi, kẻo lại quên.
   relations:
     related: [other, another]
 - headword: more
@@ -1329,6 +1362,17 @@
         - en: The blue sofa is more comfortable.
           zh: 蓝色的那张沙发更舒服。
           vi: Cái ghế sofa màu xanh ngồi thoải mái hơn.
+    - sense_key: greater_extent
+      pos: adverb
+      definitions:
+        en: Follows a verb to mean more often or to a greater degree.
+        zh: 用在动词后，表示次数增加或程度加深。
+        vi: Đứng sau động từ để chỉ tần suất hay mức độ cao hơn.
+      equivalents: {zh: [多, 更多], vi: [nhiều hơn]}
+      examples:
+        - en: You should smile more.
+          zh: 你应该多笑笑。
+          vi: Bạn nên cười nhiều hơn.
   relations:
     collocation: [more and more, more or less]
     antonym: [less]
@@ -1362,6 +1406,17 @@
         - en: Most stores close during Tet.
           zh: 大多数商店春节期间都关门。
           vi: Hầu hết các cửa hàng đóng cửa vào dịp Tết.
+    - sense_key: largest_amount
+      pos: determiner
+      definitions:
+        en: A larger amount or number than anyone or anything else has.
+        zh: 表示数量超过其他所有的。
+        vi: Chỉ số lượng lớn hơn tất cả những cái còn lại.
+      equivalents: {zh: [最多], vi: [nhiều nhất]}
+      examples:
+        - en: The team with the most points wins.
+          zh: 得分最多的队获胜。
+          vi: Đội nào được nhiều điểm nhất thì thắng.
   relations:
     collocation: [at most]
     antonym: [least]
@@ -1444,6 +1499,17 @@
         - en: Was there much traffic on the bridge?
           zh: 桥上车多吗？
           vi: Trên cầu có nhiều xe không?
+    - sense_key: amount_question
+      pos: pronoun
+      definitions:
+        en: Follows "how" to ask about a price or an amount.
+        zh: 用在 how 后面，询问价钱或数量。
+        vi: Đứng sau "how" để hỏi giá hoặc lượng.
+      equivalents: {zh: [多少], vi: [bao nhiêu]}
+      examples:
+        - en: How much do I owe you?
+          zh: 我该给你多少钱？
+          vi: Tôi phải trả anh bao nhiêu?
     - sense_key: greatly
       pos: adverb
       definitions:
@@ -1478,6 +1544,17 @@
         - en: Why did you buy so many bananas?
           zh: 你怎么买了这么多香蕉？
           vi: Sao anh mua nhiều chuối thế?
+    - sense_key: number_question
+      pos: determiner
+      definitions:
+        en: Follows "how" to ask about the number of people or things.
+        zh: 用在 how 后面，询问人或事物的数目。
+        vi: Đứng sau "how" để hỏi số lượng người hay vật.
+      equivalents: {zh: [多少, 几], vi: [bao nhiêu, mấy]}
+      examples:
+        - en: How many dumplings can you eat?
+          zh: 你能吃多少个饺子？
+          vi: Bạn ăn được bao nhiêu cái sủi cảo?
   relations:
     synonym: [a lot]
     antonym: [few]
@@ -1592,8 +1669,8 @@
       pos: phrase
       definitions:
         en: Says that something has not happened but is expected to.
-        zh: 表示某事到现在没发生，但以后会发生。
-        vi: Cho biết một việc đến giờ không xảy ra nhưng rồi sẽ xảy ra.
+        zh: 表示某事到现在还没发生，但预计会发生。
+        vi: Cho biết một việc đến giờ vẫn chưa xảy ra nhưng được chờ đợi là sẽ xảy ra.
       equivalents: {zh: [还没], vi: [chưa]}
       examples:
         - en: We'll buy a house someday, but not yet.
@@ -1743,7 +1820,7 @@
         vi: Lời khen khi ai đó đạt kết quả tốt.
       equivalents: {zh: [干得好], vi: [giỏi lắm, làm tốt lắm]}
       examples:
-        - en: You passed on your first try, well done!
+        - en: You passed on your first try. Well done!
           zh: 你一次就考过了，干得好！
           vi: Thi một lần là đỗ, giỏi lắm!
     - sense_key: fully_cooked
@@ -1823,7 +1900,7 @@
       equivalents: {zh: [差不多, 大致], vi: [gần như, đại khái]}
       examples:
         - en: The two phones are more or less the same.
-          zh: 这两款手机差不多一样。
+          zh: 这两款手机大致相同。
           vi: Hai chiếc điện thoại này gần như giống nhau.
   relations:
     related: [more, less]

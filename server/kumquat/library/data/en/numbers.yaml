@@ -12,7 +12,7 @@
       examples:
         - en: The temperature fell below zero last night.
           zh: 昨晚气温降到了零度以下。
-          vi: Đêm qua nhiệt độ xuống dưới không độ.
+          vi: Đêm qua nhiệt độ xuống dưới 0 độ.
   relations:
     related: [one, nothing]
 - headword: one
@@ -44,6 +44,17 @@
         - en: This cup is dirty, so I'll get a clean one.
           zh: 这个杯子脏了，我去拿个干净的。
           vi: Cái cốc này bẩn, để tôi lấy cái sạch.
+    - sense_key: unspecified_time
+      pos: determiner
+      definitions:
+        en: Used before a time word for a day or moment that is not named.
+        zh: 用在时间词前，指不确定的某个时候。
+        vi: Đứng trước từ chỉ thời gian để nói về một lúc không xác định.
+      equivalents: {zh: [某, 有一], vi: [một]}
+      examples:
+        - en: One day I'll have a garden of my own.
+          zh: 总有一天我会有自己的花园。
+          vi: Một ngày nào đó tôi sẽ có khu vườn của riêng mình.
   relations:
     collocation: [one by one, no one]
     related: [two, first, once]
@@ -184,7 +195,7 @@
           zh: 睡够八个小时，我的状态最好。
           vi: Ngủ đủ tám tiếng là tôi thấy khỏe nhất.
         - en: Did you know that an octopus has eight arms?
-          zh: 你知道章鱼有八条腕吗？
+          zh: 你知道章鱼有八条腕足吗？
           vi: Bạn có biết bạch tuộc có tám xúc tu không?
   relations:
     related: [eighteen, eighty]
@@ -202,7 +213,7 @@
       examples:
         - en: Your flight is boarding at gate nine.
           zh: 您的航班正在九号登机口登机。
-          vi: Chuyến bay của quý khách đang đón khách ở cửa số chín.
+          vi: Chuyến bay của quý khách đang cho khách lên máy bay ở cửa số chín.
         - en: My grandmother raised nine children.
           zh: 我奶奶养大了九个孩子。
           vi: Bà tôi đã nuôi lớn chín người con.
@@ -257,9 +268,9 @@
         vi: Số 12, bằng số tháng trong một năm.
       equivalents: {zh: [十二], vi: [mười hai]}
       examples:
-        - en: Guests must leave their rooms by twelve.
-          zh: 客人必须在十二点前退房。
-          vi: Khách phải trả phòng trước mười hai giờ.
+        - en: There are twelve animals in the Chinese zodiac.
+          zh: 中国的生肖有十二种动物。
+          vi: Lịch Trung Quốc có mười hai con giáp.
   relations:
     related: [eleven, thirteen]
 - headword: thirteen
@@ -529,9 +540,9 @@
         vi: Số bằng mười chục, viết là 100.
       equivalents: {zh: [百], vi: [trăm]}
       examples:
-        - en: This temple is over three hundred years old.
-          zh: 这座寺庙有三百多年的历史了。
-          vi: Ngôi chùa này đã hơn ba trăm năm tuổi.
+        - en: The hall seats three hundred people.
+          zh: 这个礼堂能坐三百人。
+          vi: Hội trường này ngồi được ba trăm người.
   relations:
     collocation: [hundreds of]
     related: [ten, thousand]
@@ -560,8 +571,8 @@
       pos: numeral
       definitions:
         en: The number 1,000,000, equal to a thousand thousands.
-        zh: 一千个一千合成的数。
-        vi: Số bằng một nghìn lần một nghìn.
+        zh: 一万的一百倍，写作 1000000。
+        vi: Số bằng một nghìn lần một nghìn, viết là 1.000.000.
       equivalents: {zh: [百万], vi: [triệu]}
       examples:
         - en: Her video got two million views.
@@ -585,7 +596,7 @@
           zh: 这是你第一次来中国吗？
           vi: Đây là lần đầu tiên bạn đến Trung Quốc à?
         - en: Our school won first prize.
-          zh: 我们学校得了第一名。
+          zh: 我们学校得了一等奖。
           vi: Trường chúng tôi đoạt giải nhất.
     - sense_key: before_anything
       pos: adverb
@@ -598,6 +609,17 @@
         - en: You can play, but finish your dinner first.
           zh: 你可以玩，但是要先把晚饭吃完。
           vi: Con được chơi, nhưng phải ăn xong bữa tối trước đã.
+    - sense_key: first_time
+      pos: adverb
+      definitions:
+        en: For the first time.
+        zh: 表示某事头一回发生。
+        vi: Chỉ việc xảy ra khi trước đó chưa từng có.
+      equivalents: {zh: [第一次, 初次], vi: [lần đầu]}
+      examples:
+        - en: I first heard this song in high school.
+          zh: 我第一次听到这首歌是在高中。
+          vi: Tôi nghe bài hát này lần đầu hồi cấp ba.
   relations:
     collocation: [first of all, first name]
     antonym: [last]
@@ -628,6 +650,17 @@
         - en: Hold your breath for ten seconds.
           zh: 屏住呼吸十秒钟。
           vi: Hãy nín thở trong mười giây.
+    - sense_key: short_time
+      pos: noun
+      definitions:
+        en: A very short time.
+        zh: 极短的一段时间。
+        vi: Một khoảng thời gian rất ngắn.
+      equivalents: {zh: [一下, 片刻], vi: [một lát, giây lát]}
+      examples:
+        - en: Can I borrow your phone for a second?
+          zh: 能借你的手机用一下吗？
+          vi: Cho mình mượn điện thoại một lát được không?
   relations:
     collocation: [wait a second]
     related: [first, third, minute]
@@ -645,7 +678,7 @@
       examples:
         - en: My office is the third door on the left.
           zh: 左边第三个门就是我的办公室。
-          vi: Phòng tôi là cửa thứ ba bên trái.
+          vi: Phòng làm việc của tôi ở cửa thứ ba bên trái.
     - sense_key: fraction
       pos: noun
       definitions:
@@ -681,13 +714,24 @@
       pos: adjective
       definitions:
         en: Coming after all the others.
-        zh: 排在所有其他的后面的。
+        zh: 次序排在末尾的。
         vi: Đứng sau tất cả những cái khác.
       equivalents: {zh: [最后], vi: [cuối cùng, cuối]}
       examples:
         - en: The answers are on the last page.
           zh: 答案在最后一页。
           vi: Đáp án nằm ở trang cuối cùng.
+    - sense_key: most_recently
+      pos: adverb
+      definitions:
+        en: On the most recent occasion before now.
+        zh: 在离现在最近的那一回。
+        vi: Vào dịp gần với hiện tại hơn cả.
+      equivalents: {zh: [上次, 最近一次], vi: [lần cuối, lần gần nhất]}
+      examples:
+        - en: When I last saw him, he was still a student.
+          zh: 我上次见他的时候，他还是个学生。
+          vi: Lần cuối tôi gặp, cậu ấy vẫn còn là sinh viên.
     - sense_key: continue
       pos: verb
       definitions:
@@ -699,6 +743,17 @@
         - en: The storm lasted all night.
           zh: 暴风雨持续了一整夜。
           vi: Cơn bão kéo dài suốt đêm.
+    - sense_key: remain_usable
+      pos: verb
+      definitions:
+        en: To stay in good condition or be enough for a period of time.
+        zh: 在一段时间内不坏或够用。
+        vi: Vẫn còn tốt hoặc đủ dùng trong một khoảng thời gian.
+      equivalents: {zh: [耐用, 够用], vi: [bền, dùng được]}
+      examples:
+        - en: One bag of rice lasts us a month.
+          zh: 一袋米够我们吃一个月。
+          vi: Một bao gạo nhà tôi ăn được cả tháng.
   relations:
     collocation: [last name, last chance]
     antonym: [first, next]
@@ -749,6 +804,17 @@
         - en: Do you want half of my sandwich?
           zh: 我的三明治分你一半，要吗？
           vi: Bạn ăn một nửa cái bánh kẹp của mình không?
+    - sense_key: thirty_minutes
+      pos: noun
+      definitions:
+        en: Used with "past" for thirty minutes after the hour.
+        zh: 与 past 连用，表示整点过三十分钟。
+        vi: Đi với "past" để chỉ ba mươi phút sau giờ tròn.
+      equivalents: {zh: [半], vi: [rưỡi]}
+      examples:
+        - en: The kids get out of school at half past four.
+          zh: 孩子们四点半放学。
+          vi: Bọn trẻ tan học lúc bốn rưỡi.
     - sense_key: game_period
       pos: noun
       definitions:
@@ -797,9 +863,20 @@
         vi: Đồng tiền kim loại của Mỹ hay Canada, bằng một phần tư đô la.
       equivalents: {zh: [二十五美分硬币], vi: [đồng hai mươi lăm xu]}
       examples:
-        - en: This washing machine only takes quarters.
-          zh: 这台洗衣机只收二十五美分的硬币。
-          vi: Máy giặt này chỉ nhận đồng hai mươi lăm xu.
+        - en: Do you have two quarters for the parking meter?
+          zh: 你有两个二十五美分的硬币吗？我要投停车费。
+          vi: Bạn có hai đồng hai mươi lăm xu để trả phí đỗ xe không?
+    - sense_key: three_months
+      pos: noun
+      definitions:
+        en: One of the four three-month periods of a business year.
+        zh: 一年分成四段中的一段，每段三个月。
+        vi: Khoảng ba tháng, bằng một phần tư của năm.
+      equivalents: {zh: [季度], vi: [quý]}
+      examples:
+        - en: Sales went up in the second quarter.
+          zh: 第二季度的销售额上升了。
+          vi: Doanh số quý hai đã tăng.
   relations:
     collocation: [quarter past]
     related: [half, four]
@@ -1010,7 +1087,7 @@
       examples:
         - en: Save a piece of pie for your sister.
           zh: 给你妹妹留一块馅饼。
-          vi: Để phần em con một miếng bánh nhé.
+          vi: Con để phần cho em một miếng bánh nhé.
     - sense_key: single_item
       pos: noun
       definitions:
@@ -1022,6 +1099,17 @@
         - en: How many pieces of luggage do you have?
           zh: 您有几件行李？
           vi: Anh có mấy kiện hành lý?
+    - sense_key: artistic_work
+      pos: noun
+      definitions:
+        en: A work of music, art or writing.
+        zh: 音乐、美术或文字方面的一件创作。
+        vi: Một sáng tác âm nhạc, mỹ thuật hay văn chương.
+      equivalents: {zh: [作品, 曲子], vi: [tác phẩm, bản nhạc]}
+      examples:
+        - en: She played a short piece by Mozart.
+          zh: 她弹了一首莫扎特的短曲。
+          vi: Cô ấy chơi một bản nhạc ngắn của Mozart.
   relations:
     collocation: [piece of paper, piece of cake]
     related: [bit, part]
@@ -1062,7 +1150,7 @@
       pos: noun
       definitions:
         en: A unit of weight equal to a thousand grams.
-        zh: 重量单位，等于一千克。
+        zh: 重量单位，等于 1000 克。
         vi: Đơn vị khối lượng, bằng một nghìn gam.
       equivalents: {zh: [公斤, 千克], vi: [ki-lô-gam, cân, ký]}
       examples:
@@ -1134,6 +1222,17 @@
         - en: Count your change before you leave.
           zh: 走之前数一数找给你的钱。
           vi: Đếm lại tiền thừa trước khi đi nhé.
+    - sense_key: include
+      pos: verb
+      definitions:
+        en: To include someone or something in a total.
+        zh: 把某人或某物计入总数。
+        vi: Gộp một người hay một vật vào tổng số.
+      equivalents: {zh: [算上, 包括], vi: [tính, tính cả]}
+      examples:
+        - en: There are nine of us if you count the baby.
+          zh: 算上宝宝，我们一共九个人。
+          vi: Tính cả em bé thì chúng tôi có chín người.
     - sense_key: be_valid
       pos: verb
       definitions:
@@ -1349,7 +1448,7 @@
       definitions:
         en: Fifteen minutes after the hour that is named.
         zh: 某个整点过十五分钟。
-        vi: Quá một giờ tròn nào đó mười lăm phút.
+        vi: Mười lăm phút sau một giờ tròn nào đó.
       equivalents: {zh: [一刻], vi: [mười lăm phút]}
       examples:
         - en: My alarm goes off at a quarter past six.
@@ -1563,6 +1662,17 @@
         - en: These pants are a bit tight.
           zh: 这条裤子有点儿紧。
           vi: Cái quần này hơi chật.
+    - sense_key: short_time
+      pos: phrase
+      definitions:
+        en: For a short time.
+        zh: 表示时间不长。
+        vi: Trong một khoảng thời gian ngắn.
+      equivalents: {zh: [一会儿], vi: [một lát, một lúc]}
+      examples:
+        - en: I'm going to lie down for a bit.
+          zh: 我去躺一会儿。
+          vi: Tôi đi nằm một lát đây.
   relations: {related: [bit]}
 - headword: per kilogram
   reading: pɚ ˈkɪləˌɡræm

@@ -6,7 +6,7 @@
       pos: noun
       definitions:
         en: What we measure in minutes, hours, days and years.
-        zh: 用分、小时、天、年等来计算的过程长短。
+        zh: 事情持续的长短，用分钟、小时、天、年等计量。
         vi: Cái được đo bằng phút, giờ, ngày và năm.
       equivalents: {zh: [时间], vi: [thời gian]}
       examples:
@@ -35,9 +35,20 @@
         vi: Một trong những dịp mà sự việc xảy ra.
       equivalents: {zh: [次, 回], vi: [lần]}
       examples:
-        - en: The baby woke up four times.
-          zh: 宝宝醒了四次。
-          vi: Em bé thức giấc bốn lần.
+        - en: I've seen this movie four times.
+          zh: 这部电影我看过四次。
+          vi: Phim này tôi xem bốn lần rồi.
+    - sense_key: right_moment
+      pos: noun
+      definitions:
+        en: The moment when something should happen or be done.
+        zh: 应该做某事或某事该发生的那一刻。
+        vi: Thời điểm mà một việc cần diễn ra hay cần được làm.
+      equivalents: {zh: [时候], vi: [lúc, giờ]}
+      examples:
+        - en: It's time to buy a new mattress.
+          zh: 是时候买张新床垫了。
+          vi: Đến lúc phải mua tấm nệm mới rồi.
     - sense_key: period
       pos: noun
       definitions:
@@ -57,9 +68,9 @@
         vi: Ở dạng số nhiều, cho biết lượng này bằng bao nhiêu lượng kia.
       equivalents: {zh: [倍], vi: [gấp, lần]}
       examples:
-        - en: Rent is three times higher downtown.
+        - en: Rent downtown is three times what we pay here.
           zh: 市中心的房租是这里的三倍。
-          vi: Tiền thuê nhà ở trung tâm cao gấp ba lần.
+          vi: Tiền thuê nhà ở trung tâm cao gấp ba lần ở đây.
   relations:
     collocation: [on time, in time, all the time]
     related: [clock, hour, moment]
@@ -119,9 +130,9 @@
         vi: Khoảng thời gian bảy ngày liền.
       equivalents: {zh: [星期, 周], vi: [tuần]}
       examples:
-        - en: The course lasts six weeks.
-          zh: 这门课为期六周。
-          vi: Khóa học kéo dài sáu tuần.
+        - en: The wedding is only six weeks away.
+          zh: 离婚礼只有六周了。
+          vi: Chỉ còn sáu tuần nữa là đến đám cưới.
         - en: Whose turn is it to cook this week?
           zh: 这个星期轮到谁做饭？
           vi: Tuần này đến lượt ai nấu cơm?
@@ -189,6 +200,17 @@
         - en: The twins are nine years old.
           zh: 这对双胞胎九岁了。
           vi: Cặp song sinh được chín tuổi rồi.
+    - sense_key: school_level
+      pos: noun
+      definitions:
+        en: A level of study at a school or college that lasts one year.
+        zh: 学校里按学年划分的级别。
+        vi: Bậc học kéo dài một niên khóa ở trường.
+      equivalents: {zh: [年级], vi: [năm, năm học]}
+      examples:
+        - en: She's in her third year of college.
+          zh: 她在读大学三年级。
+          vi: Cô ấy đang học năm thứ ba đại học.
   relations:
     collocation: [New Year, last year, leap year]
     related: [month, age]
@@ -236,9 +258,9 @@
         vi: Khoảng thời gian sáu mươi giây.
       equivalents: {zh: [分钟, 分], vi: [phút]}
       examples:
-        - en: Boil the eggs for seven minutes.
-          zh: 把鸡蛋煮七分钟。
-          vi: Luộc trứng trong bảy phút.
+        - en: Our team scored in the final minute.
+          zh: 我们队在最后一分钟进了球。
+          vi: Đội tôi ghi bàn ở phút cuối cùng.
         - en: You have five minutes left to finish the test.
           zh: 离考试结束还有五分钟。
           vi: Các em còn năm phút để làm xong bài.
@@ -274,6 +296,17 @@
         - en: I spent the whole morning at the bank.
           zh: 我一上午都耗在银行了。
           vi: Tôi mất cả buổi sáng ở ngân hàng.
+    - sense_key: after_midnight
+      pos: noun
+      definitions:
+        en: The hours between midnight and sunrise, when you give the time.
+        zh: 说钟点时，指半夜到天亮的那段时间。
+        vi: Khoảng từ nửa đêm đến lúc mặt trời mọc, dùng khi nói giờ.
+      equivalents: {zh: [凌晨], vi: [sáng, rạng sáng]}
+      examples:
+        - en: Who's calling at two in the morning?
+          zh: 谁凌晨两点打电话来啊？
+          vi: Ai lại gọi lúc hai giờ sáng thế này?
   relations:
     collocation: [good morning, Monday morning, morning person]
     antonym: [evening]
@@ -599,7 +632,7 @@
       examples:
         - en: Their baby is due on March tenth.
           zh: 他们宝宝的预产期是三月十日。
-          vi: Con của họ dự sinh vào ngày mười tháng Ba.
+          vi: Ngày dự sinh của em bé là mùng mười tháng Ba.
   relations:
     collocation: [in March]
     related: [February, April]
@@ -777,9 +810,9 @@
         vi: Một ngày cụ thể, được xác định theo lịch.
       equivalents: {zh: [日期, 日子], vi: [ngày, ngày tháng]}
       examples:
-        - en: Have you set a date for the wedding?
-          zh: 你们婚礼的日子定了吗？
-          vi: Hai bạn đã định ngày cưới chưa?
+        - en: Check the date on the milk before you drink it.
+          zh: 喝之前看一下牛奶上的日期。
+          vi: Xem ngày ghi trên hộp sữa trước khi uống nhé.
     - sense_key: romantic_meeting
       pos: noun
       definitions:
@@ -882,9 +915,9 @@
         vi: Vật treo tường hoặc để bàn dùng để xem giờ.
       equivalents: {zh: [钟, 时钟], vi: [đồng hồ]}
       examples:
-        - en: The kitchen clock is five minutes fast.
-          zh: 厨房的钟快了五分钟。
-          vi: Đồng hồ trong bếp chạy nhanh năm phút.
+        - en: The students kept looking at the clock.
+          zh: 学生们不停地看钟。
+          vi: Học sinh cứ nhìn đồng hồ suốt.
   relations:
     collocation: [alarm clock]
     related: [watch, time]
@@ -941,7 +974,7 @@
       definitions:
         en: At or until a time far into the evening or night.
         zh: 在夜深的时候，或一直到夜深。
-        vi: Vào lúc hoặc cho tới lúc đêm đã sâu.
+        vi: Vào lúc hoặc cho tới lúc đã về đêm.
       equivalents: {zh: [晚], vi: [khuya, muộn]}
       examples:
         - en: That noodle shop stays open very late.
@@ -1455,9 +1488,9 @@
         vi: Vào năm liền trước năm nay.
       equivalents: {zh: [去年], vi: [năm ngoái]}
       examples:
-        - en: These pants still fit me last year.
-          zh: 这条裤子我去年还穿得下呢。
-          vi: Cái quần này năm ngoái tôi còn mặc vừa mà.
+        - en: We sold our car last year.
+          zh: 我们去年把车卖了。
+          vi: Năm ngoái chúng tôi đã bán ô tô.
   relations:
     related: [last, year]
 - headword: leap year
@@ -1610,7 +1643,7 @@
       examples:
         - en: Good evening, do you have a reservation?
           zh: 晚上好，请问您有预订吗？
-          vi: Xin chào quý khách, anh chị đã đặt bàn chưa ạ?
+          vi: Xin chào, anh chị đã đặt bàn trước chưa ạ?
   relations:
     related: [good, evening]
 - headword: good night
@@ -1620,7 +1653,7 @@
     - sense_key: farewell
       pos: phrase
       definitions:
-        en: Is said before going to bed or when leaving late in the day.
+        en: Said before going to bed or when leaving late in the day.
         zh: 睡觉前或夜里告别时说的话。
         vi: Lời nói trước khi đi ngủ hoặc khi chia tay vào buổi tối.
       equivalents: {zh: [晚安], vi: [chúc ngủ ngon]}
@@ -2186,9 +2219,9 @@
         vi: Dịp lễ mừng năm mới âm lịch ở Trung Quốc.
       equivalents: {zh: [春节], vi: [Tết Nguyên đán]}
       examples:
-        - en: Train tickets sell out fast before the Spring Festival.
-          zh: 春节前火车票很快就卖光了。
-          vi: Trước Tết Nguyên đán, vé tàu hết rất nhanh.
+        - en: We make dumplings together during the Spring Festival.
+          zh: 春节的时候我们一起包饺子。
+          vi: Dịp Tết Nguyên đán, cả nhà tôi cùng gói sủi cảo.
   relations:
     related: [spring, New Year]
 - headword: summer vacation

@@ -33,7 +33,7 @@
       examples:
         - en: My mother taught me this recipe.
           zh: 这道菜是妈妈教我做的。
-          vi: Mẹ tôi đã dạy tôi công thức món này.
+          vi: Mẹ đã dạy tôi nấu món này.
         - en: She became a mother at thirty.
           zh: 她三十岁时做了母亲。
           vi: Chị ấy làm mẹ ở tuổi ba mươi.
@@ -72,7 +72,7 @@
       definitions:
         en: An everyday word for a mother.
         zh: 口语中对母亲的称呼。
-        vi: Cách gọi thân mật người sinh ra mình.
+        vi: Cách gọi thân mật người mẹ.
       equivalents: {zh: [妈妈, 妈], vi: [mẹ, má]}
       examples:
         - en: Mom, have you seen my blue jacket?
@@ -211,7 +211,7 @@
       examples:
         - en: As a child, I spent summers on a farm.
           zh: 我还是个孩子的时候，夏天都在农场度过。
-          vi: Khi còn là một đứa trẻ, hè nào tôi cũng ở nông trại.
+          vi: Hồi nhỏ, hè nào tôi cũng ở nông trại.
         - en: Children under six ride for free.
           zh: 六岁以下儿童免费乘车。
           vi: Trẻ em dưới sáu tuổi được đi xe miễn phí.
@@ -274,6 +274,17 @@
         - en: Would you like to hold the baby?
           zh: 你想抱抱宝宝吗？
           vi: Bạn có muốn bế em bé không?
+    - sense_key: young_animal
+      pos: noun
+      definitions:
+        en: A very young animal; often used before the animal's name.
+        zh: 出生不久的动物，常用在动物名称前。
+        vi: Con vật mới sinh, thường đứng trước tên loài.
+      equivalents: {zh: [幼崽], vi: [con non]}
+      examples:
+        - en: The baby elephant stayed close to its mother.
+          zh: 小象紧紧跟着妈妈。
+          vi: Chú voi con cứ bám sát mẹ.
   relations:
     collocation: [have a baby, baby boy, baby girl]
     related: [child, born]
@@ -345,7 +356,7 @@
       examples:
         - en: My grandfather planted that tree fifty years ago.
           zh: 那棵树是我爷爷五十年前种的。
-          vi: Ông tôi trồng cái cây đó từ năm mươi năm trước.
+          vi: Ông tôi trồng cái cây đó cách đây năm mươi năm.
   relations:
     collocation: [paternal grandfather]
     related: [grandmother, father]
@@ -381,7 +392,7 @@
       examples:
         - en: My aunt sent us a box of lychees.
           zh: 姑姑给我们寄来了一箱荔枝。
-          vi: Cô tôi gửi cho chúng tôi một thùng vải.
+          vi: Cô tôi gửi cho chúng tôi một thùng vải thiều.
   relations:
     collocation: [aunt and uncle]
     related: [uncle, cousin]
@@ -395,7 +406,7 @@
         en: A child of your uncle or aunt.
         zh: 父母的兄弟姐妹的孩子。
         vi: Con của cô, dì, chú, bác hay cậu mình.
-      equivalents: {zh: [表亲, 堂兄弟, 表姐妹], vi: [anh họ, chị họ, em họ]}
+      equivalents: {zh: [堂兄弟姐妹, 表兄弟姐妹, 表亲], vi: [anh họ, chị họ, em họ]}
       examples:
         - en: I grew up playing with my cousins.
           zh: 我是跟表兄弟姐妹们一起玩着长大的。
@@ -421,6 +432,17 @@
         - en: It took four men to move the piano.
           zh: 四个男人才搬得动那架钢琴。
           vi: Phải bốn người đàn ông mới khiêng nổi cây đàn piano.
+    - sense_key: humankind
+      pos: noun
+      definitions:
+        en: Human beings in general, in older or formal use.
+        zh: 泛指所有的人，是较旧或较正式的用法。
+        vi: Chỉ chung tất cả mọi người, theo lối nói cũ hoặc trang trọng.
+      equivalents: {zh: [人类], vi: [con người, loài người]}
+      examples:
+        - en: They say the dog is man's best friend.
+          zh: 人们说狗是人类最好的朋友。
+          vi: Người ta bảo chó là bạn tốt nhất của con người.
   relations:
     collocation: [young man, old man, men and women]
     related: [woman, boy]
@@ -458,7 +480,7 @@
       equivalents: {zh: [男孩], vi: [cậu bé, con trai]}
       examples:
         - en: A boy kicked his ball over our fence.
-          zh: 一个男孩把球踢进了我们家的围栏。
+          zh: 一个男孩把球踢过了我们家的围栏。
           vi: Một cậu bé đá bóng qua hàng rào nhà tôi.
         - en: Is the baby a boy or a girl?
           zh: 宝宝是男孩还是女孩？
@@ -798,6 +820,17 @@
         - en: Some turtles live longer than people.
           zh: 有些乌龟活得比人还长。
           vi: Có những loài rùa sống lâu hơn cả người.
+    - sense_key: lead_life
+      pos: verb
+      definitions:
+        en: To spend your life in a certain way.
+        zh: 以某种方式过日子。
+        vi: Trải qua ngày tháng theo một cách nào đó.
+      equivalents: {zh: [生活, 过], vi: [sống]}
+      examples:
+        - en: They live simply and save most of their pay.
+          zh: 他们生活简朴，工资大多存了起来。
+          vi: Họ sống giản dị và để dành phần lớn tiền lương.
     - sense_key: as_it_happens
       pos: adjective
       reading: laɪv
@@ -927,6 +960,17 @@
         - en: A driver will meet you at the airport.
           zh: 会有司机在机场接您。
           vi: Sẽ có tài xế đón anh ở sân bay.
+    - sense_key: satisfy
+      pos: verb
+      definitions:
+        en: To do or be what is needed or expected.
+        zh: 达到所需要或所要求的程度。
+        vi: Đạt tới mức được yêu cầu hay mong đợi.
+      equivalents: {zh: [满足, 符合], vi: [đáp ứng]}
+      examples:
+        - en: This photo doesn't meet the visa requirements.
+          zh: 这张照片不符合签证的要求。
+          vi: Tấm ảnh này không đáp ứng yêu cầu làm thị thực.
   relations:
     collocation: [nice to meet you, meet up, meet new people]
     related: [see, visit, meeting]
@@ -944,7 +988,7 @@
       examples:
         - en: We visit Grandma every other weekend.
           zh: 我们每隔一个周末去看望奶奶。
-          vi: Cứ hai tuần chúng tôi lại về thăm bà vào cuối tuần.
+          vi: Cứ cách một tuần chúng tôi lại về thăm bà vào cuối tuần.
     - sense_key: see_place
       pos: verb
       definitions:
@@ -965,8 +1009,19 @@
       equivalents: {zh: [访问, 来访], vi: [chuyến thăm]}
       examples:
         - en: Your visit really cheered him up.
-          zh: 你的来访让他开心多了。
+          zh: 你来看他，他开心多了。
           vi: Bạn đến thăm làm ông ấy vui hẳn lên.
+    - sense_key: open_website
+      pos: verb
+      definitions:
+        en: To open and look at a website.
+        zh: 打开并浏览网站。
+        vi: Mở và xem một trang mạng.
+      equivalents: {zh: [访问], vi: [truy cập]}
+      examples:
+        - en: Visit our website for the full schedule.
+          zh: 完整日程请访问我们的网站。
+          vi: Vui lòng truy cập trang web của chúng tôi để xem lịch đầy đủ.
   relations:
     collocation: [visit relatives]
     related: [guest, tourist]
@@ -1003,6 +1058,17 @@
         - en: Please stay with the group during the tour.
           zh: 参观时请跟着团队走。
           vi: Trong lúc tham quan xin đi theo đoàn.
+    - sense_key: band
+      pos: noun
+      definitions:
+        en: Several musicians or singers who perform together.
+        zh: 一起演出的几位乐手或歌手。
+        vi: Vài nhạc công hay ca sĩ cùng biểu diễn với nhau.
+      equivalents: {zh: [乐队, 组合], vi: [nhóm nhạc, ban nhạc]}
+      examples:
+        - en: Her favorite group has a new album out.
+          zh: 她最喜欢的组合出新专辑了。
+          vi: Nhóm nhạc cô ấy thích nhất vừa ra album mới.
   relations:
     collocation: [group chat]
     related: [team, people]
@@ -1070,9 +1136,20 @@
         - en: Sorry, I stepped on your foot!
           zh: 对不起，我踩到你的脚了！
           vi: Xin lỗi, tôi giẫm phải chân bạn!
-        - en: Sorry I'm late, the bus broke down.
-          zh: 抱歉，我来晚了，公交车坏了。
-          vi: Xin lỗi tôi đến muộn, xe buýt bị hỏng.
+        - en: Sorry, I didn't mean to wake you.
+          zh: 抱歉，我不是故意吵醒你的。
+          vi: Xin lỗi, anh không cố ý làm em thức giấc.
+    - sense_key: regretful
+      pos: adjective
+      definitions:
+        en: Feeling bad about something that you did.
+        zh: 为自己做过的事感到过意不去或懊悔。
+        vi: Thấy áy náy về việc mình đã làm.
+      equivalents: {zh: [抱歉, 后悔], vi: [hối hận, có lỗi]}
+      examples:
+        - en: He's really sorry for what he said.
+          zh: 他很后悔说了那些话。
+          vi: Anh ấy rất hối hận về những lời đã nói.
     - sense_key: sympathetic
       pos: adjective
       definitions:
@@ -1084,6 +1161,17 @@
         - en: I'm sorry to hear that your mother is ill.
           zh: 听说你母亲病了，我很难过。
           vi: Tôi rất tiếc khi nghe tin mẹ bạn bị ốm.
+    - sense_key: ask_repeat
+      pos: interjection
+      definitions:
+        en: Said as a question to ask someone to repeat what they said.
+        zh: 用疑问语气说，请对方再说一遍。
+        vi: Nói với giọng hỏi để nhờ người khác nhắc lại.
+      equivalents: {zh: [不好意思, 什么], vi: [sao ạ, gì cơ]}
+      examples:
+        - en: Sorry? Which platform did you say?
+          zh: 不好意思，您说的是几号站台？
+          vi: Sao ạ? Anh nói sân ga số mấy cơ?
   relations:
     collocation: [feel sorry for]
     related: [excuse me, sad]
@@ -1171,6 +1259,17 @@
         - en: Excuse me, I need to get off here.
           zh: 借过一下，我要在这儿下车。
           vi: Cho tôi đi nhờ, tôi phải xuống ở đây.
+    - sense_key: minor_apology
+      pos: interjection
+      definitions:
+        en: Said to apologize for something small, or before leaving for a moment.
+        zh: 为小小的失礼道歉，或暂时离开前说的话。
+        vi: Lời xin thứ lỗi cho một sơ suất nhỏ, hoặc trước khi tạm rời đi.
+      equivalents: {zh: [不好意思, 失陪], vi: [xin lỗi, xin phép]}
+      examples:
+        - en: Excuse me for a moment. I have to take this call.
+          zh: 失陪一下，我得接个电话。
+          vi: Tôi xin phép một lát, tôi phải nghe cuộc gọi này.
   relations:
     related: [sorry, please]
 - headword: okay
@@ -1571,7 +1670,7 @@
       examples:
         - en: The noodle shop is run by a husband and wife.
           zh: 这家面馆是一对夫妻开的。
-          vi: Quán mì này do hai vợ chồng cùng bán.
+          vi: Quán mì này là của một cặp vợ chồng.
   relations: {related: [husband, wife]}
 - headword: maternal grandmother
   reading: məˈtɝnəl ˈɡrændˌmʌðɚ
@@ -1837,7 +1936,7 @@
       pos: phrase
       definitions:
         en: The person whose home is right beside yours.
-        zh: 住在紧挨着自己家的人。
+        zh: 紧挨着自己家住的人。
         vi: Người ở ngay sát nhà mình.
       equivalents: {zh: [隔壁邻居], vi: [hàng xóm sát vách]}
       examples:
@@ -1964,7 +2063,7 @@
     - sense_key: wed
       pos: phrase
       definitions:
-        en: To become a couple in law, usually at a wedding.
+        en: To become a legally married couple, usually at a wedding.
         zh: 两个人正式结为夫妻。
         vi: Chính thức thành vợ chồng.
       equivalents: {zh: [结婚], vi: [kết hôn, cưới]}
@@ -2110,7 +2209,7 @@
       definitions:
         en: To get together with friends in a relaxed way.
         zh: 跟朋友随意地约在一起。
-        vi: Hẹn bạn bè đến với nhau một cách thoải mái.
+        vi: Hẹn gặp bạn bè để đi chơi, trò chuyện.
       equivalents: {zh: [碰面, 聚一聚], vi: [gặp nhau, tụ tập]}
       examples:
         - en: We should meet up for coffee sometime.
@@ -2159,7 +2258,7 @@
         en: An online conversation shared by several people.
         zh: 几个人一起参加的网上对话。
         vi: Cuộc nhắn tin chung của nhiều người trên mạng.
-      equivalents: {zh: [群聊, 群], vi: [nhóm trò chuyện]}
+      equivalents: {zh: [群聊, 群], vi: [nhóm chat, nhóm trò chuyện]}
       examples:
         - en: I'll post the address in the group chat.
           zh: 我把地址发到群里。

@@ -329,7 +329,7 @@
       equivalents: {zh: [柠檬], vi: [chanh vàng, chanh]}
       examples:
         - en: Hot water with honey and lemon will help your throat.
-          zh: 喝点儿蜂蜜柠檬热水，嗓子会舒服些。
+          zh: 喝点儿热的蜂蜜柠檬水，嗓子会舒服些。
           vi: Uống nước ấm pha chanh mật ong sẽ đỡ đau họng.
   relations:
     collocation: [lemon juice]
@@ -346,9 +346,9 @@
         vi: Loại quả đỏ, mềm, dùng ăn sống hoặc nấu như rau.
       equivalents: {zh: [西红柿, 番茄], vi: [cà chua]}
       examples:
-        - en: We grow tomatoes on our balcony.
-          zh: 我们在阳台上种西红柿。
-          vi: Nhà tôi trồng cà chua ngoài ban công.
+        - en: Pick the tomatoes when they're fully red.
+          zh: 西红柿红透了再摘。
+          vi: Đợi cà chua chín đỏ rồi hãy hái.
   relations:
     collocation: [tomato sauce]
     related: [vegetable, salad]
@@ -436,9 +436,9 @@
         vi: Bánh tròn dẹt phủ xốt cà chua, phô mai và các loại nhân rồi nướng.
       equivalents: {zh: [比萨, 披萨], vi: [pizza]}
       examples:
-        - en: Who ate the last slice of pizza?
-          zh: 最后一块比萨是谁吃的？
-          vi: Ai ăn miếng pizza cuối cùng rồi?
+        - en: Do you like pineapple on your pizza?
+          zh: 你喜欢在比萨上放菠萝吗？
+          vi: Bạn có thích ăn pizza có dứa không?
   relations:
     collocation: [order a pizza]
     related: [cheese, tomato]
@@ -487,7 +487,7 @@
       definitions:
         en: White or brown grains from plants that make food and drinks sweet.
         zh: 从甘蔗等植物中提取、使食物变甜的调味品。
-        vi: Chất tạo vị ngọt, dạng hạt trắng hoặc nâu, làm từ mía hay củ cải.
+        vi: Chất tạo vị ngọt, dạng hạt trắng hoặc nâu, làm từ mía hay củ cải đường.
       equivalents: {zh: [糖], vi: [đường]}
       examples:
         - en: Do you take sugar in your tea?
@@ -615,7 +615,7 @@
     - sense_key: drink
       pos: noun
       definitions:
-        en: The white liquid that cows and other mothers produce to feed their young.
+        en: The white liquid that cows and other mammals produce to feed their young.
         zh: 母牛等分泌出来哺育幼崽的白色液体，可以饮用。
         vi: Chất lỏng màu trắng do bò và các loài có vú tiết ra để nuôi con.
       equivalents: {zh: [牛奶, 奶], vi: [sữa]}
@@ -623,6 +623,17 @@
         - en: A glass of warm milk helps me sleep.
           zh: 喝一杯热牛奶能帮我入睡。
           vi: Một ly sữa ấm giúp tôi dễ ngủ.
+    - sense_key: draw_milk
+      pos: verb
+      definitions:
+        en: To take milk from a cow, goat or other animal.
+        zh: 从牛、羊等身上取奶。
+        vi: Lấy sữa từ bò, dê hay con vật khác.
+      equivalents: {zh: [挤奶], vi: [vắt sữa]}
+      examples:
+        - en: They milk the goats twice a day.
+          zh: 他们每天给山羊挤两次奶。
+          vi: Họ vắt sữa dê mỗi ngày hai lần.
   relations:
     collocation: [condensed milk]
     related: [cheese, butter, cow]
@@ -775,9 +786,9 @@
         vi: Bữa ăn chính trong ngày, thường vào buổi tối.
       equivalents: {zh: [晚饭, 晚餐], vi: [bữa tối, cơm tối]}
       examples:
-        - en: Why don't you stay for dinner?
-          zh: 留下来吃晚饭吧？
-          vi: Hay cháu ở lại ăn cơm tối luôn nhé?
+        - en: We're having hot pot for dinner.
+          zh: 我们晚饭吃火锅。
+          vi: Bữa tối nay nhà mình ăn lẩu.
   relations:
     collocation: [cook dinner]
     related: [lunch, meal, evening]
@@ -889,7 +900,7 @@
       examples:
         - en: Excuse me, we didn't order this.
           zh: 不好意思，我们没点这个。
-          vi: Em ơi, bàn này không gọi món này.
+          vi: Em ơi, bàn anh không gọi món này.
     - sense_key: requested_goods
       pos: noun
       definitions:
@@ -923,6 +934,28 @@
         - en: The officer ordered him to get out of the car.
           zh: 警察命令他下车。
           vi: Viên cảnh sát ra lệnh cho anh ta xuống xe.
+    - sense_key: instruction
+      pos: noun
+      definitions:
+        en: Something that a person in authority tells you to do.
+        zh: 有权力的人要求别人照做的指示。
+        vi: Điều mà người có quyền bắt người khác phải làm.
+      equivalents: {zh: [命令], vi: [lệnh, mệnh lệnh]}
+      examples:
+        - en: The captain gave the order to leave the ship.
+          zh: 船长下达了弃船的命令。
+          vi: Thuyền trưởng đã ra lệnh rời tàu.
+    - sense_key: orderly_state
+      pos: noun
+      definitions:
+        en: A state in which things are neat and people follow the rules.
+        zh: 事物整齐、人们守规矩的状态。
+        vi: Tình trạng mọi thứ ngăn nắp và mọi người tuân theo quy định.
+      equivalents: {zh: [秩序], vi: [trật tự]}
+      examples:
+        - en: The new teacher struggled to keep order in class.
+          zh: 新老师很难维持课堂秩序。
+          vi: Cô giáo mới phải vất vả lắm mới giữ được trật tự trong lớp.
   relations:
     collocation: [order a pizza, out of order, in order to]
     related: [menu, waiter]
@@ -980,7 +1013,7 @@
       examples:
         - en: I'm trying to cut down on sweets.
           zh: 我在努力少吃甜食。
-          vi: Tôi đang cố ăn bớt đồ ngọt.
+          vi: Tôi đang cố bớt ăn đồ ngọt.
   relations:
     collocation: [sweet and sour, sweet potato]
     related: [sugar, taste, kind]
@@ -1683,7 +1716,7 @@
       examples:
         - en: I study better in a coffee shop than at home.
           zh: 我在咖啡馆学习比在家效率高。
-          vi: Mình học ở quán cà phê vào hơn ở nhà.
+          vi: Mình học ở quán cà phê hiệu quả hơn ở nhà.
   relations:
     related: [coffee, shop]
 - headword: green tea
@@ -1832,7 +1865,7 @@
         en: A fixed group of dishes sold together for one price.
         zh: 事先搭配好、按一个价钱出售的一组菜。
         vi: Nhóm món ăn được chọn sẵn và bán chung một giá.
-      equivalents: {zh: [套餐], vi: [thực đơn trọn gói]}
+      equivalents: {zh: [套餐], vi: [thực đơn cố định, thực đơn trọn gói]}
       examples:
         - en: The set menu includes soup and dessert.
           zh: 套餐里包括汤和甜点。
@@ -1916,7 +1949,7 @@
       definitions:
         en: A small amount of food served with the main part of a meal.
         zh: 和主菜一起上的分量较小的菜。
-        vi: Món ít hơn, dọn ra cùng với món chính.
+        vi: Phần thức ăn nhỏ được dọn ra cùng với món chính.
       equivalents: {zh: [配菜, 小菜], vi: [món ăn kèm, món phụ]}
       examples:
         - en: Korean restaurants give you lots of free side dishes.

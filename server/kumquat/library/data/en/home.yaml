@@ -211,9 +211,9 @@
         vi: Phần xây thẳng đứng để ngăn phòng hay bao quanh khu đất.
       equivalents: {zh: [墙], vi: [tường]}
       examples:
-        - en: The walls are so thin that I can hear the neighbors.
-          zh: 墙太薄了，我能听见邻居的声音。
-          vi: Tường mỏng đến mức tôi nghe được tiếng hàng xóm.
+        - en: There's a crack in the bedroom wall.
+          zh: 卧室的墙上有一道裂缝。
+          vi: Tường phòng ngủ có một vết nứt.
   relations:
     collocation: [brick wall]
     related: [floor, roof]
@@ -236,8 +236,8 @@
       pos: noun
       definitions:
         en: One level of a building.
-        zh: 楼房上下相叠的各部分之一。
-        vi: Một cấp theo chiều cao của tòa nhà.
+        zh: 楼房中处在同一高度的部分。
+        vi: Phần của tòa nhà gồm các phòng ở cùng một độ cao.
       equivalents: {zh: [层, 楼], vi: [tầng, lầu]}
       examples:
         - en: Take the elevator to the ninth floor.
@@ -393,7 +393,7 @@
       examples:
         - en: This bed is too soft for my back.
           zh: 这张床太软，对我的腰不好。
-          vi: Cái giường này mềm quá, không hợp với lưng tôi.
+          vi: Cái giường này mềm quá, tôi nằm bị đau lưng.
         - en: Your slippers are under the bed.
           zh: 你的拖鞋在床底下。
           vi: Dép của con ở dưới gầm giường.
@@ -444,7 +444,7 @@
       pos: noun
       definitions:
         en: The brightness from the sun or a lamp that lets you see.
-        zh: 太阳或灯发出的、让人看得见东西的亮。
+        zh: 太阳或灯发出的、使人能看见东西的亮光。
         vi: Thứ phát ra từ mặt trời hay đèn, giúp ta nhìn thấy mọi vật.
       equivalents: {zh: [光, 光线], vi: [ánh sáng]}
       examples:
@@ -484,6 +484,28 @@
         - en: We painted the hall light green.
           zh: 我们把走廊刷成了浅绿色。
           vi: Chúng tôi sơn hành lang màu xanh lá nhạt.
+    - sense_key: slight
+      pos: adjective
+      definitions:
+        en: Small in amount or force.
+        zh: 数量少或力度小的。
+        vi: Có lượng ít hoặc cường độ thấp.
+      equivalents: {zh: [轻微, 少量], vi: [nhẹ, nhỏ]}
+      examples:
+        - en: It's only light rain, so let's keep walking.
+          zh: 只是小雨，我们接着走吧。
+          vi: Mưa nhỏ thôi, mình đi tiếp đi.
+    - sense_key: daylit
+      pos: adjective
+      definitions:
+        en: Bright because the sun is up or shining in.
+        zh: 因为有阳光而不暗的。
+        vi: Không tối vì có ánh mặt trời.
+      equivalents: {zh: [亮, 明亮], vi: [sáng]}
+      examples:
+        - en: In June it stays light until nine.
+          zh: 六月里，天到九点还亮着。
+          vi: Vào tháng Sáu, chín giờ tối trời vẫn còn sáng.
     - sense_key: ignite
       pos: verb
       definitions:
@@ -548,7 +570,7 @@
       equivalents: {zh: [杯子, 杯], vi: [cốc, tách]}
       examples:
         - en: The handle came off my favorite cup.
-          zh: 我最喜欢的杯子把儿掉了。
+          zh: 我最喜欢的那个杯子，把手掉了。
           vi: Cái cốc tôi thích nhất bị gãy quai.
     - sense_key: trophy
       pos: noun
@@ -576,7 +598,7 @@
         vi: Đồ đựng trong suốt để uống nước, thường không có quai.
       equivalents: {zh: [玻璃杯, 杯], vi: [ly, cốc]}
       examples:
-        - en: Your glass is empty, shall I fill it?
+        - en: Your glass is empty. Shall I fill it?
           zh: 你的杯子空了，我给你倒满吧？
           vi: Ly của anh cạn rồi, tôi rót thêm nhé?
     - sense_key: material
@@ -659,7 +681,7 @@
         vi: Dụng cụ có mấy răng nhọn để xiên thức ăn.
       equivalents: {zh: [叉子], vi: [nĩa, dĩa]}
       examples:
-        - en: I dropped my fork, could I have another?
+        - en: I dropped my fork. Could I have another?
           zh: 我的叉子掉了，能再给我一把吗？
           vi: Tôi làm rơi nĩa, cho tôi xin cái khác được không?
     - sense_key: road_split
@@ -706,9 +728,9 @@
         vi: Đồ đựng chất lỏng có cổ hẹp.
       equivalents: {zh: [瓶子, 瓶], vi: [chai]}
       examples:
-        - en: I can't get the cap off this bottle.
-          zh: 这个瓶子的盖儿我拧不开。
-          vi: Tôi không mở được nắp cái chai này.
+        - en: Empty bottles go in the blue bin.
+          zh: 空瓶子要扔进蓝色的垃圾桶。
+          vi: Chai rỗng thì bỏ vào thùng màu xanh.
   relations:
     collocation: [water bottle]
     related: [glass, cup]
@@ -778,6 +800,28 @@
         - en: The key to good soup is time.
           zh: 煲好汤的关键是时间。
           vi: Bí quyết để có nồi canh ngon là thời gian.
+    - sense_key: essential
+      pos: adjective
+      definitions:
+        en: More important than the others to a result.
+        zh: 对结果最重要的。
+        vi: Quan trọng hơn cả đối với kết quả.
+      equivalents: {zh: [关键, 主要], vi: [chủ chốt, then chốt]}
+      examples:
+        - en: Two of our key players are injured.
+          zh: 我们有两名关键球员受伤了。
+          vi: Hai cầu thủ chủ chốt của đội tôi bị chấn thương.
+    - sense_key: answer_list
+      pos: noun
+      definitions:
+        en: A list of the correct answers to exercises or a test.
+        zh: 列出练习或试题正确解答的部分。
+        vi: Phần ghi lời giải đúng của bài tập hay bài thi.
+      equivalents: {zh: [答案], vi: [đáp án]}
+      examples:
+        - en: Don't look at the answer key until you finish.
+          zh: 做完之前别看答案。
+          vi: Làm xong rồi hãy xem đáp án.
   relations:
     collocation: [spare key]
     related: [door, open]
@@ -892,9 +936,9 @@
         vi: Rời giường sau khi ngủ.
       equivalents: {zh: [起床], vi: [dậy, ngủ dậy]}
       examples:
-        - en: It's so cold that I don't want to get up.
-          zh: 太冷了，我不想起床。
-          vi: Trời lạnh quá, tôi chẳng muốn dậy.
+        - en: Come on, get up, or you'll be late for school!
+          zh: 快起床，不然上学要迟到了！
+          vi: Dậy đi nào, kẻo muộn học bây giờ!
     - sense_key: stand_up
       pos: verb
       definitions:
@@ -942,6 +986,17 @@
         - en: My roommate sings in the shower.
           zh: 我室友洗澡的时候爱唱歌。
           vi: Bạn cùng phòng của tôi hay hát trong lúc tắm.
+    - sense_key: wash_body
+      pos: verb
+      definitions:
+        en: To wash yourself under a spray of water.
+        zh: 站在喷头下清洗身体。
+        vi: Làm sạch người dưới vòi nước phun.
+      equivalents: {zh: [洗澡, 冲澡], vi: [tắm]}
+      examples:
+        - en: Please shower before you get in the pool.
+          zh: 进泳池前请先冲澡。
+          vi: Vui lòng tắm trước khi xuống bể bơi.
     - sense_key: brief_rain
       pos: noun
       definitions:
@@ -1062,6 +1117,17 @@
         - en: Hey, your backpack is open.
           zh: 哎，你的背包开着呢。
           vi: Này, ba lô của bạn đang mở kìa.
+    - sense_key: start_business
+      pos: verb
+      definitions:
+        en: To start serving customers, for the day or for the first time.
+        zh: 开始一天的营业，或第一次开始营业。
+        vi: Bắt đầu đón khách trong ngày, hoặc lần đầu đi vào hoạt động.
+      equivalents: {zh: [开门, 开业], vi: [mở cửa, khai trương]}
+      examples:
+        - en: A new bakery opened on our street.
+          zh: 我们这条街上有家新面包店开业了。
+          vi: Một tiệm bánh mới vừa khai trương trên phố nhà tôi.
   relations:
     collocation: [open the door, wide open, open an account]
     antonym: [close]
@@ -1079,7 +1145,7 @@
       examples:
         - en: Do you mind if I close the window?
           zh: 你介意我关上窗户吗？
-          vi: Tôi đóng cửa sổ lại có phiền bạn không?
+          vi: Tôi đóng cửa sổ lại, bạn có phiền không?
         - en: Close your eyes and make a wish.
           zh: 闭上眼睛，许个愿吧。
           vi: Nhắm mắt lại và ước đi.
@@ -1118,6 +1184,18 @@
         - en: My cousin and I have always been close.
           zh: 我和表姐一直很亲近。
           vi: Tôi và chị họ lúc nào cũng thân nhau.
+    - sense_key: nearly_equal
+      pos: adjective
+      reading: kloʊs
+      definitions:
+        en: Won or lost by only a small difference.
+        zh: 比赛双方差距很小的。
+        vi: Có kết quả chênh nhau rất ít, nói về cuộc thi đấu.
+      equivalents: {zh: [势均力敌, 接近], vi: [sít sao]}
+      examples:
+        - en: It was a close race right to the end.
+          zh: 这场比赛直到最后都势均力敌。
+          vi: Cuộc đua sít sao đến tận phút cuối.
   relations:
     collocation: [close the door, close down, close to]
     synonym: [near]
@@ -1134,9 +1212,9 @@
         vi: Làm cho đèn, máy hay vòi nước bắt đầu hoạt động.
       equivalents: {zh: [打开, 开], vi: [bật, mở]}
       examples:
-        - en: It's stuffy in here, so turn on the fan.
-          zh: 屋里太闷了，把电扇打开吧。
-          vi: Trong này bí quá, bật quạt lên đi.
+        - en: How do you turn on this oven?
+          zh: 这个烤箱怎么开？
+          vi: Cái lò nướng này bật thế nào?
   relations:
     collocation: [turn on the light]
     antonym: [turn off]
@@ -1538,7 +1616,7 @@
       definitions:
         en: To walk up or down instead of using an elevator.
         zh: 不坐电梯，步行上下楼。
-        vi: Lên xuống tầng bằng chân thay vì dùng thang máy.
+        vi: Đi bộ lên xuống các tầng thay vì dùng thang máy.
       equivalents: {zh: [走楼梯], vi: [đi cầu thang bộ]}
       examples:
         - en: In a fire, always take the stairs.
@@ -1557,9 +1635,9 @@
         vi: Khoảnh đất nhỏ trồng rau để ăn.
       equivalents: {zh: [菜园], vi: [vườn rau]}
       examples:
-        - en: The chickens got into the vegetable garden.
-          zh: 鸡跑进菜园里了。
-          vi: Đàn gà chui vào vườn rau rồi.
+        - en: Everything in this salad came from our vegetable garden.
+          zh: 这份沙拉里的菜都是我们家菜园种的。
+          vi: Rau trong đĩa này đều hái từ vườn rau nhà tôi.
   relations: {related: [vegetable, garden]}
 - headword: set the table
   reading: sɛt ðə ˈteɪbəl
@@ -1623,7 +1701,7 @@
       examples:
         - en: On school nights the children go to bed at nine.
           zh: 第二天要上学的话，孩子们九点就上床睡觉。
-          vi: Những hôm mai phải đi học, bọn trẻ đi ngủ lúc chín giờ.
+          vi: Nếu hôm sau phải đi học thì bọn trẻ đi ngủ lúc chín giờ.
   relations: {related: [go, bed]}
 - headword: make the bed
   reading: meɪk ðə ˈbɛd
@@ -1750,7 +1828,7 @@
       equivalents: {zh: [电视上], vi: [trên ti vi, trên truyền hình]}
       examples:
         - en: Our village was on television last night!
-          zh: 我们村昨晚上电视了！
+          zh: 昨晚我们村上电视了！
           vi: Tối qua làng mình được lên ti vi đấy!
   relations: {related: [on, television]}
 - headword: paper cup
@@ -2134,7 +2212,7 @@
       equivalents: {zh: [倒闭, 停业], vi: [đóng cửa hẳn, dẹp tiệm]}
       examples:
         - en: Without more customers, the bookstore will close down.
-          zh: 再没有更多顾客，这家书店就要倒闭了。
+          zh: 顾客再不多起来，这家书店就要倒闭了。
           vi: Không có thêm khách thì hiệu sách sẽ phải đóng cửa hẳn.
   relations: {related: [close]}
 - headword: close to

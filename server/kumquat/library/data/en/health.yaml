@@ -162,9 +162,9 @@
         vi: Bộ phận trên mặt dùng để nhìn.
       equivalents: {zh: [眼睛], vi: [mắt]}
       examples:
-        - en: Close your eyes, I have a surprise for you.
-          zh: 闭上眼睛，我要给你一个惊喜。
-          vi: Nhắm mắt lại đi, anh có bất ngờ cho em.
+        - en: Cutting onions makes my eyes water.
+          zh: 切洋葱辣得我眼睛直流泪。
+          vi: Thái hành làm tôi cay chảy cả nước mắt.
         - en: I got some sand in my left eye.
           zh: 我左眼进沙子了。
           vi: Tôi bị cát bay vào mắt trái.
@@ -255,8 +255,8 @@
       pos: noun
       definitions:
         en: One of the hard white parts in the mouth used for biting; the plural is "teeth".
-        zh: 嘴里用来咬和嚼食物的白色硬物。
-        vi: Bộ phận cứng, màu trắng trong miệng, dùng để cắn và nhai.
+        zh: 嘴里用来咬和嚼食物的白色硬物，复数是 teeth。
+        vi: Bộ phận cứng, màu trắng trong miệng, dùng để cắn và nhai; số nhiều là "teeth".
       equivalents: {zh: [牙, 牙齿], vi: [răng]}
       examples:
         - en: Look, Mom, my tooth is loose!
@@ -292,7 +292,7 @@
       definitions:
         en: The part of the body between the neck and the top of the arm.
         zh: 脖子旁边、胳膊上端的身体部分。
-        vi: Phần cơ thể nằm giữa cổ và đầu cánh tay.
+        vi: Phần cơ thể nằm giữa cổ và phía trên cánh tay.
       equivalents: {zh: [肩膀], vi: [vai]}
       examples:
         - en: The little girl watched the parade from her dad's shoulders.
@@ -446,19 +446,19 @@
       pos: noun
       definitions:
         en: The part at the end of the leg that you stand on; the plural is "feet".
-        zh: 腿的最下端，站立时接触地面的部分。
-        vi: Phần dưới cùng của chân, chạm đất khi đứng.
+        zh: 腿的最下端，站立时接触地面的部分，复数是 feet。
+        vi: Phần dưới cùng của chân, chạm đất khi đứng; số nhiều là "feet".
       equivalents: {zh: [脚], vi: [bàn chân, chân]}
       examples:
-        - en: Ouch, you stepped on my foot!
-          zh: 哎哟，你踩到我的脚了！
-          vi: Ái, cậu giẫm vào chân tớ rồi!
+        - en: Can you stand on one foot?
+          zh: 你能单脚站着吗？
+          vi: Con đứng bằng một chân được không?
     - sense_key: length_unit
       pos: noun
       definitions:
         en: A unit of length equal to about thirty centimeters.
         zh: 英美长度单位，约等于三十厘米。
-        vi: Đơn vị đo chiều dài của Anh, Mỹ, bằng khoảng ba mươi xentimét.
+        vi: Đơn vị đo chiều dài của Anh, Mỹ, bằng khoảng ba mươi xen-ti-mét.
       equivalents: {zh: [英尺], vi: [foot, bộ]}
       examples:
         - en: A foot of snow fell overnight.
@@ -544,6 +544,17 @@
         - en: The lake lies in the heart of the city.
           zh: 这个湖位于城市的中心。
           vi: Hồ nằm ngay trung tâm thành phố.
+    - sense_key: shape
+      pos: noun
+      definitions:
+        en: A shape with two round parts on top and a point below, used to mean love.
+        zh: 上面两个圆弧、下面一个尖角的图形，用来表示爱。
+        vi: Hình có hai phần tròn ở trên và nhọn ở dưới, tượng trưng cho tình yêu.
+      equivalents: {zh: [心形, 爱心], vi: [hình trái tim]}
+      examples:
+        - en: She drew a little heart next to his name.
+          zh: 她在他的名字旁边画了一颗小爱心。
+          vi: Cô bé vẽ một hình trái tim nhỏ cạnh tên cậu ấy.
   relations:
     collocation: [heart attack, learn by heart]
     related: [blood, love]
@@ -666,9 +677,9 @@
         vi: Tình trạng thân nhiệt cao hơn bình thường do bị bệnh.
       equivalents: {zh: [发烧], vi: [sốt, cơn sốt]}
       examples:
-        - en: His fever went down during the night.
-          zh: 他的烧在夜里退了。
-          vi: Đến đêm thì cháu hạ sốt.
+        - en: Your forehead is hot, so you may have a fever.
+          zh: 你额头很烫，可能是发烧了。
+          vi: Trán con nóng quá, có khi bị sốt rồi.
   relations:
     collocation: [high fever]
     related: [sick, temperature, cough]
@@ -756,6 +767,17 @@
         - en: He never talks about the pain of losing his brother.
           zh: 他从不提起失去哥哥的痛苦。
           vi: Anh ấy không bao giờ nhắc đến nỗi đau mất anh trai.
+    - sense_key: nuisance
+      pos: noun
+      definitions:
+        en: (Informal) Someone or something that is very annoying.
+        zh: （口语）让人很厌烦的人或事。
+        vi: (Khẩu ngữ) Người hay việc gây nhiều bực mình.
+      equivalents: {zh: [麻烦, 麻烦事], vi: [chuyện phiền phức]}
+      examples:
+        - en: It's such a pain to change buses twice.
+          zh: 要倒两次公交车，真麻烦。
+          vi: Phải đổi xe buýt hai lần, thật phiền phức.
   relations:
     collocation: [shoulder pain]
     related: [hurt, headache]
@@ -796,6 +818,17 @@
         - en: Your joke really hurt him.
           zh: 你的玩笑真的伤害了他。
           vi: Câu đùa của cậu làm cậu ấy tổn thương thật đấy.
+    - sense_key: injured_or_upset
+      pos: adjective
+      definitions:
+        en: Injured, or unhappy because someone was unkind.
+        zh: 身体有了损伤，或因别人的言行而难过的。
+        vi: Có thương tích, hoặc buồn vì bị đối xử không tốt.
+      equivalents: {zh: [受伤, 伤心], vi: [bị thương, tổn thương]}
+      examples:
+        - en: Don't move him. He's badly hurt.
+          zh: 别动他，他伤得很重。
+          vi: Đừng di chuyển anh ấy, anh ấy bị thương nặng lắm.
   relations:
     collocation: [get hurt]
     related: [pain, accident]
@@ -869,9 +902,9 @@
         vi: Người làm nghề chăm sóc bệnh nhân, thường ở bệnh viện.
       equivalents: {zh: [护士], vi: [y tá, điều dưỡng]}
       examples:
-        - en: Press this button if you need a nurse.
-          zh: 需要叫护士就按这个按钮。
-          vi: Nếu cần gọi y tá thì bác bấm nút này.
+        - en: A nurse checked on me twice during the night.
+          zh: 夜里护士来看了我两次。
+          vi: Trong đêm, y tá vào kiểm tra cho tôi hai lần.
   relations:
     collocation: [school nurse]
     related: [doctor, hospital]
@@ -1035,7 +1068,18 @@
       examples:
         - en: She tried to stay strong for her children.
           zh: 为了孩子，她努力让自己坚强。
-          vi: Chị cố tỏ ra mạnh mẽ vì các con.
+          vi: Chị cố gắng mạnh mẽ vì các con.
+    - sense_key: intense_feeling
+      pos: adjective
+      definitions:
+        en: Felt or believed very deeply.
+        zh: 感情或看法很深、不易动摇的。
+        vi: Sâu sắc và khó lay chuyển, nói về cảm xúc hay ý kiến.
+      equivalents: {zh: [强烈], vi: [mạnh mẽ, mãnh liệt]}
+      examples:
+        - en: The plan met strong opposition from parents.
+          zh: 这项计划遭到了家长的强烈反对。
+          vi: Kế hoạch vấp phải sự phản đối mạnh mẽ của phụ huynh.
   relations:
     collocation: [strong wind]
     antonym: [weak]
@@ -1106,7 +1150,7 @@
       examples:
         - en: Could you trim the fat off the pork for me?
           zh: 能帮我把这块猪肉上的肥肉去掉吗？
-          vi: Chị lọc bớt mỡ miếng thịt này giúp em nhé?
+          vi: Chị lọc bớt mỡ miếng thịt lợn này giúp em nhé?
   relations:
     collocation: [get fat]
     antonym: [thin]
@@ -1627,7 +1671,7 @@
       equivalents: {zh: [耳部感染, 耳朵发炎], vi: [viêm tai]}
       examples:
         - en: No swimming until your ear infection clears up.
-          zh: 耳朵发炎好了以后才能游泳。
+          zh: 耳朵发炎没好之前不能游泳。
           vi: Khi nào khỏi viêm tai con mới được đi bơi.
   relations:
     related: [ear]
@@ -1932,9 +1976,9 @@
         vi: Thời gian được phép không đi làm vì bị bệnh.
       equivalents: {zh: [病假], vi: [nghỉ ốm]}
       examples:
-        - en: Our accountant is on sick leave until Monday.
-          zh: 我们的会计休病假，要休到周一。
-          vi: Kế toán bên tôi nghỉ ốm đến thứ Hai.
+        - en: We get ten days of paid sick leave a year.
+          zh: 我们每年有十天带薪病假。
+          vi: Mỗi năm chúng tôi được nghỉ ốm mười ngày có lương.
   relations:
     related: [sick, leave]
 - headword: seriously ill
@@ -1967,7 +2011,7 @@
       equivalents: {zh: [高烧], vi: [sốt cao]}
       examples:
         - en: Dengue usually starts with a high fever.
-          zh: 登革热通常以高烧开始。
+          zh: 登革热初期通常会发高烧。
           vi: Sốt xuất huyết thường bắt đầu bằng sốt cao.
   relations:
     related: [high, fever]
@@ -2189,7 +2233,7 @@
       examples:
         - en: The camera is this phone's only weak point.
           zh: 摄像头是这款手机唯一的短板。
-          vi: Máy ảnh là điểm yếu duy nhất của chiếc điện thoại này.
+          vi: Camera là điểm yếu duy nhất của chiếc điện thoại này.
   relations:
     related: [weak, point]
 - headword: get fat

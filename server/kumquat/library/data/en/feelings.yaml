@@ -38,6 +38,17 @@
         - en: Grandma shows her love by cooking for us.
           zh: 奶奶用给我们做饭来表达她的爱。
           vi: Bà thể hiện tình thương bằng cách nấu ăn cho chúng tôi.
+    - sense_key: greeting
+      pos: noun
+      definitions:
+        en: Warm feelings that you send to a close friend or relative, often at the end of a message.
+        zh: 向亲友表达的亲切心意，常用在信或消息的结尾。
+        vi: Tình cảm thân thiết gửi tới bạn bè hay người nhà, thường ở cuối thư hoặc tin nhắn.
+      equivalents: {zh: [问候], vi: [lời hỏi thăm, thân thương]}
+      examples:
+        - en: Give my love to your sister.
+          zh: 替我向你姐姐问好。
+          vi: Cho mình gửi lời hỏi thăm chị cậu nhé.
   relations:
     collocation: [fall in love, love story, would love to]
     antonym: [hate]
@@ -51,7 +62,7 @@
       definitions:
         en: To wish to have or do something.
         zh: 心里希望得到某物或做某事。
-        vi: Có mong ước được có một thứ hoặc được làm một việc.
+        vi: Mong có được một thứ hoặc được làm một việc.
       equivalents: {zh: [想, 要, 想要], vi: [muốn]}
       examples:
         - en: My son wants to be a pilot.
@@ -133,9 +144,9 @@
         - en: I think the green one suits you better.
           zh: 我觉得绿色的那件更适合你。
           vi: Mình thấy cái màu xanh lá hợp với bạn hơn.
-        - en: Who do you think will win?
-          zh: 你认为谁会赢？
-          vi: Anh nghĩ ai sẽ thắng?
+        - en: Do you think this milk is still good?
+          zh: 你觉得这牛奶还能喝吗？
+          vi: Anh nghĩ sữa này còn uống được không?
     - sense_key: use_mind
       pos: verb
       definitions:
@@ -144,9 +155,9 @@
         vi: Dùng trí óc để hiểu hoặc quyết định một việc.
       equivalents: {zh: [想, 思考], vi: [suy nghĩ]}
       examples:
-        - en: Be quiet for a second, I'm trying to think.
+        - en: Be quiet for a second. I'm trying to think.
           zh: 安静一下，让我想一想。
-          vi: Im lặng một chút, tôi đang cố suy nghĩ.
+          vi: Im lặng một chút để tôi suy nghĩ đã.
     - sense_key: wrongly_assume
       pos: verb
       definitions:
@@ -245,6 +256,17 @@
         - en: These sheets feel damp.
           zh: 这些床单摸起来潮潮的。
           vi: Mấy tấm ga này sờ thấy ẩm.
+    - sense_key: examine_by_touch
+      pos: verb
+      definitions:
+        en: To touch something in order to find out what it is like.
+        zh: 用手接触某物，了解它的情况。
+        vi: Đặt tay lên một vật để biết nó thế nào.
+      equivalents: {zh: [摸], vi: [sờ]}
+      examples:
+        - en: Mom felt my forehead and sent me back to bed.
+          zh: 妈妈摸了摸我的额头，让我回床上躺着。
+          vi: Mẹ sờ trán tôi rồi bắt tôi về giường nằm.
     - sense_key: have_opinion
       pos: verb
       definitions:
@@ -356,6 +378,17 @@
         - en: Grandpa's only wish is to see his village again.
           zh: 爷爷唯一的心愿就是再看看家乡的村子。
           vi: Mong muốn duy nhất của ông là được thấy lại làng mình.
+    - sense_key: want_formally
+      pos: verb
+      definitions:
+        en: (Formal) To want to do something.
+        zh: （正式）想要做某事。
+        vi: (Trang trọng) Có ý muốn làm một việc.
+      equivalents: {zh: [希望, 想], vi: [muốn, mong muốn]}
+      examples:
+        - en: Guests who wish to check out late should call the front desk.
+          zh: 希望延迟退房的客人请致电前台。
+          vi: Quý khách muốn trả phòng muộn vui lòng gọi cho lễ tân.
   relations:
     collocation: [make a wish]
     synonym: [hope]
@@ -482,7 +515,7 @@
         vi: Câu trả lời đưa ra khi không biết chắc.
       equivalents: {zh: [猜测], vi: [phỏng đoán]}
       examples:
-        - en: I didn't know the answer, it was a lucky guess.
+        - en: I didn't know the answer. It was a lucky guess.
           zh: 我不知道答案，是碰巧猜对的。
           vi: Em không biết đáp án đâu, chỉ đoán bừa mà trúng thôi.
   relations:
@@ -541,7 +574,7 @@
         vi: Điều một người đã quyết hoặc đang định làm.
       equivalents: {zh: [主意, 想法], vi: [ý, ý định]}
       examples:
-        - en: Sorry, I changed my mind, I'll have tea.
+        - en: Sorry, I changed my mind. I'll have tea.
           zh: 不好意思，我改主意了，我要茶。
           vi: Xin lỗi, tôi đổi ý rồi, cho tôi trà nhé.
   relations:
@@ -559,8 +592,8 @@
         vi: Tạo cho người ta ấn tượng là như thế nào đó.
       equivalents: {zh: [好像, 似乎, 看起来], vi: [có vẻ, dường như]}
       examples:
-        - en: You seem quiet today, is everything okay?
-          zh: 你今天好像不太说话，没事吧？
+        - en: You seem quiet today. Is everything okay?
+          zh: 你今天好像不怎么说话，没事吧？
           vi: Hôm nay em có vẻ ít nói, có chuyện gì không?
   relations:
     collocation: [seem like]
@@ -619,13 +652,13 @@
         vi: Thấy hoảng hốt, bất an vì có thể bị hại hoặc gặp chuyện xấu.
       equivalents: {zh: [害怕, 怕], vi: [sợ]}
       examples:
-        - en: Don't be afraid to ask questions.
-          zh: 不要害怕提问。
-          vi: Đừng sợ đặt câu hỏi.
+        - en: My son is afraid to sleep with the light off.
+          zh: 我儿子害怕关灯睡觉。
+          vi: Con trai tôi sợ, không dám tắt đèn khi ngủ.
     - sense_key: polite_regret
       pos: adjective
       definitions:
-        en: Is used to give bad news or refuse in a polite way.
+        en: Used to give bad news or refuse in a polite way.
         zh: 用来委婉地告知坏消息或表示拒绝。
         vi: Dùng để báo tin không vui hoặc từ chối một cách lịch sự.
       equivalents: {zh: [恐怕], vi: [e rằng]}
@@ -713,6 +746,17 @@
         - en: I'm so glad you could come.
           zh: 你能来我真高兴。
           vi: Bạn đến được, mình mừng quá.
+    - sense_key: willing
+      pos: adjective
+      definitions:
+        en: Very willing to do something for someone.
+        zh: 很愿意为别人做某事的。
+        vi: Rất vui lòng làm một việc cho ai đó.
+      equivalents: {zh: [乐意], vi: [sẵn lòng]}
+      examples:
+        - en: Our staff will be glad to carry your bags.
+          zh: 我们的员工很乐意帮您拿行李。
+          vi: Nhân viên của chúng tôi rất sẵn lòng xách hành lý giúp quý khách.
   relations:
     collocation: [glad to hear]
     synonym: [happy]
@@ -875,7 +919,7 @@
       examples:
         - en: She stopped reading the comments because they were full of hate.
           zh: 评论里满是恶意，她就不再看了。
-          vi: Cô ấy thôi đọc bình luận vì chúng đầy sự căm ghét.
+          vi: Cô ấy thôi đọc bình luận vì toàn những lời thù ghét.
   relations:
     collocation: [hate to say it]
     antonym: [love, like]
@@ -1091,7 +1135,7 @@
         vi: Làm người ta thấy thích khi nhìn, khi có hoặc khi làm.
       equivalents: {zh: [好, 不错, 好看], vi: [đẹp, hay, dễ chịu]}
       examples:
-        - en: That's a nice shirt, is it new?
+        - en: That's a nice shirt. Is it new?
           zh: 这件衬衫不错，是新买的吗？
           vi: Áo đẹp đấy, mới mua à?
         - en: It's so nice to sleep in my own bed again.
@@ -1105,7 +1149,7 @@
         vi: Thân thiện và đối xử tốt với người khác.
       equivalents: {zh: [友好, 和善], vi: [tốt, tử tế, dễ mến]}
       examples:
-        - en: Be nice to the new boy, he doesn't know anyone.
+        - en: Be nice to the new boy. He doesn't know anyone.
           zh: 对新来的男生友好一点儿，他谁都不认识。
           vi: Hãy tử tế với bạn mới nhé, bạn ấy chưa quen ai cả.
   relations:
@@ -1204,6 +1248,17 @@
         - en: Our smart speaker doesn't understand Grandpa's accent.
           zh: 我们的智能音箱听不懂爷爷的口音。
           vi: Cái loa thông minh nhà tôi không hiểu giọng của ông.
+    - sense_key: well_dressed
+      pos: adjective
+      definitions:
+        en: (British) Neat and stylish in the way you are dressed.
+        zh: （英式）衣着整洁、讲究的。
+        vi: (Anh) Ăn mặc gọn gàng và đẹp mắt.
+      equivalents: {zh: [精神, 体面], vi: [bảnh bao, chỉn chu]}
+      examples:
+        - en: You look very smart in that suit.
+          zh: 你穿这套西装真精神。
+          vi: Anh mặc bộ com lê này trông bảnh bao lắm.
   relations:
     collocation: [smart choice]
     synonym: [bright]
@@ -1271,7 +1326,7 @@
         vi: Khỏe mạnh, không bị đau hay buồn phiền gì.
       equivalents: {zh: [很好, 没事], vi: [khỏe, ổn]}
       examples:
-        - en: It's only a scratch, I'm fine.
+        - en: It's only a scratch. I'm fine.
           zh: 只是擦破了点儿皮，我没事。
           vi: Chỉ xước chút thôi, tôi ổn mà.
     - sense_key: acceptable
@@ -1285,6 +1340,17 @@
         - en: If there's no juice, water is fine.
           zh: 要是没有果汁，水也行。
           vi: Nếu không có nước ép thì nước lọc cũng được.
+    - sense_key: excellent
+      pos: adjective
+      definitions:
+        en: Very good in quality, or, of weather, sunny and dry.
+        zh: 质量很好的，也指天气晴朗的。
+        vi: Có chất lượng rất tốt; với thời tiết thì là nắng ráo.
+      equivalents: {zh: [优质, 晴朗], vi: [hảo hạng, đẹp]}
+      examples:
+        - en: These hills produce some of the finest tea in Asia.
+          zh: 这一带山区出产亚洲最优质的茶叶。
+          vi: Vùng đồi này cho loại chè hảo hạng bậc nhất châu Á.
     - sense_key: penalty
       pos: noun
       definitions:
@@ -1295,7 +1361,18 @@
       examples:
         - en: There's a big fine for running a red light.
           zh: 闯红灯要交很高的罚款。
-          vi: Vượt đèn đỏ phải nộp tiền phạt rất nặng.
+          vi: Tiền phạt vượt đèn đỏ cao lắm.
+    - sense_key: impose_penalty
+      pos: verb
+      definitions:
+        en: To make someone pay money for breaking a rule or a law.
+        zh: 让违反规定或法律的人交钱作为处罚。
+        vi: Buộc người vi phạm quy định hay pháp luật phải nộp tiền.
+      equivalents: {zh: [罚款], vi: [phạt, phạt tiền]}
+      examples:
+        - en: She was fined fifty dollars for littering.
+          zh: 她因为乱扔垃圾被罚了五十美元。
+          vi: Cô ấy bị phạt năm mươi đô vì xả rác bừa bãi.
     - sense_key: very_small
       pos: adjective
       definitions:
@@ -1326,9 +1403,9 @@
         - en: You'll be a great dad.
           zh: 你会是一个很棒的爸爸。
           vi: Anh sẽ là một ông bố tuyệt vời.
-        - en: The food was great, but the service was slow.
-          zh: 菜很棒，就是上得太慢。
-          vi: Đồ ăn thì tuyệt nhưng phục vụ chậm.
+        - en: That was a great movie, wasn't it?
+          zh: 这部电影真棒，对吧？
+          vi: Phim hay tuyệt, nhỉ?
     - sense_key: large_degree
       pos: adjective
       definitions:
@@ -1417,7 +1494,7 @@
         vi: Khác với bình thường và khó giải thích.
       equivalents: {zh: [奇怪], vi: [lạ, kỳ lạ]}
       examples:
-        - en: That's strange, I'm sure I locked this door.
+        - en: That's strange. I'm sure I locked this door.
           zh: 奇怪，我明明锁了这扇门。
           vi: Lạ nhỉ, rõ ràng tôi đã khóa cửa này rồi.
     - sense_key: unfamiliar
@@ -1442,12 +1519,12 @@
     - sense_key: physically_pleasant
       pos: adjective
       definitions:
-        en: Making your body feel relaxed and free of pain.
-        zh: 让身体觉得轻松、没有不适的。
-        vi: Làm cho cơ thể thấy dễ chịu, không bị gò bó hay đau.
+        en: Feeling, or making your body feel, relaxed and free of pain.
+        zh: 身体觉得轻松、没有不适的，或让人有这种感觉的。
+        vi: Thấy hoặc làm cho cơ thể thấy dễ chịu, không bị gò bó hay đau.
       equivalents: {zh: [舒服, 舒适], vi: [thoải mái, êm]}
       examples:
-        - en: Wear comfortable shoes, we'll be walking a lot.
+        - en: Wear comfortable shoes. We'll be walking a lot.
           zh: 穿双舒服的鞋，我们要走很多路。
           vi: Nhớ đi giày êm nhé, mình sẽ phải đi bộ nhiều.
     - sense_key: at_ease
@@ -1476,7 +1553,7 @@
         vi: Tình cờ gặp được điều tốt.
       equivalents: {zh: [幸运, 运气好], vi: [may mắn, may]}
       examples:
-        - en: You're lucky, this is our last room.
+        - en: You're lucky. This is our last room.
           zh: 您运气真好，这是我们最后一间房了。
           vi: Anh may đấy, đây là phòng cuối cùng của bên em.
     - sense_key: bringing_luck
@@ -1683,7 +1760,7 @@
         vi: Cho biết không có lý do gì phải làm một việc.
       equivalents: {zh: [不用, 不必], vi: [không cần]}
       examples:
-        - en: There's no need to dress up, it's just family.
+        - en: There's no need to dress up. It's just family.
           zh: 不用特意打扮，都是自家人。
           vi: Không cần ăn diện đâu, toàn người nhà cả.
   relations:
@@ -1720,6 +1797,17 @@
         - en: We're thinking about getting a second dog.
           zh: 我们在考虑再养一只狗。
           vi: Chúng tôi đang cân nhắc nuôi thêm một con chó.
+    - sense_key: have_in_thoughts
+      pos: phrase
+      definitions:
+        en: To have someone or something in your thoughts.
+        zh: 心里装着某个人或某件事。
+        vi: Có hình ảnh một người hay một việc trong đầu.
+      equivalents: {zh: [想, 想着], vi: [nghĩ đến, nghĩ về]}
+      examples:
+        - en: You're smiling. What are you thinking about?
+          zh: 你在笑呢，想什么呢？
+          vi: Em đang nghĩ đến chuyện gì mà cười thế?
   relations:
     related: [think, about]
 - headword: think of
@@ -1923,7 +2011,7 @@
       definitions:
         en: To have a memory that matches the facts.
         zh: 记忆与事实相符。
-        vi: Có trí nhớ khớp với sự thật.
+        vi: Nhớ lại một điều đúng như trên thực tế.
       equivalents: {zh: [没记错], vi: [nhớ không nhầm, nhớ đúng]}
       examples:
         - en: If I remember correctly, you're allergic to shrimp.
@@ -1995,7 +2083,7 @@
       equivalents: {zh: [更喜欢], vi: [thích hơn nhiều]}
       examples:
         - en: I much prefer the book to the movie.
-          zh: 跟电影比起来，我对原著要喜欢得多。
+          zh: 比起电影，我还是更喜欢原著。
           vi: Tôi thích cuốn sách hơn bộ phim nhiều.
   relations:
     related: [much, prefer]
@@ -2131,7 +2219,7 @@
       equivalents: {zh: [很高兴听到], vi: [mừng khi nghe tin]}
       examples:
         - en: Glad to hear your father is out of the hospital.
-          zh: 很高兴听到你父亲出院了。
+          zh: 听说你父亲出院了，我真高兴。
           vi: Nghe tin bác trai đã ra viện, mình mừng quá.
   relations:
     related: [glad, hear]
@@ -2145,10 +2233,10 @@
         en: Information about a loss or another unhappy event.
         zh: 关于失去或其他不幸之事的消息。
         vi: Điều được báo về một mất mát hay chuyện không vui.
-      equivalents: {zh: [难过的消息, 噩耗], vi: [tin buồn]}
+      equivalents: {zh: [不幸的消息, 噩耗], vi: [tin buồn]}
       examples:
         - en: I have some sad news about our old teacher.
-          zh: 我有个难过的消息，是关于我们以前的老师的。
+          zh: 有个不幸的消息，是关于我们以前那位老师的。
           vi: Mình có tin buồn về thầy giáo cũ của bọn mình.
   relations:
     related: [sad, news]
@@ -2162,11 +2250,11 @@
         en: Pleased because something is better than you expected.
         zh: 因事情比预想的好而高兴。
         vi: Vui vì một điều tốt hơn mình tưởng.
-      equivalents: {zh: [惊喜], vi: [ngạc nhiên thích thú]}
+      equivalents: {zh: [惊喜], vi: [vừa bất ngờ vừa vui]}
       examples:
         - en: We were pleasantly surprised by how clean the hostel was.
           zh: 青年旅舍这么干净，让我们很惊喜。
-          vi: Chúng tôi ngạc nhiên thích thú vì nhà trọ sạch đến vậy.
+          vi: Chúng tôi vừa bất ngờ vừa vui khi thấy nhà trọ sạch đến vậy.
   relations:
     related: [surprised]
 - headword: excited about
@@ -2251,7 +2339,7 @@
       examples:
         - en: I hate to say it, but your mother was right.
           zh: 虽然我不想这么说，但你妈妈是对的。
-          vi: Anh không muốn nói ra đâu, nhưng mẹ em đã đúng.
+          vi: Anh không muốn nói ra đâu, nhưng mẹ em nói đúng.
   relations:
     related: [hate, say]
 - headword: laugh at
@@ -2291,7 +2379,7 @@
       definitions:
         en: A wide smile that shows someone is very happy.
         zh: 咧开嘴、显得非常开心的笑容。
-        vi: Nụ cười rộng cho thấy ai đó rất vui.
+        vi: Nụ cười rạng rỡ cho thấy ai đó rất vui.
       equivalents: {zh: [灿烂的笑容], vi: [nụ cười tươi]}
       examples:
         - en: She walked out of the exam with a big smile.
@@ -2343,17 +2431,28 @@
         en: Good and bad feelings about the same thing at the same time.
         zh: 对同一件事既高兴又不好受的心情。
         vi: Tâm trạng vừa vui vừa không vui trước cùng một việc.
-      equivalents: {zh: [心情复杂, 喜忧参半], vi: [cảm xúc lẫn lộn]}
+      equivalents: {zh: [心情复杂, 喜忧参半], vi: [vui buồn lẫn lộn, cảm xúc lẫn lộn]}
       examples:
         - en: Mom has mixed feelings about retiring.
           zh: 对于退休，妈妈心情很复杂。
-          vi: Mẹ có những cảm xúc lẫn lộn về chuyện nghỉ hưu.
+          vi: Nghĩ đến chuyện nghỉ hưu, mẹ thấy vui buồn lẫn lộn.
   relations:
     related: [feeling]
 - headword: kind of
   reading: ˈkaɪnd əv
   frequency_level: 3
   senses:
+    - sense_key: category
+      pos: phrase
+      definitions:
+        en: Comes before a noun to name or ask about a type.
+        zh: 用在名词前，说明或询问类别。
+        vi: Đứng trước danh từ để nêu hoặc hỏi về chủng loại.
+      equivalents: {zh: [种, 类], vi: [loại, kiểu]}
+      examples:
+        - en: What kind of music do you like?
+          zh: 你喜欢哪种音乐？
+          vi: Bạn thích loại nhạc nào?
     - sense_key: somewhat
       pos: phrase
       definitions:
@@ -2391,10 +2490,10 @@
     - sense_key: failed_attempt
       pos: phrase
       definitions:
-        en: Is said, kindly or as a joke, when an attempt or a trick has failed.
+        en: Said, kindly or as a joke, when an attempt or a trick has failed.
         zh: 在别人的尝试或小花招没成功时，用来鼓励或打趣。
         vi: Câu nói để động viên hoặc trêu khi ai đó thử hay giở mẹo mà không thành.
-      equivalents: {zh: [不错的尝试, 想得美], vi: [cố gắng tốt đấy, khá lắm]}
+      equivalents: {zh: [就差一点儿, 想得美], vi: [suýt được rồi, khá lắm]}
       examples:
         - en: Nice try, but I know you haven't brushed your teeth.
           zh: 想蒙我？我知道你还没刷牙。
@@ -2583,9 +2682,9 @@
         vi: Cho biết mình rất ưng kế hoạch vừa được nghe.
       equivalents: {zh: [听起来不错], vi: [nghe hay đấy]}
       examples:
-        - en: A picnic on Sunday sounds great!
-          zh: 星期天去野餐，听起来不错！
-          vi: Chủ nhật đi dã ngoại à, nghe hay đấy!
+        - en: Hot pot at your place? Sounds great!
+          zh: 去你家吃火锅？听起来不错！
+          vi: Qua nhà cậu ăn lẩu à? Nghe hay đấy!
   relations:
     related: [great, agree]
 - headword: a great deal
@@ -2602,7 +2701,7 @@
       examples:
         - en: Restoring an old house takes a great deal of patience.
           zh: 修复老房子需要极大的耐心。
-          vi: Trùng tu một ngôi nhà cổ đòi hỏi rất nhiều kiên nhẫn.
+          vi: Trùng tu một ngôi nhà cổ đòi hỏi phải hết sức kiên nhẫn.
   relations:
     related: [great, much]
 - headword: wonderful surprise
@@ -2617,7 +2716,7 @@
         vi: Điều không ngờ tới nhưng làm mình rất vui.
       equivalents: {zh: [惊喜], vi: [bất ngờ tuyệt vời]}
       examples:
-        - en: You came home early, what a wonderful surprise!
+        - en: You came home early! What a wonderful surprise!
           zh: 你提前回来了，真是个惊喜！
           vi: Con về sớm à, đúng là một bất ngờ tuyệt vời!
   relations:
@@ -2699,12 +2798,12 @@
       definitions:
         en: Lovely scenery that you can see from a certain place.
         zh: 从某处能望见的好看的景色。
-        vi: Quang cảnh ưa nhìn thấy được từ một chỗ nào đó.
+        vi: Quang cảnh đẹp mắt có thể ngắm được từ một chỗ nào đó.
       equivalents: {zh: [美景], vi: [cảnh đẹp]}
       examples:
         - en: The climb is tough, but the beautiful view is worth it.
           zh: 爬上去很辛苦，但为了美景也值得。
-          vi: Leo lên thì mệt thật, nhưng cảnh đẹp rất đáng công.
+          vi: Leo lên thì mệt thật, nhưng cảnh đẹp nên cũng bõ công.
   relations:
     related: [beautiful, see]
 - headword: pretty good

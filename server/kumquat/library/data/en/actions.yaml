@@ -10,8 +10,8 @@
         vi: Tạo ra một thứ từ nguyên vật liệu.
       equivalents: {zh: [做, 制造], vi: [làm, chế tạo]}
       examples:
-        - en: I'm making pancakes, do you want some?
-          zh: 我在做煎饼，你要吃吗？
+        - en: I'm making pancakes. Do you want some?
+          zh: 我在做松饼，你要吃吗？
           vi: Mình đang làm bánh kếp, bạn ăn không?
         - en: This factory makes parts for airplanes.
           zh: 这家工厂制造飞机零件。
@@ -122,7 +122,7 @@
         vi: Đi đến đâu đó rồi mang vật gì về.
       equivalents: {zh: [拿, 取], vi: [lấy]}
       examples:
-        - en: Sit down, I'll get you a blanket.
+        - en: Sit down. I'll get you a blanket.
           zh: 坐下吧，我去给你拿条毯子。
           vi: Ngồi xuống đi, tôi lấy cho bạn cái chăn.
     - sense_key: buy
@@ -147,6 +147,28 @@
         - en: Everyone laughed, but I didn't get the joke.
           zh: 大家都笑了，可我没听懂那个笑话。
           vi: Ai cũng cười, riêng tôi không hiểu câu đùa.
+    - sense_key: contract_illness
+      pos: verb
+      definitions:
+        en: To start to have an illness or a pain.
+        zh: 开始患某种病或出现某种不适。
+        vi: Bắt đầu có một chứng bệnh hay cơn đau.
+      equivalents: {zh: [得, 患], vi: [bị, mắc]}
+      examples:
+        - en: Half the class got chickenpox last spring.
+          zh: 去年春天班里一半的人都得了水痘。
+          vi: Mùa xuân năm ngoái, nửa lớp bị thủy đậu.
+    - sense_key: possess
+      pos: verb
+      definitions:
+        en: In "have got", to have or own something.
+        zh: 用于 have got，表示拥有。
+        vi: Trong cụm "have got", chỉ việc sở hữu thứ gì.
+      equivalents: {zh: [有], vi: [có]}
+      examples:
+        - en: I've got two tickets for Saturday's game.
+          zh: 我有两张星期六比赛的票。
+          vi: Tớ có hai vé xem trận thứ Bảy đây.
     - sense_key: cause_to_happen
       pos: verb
       definitions:
@@ -180,6 +202,17 @@
         - en: I used honey instead of sugar.
           zh: 我用蜂蜜代替了糖。
           vi: Tôi dùng mật ong thay cho đường.
+    - sense_key: consume
+      pos: verb
+      definitions:
+        en: To take an amount of something, so that less is left.
+        zh: 使某种东西因为被用而减少。
+        vi: Lấy đi một lượng của thứ gì, khiến nó vơi bớt.
+      equivalents: {zh: [消耗, 耗], vi: [tốn, tiêu thụ]}
+      examples:
+        - en: This old fridge uses a lot of electricity.
+          zh: 这台旧冰箱很耗电。
+          vi: Cái tủ lạnh cũ này tốn điện lắm.
     - sense_key: purpose
       pos: noun
       reading: jus
@@ -192,6 +225,18 @@
         - en: Bamboo has hundreds of uses.
           zh: 竹子有几百种用途。
           vi: Tre có hàng trăm công dụng.
+    - sense_key: act_of_using
+      pos: noun
+      reading: jus
+      definitions:
+        en: The act of using something, or the state of being used.
+        zh: 用某样东西的行为，或东西正被用着的状态。
+        vi: Việc dùng một thứ, hoặc tình trạng đang được dùng.
+      equivalents: {zh: [使用], vi: [việc sử dụng]}
+      examples:
+        - en: The use of calculators is not permitted.
+          zh: 禁止使用计算器。
+          vi: Không được phép sử dụng máy tính bỏ túi.
   relations:
     collocation: [use up, easy to use, use a dictionary]
     related: [useful]
@@ -284,7 +329,7 @@
         vi: Vẫn để bên mình, không trả hay bỏ đi.
       equivalents: {zh: [保留, 留], vi: [giữ]}
       examples:
-        - en: You can keep the pen, I have plenty.
+        - en: You can keep the pen. I have plenty.
           zh: 这支笔你留着吧，我有很多。
           vi: Bạn cứ giữ cây bút đi, tôi còn nhiều.
         - en: Luckily, I kept the receipt.
@@ -298,8 +343,8 @@
         vi: Ở nguyên hoặc làm cho ở nguyên một trạng thái.
       equivalents: {zh: [保持], vi: [giữ, duy trì]}
       examples:
-        - en: This flask keeps tea hot for hours.
-          zh: 这个保温瓶能让茶保温好几个小时。
+        - en: This thermos keeps tea hot for hours.
+          zh: 茶装在这个保温瓶里，几个小时都是热的。
           vi: Cái bình này giữ trà nóng được mấy tiếng.
     - sense_key: continue_doing
       pos: verb
@@ -345,7 +390,7 @@
       pos: verb
       definitions:
         en: To have something or someone with you when you come.
-        zh: 来的时候让东西或人随着自己。
+        zh: 来的时候随身拿着东西或领着人。
         vi: Có vật hay người theo cùng khi mình tới.
       equivalents: {zh: [带来, 拿来], vi: [mang đến, đem đến]}
       examples:
@@ -433,6 +478,17 @@
         - en: Drivers must carry their license at all times.
           zh: 司机必须随身携带驾照。
           vi: Tài xế phải luôn mang theo bằng lái.
+    - sense_key: convey
+      pos: verb
+      definitions:
+        en: Of a vehicle, to take people or goods from one place to another.
+        zh: 指车船等把人或货物从一处送到另一处。
+        vi: Nói về tàu xe đưa người hay hàng từ nơi này đến nơi khác.
+      equivalents: {zh: [运载, 运送], vi: [chở]}
+      examples:
+        - en: A truck carrying watermelons overturned on the highway.
+          zh: 一辆运西瓜的卡车在公路上翻了。
+          vi: Một chiếc xe tải chở dưa hấu bị lật trên quốc lộ.
   relations:
     collocation: [carry out]
     related: [bring, hold]
@@ -534,6 +590,28 @@
         - en: That ladder doesn't look safe.
           zh: 那把梯子看起来不安全。
           vi: Cái thang đó trông không an toàn.
+    - sense_key: search
+      pos: verb
+      definitions:
+        en: To try to find someone or something.
+        zh: 设法发现某人或某物在哪里。
+        vi: Cố phát hiện xem ai hay cái gì ở đâu.
+      equivalents: {zh: [找], vi: [tìm]}
+      examples:
+        - en: Have you looked in the glove compartment?
+          zh: 车上的手套箱里你找过了吗？
+          vi: Anh tìm trong hộc đựng đồ trên xe chưa?
+    - sense_key: glance
+      pos: noun
+      definitions:
+        en: One act of turning your eyes toward something.
+        zh: 把视线投向某处的一次动作。
+        vi: Một lần hướng mắt về phía nào đó.
+      equivalents: {zh: [看, 一眼], vi: [cái nhìn]}
+      examples:
+        - en: Could you take a look at my essay?
+          zh: 你能帮我看一下作文吗？
+          vi: Chị xem qua bài luận giúp em được không?
     - sense_key: expression
       pos: noun
       definitions:
@@ -545,6 +623,17 @@
         - en: You should have seen the look on his face!
           zh: 你真该看看他当时的表情！
           vi: Giá mà bạn thấy vẻ mặt anh ta lúc đó!
+    - sense_key: appearance
+      pos: noun
+      definitions:
+        en: The way that someone or something appears.
+        zh: 人或东西从外面看上去的状态。
+        vi: Dáng vẻ mà người khác nhìn thấy ở một người hay một vật.
+      equivalents: {zh: [样子, 外观], vi: [vẻ ngoài, diện mạo]}
+      examples:
+        - en: Fresh paint gave the café a whole new look.
+          zh: 重新刷了漆，咖啡馆的样子焕然一新。
+          vi: Lớp sơn mới đem lại cho quán một diện mạo khác hẳn.
   relations:
     collocation: [look at, look for, look like, look forward to]
     related: [see, watch, seem]
@@ -560,7 +649,7 @@
         vi: Cố để thấy hay có được ai, cái gì.
       equivalents: {zh: [找, 寻找], vi: [tìm, tìm kiếm]}
       examples:
-        - en: There you are, I've been looking for you everywhere!
+        - en: There you are! I've been looking for you everywhere!
           zh: 你在这儿啊，我到处找你！
           vi: Bạn đây rồi, tôi tìm bạn khắp nơi!
   relations:
@@ -718,9 +807,20 @@
         vi: Điều không thật được cố ý nói ra.
       equivalents: {zh: [谎言, 谎话], vi: [lời nói dối]}
       examples:
-        - en: That's a lie, I never said that!
+        - en: That's a lie! I never said that!
           zh: 那是谎话，我从来没那么说过！
-          vi: Đó là lời nói dối, tôi chưa hề nói thế!
+          vi: Nói dối! Tôi chưa hề nói thế!
+    - sense_key: be_located
+      pos: verb
+      definitions:
+        en: To be in a certain place or position.
+        zh: 处在某个地方或位置。
+        vi: Ở vào một nơi hay một vị trí nào đó.
+      equivalents: {zh: [位于], vi: [nằm, nằm ở]}
+      examples:
+        - en: Hoi An lies just south of Da Nang.
+          zh: 会安位于岘港以南不远处。
+          vi: Hội An nằm ngay phía nam Đà Nẵng.
   relations:
     collocation: [lie down, tell a lie]
     related: [sleep, false]
@@ -899,9 +999,9 @@
         vi: Bỏ công sức để làm cho được việc gì.
       equivalents: {zh: [努力, 试图], vi: [cố, cố gắng]}
       examples:
-        - en: Quiet, please, I'm trying to think.
-          zh: 请安静，我正在努力想呢。
-          vi: Im lặng nào, tôi đang cố nghĩ.
+        - en: I'm trying to eat less sugar.
+          zh: 我在努力少吃糖。
+          vi: Tôi đang cố ăn ít đường hơn.
         - en: She tried to smile, but she was close to tears.
           zh: 她努力想笑，可眼泪都快掉下来了。
           vi: Cô ấy cố mỉm cười nhưng chực khóc.
@@ -959,6 +1059,17 @@
         - en: Step on the brake before you start the engine.
           zh: 启动发动机之前先踩刹车。
           vi: Đạp phanh trước khi nổ máy.
+    - sense_key: establish
+      pos: verb
+      definitions:
+        en: To create a new company, club or other group.
+        zh: 建立新的公司、社团等。
+        vi: Tạo ra một công ty, câu lạc bộ hay nhóm mới.
+      equivalents: {zh: [创办, 成立], vi: [lập, thành lập]}
+      examples:
+        - en: Four of us started a band in tenth grade.
+          zh: 我们四个人高一时成立了一支乐队。
+          vi: Hồi lớp mười, bốn đứa chúng tôi lập một ban nhạc.
     - sense_key: beginning
       pos: noun
       definitions:
@@ -1109,6 +1220,28 @@
         - en: We change the sheets once a week.
           zh: 我们每周换一次床单。
           vi: Chúng tôi thay ga giường mỗi tuần một lần.
+    - sense_key: switch_clothes
+      pos: verb
+      definitions:
+        en: To take off your clothes and put on different ones.
+        zh: 脱下身上的衣服，穿上别的。
+        vi: Cởi bộ đang mặc ra và mặc bộ khác vào.
+      equivalents: {zh: [换衣服], vi: [thay đồ]}
+      examples:
+        - en: Give me five minutes to shower and change.
+          zh: 给我五分钟，我冲个澡、换身衣服。
+          vi: Chờ tôi năm phút để tắm và thay đồ nhé.
+    - sense_key: transfer
+      pos: verb
+      definitions:
+        en: To get off one bus, train or plane and continue on another.
+        zh: 中途下来，改坐另一趟车或另一架飞机。
+        vi: Xuống một chuyến xe, tàu hay máy bay để đi tiếp bằng chuyến khác.
+      equivalents: {zh: [换乘, 转车], vi: [đổi tàu, chuyển tuyến]}
+      examples:
+        - en: Is this train direct, or do we change in Nanning?
+          zh: 这趟车是直达的，还是要在南宁换乘？
+          vi: Tàu này chạy thẳng hay mình phải đổi tàu ở Nam Ninh?
     - sense_key: difference
       pos: noun
       definitions:
@@ -1195,7 +1328,7 @@
         vi: Đổi vị trí của mình hay của vật.
       equivalents: {zh: [动, 移动, 挪], vi: [di chuyển, cử động, dời]}
       examples:
-        - en: Don't move, there's a bee on your collar.
+        - en: Don't move. There's a bee on your collar.
           zh: 别动，你领子上有只蜜蜂。
           vi: Đừng cử động, có con ong trên cổ áo bạn.
     - sense_key: change_home
@@ -1272,6 +1405,28 @@
         - en: Our son starts college this fall.
           zh: 我们的儿子今年秋天上大学。
           vi: Mùa thu này con trai chúng tôi vào đại học.
+    - sense_key: tumble
+      pos: noun
+      definitions:
+        en: An accident in which you lose your balance and hit the ground.
+        zh: 身体失去平衡倒在地上的意外。
+        vi: Lần bị mất thăng bằng và đổ người xuống đất.
+      equivalents: {zh: [摔跤, 跌倒], vi: [cú ngã]}
+      examples:
+        - en: She broke her wrist in a fall last winter.
+          zh: 她去年冬天摔了一跤，手腕骨折了。
+          vi: Mùa đông năm ngoái bà bị gãy cổ tay sau một cú ngã.
+    - sense_key: reduction
+      pos: noun
+      definitions:
+        en: A change to a lower amount or level.
+        zh: 数量或水平变低的情况。
+        vi: Việc số lượng hay mức độ xuống thấp hơn.
+      equivalents: {zh: [下降, 下跌], vi: [sự sụt giảm]}
+      examples:
+        - en: Farmers are worried about the fall in coffee prices.
+          zh: 咖啡价格下跌，农民们很担心。
+          vi: Nông dân đang lo vì giá cà phê sụt giảm.
   relations:
     collocation: [fall asleep, fall behind]
     synonym: [drop, autumn]
@@ -1390,7 +1545,7 @@
         vi: Đến đúng lúc để lên tàu xe hay máy bay.
       equivalents: {zh: [赶上, 赶], vi: [bắt kịp, đón]}
       examples:
-        - en: I can't stay, I have a train to catch.
+        - en: I can't stay. I have a train to catch.
           zh: 我不能多待，还得赶火车。
           vi: Tôi không ở lại được, còn phải ra cho kịp tàu.
     - sense_key: contract_illness
@@ -1737,6 +1892,17 @@
         - en: The sun sets behind those hills.
           zh: 太阳从那些山后面落下去。
           vi: Mặt trời lặn sau những ngọn đồi kia.
+    - sense_key: locate_story
+      pos: verb
+      definitions:
+        en: To make a story happen in a certain place or time.
+        zh: 把故事安排在某个地点或时代发生。
+        vi: Cho câu chuyện diễn ra ở một nơi hay một thời nào đó.
+      equivalents: {zh: [设定], vi: [lấy bối cảnh]}
+      examples:
+        - en: The series is set in wartime Shanghai.
+          zh: 这部剧的背景设定在战争时期的上海。
+          vi: Bộ phim lấy bối cảnh Thượng Hải thời chiến.
   relations:
     collocation: [set up, set the table]
     synonym: [put]
@@ -1767,6 +1933,17 @@
         - en: First graders learn to add and subtract.
           zh: 一年级学生学加法和减法。
           vi: Học sinh lớp một học cộng và trừ.
+    - sense_key: say_more
+      pos: verb
+      definitions:
+        en: To say something more after what has been said.
+        zh: 在已经说过的话之后再说一些。
+        vi: Nói tiếp một ý sau những gì đã được nói.
+      equivalents: {zh: [补充], vi: [nói thêm, bổ sung]}
+      examples:
+        - en: Does anyone have anything to add?
+          zh: 还有谁要补充吗？
+          vi: Có ai muốn bổ sung gì không?
   relations:
     collocation: [add up]
     related: [count, more]
@@ -1779,7 +1956,7 @@
       definitions:
         en: To take one person or thing out of several as your choice.
         zh: 从几个当中取自己要的。
-        vi: Lấy ra người hay vật mình muốn trong số nhiều.
+        vi: Lấy ra người hay vật mình muốn từ một nhóm.
       equivalents: {zh: [挑, 选], vi: [chọn]}
       examples:
         - en: It's your turn to pick the restaurant.
@@ -1811,7 +1988,7 @@
         vi: Vẫn diễn ra hoặc vẫn làm, không dừng.
       equivalents: {zh: [继续], vi: [tiếp tục]}
       examples:
-        - en: Sorry for interrupting, please go on.
+        - en: Sorry for interrupting. Please go on.
           zh: 抱歉打断了你，请继续。
           vi: Xin lỗi đã ngắt lời, mời anh tiếp tục.
     - sense_key: happen
@@ -1819,7 +1996,7 @@
       definitions:
         en: To be taking place.
         zh: 事情正在出现或进行。
-        vi: Đang có trong thực tế, nói về sự việc.
+        vi: Nói về sự việc đang tiếp diễn vào một lúc nào đó.
       equivalents: {zh: [发生], vi: [xảy ra, diễn ra]}
       examples:
         - en: What's going on outside?
@@ -1891,7 +2068,7 @@
       examples:
         - en: Don't make up excuses for being late.
           zh: 别为迟到编借口。
-          vi: Đừng bịa lý do cho việc đi muộn.
+          vi: Đã đi muộn thì đừng bịa lý do.
     - sense_key: reconcile
       pos: phrase
       definitions:
@@ -1903,6 +2080,17 @@
         - en: They argue a lot but always make up by bedtime.
           zh: 他们常吵架，但睡前总会和好。
           vi: Họ hay cãi nhau nhưng trước giờ ngủ bao giờ cũng làm lành.
+    - sense_key: constitute
+      pos: phrase
+      definitions:
+        en: To form a part or the whole of something.
+        zh: 是某个整体的一部分或全部。
+        vi: Hợp thành một phần hay toàn bộ của một thứ.
+      equivalents: {zh: [占, 组成], vi: [chiếm, tạo thành]}
+      examples:
+        - en: Women make up half of our engineers.
+          zh: 女性占我们工程师的一半。
+          vi: Nữ giới chiếm một nửa số kỹ sư của chúng tôi.
   relations: {related: [make]}
 - headword: get along
   reading: ɡɛt əˈlɔŋ
@@ -1949,7 +2137,7 @@
       equivalents: {zh: [找到工作], vi: [tìm được việc]}
       examples:
         - en: Knowing Chinese helped her find a job.
-          zh: 会中文帮她找到了工作。
+          zh: 她靠会中文找到了工作。
           vi: Biết tiếng Trung đã giúp cô ấy tìm được việc.
   relations: {related: [find, job]}
 - headword: find time
@@ -2029,7 +2217,7 @@
       equivalents: {zh: [保密], vi: [giữ bí mật]}
       examples:
         - en: My little brother can't keep a secret for five minutes.
-          zh: 我弟弟连五分钟的秘密都守不住。
+          zh: 秘密到了我弟弟那儿，连五分钟都守不住。
           vi: Em trai tôi không giữ bí mật nổi năm phút.
   relations: {related: [keep]}
 - headword: bring back
@@ -2082,7 +2270,7 @@
         vi: Giữ thật chắc vào vật gì.
       equivalents: {zh: [抓紧], vi: [bám chặt]}
       examples:
-        - en: Hold on tight, the road gets bumpy here.
+        - en: Hold on tight. The road gets bumpy here.
           zh: 抓紧了，这段路很颠。
           vi: Bám chặt nhé, đoạn này xóc lắm.
   relations: {related: [hold, wait]}
@@ -2306,7 +2494,7 @@
         vi: Ngả mình ra, thường để nghỉ.
       equivalents: {zh: [躺下], vi: [nằm xuống, nằm nghỉ]}
       examples:
-        - en: You look pale, why don't you lie down?
+        - en: You look pale. Why don't you lie down?
           zh: 你脸色不好，躺下歇会儿吧。
           vi: Trông bạn xanh quá, nằm nghỉ một lát đi.
   relations: {related: [lie, down]}
@@ -2322,7 +2510,7 @@
         vi: Cố tình nói điều sai sự thật.
       equivalents: {zh: [撒谎], vi: [nói dối]}
       examples:
-        - en: Your ears go red whenever you tell a lie.
+        - en: Your ears turn red whenever you tell a lie.
           zh: 你一撒谎耳朵就红。
           vi: Cứ nói dối là tai con lại đỏ lên.
   relations: {related: [tell, lie]}
@@ -2338,7 +2526,7 @@
         vi: Tăng âm lượng giọng nói.
       equivalents: {zh: [大声点儿说], vi: [nói to lên]}
       examples:
-        - en: You'll have to speak up, Grandma is a little deaf.
+        - en: You'll have to speak up. Grandma is a little deaf.
           zh: 你得大声点儿说，奶奶有点儿耳背。
           vi: Cháu phải nói to lên, bà hơi nặng tai.
   relations: {related: [speak, loud]}
@@ -2487,7 +2675,7 @@
           vi: Tôi đếm nhầm nên phải làm lại từ đầu.
   relations: {related: [start, again]}
 - headword: begin with
-  reading: bɪˈɡɪn wɪθ
+  reading: bɪˈɡɪn wɪð
   frequency_level: 3
   senses:
     - sense_key: have_as_first_part
@@ -2516,7 +2704,7 @@
       examples:
         - en: The two friends crossed the finish line hand in hand.
           zh: 两个朋友手拉手冲过了终点线。
-          vi: Đôi bạn nắm tay nhau băng qua vạch đích.
+          vi: Đôi bạn nắm tay nhau cán vạch đích.
   relations: {related: [finish, line]}
 - headword: in the end
   reading: ɪn ði ˈɛnd
@@ -2690,7 +2878,7 @@
         vi: Chấm dứt quan hệ yêu đương.
       equivalents: {zh: [分手], vi: [chia tay]}
       examples:
-        - en: They seemed so happy, why did they break up?
+        - en: They seemed so happy. Why did they break up?
           zh: 他们看起来那么幸福，怎么分手了？
           vi: Trông họ hạnh phúc thế, sao lại chia tay?
   relations: {related: [break]}
@@ -2722,9 +2910,9 @@
         vi: Tới được vị trí hay trình độ của người đi trước.
       equivalents: {zh: [赶上, 追上], vi: [đuổi kịp, theo kịp]}
       examples:
-        - en: You go ahead, I'll catch up.
+        - en: You go ahead. I'll catch up.
           zh: 你们先走，我会追上来的。
-          vi: Mọi người đi trước đi, tôi sẽ đuổi kịp.
+          vi: Mọi người đi trước đi, lát nữa tôi đuổi theo.
   relations: {related: [catch]}
 - headword: throw away
   reading: θroʊ əˈweɪ
@@ -2738,7 +2926,7 @@
         vi: Bỏ thứ mình không cần nữa.
       equivalents: {zh: [扔掉], vi: [vứt đi]}
       examples:
-        - en: Don't throw away the bones, they're good for soup.
+        - en: Don't throw away the bones. They're good for soup.
           zh: 别把骨头扔掉，可以熬汤。
           vi: Đừng vứt xương đi, nấu canh ngon lắm.
   relations: {related: [throw, away]}
@@ -2852,12 +3040,12 @@
       examples:
         - en: A technician is coming to set up the router.
           zh: 技术员要来安装路由器。
-          vi: Kỹ thuật viên sắp đến lắp đặt bộ phát mạng.
+          vi: Kỹ thuật viên sắp đến lắp đặt bộ phát Wi-Fi.
     - sense_key: establish
       pos: phrase
       definitions:
         en: To create a business or organization.
-        zh: 使企业或组织开始存在。
+        zh: 建立新的企业或组织。
         vi: Tạo ra một doanh nghiệp hay tổ chức.
       equivalents: {zh: [成立, 创办], vi: [thành lập]}
       examples:
@@ -2890,7 +3078,7 @@
       definitions:
         en: To choose carefully from a group.
         zh: 从许多当中仔细找出合适的。
-        vi: Xem kỹ để lấy ra cái ưng ý trong số nhiều.
+        vi: Xem kỹ để lấy ra cái ưng ý giữa nhiều cái.
       equivalents: {zh: [挑选, 挑出], vi: [lựa, chọn ra]}
       examples:
         - en: The seller helped me pick out a ripe pineapple.
@@ -2943,5 +3131,5 @@
       examples:
         - en: Flash photography is not allowed in the cave.
           zh: 洞内不允许用闪光灯拍照。
-          vi: Trong hang không được phép chụp ảnh có đèn chớp.
+          vi: Trong hang không được phép bật đèn flash khi chụp ảnh.
   relations: {related: [not, allow]}

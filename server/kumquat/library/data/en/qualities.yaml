@@ -46,7 +46,7 @@
         vi: Trong một khoảng thời gian đáng kể.
       equivalents: {zh: [久], vi: [lâu]}
       examples:
-        - en: I can't stay long, my mom is waiting in the car.
+        - en: I can't stay long. My mom is waiting in the car.
           zh: 我不能待太久，我妈妈在车里等着呢。
           vi: Mình không ở lâu được, mẹ đang đợi ngoài xe.
   relations:
@@ -86,7 +86,7 @@
         vi: Không có đủ lượng cần thiết của một thứ.
       equivalents: {zh: [缺, 差], vi: [thiếu]}
       examples:
-        - en: We're one player short, can you join us?
+        - en: We're one player short. Can you join us?
           zh: 我们还差一个人，你能来吗？
           vi: Bọn mình thiếu một người, cậu vào chơi cùng nhé?
   relations:
@@ -104,13 +104,13 @@
         vi: Nói về người, cây hay tòa nhà có khoảng cách lớn từ chân lên đỉnh.
       equivalents: {zh: [高], vi: [cao]}
       examples:
-        - en: You're tall, could you reach that jar for me?
+        - en: You're tall. Could you reach that jar for me?
           zh: 你个子高，能帮我拿一下那个罐子吗？
           vi: Cháu cao, lấy giúp bác cái lọ kia được không?
     - sense_key: measured_height
       pos: adjective
       definitions:
-        en: Is used with a number or "how" to give or ask about height.
+        en: Used with a number or "how" to give or ask about height.
         zh: 用来说明或询问身高、高度。
         vi: Dùng để nói hoặc hỏi về chiều cao.
       equivalents: {zh: [高], vi: [cao]}
@@ -156,9 +156,9 @@
         vi: Nói về âm thanh ở quãng trên, như giọng trẻ con.
       equivalents: {zh: [高, 尖], vi: [cao]}
       examples:
-        - en: I can never hit the high notes in this song.
-          zh: 这首歌的高音我总是唱不上去。
-          vi: Tôi chẳng bao giờ lên nổi mấy nốt cao trong bài này.
+        - en: Dogs can hear sounds that are too high for us.
+          zh: 有些声音太高，人听不见，狗却能听见。
+          vi: Chó nghe được những âm quá cao đối với tai người.
     - sense_key: to_great_height
       pos: adverb
       definitions:
@@ -186,7 +186,7 @@
         vi: Ở gần mặt đất.
       equivalents: {zh: [低, 矮], vi: [thấp]}
       examples:
-        - en: We ate on cushions at a low table.
+        - en: We sat on cushions and ate at a low table.
           zh: 我们坐在垫子上，围着矮桌吃饭。
           vi: Chúng tôi ngồi trên đệm, ăn bên một chiếc bàn thấp.
     - sense_key: small_amount
@@ -208,8 +208,8 @@
         vi: Nói về âm thanh khẽ hoặc ở quãng dưới.
       equivalents: {zh: [低, 低沉], vi: [nhỏ, trầm]}
       examples:
-        - en: Keep the volume low, Dad's napping.
-          zh: 音量开低一点儿，爸爸在午睡。
+        - en: Keep the volume low. Dad's napping.
+          zh: 音量调低一点儿，爸爸在午睡。
           vi: Để tiếng nhỏ thôi, bố đang ngủ trưa.
   relations:
     collocation: [low battery, in a low voice]
@@ -256,7 +256,7 @@
         vi: Có trọng lượng lớn, khó nhấc lên.
       equivalents: {zh: [重, 沉], vi: [nặng]}
       examples:
-        - en: This bag is so heavy, did you pack bricks?
+        - en: This bag is so heavy! Did you pack bricks?
           zh: 这个包怎么这么重，你装砖头了吗？
           vi: Túi nặng thế, em nhét gạch vào à?
     - sense_key: intense
@@ -289,6 +289,17 @@
         - en: The sofa is wider than the door.
           zh: 沙发比门还宽。
           vi: Cái ghế sofa rộng hơn cả cửa.
+    - sense_key: measured_width
+      pos: adjective
+      definitions:
+        en: Used with a number or "how" to give or ask about the distance from side to side.
+        zh: 用来说明或询问左右两边之间的距离。
+        vi: Dùng để nói hoặc hỏi về bề ngang.
+      equivalents: {zh: [宽], vi: [rộng]}
+      examples:
+        - en: How wide is the gap between the stove and the wall?
+          zh: 灶台和墙之间的空隙有多宽？
+          vi: Khe hở giữa bếp và tường rộng bao nhiêu?
     - sense_key: varied
       pos: adjective
       definitions:
@@ -299,7 +310,7 @@
       examples:
         - en: The school offers a wide choice of clubs.
           zh: 学校有多种多样的社团可供选择。
-          vi: Trường có các câu lạc bộ rất đa dạng để lựa chọn.
+          vi: Các câu lạc bộ của trường rất đa dạng, tha hồ lựa chọn.
     - sense_key: fully
       pos: adverb
       definitions:
@@ -326,9 +337,20 @@
         vi: Có khoảng cách lớn từ bề mặt xuống đáy hoặc vào bên trong.
       equivalents: {zh: [深], vi: [sâu]}
       examples:
-        - en: Stay near me, the pool gets deep here.
+        - en: Stay near me. The pool gets deep here.
           zh: 别离我太远，泳池这边水深。
           vi: Ở gần bố nhé, chỗ này bể sâu đấy.
+    - sense_key: measured_depth
+      pos: adjective
+      definitions:
+        en: Used with a number or "how" to give or ask about the distance from the surface to the bottom.
+        zh: 用来说明或询问从表面到底部的距离。
+        vi: Dùng để nói hoặc hỏi về khoảng cách từ bề mặt xuống đáy.
+      equivalents: {zh: [深], vi: [sâu]}
+      examples:
+        - en: Dig a hole about half a meter deep.
+          zh: 挖一个半米左右深的坑。
+          vi: Đào một cái hố sâu khoảng nửa mét.
     - sense_key: intense
       pos: adjective
       definitions:
@@ -339,7 +361,7 @@
       examples:
         - en: She has a deep respect for her teachers.
           zh: 她对老师们怀有深深的敬意。
-          vi: Cô ấy có lòng kính trọng sâu sắc với thầy cô.
+          vi: Cô ấy dành cho thầy cô lòng kính trọng sâu sắc.
     - sense_key: low_pitch
       pos: adjective
       definitions:
@@ -380,6 +402,17 @@
         - en: Only eight singers will go on to the next round.
           zh: 只有八名歌手能进入下一轮。
           vi: Chỉ tám ca sĩ được vào vòng tiếp theo.
+    - sense_key: surrounding
+      pos: preposition
+      definitions:
+        en: (British) On all sides of something, or in a circle with it in the middle.
+        zh: （英式）表示在某物四周，或以它为中心转圈。
+        vi: (Anh) Ở mọi phía của một vật, hoặc đi thành vòng lấy nó làm tâm.
+      equivalents: {zh: [围绕, 绕], vi: [quanh, vòng quanh]}
+      examples:
+        - en: Shall we walk round the lake?
+          zh: 我们绕着湖走一圈好吗？
+          vi: Mình đi dạo quanh hồ nhé?
   relations:
     collocation: [round trip]
     related: [ball, around]
@@ -395,7 +428,7 @@
         vi: Đã chứa hết mức, không còn chỗ trống.
       equivalents: {zh: [满], vi: [đầy]}
       examples:
-        - en: The elevator's full, let's wait for the next one.
+        - en: The elevator's full. Let's wait for the next one.
           zh: 电梯满了，我们等下一趟吧。
           vi: Thang máy đầy rồi, mình đợi lượt sau đi.
     - sense_key: satisfied
@@ -447,9 +480,9 @@
         vi: Lấy hết mọi thứ ra khỏi một vật chứa.
       equivalents: {zh: [倒空, 清空], vi: [đổ hết, lấy hết ra]}
       examples:
-        - en: Empty your pockets before I wash those jeans.
-          zh: 先把口袋掏空，我再洗那条牛仔裤。
-          vi: Lấy hết đồ trong túi ra rồi mẹ mới giặt cái quần jean đó.
+        - en: The janitor empties the trash cans every evening.
+          zh: 保洁员每天傍晚把垃圾桶倒空。
+          vi: Tối nào bác lao công cũng đổ hết các thùng rác.
   relations:
     collocation: [on an empty stomach]
     antonym: [full, fill]
@@ -499,7 +532,7 @@
         - en: Tones are very important in Vietnamese.
           zh: 声调在越南语里非常重要。
           vi: Thanh điệu rất quan trọng trong tiếng Việt.
-        - en: Put down your phone, this is important.
+        - en: Put down your phone. This is important.
           zh: 把手机放下，这件事很重要。
           vi: Bỏ điện thoại xuống đi, chuyện này quan trọng đấy.
     - sense_key: influential
@@ -609,8 +642,8 @@
         vi: Tồn tại trên thực tế chứ không chỉ trong tưởng tượng.
       equivalents: {zh: [真实], vi: [có thật]}
       examples:
-        - en: Go back to sleep, monsters aren't real.
-          zh: 接着睡吧，世界上没有真的怪物。
+        - en: Go back to sleep. Monsters aren't real.
+          zh: 接着睡吧，怪物都不是真的。
           vi: Ngủ tiếp đi con, quái vật không có thật đâu.
     - sense_key: emphatic
       pos: adjective
@@ -642,7 +675,7 @@
       examples:
         - en: Oh no, we're wearing the same dress!
           zh: 哎呀，我们穿了一样的裙子！
-          vi: Ôi không, hai đứa mình mặc váy giống hệt nhau!
+          vi: Thôi chết, hai đứa mình mặc váy giống hệt nhau!
         - en: These two words have the same pronunciation.
           zh: 这两个词的发音相同。
           vi: Hai từ này phát âm giống nhau.
@@ -665,7 +698,7 @@
         vi: Thứ y như thứ vừa được nhắc tới.
       equivalents: {zh: [一样的], vi: [như vậy, giống thế]}
       examples:
-        - en: That looks good, I'll have the same.
+        - en: That looks good. I'll have the same.
           zh: 那个看着不错，我也要一样的。
           vi: Món đó trông ngon đấy, cho tôi một phần giống thế.
   relations:
@@ -688,7 +721,7 @@
           zh: 你刮了胡子看起来不一样了。
           vi: Cạo râu đi trông anh khác hẳn.
         - en: Let's take a different road this time.
-          zh: 这次我们走一条不同的路吧。
+          zh: 这次我们换条不一样的路走吧。
           vi: Lần này mình đi đường khác đi.
     - sense_key: various
       pos: adjective
@@ -769,7 +802,7 @@
         vi: Với âm lượng lớn.
       equivalents: {zh: [大声], vi: [to, lớn tiếng]}
       examples:
-        - en: Sing louder, the back row can't hear you!
+        - en: Sing louder! The back row can't hear you!
           zh: 唱大声点儿，后排听不见！
           vi: Hát to lên, hàng ghế sau không nghe thấy!
   relations:
@@ -858,7 +891,7 @@
         vi: Nói về màu sắc mạnh, dễ gây chú ý.
       equivalents: {zh: [鲜艳], vi: [tươi, rực rỡ]}
       examples:
-        - en: You can't miss our house, it's bright yellow.
+        - en: You can't miss our house. It's bright yellow.
           zh: 我们家是鲜黄色的，你一眼就能看到。
           vi: Nhà mình sơn màu vàng tươi, bạn nhìn là thấy ngay.
     - sense_key: intelligent
@@ -1039,7 +1072,7 @@
       examples:
         - en: This watch is special because it was my father's.
           zh: 这块表很特别，因为是我父亲留下的。
-          vi: Chiếc đồng hồ này đặc biệt vì nó từng là của bố tôi.
+          vi: Chiếc đồng hồ này đặc biệt vì là của bố tôi để lại.
     - sense_key: for_one_purpose
       pos: adjective
       definitions:
@@ -1109,7 +1142,7 @@
       equivalents: {zh: [可能], vi: [có khả năng]}
       examples:
         - en: Stress is one possible cause of your headaches.
-          zh: 压力是你头疼的一个可能的原因。
+          zh: 压力可能是你头疼的原因之一。
           vi: Căng thẳng có khả năng là một nguyên nhân khiến anh đau đầu.
   relations:
     collocation: [as soon as possible]
@@ -1265,7 +1298,7 @@
       examples:
         - en: I think best when I'm walking.
           zh: 我走路的时候思路最清楚。
-          vi: Tôi suy nghĩ tốt nhất là lúc đang đi bộ.
+          vi: Đầu óc tôi sáng suốt nhất là lúc đang đi bộ.
     - sense_key: greatest_effort
       pos: noun
       definitions:
@@ -1439,7 +1472,7 @@
         vi: Ở dạng số nhiều, chỉ quần áo và vật dụng của một người.
       equivalents: {zh: [东西, 物品], vi: [đồ đạc]}
       examples:
-        - en: Pack your things, the taxi's almost here.
+        - en: Pack your things. The taxi's almost here.
           zh: 收拾好你的东西，出租车快到了。
           vi: Thu dọn đồ đạc đi, taxi sắp tới rồi.
     - sense_key: situation
@@ -1471,6 +1504,17 @@
         - en: The crispy rice at the bottom is my favorite part.
           zh: 锅底的锅巴是我最爱吃的部分。
           vi: Lớp cơm cháy dưới đáy là phần tôi thích nhất.
+    - sense_key: region
+      pos: noun
+      definitions:
+        en: An area of a town, a country or the world.
+        zh: 城镇、国家或世界上的某一片地方。
+        vi: Một khu vực của thành phố, đất nước hay thế giới.
+      equivalents: {zh: [地方, 地区], vi: [vùng, miền]}
+      examples:
+        - en: Which part of Canada are you from?
+          zh: 你来自加拿大的哪个地方？
+          vi: Anh đến từ vùng nào của Canada?
     - sense_key: component
       pos: noun
       definitions:
@@ -1568,7 +1612,7 @@
         vi: Điểm số hay thông tin nhận được sau kỳ thi, trận đấu, xét nghiệm hoặc tìm kiếm.
       equivalents: {zh: [成绩, 结果], vi: [kết quả]}
       examples:
-        - en: Don't tell me the result, I'm watching the game tonight.
+        - en: Don't tell me the result. I'm watching the game tonight.
           zh: 别告诉我结果，我今晚要看这场比赛。
           vi: Đừng nói kết quả nhé, tối nay tôi mới xem trận đó.
   relations:
@@ -1606,7 +1650,7 @@
       examples:
         - en: We only have five minutes, so get to the point.
           zh: 我们只有五分钟，说重点吧。
-          vi: Mình chỉ có năm phút thôi, vào ý chính đi.
+          vi: Mình chỉ có năm phút thôi, nói thẳng vào ý chính đi.
     - sense_key: purpose
       pos: noun
       definitions:
@@ -1617,7 +1661,7 @@
       examples:
         - en: What's the point of a pool if nobody swims?
           zh: 没人游泳，要泳池有什么意义？
-          vi: Chẳng ai bơi thì có bể bơi ích gì?
+          vi: Chẳng ai bơi thì bể bơi có ích gì?
     - sense_key: indicate
       pos: verb
       definitions:
@@ -1627,7 +1671,7 @@
       equivalents: {zh: [指], vi: [chỉ, trỏ]}
       examples:
         - en: I couldn't read the menu, so I just pointed.
-          zh: 我看不懂菜单，就只好用手指。
+          zh: 我看不懂菜单，就只好指给他们看。
           vi: Tôi không đọc được thực đơn nên cứ thế chỉ tay.
     - sense_key: score_unit
       pos: noun
@@ -1662,6 +1706,17 @@
         - en: The baby weighed three point four kilograms.
           zh: 宝宝重三点四公斤。
           vi: Em bé nặng ba phẩy tư ki lô gam.
+    - sense_key: sharp_end
+      pos: noun
+      definitions:
+        en: The thin, sharp end of something.
+        zh: 物体细小锐利的一端。
+        vi: Phần cuối nhỏ và sắc của một vật.
+      equivalents: {zh: [尖, 尖端], vi: [mũi, đầu nhọn]}
+      examples:
+        - en: Make a small hole with the point of a knife.
+          zh: 用刀尖扎一个小孔。
+          vi: Dùng mũi dao chọc một lỗ nhỏ.
   relations:
     collocation: [point of view, weak point]
     related: [idea, reason, finger]
@@ -1679,7 +1734,7 @@
       examples:
         - en: Fold the paper along the dotted line.
           zh: 沿着虚线把纸折起来。
-          vi: Gấp tờ giấy theo đường chấm.
+          vi: Gấp tờ giấy theo đường nét đứt.
     - sense_key: queue
       pos: noun
       definitions:
@@ -1750,7 +1805,7 @@
         vi: Điều đang gây rắc rối hoặc lo lắng.
       equivalents: {zh: [问题, 毛病], vi: [chuyện, vấn đề]}
       examples:
-        - en: What's the matter, why aren't you eating?
+        - en: What's the matter? Why aren't you eating?
           zh: 怎么了，你为什么不吃？
           vi: Có chuyện gì thế, sao con không ăn?
     - sense_key: subject
@@ -1799,6 +1854,17 @@
         - en: How long will the power be out?
           zh: 要停电多久？
           vi: Sẽ mất điện bao lâu vậy?
+    - sense_key: length_question
+      pos: phrase
+      definitions:
+        en: Asks about the distance from one end of something to the other.
+        zh: 用来询问物体从一端到另一端的距离。
+        vi: Dùng để hỏi khoảng cách từ đầu này đến đầu kia của một vật.
+      equivalents: {zh: [多长], vi: [dài bao nhiêu]}
+      examples:
+        - en: How long do you want the curtains to be?
+          zh: 窗帘您想做多长？
+          vi: Chị muốn may rèm dài bao nhiêu ạ?
   relations:
     related: [how, long]
 - headword: short break
@@ -1849,11 +1915,11 @@
       examples:
         - en: Customers will pay more for high quality.
           zh: 顾客愿意为高质量多花钱。
-          vi: Khách hàng sẵn sàng trả thêm để có chất lượng cao.
+          vi: Khách hàng sẵn sàng trả thêm tiền cho hàng chất lượng cao.
   relations:
     related: [high, good]
 - headword: low battery
-  reading: loʊ ˈbætɚi
+  reading: loʊ ˈbætəri
   frequency_level: 4
   senses:
     - sense_key: little_charge
@@ -2187,9 +2253,9 @@
         vi: Không giống nhau ở bất cứ điểm nào.
       equivalents: {zh: [完全不同], vi: [khác hẳn, hoàn toàn khác]}
       examples:
-        - en: Change the tone and you get a completely different word.
-          zh: 声调一变，就成了一个完全不同的词。
-          vi: Đổi thanh điệu là thành một từ khác hẳn.
+        - en: The town looks completely different in the snow.
+          zh: 一下雪，小镇看起来就完全不同了。
+          vi: Có tuyết phủ, thị trấn trông khác hẳn.
   relations:
     related: [different]
 - headword: something different
@@ -2318,12 +2384,12 @@
     - sense_key: sympathy
       pos: phrase
       definitions:
-        en: Is said of a person or an animal that you feel sorry for.
+        en: Said of a person or an animal that you feel sorry for.
         zh: 对让人同情的人或动物的称呼。
         vi: Cách gọi một người hay con vật mà mình thấy thương.
       equivalents: {zh: [小可怜, 真可怜], vi: [tội nghiệp]}
       examples:
-        - en: Bring the kitten inside, the poor thing is shaking.
+        - en: Bring the kitten inside. The poor thing is shaking.
           zh: 把小猫抱进来吧，这个小可怜在发抖呢。
           vi: Mang con mèo con vào đi, tội nghiệp nó đang run kìa.
   relations:
@@ -2405,7 +2471,7 @@
       definitions:
         en: At the earliest time that you can manage.
         zh: 在能做到的最早的时间。
-        vi: Vào lúc gần nhất mà mình có thể thu xếp.
+        vi: Vào lúc sớm nhất mà mình có thể thu xếp.
       equivalents: {zh: [尽快], vi: [càng sớm càng tốt]}
       examples:
         - en: That tooth should come out as soon as possible.
@@ -2490,12 +2556,12 @@
       definitions:
         en: Gives strong advice and suggests trouble if it is not followed.
         zh: 表示强烈的建议，暗示不照做会有麻烦。
-        vi: Dùng để khuyên mạnh, ngụ ý không làm theo sẽ gặp rắc rối.
-      equivalents: {zh: [最好], vi: [tốt hơn là, nên]}
+        vi: Dùng để khuyên một cách dứt khoát, ngụ ý không làm theo sẽ gặp rắc rối.
+      equivalents: {zh: [最好], vi: [tốt nhất là, nên]}
       examples:
         - en: You had better tell Mom before she sees the window.
           zh: 你最好在妈妈看到窗户之前告诉她。
-          vi: Tốt hơn là em nói với mẹ trước khi mẹ thấy cái cửa sổ.
+          vi: Tốt nhất là em nên nói với mẹ trước khi mẹ thấy cái cửa sổ.
   relations:
     related: [better, should]
 - headword: best wishes
@@ -2505,7 +2571,7 @@
     - sense_key: goodwill
       pos: phrase
       definitions:
-        en: Friendly words that hope someone will be happy, often used to end a letter.
+        en: Friendly words wishing someone happiness, often used to end a letter.
         zh: 希望对方幸福的友好话语，常用在信的结尾。
         vi: Lời thân ái mong ai đó hạnh phúc, thường dùng ở cuối thư.
       equivalents: {zh: [美好的祝愿, 祝好], vi: [lời chúc tốt đẹp nhất]}

@@ -475,9 +475,9 @@
         en: To speak or write back in response to a question, call or message.
       equivalents: {zh: [回答, 回复], en: [answer, reply]}
       examples:
-        - vi: Em cứ nghĩ kỹ rồi hãy trả lời.
-          zh: 你想好了再回答。
-          en: Think it over before you answer.
+        - vi: Em trả lời bằng tiếng Anh có được không ạ?
+          zh: 我可以用英语回答吗？
+          en: May I answer in English?
         - vi: Tôi gửi thư cả tuần rồi mà họ chưa trả lời.
           zh: 信发出去一个星期了，他们还没回复。
           en: I wrote a week ago and they still haven't replied.

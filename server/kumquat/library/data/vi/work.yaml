@@ -1489,9 +1489,9 @@
         en: Someone you used to work with.
       equivalents: {zh: [老同事, 前同事], en: [former colleague]}
       examples:
-        - vi: Chỗ làm này do một đồng nghiệp cũ giới thiệu cho tôi.
-          zh: 这份工作是一位老同事介绍给我的。
-          en: A former colleague referred me for this job.
+        - vi: Về hưu rồi, mẹ vẫn hay đi chơi với đồng nghiệp cũ.
+          zh: 退休以后，妈妈还常跟老同事出去玩。
+          en: Mom is retired but still often goes out with her former colleagues.
   relations:
     related: [đồng nghiệp, cũ]
 - headword: tổng giám đốc
@@ -2028,9 +2028,9 @@
         en: Used to give the name of a person or thing.
       equivalents: {zh: [叫作, 叫], en: [be called]}
       examples:
-        - vi: Quả có gai này tiếng Việt gọi là gì?
-          zh: 这种带刺的水果越南语叫什么？
-          en: What is this spiky fruit called in Vietnamese?
+        - vi: Em gái của mẹ thì gọi là dì.
+          zh: 妈妈的妹妹叫作姨。
+          en: Your mother's younger sister is called your aunt.
   relations:
     related: [gọi, là]
 - headword: lên mạng

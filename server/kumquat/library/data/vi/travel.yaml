@@ -665,9 +665,9 @@
         en: Follows an adjective to show a change toward more or better.
       equivalents: {zh: [起来], en: [more]}
       examples:
-        - vi: Cắt tóc ngắn trông chị trẻ ra đấy.
-          zh: 剪了短发，你显得更年轻了。
-          en: You look younger with your hair cut short.
+        - vi: Về quê có một tháng mà thằng bé béo ra.
+          zh: 才回老家一个月，这孩子就胖起来了。
+          en: After just a month in the country, the boy has gotten chubbier.
   relations:
     collocation: [ra ngoài, lối ra, ra sân bay]
     antonym: [vào]
@@ -707,9 +707,9 @@
         en: Follows a verb to show what the action goes into or at.
       equivalents: {zh: [进, 到], en: [into, at]}
       examples:
-        - vi: Bụi bay vào mắt tôi rồi.
-          zh: 灰尘吹进我眼睛里了。
-          en: Some dust blew into my eye.
+        - vi: Rót nước vào bình này giúp mẹ.
+          zh: 帮妈妈把水倒进这个壶里。
+          en: Pour the water into this jug for me.
     - sense_key: join
       pos: verb
       definitions:
@@ -846,9 +846,9 @@
         en: To reach a lower level or rank.
       equivalents: {zh: [降, 下降], en: [drop, fall]}
       examples:
-        - vi: Đêm nay ở Sa Pa nhiệt độ có thể xuống dưới không độ.
-          zh: 今晚沙坝的气温可能降到零度以下。
-          en: The temperature in Sa Pa may drop below zero tonight.
+        - vi: Uống thuốc xong, huyết áp của bà đã xuống.
+          zh: 吃了药，奶奶的血压降下来了。
+          en: Grandma's blood pressure dropped after she took her medicine.
     - sense_key: downward
       pos: adverb
       definitions:
@@ -1361,9 +1361,9 @@
         en: At a great distance in space or time.
       equivalents: {zh: [远], en: [far, distant]}
       examples:
-        - vi: Từ đây ra bến phà có xa không bác?
-          zh: 大叔，从这儿到渡口远吗？
-          en: Is it far from here to the ferry?
+        - vi: Bến phà còn xa lắm, đi bộ không nổi đâu.
+          zh: 渡口还远着呢，走路可走不到。
+          en: The ferry is still much too far to walk to.
         - vi: Ngồi xa màn hình ra một chút, con.
           zh: 孩子，坐得离屏幕远一点儿。
           en: Sit a little farther from the screen, dear.
@@ -1483,9 +1483,9 @@
         en: To operate a car or motorbike on the road.
       equivalents: {zh: [开车], en: [drive]}
       examples:
-        - vi: Vừa lái xe vừa nhắn tin rất nguy hiểm.
-          zh: 一边开车一边发消息很危险。
-          en: Texting while driving is very dangerous.
+        - vi: Tôi không uống đâu, lát còn phải lái xe.
+          zh: 我不喝了，一会儿还得开车。
+          en: No drinks for me; I have to drive later.
     - sense_key: driver
       pos: phrase
       definitions:

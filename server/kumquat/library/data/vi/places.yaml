@@ -223,9 +223,9 @@
         en: Within the space that something encloses.
       equivalents: {zh: [里, 里面], en: [in, inside]}
       examples:
-        - vi: Trong tủ lạnh chỉ còn hai quả trứng.
-          zh: 冰箱里只剩两个鸡蛋了。
-          en: There are only two eggs left in the fridge.
+        - vi: Cục tẩy của con ở trong ngăn kéo ấy.
+          zh: 你的橡皮在抽屉里呢。
+          en: Your eraser is in the drawer.
         - vi: Anh cứ ngồi trong xe đợi, em ra ngay.
           zh: 你坐在车里等着，我马上出来。
           en: Just wait in the car. I'll be right out.

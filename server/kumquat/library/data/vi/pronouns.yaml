@@ -37,6 +37,17 @@
         - vi: Cô ấy rất yêu công việc của mình.
           zh: 她很热爱自己的工作。
           en: She really loves her job.
+    - sense_key: friendly_you
+      pos: pronoun
+      definitions:
+        vi: Từ vợ chồng gọi nhau âu yếm, cũng dùng để gọi khách hoặc bên kia một cách thân thiện.
+        zh: 夫妻间亲昵的称呼，也用来亲切地称呼顾客或对方。
+        en: An affectionate way to address a spouse, also used as a friendly way to address a customer or a business.
+      equivalents: {zh: [你, 你们], en: [you, your]}
+      examples:
+        - vi: Dạ, mình dùng tại đây hay mang về ạ?
+          zh: 请问您在这儿吃还是带走？
+          en: Will you be eating here or taking it to go?
     - sense_key: body
       pos: noun
       definitions:
@@ -65,6 +76,17 @@
         - vi: Đủ người rồi, ta bắt đầu thôi.
           zh: 人齐了，咱们开始吧。
           en: Everyone's here, so let's begin.
+    - sense_key: lofty_first_person
+      pos: pronoun
+      definitions:
+        vi: Từ tự xưng của người bề trên, thường gặp trong truyện và thơ.
+        zh: 地位高的人的自称，多见于故事和诗歌。
+        en: Used for yourself when speaking from a high position, mostly in stories and poems.
+      equivalents: {zh: [我], en: [I, me]}
+      examples:
+        - vi: "Ông Bụt bảo cô bé: “Đừng khóc, ta sẽ giúp con.”"
+          zh: 神仙对小姑娘说：“别哭，我会帮你的。”
+          en: The good spirit told the girl, “Don't cry. I will help you.”
     - sense_key: distant_third_person
       pos: determiner
       definitions:
@@ -107,9 +129,9 @@
         en: A friendly way to address someone of your age, mostly in the north.
       equivalents: {zh: [你], en: [you]}
       examples:
-        - vi: Cậu mới cắt tóc đấy à?
-          zh: 你刚剪了头发吗？
-          en: Did you just get a haircut?
+        - vi: Cậu ngồi đây với tớ cho vui.
+          zh: 你坐这儿陪陪我吧。
+          en: Come and sit here to keep me company.
     - sense_key: maternal_uncle
       pos: noun
       classifier: người
@@ -249,6 +271,17 @@
         - vi: Ngày giỗ cụ, cả họ đều về.
           zh: 曾祖父忌日那天，整个家族都回来了。
           en: The whole extended family comes home for our great-grandfather's memorial day.
+    - sense_key: related_as_cousin
+      pos: adjective
+      definitions:
+        vi: Đặt sau “anh”, “chị”, “em” để chỉ người cùng dòng tộc nhưng không cùng cha mẹ.
+        zh: 用在“anh”“chị”“em”后，表示是亲戚而非同父母所生。
+        en: After “anh”, “chị” or “em”, marks a cousin rather than a sibling.
+      equivalents: {zh: [堂, 表], en: [cousin]}
+      examples:
+        - vi: Nam là anh họ tôi, con bác cả.
+          zh: 阿南是我堂哥，是大伯的儿子。
+          en: Nam is my cousin, my eldest uncle's son.
   relations:
     related: [người ta, nó, tên]
 - headword: chúng tôi
@@ -301,9 +334,9 @@
         en: Addresses a group of people of your age or younger.
       equivalents: {zh: [你们, 大家], en: [you, you all]}
       examples:
-        - vi: Các bạn ngồi phía sau có nhìn rõ không?
-          zh: 坐在后面的各位看得清吗？
-          en: Can you all see clearly at the back?
+        - vi: Các bạn sang Việt Nam lâu chưa?
+          zh: 你们来越南很久了吗？
+          en: Have you all been in Vietnam long?
   relations:
     related: [bạn, các, mọi người]
 - headword: anh ấy
@@ -312,7 +345,7 @@
     - sense_key: he
       pos: pronoun
       definitions:
-        vi: Từ chỉ người nam còn trẻ hoặc hơn mình ít tuổi đang được nhắc đến.
+        vi: Từ chỉ người nam còn trẻ hoặc hơn mình vài tuổi đang được nhắc đến.
         zh: 指所谈到的年轻或比自己稍大的男性。
         en: Refers to a man who is young or a little older than you.
       equivalents: {zh: [他], en: [he, him]}
@@ -320,7 +353,7 @@
         - vi: Anh ấy đang họp, lát chị gọi lại nhé.
           zh: 他在开会，您过一会儿再打吧。
           en: He's in a meeting; please call back later.
-        - vi: Tôi quen anh ấy trong một chuyến tàu.
+        - vi: Tôi quen anh ấy trên một chuyến tàu.
           zh: 我是在一趟火车上认识他的。
           en: I met him on a train.
   relations:
@@ -331,7 +364,7 @@
     - sense_key: she
       pos: pronoun
       definitions:
-        vi: Từ chỉ người nữ hơn mình ít tuổi đang được nhắc đến.
+        vi: Từ chỉ người nữ hơn mình vài tuổi đang được nhắc đến.
         zh: 指所谈到的比自己稍大的女性。
         en: Refers to a woman a little older than you.
       equivalents: {zh: [她], en: [she, her]}
@@ -403,9 +436,9 @@
         en: All the people present or being talked about.
       equivalents: {zh: [大家], en: [everyone, everybody]}
       examples:
-        - vi: Mọi người nhìn vào máy ảnh nào!
-          zh: 大家看镜头！
-          en: Everyone look at the camera!
+        - vi: Mọi người lên xe đủ chưa?
+          zh: 大家都上车了吗？
+          en: Is everyone on the bus?
         - vi: Cho tôi gửi lời hỏi thăm mọi người ở nhà.
           zh: 替我向家里人问好。
           en: Say hello to everybody at home for me.
@@ -514,6 +547,17 @@
         - vi: Này, dây giày cậu tuột kìa!
           zh: 哎，你的鞋带开了！
           en: Hey, your shoelace is undone!
+    - sense_key: presenting
+      pos: particle
+      definitions:
+        vi: Từ đặt cuối câu để người nghe chú ý đến thứ mình đang đưa hay chỉ.
+        zh: 用在句末，让对方注意自己递出或指着的东西。
+        en: Ends a sentence to draw attention to what you are offering or showing.
+      equivalents: {zh: [喏], en: [here, look]}
+      examples:
+        - vi: Trà của bố đây này.
+          zh: 喏，爸，您的茶。
+          en: Here's your tea, Dad.
   relations:
     collocation: [thế này]
     antonym: [kia, đó]
@@ -586,6 +630,17 @@
         - vi: Đây mới có một chiếc tất, chiếc kia đâu?
           zh: 这儿只有一只袜子，另一只呢？
           en: There's only one sock here; where's the other?
+    - sense_key: two_away
+      pos: determiner
+      definitions:
+        vi: Từ đặt sau “ngày”, “hôm”, “năm” để chỉ lúc cách hiện tại hai ngày hoặc hai năm.
+        zh: 用在“ngày”“hôm”“năm”后，指与现在相隔两天或两年的时间。
+        en: After “ngày”, “hôm” or “năm”, points to a time two days or two years from the present.
+      equivalents: {zh: [前, 后], en: [before last, after next]}
+      examples:
+        - vi: Nhà này xây từ năm kia, năm ngoái mới có người ở.
+          zh: 这房子是前年盖的，去年才有人住。
+          en: This house was built the year before last, but nobody moved in until last year.
   relations:
     collocation: [đằng kia, hôm kia]
     antonym: [này]
@@ -633,7 +688,7 @@
           zh: 从这儿到机场远吗？
           en: Is it far from here to the airport?
         - vi: Vào đây trú mưa đi cháu!
-          zh: 孩子，进来这儿躲躲雨吧！
+          zh: 孩子，到这儿来躲躲雨吧！
           en: Come in here out of the rain, dear!
     - sense_key: this
       pos: pronoun
@@ -667,9 +722,9 @@
     - sense_key: emphasis
       pos: particle
       definitions:
-        vi: Từ đặt cuối câu để nhấn mạnh lời báo, lời nhắc hoặc làm câu hỏi thân mật hơn.
-        zh: 用在句末，加强告知、提醒的语气，或使问句更亲切。
-        en: Ends a sentence to stress news or a warning, or to make a question friendlier.
+        vi: Từ đặt cuối câu để nhấn mạnh lời báo, lời nhắc hoặc làm câu hỏi thân mật hơn, hay dùng ở miền Bắc.
+        zh: 用在句末，加强告知、提醒的语气，或使问句更亲切，多用于北方。
+        en: Ends a sentence to stress news or a warning, or to make a question friendlier, mostly in the north.
       equivalents: {zh: [呢, 啊], en: [you know]}
       examples:
         - vi: Cẩn thận, sàn trơn đấy!
@@ -731,9 +786,9 @@
         en: Asks about a thing or action, usually after a verb or noun.
       equivalents: {zh: [什么], en: [what]}
       examples:
-        - vi: Trong hộp có gì thế?
-          zh: 盒子里有什么？
-          en: What's in the box?
+        - vi: Sinh nhật này con thích quà gì?
+          zh: 这次过生日你想要什么礼物？
+          en: What present would you like for your birthday?
         - vi: Bố bạn làm nghề gì?
           zh: 你爸爸做什么工作？
           en: What does your father do for a living?
@@ -849,9 +904,9 @@
         - vi: Sao anh không nghe máy?
           zh: 你怎么不接电话？
           en: Why didn't you answer the phone?
-        - vi: Sao hôm nay đường vắng thế nhỉ?
-          zh: 今天路上怎么这么空？
-          en: How come the streets are so empty today?
+        - vi: Sao cậu biết tớ ở đây?
+          zh: 你怎么知道我在这儿？
+          en: How come you knew I was here?
     - sense_key: how
       pos: pronoun
       definitions:
@@ -863,6 +918,17 @@
         - vi: Buổi phỏng vấn sao rồi?
           zh: 面试怎么样了？
           en: How did the interview go?
+    - sense_key: be_wrong
+      pos: pronoun
+      definitions:
+        vi: Từ chỉ chuyện không ổn, dùng khi hỏi thăm hoặc trấn an.
+        zh: 指不好的情况，用于关切的询问或安慰。
+        en: Stands for something being wrong, when checking on or reassuring someone.
+      equivalents: {zh: [有事, 要紧], en: [matter, wrong]}
+      examples:
+        - vi: Cháu ngã có sao không?
+          zh: 你摔了一跤，要不要紧？
+          en: Are you all right after that fall?
     - sense_key: star
       pos: noun
       classifier: ngôi
@@ -937,7 +1003,7 @@
       examples:
         - vi: Ôi, dưới hồ có bao nhiêu là cá!
           zh: 哇，湖里有好多鱼！
-          en: Wow, there are so many fish in the pond!
+          en: Wow, there are so many fish in the lake!
   relations:
     synonym: [mấy]
     related: [bao lâu]
@@ -969,6 +1035,28 @@
         - vi: Bà gửi cho cháu mấy quả bưởi đây.
           zh: 奶奶给你捎来了几个柚子。
           en: Here are a few pomelos that Grandma sent you.
+    - sense_key: informal_plural
+      pos: determiner
+      definitions:
+        vi: Từ khẩu ngữ đặt trước danh từ để chỉ số nhiều, hay dùng ở miền Nam.
+        zh: 口语中用在名词前表示复数，多用于南方。
+        en: Makes a noun plural in casual speech, mostly in the south.
+      equivalents: {zh: [们, 些], en: [the, those]}
+      examples:
+        - vi: Mấy đứa ơi, vô ăn cơm!
+          zh: 孩子们，进来吃饭啦！
+          en: Kids, come in and eat!
+    - sense_key: not_much
+      pos: adverb
+      definitions:
+        vi: Từ đi với phủ định để chỉ mức độ không đáng kể.
+        zh: 与否定词连用，表示程度不高。
+        en: Used with a negative to show a slight degree.
+      equivalents: {zh: [多少, 怎么], en: [much]}
+      examples:
+        - vi: Mười năm rồi mà chị không thay đổi mấy.
+          zh: 十年了，你没怎么变。
+          en: It's been ten years, and you haven't changed much.
   relations:
     collocation: [mấy tuổi]
     synonym: [bao nhiêu, vài]
@@ -1083,6 +1171,17 @@
         - vi: Hết phở rồi à? Vậy cho tôi tô bún.
           zh: 河粉卖完了？那给我一碗米线吧。
           en: You're out of pho? Then I'll have a bowl of rice vermicelli.
+    - sense_key: resignation
+      pos: particle
+      definitions:
+        vi: Từ đặt cuối câu để chấp nhận một việc vì không còn cách nào hơn.
+        zh: 用在句末，表示没有更好的办法，只得如此。
+        en: Ends a sentence to settle for something because there is nothing better.
+      equivalents: {zh: [只好, 吧], en: [then]}
+      examples:
+        - vi: Hết xe rồi, mình đi bộ vậy.
+          zh: 没车了，咱们只好走路了。
+          en: There are no more buses, so we'll just have to walk, then.
   relations:
     collocation: [như vậy, vì vậy]
     synonym: [thế]
@@ -1165,6 +1264,17 @@
         - vi: Những ngày ở Hội An thật khó quên.
           zh: 在会安的那些日子真让人难忘。
           en: Those days in Hoi An were unforgettable.
+    - sense_key: as_many_as
+      pos: particle
+      definitions:
+        vi: Từ đặt trước số lượng để nhấn mạnh rằng như thế là nhiều.
+        zh: 用在数量前，强调数量之多。
+        en: Goes before an amount to stress that it is a lot.
+      equivalents: {zh: [足足, 整整], en: [as many as, as much as]}
+      examples:
+        - vi: Tôi phải xếp hàng những hai tiếng.
+          zh: 我排了足足两个小时的队。
+          en: I had to stand in line for two whole hours.
   relations:
     related: [các, một số]
 - headword: mỗi
@@ -1181,9 +1291,9 @@
         - vi: Mỗi hành khách được mang một túi xách tay.
           zh: 每位乘客可以带一件手提行李。
           en: Each passenger may bring one carry-on bag.
-        - vi: Tôi đi bơi mỗi tuần hai lần.
-          zh: 我每周游两次泳。
-          en: I go swimming twice every week.
+        - vi: Mỗi lần về quê, tôi lại tăng hai cân.
+          zh: 每次回老家，我都会胖两公斤。
+          en: Every time I visit my hometown, I gain two kilos.
     - sense_key: only
       pos: adverb
       definitions:
@@ -1211,7 +1321,7 @@
       examples:
         - vi: Chúng tôi đã thử mọi cách mà cửa vẫn không mở.
           zh: 我们试了所有的办法，门还是打不开。
-          en: We tried every way, but the door still wouldn't open.
+          en: We tried everything, but the door still wouldn't open.
   relations:
     collocation: [mọi thứ, mọi người]
     related: [mỗi, tất cả]
@@ -1275,6 +1385,17 @@
         - vi: Em bé khóc cả đêm.
           zh: 宝宝哭了一整夜。
           en: The baby cried all night.
+    - sense_key: both_and
+      pos: particle
+      definitions:
+        vi: Từ đi với “và” hoặc “lẫn” để gộp hai bên, không trừ bên nào.
+        zh: 与“và”或“lẫn”连用，表示两者都包括在内。
+        en: With “và” or “lẫn”, includes each of two things.
+      equivalents: {zh: [都], en: [both]}
+      examples:
+        - vi: Cả bố lẫn mẹ tôi đều thuận tay trái.
+          zh: 我爸爸和妈妈都是左撇子。
+          en: Both my father and my mother are left-handed.
     - sense_key: even
       pos: particle
       definitions:
@@ -1294,15 +1415,15 @@
         en: Ends a negative sentence to make it absolute.
       equivalents: {zh: [根本, 都], en: [at all]}
       examples:
-        - vi: Họ nói nhanh quá, tôi không hiểu gì cả.
-          zh: 他们说得太快了，我什么都没听懂。
-          en: They spoke so fast that I understood nothing at all.
+        - vi: Tôi bấm chuông mãi mà chẳng thấy ai cả.
+          zh: 我按了半天门铃，一个人都没见着。
+          en: I kept ringing the bell, but there was nobody there at all.
     - sense_key: eldest
       pos: adjective
       definitions:
-        vi: Lớn nhất trong các anh chị em.
-        zh: 在兄弟姐妹中排行第一。
-        en: Born first among siblings.
+        vi: (Miền Bắc) Lớn nhất trong các anh chị em.
+        zh: （北方）在兄弟姐妹中排行第一。
+        en: (Northern) Born first among siblings.
       equivalents: {zh: [大, 长], en: [eldest]}
       examples:
         - vi: Là chị cả, Hoa phải lo cho các em.
@@ -1511,6 +1632,17 @@
         - vi: Không có gì, tôi cũng tiện đường mà.
           zh: 不客气，我正好顺路。
           en: You're welcome; it was on my way.
+    - sense_key: nothing
+      pos: phrase
+      definitions:
+        vi: Cụm từ cho biết không có vật nào hay chuyện nào cả.
+        zh: 表示没有任何东西或事情。
+        en: Says that there is no thing or matter at all.
+      equivalents: {zh: [没什么], en: [nothing]}
+      examples:
+        - vi: Tối nay trên ti vi không có gì hay.
+          zh: 今晚电视上没什么好看的。
+          en: There's nothing good on TV tonight.
   relations: {related: [không, có, gì]}
 - headword: đằng kia
   frequency_level: 3

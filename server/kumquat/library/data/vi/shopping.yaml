@@ -646,9 +646,9 @@
         en: A garment for the upper body.
       equivalents: {zh: [上衣, 衣服], en: [shirt, top]}
       examples:
-        - vi: Anh mặc áo trái rồi kìa!
-          zh: 你的上衣穿反了！
-          en: Your shirt is on inside out!
+        - vi: Áo anh dính tương ớt kìa!
+          zh: 你的上衣沾上辣椒酱了！
+          en: You've got chili sauce on your shirt!
         - vi: Cái áo này mới giặt một lần đã co lại.
           zh: 这件衣服才洗一次就缩水了。
           en: This top shrank after just one wash.
@@ -757,9 +757,9 @@
         en: Something worn on the head for shade or warmth, called “nón” in the South.
       equivalents: {zh: [帽子], en: [hat, cap]}
       examples:
-        - vi: Nắng thế này, con đội mũ vào rồi hãy ra sân.
-          zh: 太阳这么大，戴上帽子再去院子里。
-          en: It's so sunny; put on a hat before you go out in the yard.
+        - vi: Bà đan cho cháu một cái mũ len.
+          zh: 奶奶给孙子织了一顶毛线帽子。
+          en: Grandma knitted her grandson a wool hat.
   relations:
     collocation: [mũ bảo hiểm]
     related: [đội, đầu]
@@ -798,9 +798,9 @@
         en: Goes before verbs of addressing, greeting, inviting or wishing to show respect.
       equivalents: {zh: [敬], en: [respectfully]}
       examples:
-        - vi: Chúng cháu kính chúc ông bà mạnh khỏe.
-          zh: 我们敬祝爷爷奶奶身体健康。
-          en: We respectfully wish you good health, Grandma and Grandpa.
+        - vi: Kính mời quý khách lên máy bay.
+          zh: 敬请各位旅客登机。
+          en: We respectfully invite all passengers to board.
   relations:
     collocation: [đeo kính]
     related: [mắt, gương]
@@ -1095,9 +1095,9 @@
         en: Having the color of earth or chocolate.
       equivalents: {zh: [棕色, 褐色], en: [brown]}
       examples:
-        - vi: Bé có đôi mắt nâu giống hệt bố.
-          zh: 孩子有一双跟爸爸一模一样的棕色眼睛。
-          en: The baby has brown eyes just like her father's.
+        - vi: Em định nhuộm tóc nâu, chị thấy có hợp không?
+          zh: 我想把头发染成棕色，你觉得合适吗？
+          en: I'm thinking of dyeing my hair brown; would it suit me?
   relations:
     collocation: [màu nâu]
     related: [màu, đen]
@@ -1561,9 +1561,9 @@
         en: To put on a garment to see whether it fits and suits you.
       equivalents: {zh: [试穿], en: [try on]}
       examples:
-        - vi: Chị cứ mặc thử, không mua cũng không sao.
-          zh: 您尽管试穿，不买也没关系。
-          en: Feel free to try it on; you don't have to buy.
+        - vi: Cái váy này em mặc thử ở đâu được ạ?
+          zh: 请问这条裙子在哪儿可以试穿？
+          en: Where can I try on this dress?
   relations: {related: [mặc, thử]}
 - headword: mặc vừa
   frequency_level: 4

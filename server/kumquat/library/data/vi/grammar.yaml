@@ -41,10 +41,10 @@
         vi: Dùng để nêu đối tượng mà lời nói hoặc thái độ hướng tới.
         zh: 引出说话或态度所针对的对象。
         en: Introduces the person that words or an attitude are directed at.
-      equivalents: {zh: [对], en: [to, toward]}
+      equivalents: {zh: [对, 跟], en: [to, toward]}
       examples:
         - vi: Cậu đã nói với bố mẹ chuyện đi du học chưa?
-          zh: 留学的事你对父母说了吗？
+          zh: 留学的事你跟父母说了吗？
           en: Have you talked to your parents about studying abroad?
     - sense_key: plea
       pos: particle
@@ -81,9 +81,9 @@
         en: Joins alternatives, especially in a question.
       equivalents: {zh: [还是, 或者], en: [or]}
       examples:
-        - vi: Chị uống trà hay cà phê?
-          zh: 你喝茶还是喝咖啡？
-          en: Would you like tea or coffee?
+        - vi: Tên chị viết là Linh hay Lĩnh ạ?
+          zh: 您的名字写作“Linh”还是“Lĩnh”？
+          en: Is your name spelled Linh or Lĩnh?
         - vi: Đi hôm nay hay ngày mai đều được.
           zh: 今天去或者明天去都行。
           en: We can go either today or tomorrow.
@@ -189,6 +189,28 @@
         - vi: Em đã bảo là trời sẽ mưa mà!
           zh: 我早就说会下雨嘛！
           en: I told you it was going to rain!
+    - sense_key: purpose
+      pos: conjunction
+      definitions:
+        vi: Nối một việc với mục đích của nó, thường trong lời khuyên.
+        zh: 连接动作和它的目的，多用于劝告。
+        en: Links an action to its purpose, often in advice.
+      equivalents: {zh: [来, 去], en: [to, and]}
+      examples:
+        - vi: Mưa đấy, cầm ô của tôi mà dùng.
+          zh: 下雨了，拿我的伞去用吧。
+          en: It's raining, so take my umbrella and use it.
+    - sense_key: supposition
+      pos: conjunction
+      definitions:
+        vi: Đứng sau chủ ngữ để nêu một giả thiết, thường đi với “thì”.
+        zh: 用在主语后提出假设，常跟“thì”搭配。
+        en: Follows the subject to suppose something, usually paired with “thì”.
+      equivalents: {zh: [要是], en: [if]}
+      examples:
+        - vi: Mẹ mà biết thì sẽ buồn lắm.
+          zh: 妈妈要是知道了，会很难过的。
+          en: If Mom found out, she would be very upset.
   relations:
     collocation: [nhưng mà]
     synonym: [nhưng]
@@ -490,9 +512,9 @@
         - vi: Bác hàng xóm vừa cho nhà mình mấy quả xoài.
           zh: 邻居刚给了我们几个芒果。
           en: Our neighbor just gave us a few mangoes.
-        - vi: Cho em thêm ít đá nhé.
-          zh: 再给我一点儿冰块吧。
-          en: Could you give me a little more ice?
+        - vi: Ai cho con cái kẹo này thế?
+          zh: 这颗糖是谁给你的？
+          en: Who gave you this candy?
     - sense_key: for
       pos: preposition
       definitions:
@@ -537,6 +559,17 @@
         - vi: Mở cửa sổ ra cho mát.
           zh: 把窗户打开，好凉快一点儿。
           en: Open the window so that it's cooler.
+    - sense_key: consider
+      pos: verb
+      definitions:
+        vi: Có nhận định về một việc, thường đi với “là” hoặc “rằng”.
+        zh: 对事情有某种看法，常跟“là”或“rằng”连用。
+        en: To hold an opinion, usually with “là” or “rằng”.
+      equivalents: {zh: [认为], en: [think, consider]}
+      examples:
+        - vi: Tôi cho là anh ấy nói đúng.
+          zh: 我认为他说得对。
+          en: I think he's right.
   relations:
     collocation: [cho biết, cho rằng, cho phép, cho nên]
     synonym: [tặng, đưa]
@@ -558,6 +591,17 @@
         - vi: Ở Đà Lạt, buổi tối khá lạnh.
           zh: 在大叻，晚上挺冷的。
           en: In Da Lat, the evenings are quite cold.
+    - sense_key: be_located
+      pos: verb
+      definitions:
+        vi: Có mặt hoặc có vị trí tại một nơi.
+        zh: 处于某个地方。
+        en: To be present or situated in a place.
+      equivalents: {zh: [在, 位于], en: [be at, be located]}
+      examples:
+        - vi: Bưu điện ở ngay cạnh nhà thờ.
+          zh: 邮局就在教堂旁边。
+          en: The post office is right next to the church.
     - sense_key: live
       pos: verb
       definitions:
@@ -654,9 +698,9 @@
         en: Introduces the material that a thing is made from.
       equivalents: {zh: [用], en: [made of]}
       examples:
-        - vi: Bộ bàn ghế này làm bằng tre.
-          zh: 这套桌椅是用竹子做的。
-          en: This table and these chairs are made of bamboo.
+        - vi: Chiếc nhẫn này bằng bạc thật đấy.
+          zh: 这枚戒指是用真银做的。
+          en: This ring is made of real silver.
     - sense_key: equal
       pos: adjective
       definitions:
@@ -729,9 +773,9 @@
         - vi: Đi tàu rẻ hơn đi máy bay.
           zh: 坐火车比坐飞机便宜。
           en: Taking the train is cheaper than flying.
-        - vi: Anh nói chậm hơn một chút được không?
-          zh: 你能说得再慢一点儿吗？
-          en: Could you speak a little more slowly?
+        - vi: Mai em sẽ cố đến sớm hơn.
+          zh: 明天我会尽量来得更早一些。
+          en: I'll try to come earlier tomorrow.
     - sense_key: over
       pos: adverb
       definitions:
@@ -825,9 +869,9 @@
         en: Introduces a cause, often one outside anybody's control.
       equivalents: {zh: [由于], en: [due to, because of]}
       examples:
-        - vi: Chuyến bay bị hủy do thời tiết xấu.
-          zh: 由于天气恶劣，航班取消了。
-          en: The flight was canceled due to bad weather.
+        - vi: Do thiếu nước, lúa năm nay mất mùa.
+          zh: 由于缺水，今年水稻歉收。
+          en: The rice crop failed this year due to a lack of water.
     - sense_key: agent
       pos: preposition
       definitions:
@@ -867,6 +911,17 @@
         - vi: Theo dự báo, cuối tuần này trời sẽ trở lạnh.
           zh: 根据预报，这个周末会降温。
           en: According to the forecast, it will turn cold this weekend.
+    - sense_key: along
+      pos: preposition
+      definitions:
+        vi: Nêu con đường hoặc hướng của một chuyển động.
+        zh: 引出移动所经过的路线或方向。
+        en: Introduces the path or direction that a movement takes.
+      equivalents: {zh: [沿着, 顺着], en: [along]}
+      examples:
+        - vi: Cứ đi theo bờ sông là tới chợ.
+          zh: 沿着河边走就到市场了。
+          en: Just walk along the river and you'll reach the market.
     - sense_key: adhere
       pos: verb
       definitions:
@@ -912,9 +967,9 @@
     - sense_key: satisfying
       pos: adjective
       definitions:
-        vi: Trong khẩu ngữ, chỉ cảm giác sướng vì được thỏa mãn.
-        zh: 口语中形容得到满足后很痛快。
-        en: In casual speech, describes something that feels thoroughly good.
+        vi: (Miền Nam) Trong khẩu ngữ, chỉ cảm giác sướng vì được thỏa mãn.
+        zh: （南方）口语中形容得到满足后很痛快。
+        en: (Southern) In casual speech, describes something that feels thoroughly good.
       equivalents: {zh: [过瘾, 爽], en: [satisfying]}
       examples:
         - vi: Trời nóng mà uống ly nước mía thì đã quá!
@@ -1036,16 +1091,16 @@
         en: Follows a verb to show that something is possible or was achieved.
       equivalents: {zh: [能, 可以], en: [can, be able to]}
       examples:
-        - vi: Anh có ăn được cay không?
-          zh: 你能吃辣吗？
-          en: Can you eat spicy food?
+        - vi: Em có đọc được chữ trên bảng không?
+          zh: 你能看清黑板上的字吗？
+          en: Can you read the writing on the board?
         - vi: Ồn quá, tôi không ngủ được.
           zh: 太吵了，我睡不着。
           en: It's so noisy that I can't sleep.
     - sense_key: okay
       pos: adjective
       definitions:
-        vi: Ở mức chấp nhận; cũng dùng để tỏ ý đồng ý.
+        vi: Ở mức có thể chấp nhận; cũng dùng để tỏ sự đồng ý.
         zh: 达到可以接受的程度，也用来表示同意。
         en: Good enough to accept; also said to agree to something.
       equivalents: {zh: [行, 可以], en: [okay, fine]}
@@ -1146,6 +1201,17 @@
         - vi: Hãy đọc kỹ hướng dẫn trước khi dùng.
           zh: 使用前请仔细阅读说明。
           en: Please read the instructions carefully before use.
+    - sense_key: only_then
+      pos: adverb
+      definitions:
+        vi: Khuyên đợi đến một lúc hoặc xong một việc rồi mới làm việc sau.
+        zh: 劝人等到某个时候或做完某事再做下一件事。
+        en: Advises waiting until a certain time or task is over before acting.
+      equivalents: {zh: [再], en: [then]}
+      examples:
+        - vi: Để cháo nguội bớt rồi hãy cho bé ăn.
+          zh: 等粥凉一点儿再喂宝宝。
+          en: Let the porridge cool a little, and then feed the baby.
   relations:
     antonym: [đừng]
     related: [nên, xin]
@@ -1219,17 +1285,17 @@
     - sense_key: friendly_suggestion
       pos: particle
       definitions:
-        vi: Đặt cuối câu để rủ, dặn hoặc đề nghị một cách thân mật.
-        zh: 用在句末，表示亲切的提议或叮嘱。
-        en: Ends a suggestion or reminder in a friendly way that invites agreement.
+        vi: Đặt cuối câu để rủ, dặn hoặc đề nghị một cách thân mật; miền Nam thường nói “nha”.
+        zh: 用在句末，表示亲切的提议或叮嘱，南方多说“nha”。
+        en: Ends a suggestion or reminder in a friendly way that invites agreement; usually “nha” in the South.
       equivalents: {zh: [吧, 哦], en: [okay]}
       examples:
         - vi: Tan học chúng mình ra hiệu sách nhé.
           zh: 放学后我们去书店吧。
           en: Let's go to the bookstore after school, okay?
-        - vi: Đến nơi thì nhắn cho mẹ nhé.
-          zh: 到了给妈妈发个消息哦。
-          en: Text Mom when you get there, okay?
+        - vi: Ngoài trời lạnh, con mặc ấm vào nhé.
+          zh: 外面冷，你要穿暖和点儿哦。
+          en: It's cold out, so dress warmly, okay?
   relations:
     related: [nhỉ, ạ]
 - headword: nhỉ
@@ -1325,6 +1391,17 @@
         - vi: Ơi, bà đây, cháu gọi gì thế?
           zh: 哎，奶奶在这儿，叫我什么事？
           en: Yes, Grandma's here. What is it?
+    - sense_key: intensifier
+      pos: particle
+      definitions:
+        vi: Dùng trong “ơi là” giữa hai tính từ lặp lại để thốt lên về mức độ cao.
+        zh: 以“ơi là”的形式用在重复的形容词之间，感叹程度高。
+        en: Used as “ơi là” between a repeated adjective to exclaim at a high degree.
+      equivalents: {zh: [极了], en: [so]}
+      examples:
+        - vi: Biển hôm nay đẹp ơi là đẹp!
+          zh: 今天的大海美极了！
+          en: The sea is so beautiful today!
   relations:
     related: [gọi, dạ, ôi]
 - headword: vâng
@@ -1345,8 +1422,9 @@
           zh: 是的，我就是阿雄。
           en: Yes, this is Hung speaking.
   relations:
-    synonym: [dạ, ừ]
+    synonym: [dạ]
     antonym: [không]
+    related: [ừ]
 - headword: dạ
   frequency_level: 2
   senses:
@@ -1390,7 +1468,7 @@
           zh: 嗯，我也这么想。
           en: Yeah, I think so too.
   relations:
-    synonym: [vâng, dạ]
+    related: [vâng, dạ]
 - headword: hả
   frequency_level: 2
   senses:
@@ -1657,9 +1735,9 @@
         en: To remain somewhere instead of leaving.
       equivalents: {zh: [留下], en: [stay, stay behind]}
       examples:
-        - vi: Cháu ở lại ăn tối với cô chú nhé.
-          zh: 你留下跟我们一起吃晚饭吧。
-          en: Do stay and have dinner with us.
+        - vi: Họp xong, anh ở lại gặp tôi một lát.
+          zh: 开完会你留下，我跟你谈一会儿。
+          en: Stay behind after the meeting and see me for a moment.
   relations:
     related: [ở, lại]
 - headword: từ đó
@@ -1740,6 +1818,17 @@
         - vi: Mời chị xem thực đơn trong khi chờ bàn.
           zh: 等位的时候您可以先看看菜单。
           en: Please have a look at the menu while you wait for a table.
+    - sense_key: whereas
+      pos: phrase
+      definitions:
+        vi: Nêu một việc trái ngược để đối chiếu với việc kia.
+        zh: 引出相反的情况作对比。
+        en: Introduces an opposite fact for contrast.
+      equivalents: {zh: [而], en: [whereas, while]}
+      examples:
+        - vi: Giá cả cứ tăng, trong khi lương vẫn thế.
+          zh: 物价一直在涨，而工资还是老样子。
+          en: Prices keep rising, whereas wages stay the same.
   relations:
     related: [trong, khi]
 - headword: làm theo

@@ -12,9 +12,9 @@
         - vi: Bé vừa buông tay, chùm bóng đã bay lên trời.
           zh: 孩子一松手，那串气球就飞上了天。
           en: The moment she let go, the balloons floated up into the sky.
-        - vi: Chúng tôi nằm trên bãi cỏ ngắm trời xanh.
-          zh: 我们躺在草地上看蓝天。
-          en: We lay on the grass gazing at the blue sky.
+        - vi: Bác nông dân nhìn trời là đoán được sắp mưa.
+          zh: 老农看看天就知道快下雨了。
+          en: The farmer can tell from the sky that rain is coming.
     - sense_key: weather
       pos: noun
       definitions:
@@ -472,9 +472,9 @@
         en: What is gathered from one growing season.
       equivalents: {zh: [收成], en: [harvest, crop]}
       examples:
-        - vi: Năm nay nhãn được mùa, cành nào cũng trĩu quả.
-          zh: 今年龙眼收成好，每根枝条都挂满了果。
-          en: The longan harvest is good this year, with every branch heavy with fruit.
+        - vi: Hạn hán kéo dài, cả vùng bị mất mùa.
+          zh: 干旱持续了很久，整个地区都没了收成。
+          en: The long drought ruined the harvest across the region.
   relations:
     collocation: [mùa mưa, gió mùa]
     related: [mùa xuân, mùa hè, mùa thu, mùa đông]
@@ -806,9 +806,9 @@
         en: Of a letter, in the large form that begins sentences and names.
       equivalents: {zh: [大写], en: [capital, uppercase]}
       examples:
-        - vi: Mật khẩu phải có ít nhất một chữ hoa.
-          zh: 密码里至少要有一个大写字母。
-          en: The password must have at least one capital letter.
+        - vi: Họ tên trong tờ khai, anh viết bằng chữ hoa nhé.
+          zh: 表格上的姓名请用大写字母填写。
+          en: Please write your name on the form in capital letters.
     - sense_key: chinese
       pos: proper_noun
       definitions:
@@ -1276,9 +1276,9 @@
         en: In the open, with no roof overhead.
       equivalents: {zh: [户外, 露天], en: [outdoors, open-air]}
       examples:
-        - vi: Anh chị muốn ngồi trong nhà hay ngoài trời ạ?
-          zh: 两位想坐室内还是户外？
-          en: Would you like to sit inside or outdoors?
+        - vi: Làm việc ngoài trời thì phải uống nhiều nước.
+          zh: 在户外工作要多喝水。
+          en: You need to drink a lot of water when you work outdoors.
   relations:
     related: [ngoài, trời]
 - headword: trời ơi

@@ -109,6 +109,18 @@
         - vi: Đèn cầu thang lại cháy bóng rồi.
           zh: 楼梯间的灯泡又烧了。
           en: The bulb on the stairs has blown again.
+    - sense_key: balloon
+      pos: noun
+      classifier: quả
+      definitions:
+        vi: Túi cao su mỏng thổi phồng lên để chơi hoặc trang trí.
+        zh: 吹鼓后用来玩或作装饰的薄橡胶囊。
+        en: A thin rubber bag that is blown up as a toy or decoration.
+      equivalents: {zh: [气球], en: [balloon]}
+      examples:
+        - vi: Đừng thổi nữa, bóng nổ bây giờ!
+          zh: 别再吹了，气球要爆了！
+          en: Stop blowing or the balloon will pop!
     - sense_key: shiny
       pos: adjective
       definitions:
@@ -226,7 +238,7 @@
       examples:
         - vi: Các cô gái Thái múa quanh đống lửa.
           zh: 泰族姑娘们围着篝火跳舞。
-          en: The young Thai women danced around the bonfire.
+          en: The young ethnic Thai women danced around the bonfire.
   relations:
     collocation: [múa rối nước]
     related: [nhảy, hát]
@@ -316,9 +328,9 @@
         en: Counts groups of animals of one kind.
       equivalents: {zh: [群], en: [flock, herd, swarm]}
       examples:
-        - vi: Xe phải dừng chờ đàn bò qua đường.
-          zh: 车只好停下来等牛群过马路。
-          en: The car had to stop for a herd of cows crossing the road.
+        - vi: Rơi có tí đường mà cả đàn kiến kéo đến.
+          zh: 才掉了一点儿糖，就引来了一群蚂蚁。
+          en: I spilled just a little sugar and a whole swarm of ants showed up.
   relations:
     collocation: [chơi đàn]
     related: [nhạc]
@@ -334,7 +346,7 @@
         en: A story told in moving pictures, shown in theaters or on television.
       equivalents: {zh: [电影, 电视剧], en: [movie, film]}
       examples:
-        - vi: Đừng kể kết phim, tớ chưa xem đâu!
+        - vi: Đừng kể đoạn cuối phim, tớ chưa xem đâu!
           zh: 别说电影的结局，我还没看呢！
           en: Don't tell me how the movie ends; I haven't seen it!
     - sense_key: photographic_film
@@ -545,7 +557,7 @@
       examples:
         - vi: Chị nấu ngon chẳng thua gì nhà hàng.
           zh: 你做的菜一点儿也不比饭店逊色。
-          en: Your cooking is in no way inferior to a restaurant's.
+          en: Your cooking is every bit as good as a restaurant's.
   relations:
     collocation: [thắng thua, chịu thua]
     antonym: [thắng]
@@ -699,6 +711,17 @@
         - vi: Em hãy kể tên năm loại quả.
           zh: 请你列举五种水果。
           en: Name five kinds of fruit.
+    - sense_key: count_in
+      pos: verb
+      definitions:
+        vi: Tính vào cùng những thứ khác, thường dùng trong “kể cả”, “không kể”.
+        zh: 跟别的一起算进去，常用于“kể cả”“không kể”。
+        en: To take into a total, usually in “kể cả” or “không kể”.
+      equivalents: {zh: [算上, 包括], en: [count, include]}
+      examples:
+        - vi: Kể cả tài xế thì đoàn mình có chín người.
+          zh: 算上司机，我们一共九个人。
+          en: Counting the driver, there are nine of us.
   relations:
     collocation: [kể chuyện]
     related: [nói]
@@ -713,7 +736,7 @@
         en: An activity or thing that a person especially likes.
       equivalents: {zh: [爱好, 兴趣], en: [hobby, interest]}
       examples:
-        - vi: Làm bánh từ sở thích đã thành nghề của chị.
+        - vi: Làm bánh vốn chỉ là sở thích, nay đã thành nghề của chị.
           zh: 烘焙从爱好变成了她的职业。
           en: Baking has gone from being her hobby to her profession.
   relations:
@@ -749,7 +772,7 @@
       equivalents: {zh: [无聊, 没意思], en: [boring, dull]}
       examples:
         - vi: Vở diễn chán đến nỗi nhiều người bỏ về.
-          zh: 演出无聊得很多人都提前走了。
+          zh: 演出太无聊，很多人都提前走了。
           en: The show was so boring that many people walked out.
     - sense_key: fed_up
       pos: verb
@@ -840,9 +863,9 @@
         en: A public occasion of ceremony and entertainment, usually held yearly.
       equivalents: {zh: [节庆, 庙会], en: [festival]}
       examples:
-        - vi: Đua thuyền là phần vui nhất của lễ hội.
-          zh: 赛船是节庆中最热闹的环节。
-          en: The boat race is the most exciting part of the festival.
+        - vi: Lễ hội chùa Hương kéo dài đến tháng Ba âm lịch.
+          zh: 香寺庙会一直持续到农历三月。
+          en: The Perfume Pagoda festival runs until the third lunar month.
   relations:
     collocation: [lễ hội truyền thống]
     related: [Tết, ngày lễ]
@@ -894,7 +917,7 @@
       examples:
         - vi: No quá, mình đi dạo một vòng cho tiêu cơm.
           zh: 吃得太饱了，咱们散散步消消食吧。
-          en: I'm so full; let's take a walk to settle dinner.
+          en: I'm so full; let's take a stroll and walk off dinner.
   relations:
     collocation: [đi dạo phố]
     related: [đi bộ, công viên]
@@ -1073,6 +1096,17 @@
         - vi: Mấy cuộc gọi quảng cáo này phiền thật.
           zh: 这些推销电话真烦人。
           en: These sales calls are really annoying.
+    - sense_key: mind
+      pos: verb
+      definitions:
+        vi: Thấy khó chịu hoặc bất tiện vì việc người khác làm.
+        zh: 因为别人做的事而觉得不快或不便。
+        en: To feel bothered or inconvenienced by what someone does.
+      equivalents: {zh: [介意], en: [mind]}
+      examples:
+        - vi: Nếu bác không phiền, cháu mở cửa sổ một lát nhé.
+          zh: 您不介意的话，我把窗户开一会儿。
+          en: If you don't mind, I'll open the window for a bit.
   relations:
     collocation: [làm phiền]
     related: [nhờ, khó chịu]
@@ -1127,7 +1161,7 @@
       examples:
         - vi: Chị ấy thành công không phải nhờ may mắn.
           zh: 她的成功不是靠运气。
-          en: Her success isn't down to luck.
+          en: Her success isn't due to luck.
   relations:
     collocation: [chúc may mắn]
     related: [cơ hội, hạnh phúc]
@@ -1204,9 +1238,9 @@
         en: So good or beautiful that it could hardly be better.
       equivalents: {zh: [棒极了, 极好], en: [wonderful, great]}
       examples:
-        - vi: Cảm ơn anh chị vì một buổi tối tuyệt vời.
-          zh: 谢谢你们，今晚真是棒极了。
-          en: Thank you both for a wonderful evening.
+        - vi: Quán nhỏ thôi nhưng đồ ăn thì tuyệt vời.
+          zh: 店面不大，菜却棒极了。
+          en: It's only a small place, but the food is wonderful.
   relations:
     collocation: [ý tưởng tuyệt vời]
     antonym: [tệ]
@@ -1308,8 +1342,8 @@
       pos: phrase
       definitions:
         vi: Bể nước lớn xây để bơi, ở miền Nam gọi là hồ bơi.
-        zh: 修建来供人游泳的大水池。
-        en: A large basin of water built for swimming.
+        zh: 修建来供人游泳的大水池，南方叫“hồ bơi”。
+        en: A large basin of water built for swimming, called “hồ bơi” in the South.
       equivalents: {zh: [游泳池], en: [swimming pool]}
       examples:
         - vi: Nước bể bơi làm mắt tôi cay xè.
@@ -1399,7 +1433,7 @@
       definitions:
         vi: Thưởng thức các bản nhạc, bài hát.
         zh: 欣赏乐曲或歌曲。
-        en: To enjoy songs or other pieces by ear.
+        en: To play songs or other pieces and enjoy hearing them.
       equivalents: {zh: [听音乐], en: [listen to music]}
       examples:
         - vi: Nghe nhạc không lời giúp tôi tập trung hơn.
@@ -1462,9 +1496,9 @@
         en: A game played on a computer, phone or console.
       equivalents: {zh: [电子游戏], en: [video game]}
       examples:
-        - vi: Lớn lên cháu muốn làm nghề thiết kế trò chơi điện tử.
-          zh: 我长大了想做电子游戏设计。
-          en: When I grow up, I want to design video games.
+        - vi: Thằng bé mê trò chơi điện tử đến quên cả ăn.
+          zh: 这孩子迷电子游戏迷得连饭都忘了吃。
+          en: The boy is so hooked on video games that he forgets to eat.
   relations: {related: [trò chơi]}
 - headword: đội tuyển
   frequency_level: 3
@@ -1533,8 +1567,8 @@
       pos: phrase
       definitions:
         vi: Ghi lại hình bằng máy ảnh hay điện thoại, ở miền Nam nói là chụp hình.
-        zh: 用相机或手机记录影像。
-        en: To capture an image with a camera or phone.
+        zh: 用相机或手机记录影像，南方说“chụp hình”。
+        en: To capture an image with a camera or phone; Southerners say “chụp hình”.
       equivalents: {zh: [拍照], en: [take a photo]}
       examples:
         - vi: Cứ chụp ảnh là tôi lại nhắm mắt.
@@ -1660,6 +1694,17 @@
         - vi: Họp xong, tôi muốn nói chuyện riêng với anh.
           zh: 开完会，我想跟你单独谈谈。
           en: After the meeting I'd like to talk to you privately.
+    - sense_key: talk_in_class
+      pos: phrase
+      definitions:
+        vi: Nói với người bên cạnh về việc khác trong giờ học hay cuộc họp.
+        zh: 上课或开会时跟旁边的人说别的事。
+        en: To chat with a neighbor about other things during a lesson or meeting.
+      equivalents: {zh: [交头接耳], en: [talk in class]}
+      examples:
+        - vi: Hai em bàn cuối đừng nói chuyện riêng nữa!
+          zh: 最后一排的两位同学，别再交头接耳了！
+          en: You two in the back row, stop talking!
   relations: {related: [nói chuyện, riêng]}
 - headword: hoạt động ngoại khóa
   frequency_level: 4
@@ -1673,7 +1718,7 @@
       equivalents: {zh: [课外活动], en: [extracurricular activity]}
       examples:
         - vi: Các hoạt động ngoại khóa giúp con tôi dạn dĩ hơn.
-          zh: 课外活动让我的孩子更大方了。
+          zh: 课外活动让我的孩子更大胆自信了。
           en: Extracurricular activities have made my child more confident.
   relations: {related: [hoạt động, trường]}
 - headword: tiệc sinh nhật
@@ -1868,7 +1913,7 @@
       equivalents: {zh: [主办方, 组委会], en: [organizers]}
       examples:
         - vi: Ban tổ chức sẽ phát nước dọc đường chạy.
-          zh: 主办方会在赛道沿途发水。
+          zh: 主办方会在赛道沿途发放饮用水。
           en: The organizers will hand out water along the course.
   relations: {related: [tổ chức]}
 - headword: mua sắm trực tuyến

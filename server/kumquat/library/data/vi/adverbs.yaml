@@ -123,9 +123,9 @@
         en: To be there after the rest has been used or has gone.
       equivalents: {zh: [剩, 还有], en: [remain, have left]}
       examples:
-        - vi: Trong tủ lạnh còn hai quả trứng.
-          zh: 冰箱里还剩两个鸡蛋。
-          en: There are two eggs left in the fridge.
+        - vi: Thẻ của anh còn bao nhiêu tiền?
+          zh: 你的卡里还剩多少钱？
+          en: How much money is left on your card?
     - sense_key: as_for
       pos: conjunction
       definitions:
@@ -163,9 +163,9 @@
         en: Shows that something happens or is done one more time.
       equivalents: {zh: [又, 再, 重新], en: [again]}
       examples:
-        - vi: Cô đọc lại câu đó được không ạ?
-          zh: 老师，您能把那句话再读一遍吗？
-          en: Could you read that sentence again, please?
+        - vi: Sai mật khẩu rồi, anh nhập lại đi.
+          zh: 密码错了，你重新输入吧。
+          en: That's the wrong password. Enter it again.
         - vi: Anh lại quên tắt đèn rồi.
           zh: 你又忘了关灯。
           en: You forgot to turn off the light again.
@@ -352,6 +352,17 @@
         - vi: Nửa đêm anh ấy mới về đến nhà.
           zh: 他半夜才到家。
           en: He didn't get home until midnight.
+    - sense_key: only_so_far
+      pos: adverb
+      definitions:
+        vi: Cho biết thời gian còn sớm hoặc số lượng còn ít.
+        zh: 表示时间还早或数量还少。
+        en: Shows that it is still early or that an amount is still small.
+      equivalents: {zh: [才], en: [only]}
+      examples:
+        - vi: Mới tám giờ mà phố đã vắng rồi.
+          zh: 才八点，街上就没人了。
+          en: It's only eight, and the streets are already empty.
   relations:
     collocation: [mới tinh, vừa mới, mới đây]
     synonym: [vừa]
@@ -406,7 +417,7 @@
   relations:
     collocation: [vừa mới, vừa đủ]
     synonym: [mới]
-    antonym: [sắp]
+    related: [sắp]
 - headword: sắp
   frequency_level: 2
   senses:
@@ -460,9 +471,9 @@
         en: To a greater degree than is right or acceptable.
       equivalents: {zh: [太, 过于], en: [too]}
       examples:
-        - vi: Căn phòng này quá nhỏ cho bốn người.
-          zh: 这个房间住四个人太小了。
-          en: This room is too small for four people.
+        - vi: Đề thi quá khó nên cả lớp chỉ có ba người đỗ.
+          zh: 考题太难，全班只有三个人及格。
+          en: The exam was too hard, and only three people in the class passed.
     - sense_key: exceed
       pos: verb
       definitions:
@@ -568,9 +579,9 @@
         en: To a degree above the ordinary but short of very.
       equivalents: {zh: [相当, 挺, 比较], en: [quite, fairly, rather]}
       examples:
-        - vi: Khách sạn nằm khá xa trung tâm.
-          zh: 酒店离市中心挺远的。
-          en: The hotel is quite far from downtown.
+        - vi: Cuốn này viết khá dễ hiểu.
+          zh: 这本书写得挺好懂的。
+          en: This book is quite easy to follow.
     - sense_key: fairly_good
       pos: adjective
       definitions:
@@ -598,7 +609,7 @@
         - vi: Vịnh Hạ Long đẹp thật!
           zh: 下龙湾真美！
           en: Ha Long Bay really is beautiful!
-        - vi: Chúc hai bạn một chuyến đi thật vui.
+        - vi: Chúc hai bạn có một chuyến đi thật vui.
           zh: 祝你们俩旅途愉快。
           en: I hope you two have a really nice trip.
     - sense_key: real
@@ -655,6 +666,17 @@
         - vi: Em đi chợ thì mua luôn cho chị bó rau nhé.
           zh: 你去菜市场的话，顺便帮我买把青菜。
           en: If you're going to the market, get me a bunch of greens as well.
+    - sense_key: emphasis
+      pos: particle
+      definitions:
+        vi: Trong khẩu ngữ, đặt cuối câu để nhấn mạnh mức độ hoặc kết quả.
+        zh: 口语中用在句末，强调程度或结果。
+        en: In casual speech, ends a sentence to stress a degree or a result.
+      equivalents: {zh: [简直, 都], en: [totally, really]}
+      examples:
+        - vi: Phim cảm động quá, tớ khóc luôn.
+          zh: 电影太感人了，我都看哭了。
+          en: The movie was so moving that I actually cried.
   relations:
     collocation: [luôn luôn]
     antonym: [không bao giờ]
@@ -724,7 +746,7 @@
           en: Living far from home, I do feel lonely at times.
   relations:
     synonym: [thỉnh thoảng]
-    antonym: [luôn]
+    related: [luôn]
 - headword: ít khi
   frequency_level: 3
   senses:
@@ -753,9 +775,9 @@
         en: Not at any time.
       equivalents: {zh: [从不, 永远不], en: [never]}
       examples:
-        - vi: Em sẽ không bao giờ quên ngày hôm nay.
-          zh: 我永远不会忘记今天。
-          en: I will never forget this day.
+        - vi: Bà tôi không bao giờ bỏ phí thức ăn.
+          zh: 我奶奶从不浪费食物。
+          en: My grandmother never wastes food.
   relations:
     antonym: [luôn]
     related: [chưa bao giờ, bao giờ]
@@ -934,6 +956,17 @@
         - vi: Mẹ chắc chắn sẽ thích món quà này.
           zh: 妈妈一定会喜欢这份礼物。
           en: Mom will definitely like this present.
+    - sense_key: sure
+      pos: adjective
+      definitions:
+        vi: Tin hẳn là đúng, không còn nghi ngờ gì.
+        zh: 完全相信，毫不怀疑。
+        en: Completely free of doubt.
+      equivalents: {zh: [确定, 有把握], en: [sure, certain]}
+      examples:
+        - vi: Em chưa chắc chắn lắm về đáp án này.
+          zh: 我对这个答案还不太确定。
+          en: I'm not very sure about this answer yet.
     - sense_key: solid
       pos: adjective
       definitions:
@@ -963,8 +996,7 @@
           zh: 刚开始学，当然会经常说错。
           en: Of course you make mistakes when you've only just started.
   relations:
-    synonym: [chắc chắn]
-    related: [chứ]
+    related: [chắc chắn, chứ]
 - headword: hình như
   frequency_level: 2
   senses:
@@ -1041,8 +1073,7 @@
           zh: 大年初一，绝大多数商店都不营业。
           en: Almost all the shops are closed on the first day of Tet.
   relations:
-    antonym: [một số]
-    related: [tất cả, đều]
+    related: [tất cả, đều, một số]
 - headword: càng
   frequency_level: 2
   senses:
@@ -1083,9 +1114,9 @@
         en: Tells someone to do something without hesitating.
       equivalents: {zh: [尽管, 只管], en: [just, go ahead]}
       examples:
-        - vi: Mọi người cứ ăn trước, đừng đợi tôi.
-          zh: 大家只管先吃，别等我。
-          en: Go ahead and eat, everyone. Don't wait for me.
+        - vi: Chị cứ xem thoải mái, không mua cũng không sao.
+          zh: 您尽管看，不买也没关系。
+          en: Go ahead and look around. You don't have to buy anything.
     - sense_key: keep_on
       pos: adverb
       definitions:
@@ -1106,7 +1137,7 @@
       equivalents: {zh: [每逢, 一], en: [whenever, every]}
       examples:
         - vi: Cứ mưa to là ngõ này ngập.
-          zh: 一下大雨，这条巷子就淹水。
+          zh: 一下大雨，这条巷子就会被淹。
           en: This alley floods whenever it rains hard.
   relations:
     related: [vẫn, mãi, tiếp tục]
@@ -1135,6 +1166,17 @@
         - vi: Chúng em sẽ nhớ mãi lời cô dặn.
           zh: 我们会永远记住老师的嘱咐。
           en: We will remember your advice forever.
+    - sense_key: as_late_as
+      pos: particle
+      definitions:
+        vi: Đứng trước từ chỉ thời gian hoặc nơi chốn để nhấn mạnh là rất muộn hay rất xa.
+        zh: 用在时间或地点前，强调很晚或很远。
+        en: Placed before a time or place to stress how late or far it is.
+      equivalents: {zh: [直到, 远在], en: [not until, as far as]}
+      examples:
+        - vi: Mãi hôm qua tôi mới biết tin.
+          zh: 直到昨天我才知道这个消息。
+          en: I didn't hear the news until yesterday.
   relations:
     collocation: [mãi mãi]
     related: [lâu, cứ, luôn]
@@ -1272,7 +1314,6 @@
           zh: 兄弟俩是双胞胎，性格却完全不同。
           en: The brothers are twins, but their personalities are completely different.
   relations:
-    antonym: [hơi]
     related: [tất cả, hết]
 - headword: có thể
   frequency_level: 1
@@ -1285,9 +1326,9 @@
         en: Placed before a verb to show ability or permission.
       equivalents: {zh: [可以, 能], en: [can, be able to]}
       examples:
-        - vi: Tôi có thể giúp gì cho chị?
-          zh: 我能帮您做点儿什么？
-          en: What can I do for you?
+        - vi: Con vẹt này có thể bắt chước tiếng người.
+          zh: 这只鹦鹉能模仿人说话。
+          en: This parrot can imitate human speech.
         - vi: Anh có thể gửi hành lý ở quầy lễ tân.
           zh: 您可以把行李寄存在前台。
           en: You can leave your luggage at the front desk.
@@ -1339,6 +1380,17 @@
         - vi: Vào chùa có phải bỏ giày không?
           zh: 进寺庙必须脱鞋吗？
           en: Do we have to take off our shoes in the pagoda?
+    - sense_key: be_the_case
+      pos: adjective
+      definitions:
+        vi: Dùng trong “có phải … không” để hỏi một điều có đúng không, và để đáp là đúng.
+        zh: 用在“có phải … không”中询问是否如此，也用作肯定的回答。
+        en: Used in “có phải … không” to ask whether something is so, and to answer that it is.
+      equivalents: {zh: [是], en: [be so, yes]}
+      examples:
+        - vi: Anh có phải là người Huế không?
+          zh: 你是不是顺化人？
+          en: Are you from Hue?
     - sense_key: correct
       pos: adjective
       definitions:
@@ -1375,7 +1427,7 @@
   relations:
     collocation: [phải không, không phải, bên phải]
     synonym: [cần, đúng]
-    antonym: [sai]
+    antonym: [trái, sai]
 - headword: cần
   frequency_level: 1
   senses:
@@ -1485,9 +1537,9 @@
         en: Ends a negative sentence to make it stronger.
       equivalents: {zh: [根本], en: [at all]}
       examples:
-        - vi: Tối quá, em không thấy gì hết.
-          zh: 太黑了，我根本什么都看不见。
-          en: It's so dark that I can't see anything at all.
+        - vi: Yên tâm, không ai trách em hết.
+          zh: 放心，根本没有人怪你。
+          en: Don't worry, nobody blames you at all.
   relations:
     collocation: [hết pin, hết hạn, hết giờ]
     antonym: [còn]
@@ -1547,8 +1599,7 @@
           en: If it tastes bland, add a little fish sauce.
   relations:
     synonym: [nữa]
-    antonym: [giảm]
-    related: [tăng]
+    related: [tăng, giảm]
 - headword: cũng được
   frequency_level: 3
   senses:
@@ -1627,6 +1678,17 @@
         - vi: Đi xe đạp rất tốt cho sức khỏe, hơn nữa lại không tốn xăng.
           zh: 骑自行车能锻炼身体，而且不费油。
           en: Cycling keeps you fit, and besides, it uses no gas.
+    - sense_key: even_more
+      pos: phrase
+      definitions:
+        vi: Ở mức cao hơn cả mức đã có.
+        zh: 程度比现有的更进一步。
+        en: To a still greater degree than now.
+      equivalents: {zh: [更加], en: [even more]}
+      examples:
+        - vi: Học kỳ tới em sẽ cố gắng hơn nữa.
+          zh: 下学期我会更加努力。
+          en: I'll try even harder next semester.
   relations:
     related: [hơn, nữa]
 - headword: chỉ cần
@@ -2100,7 +2162,7 @@
       equivalents: {zh: [做完], en: [finish, complete]}
       examples:
         - vi: Bao giờ thợ mới làm xong cái mái nhà?
-          zh: 工人什么时候才能把屋顶做完？
+          zh: 工人什么时候才能把屋顶盖好？
           en: When will the builders finish the roof?
   relations:
     related: [làm, xong]

@@ -88,6 +88,17 @@
         - vi: Thương bà cụ ngồi dưới mưa, tôi mua hết chỗ rau.
           zh: 我心疼老奶奶坐在雨里，就把菜全买下了。
           en: I felt sorry for the old woman sitting in the rain, so I bought all her vegetables.
+    - sense_key: love_romantically
+      pos: verb
+      definitions:
+        vi: (Miền Nam) Có tình cảm đôi lứa với một người.
+        zh: （南方）对某人有爱情。
+        en: (Southern) To have romantic feelings for someone.
+      equivalents: {zh: [爱, 喜欢], en: [love, be in love]}
+      examples:
+        - vi: Ảnh thương cô Ba mấy năm rồi mà không dám nói.
+          zh: 他喜欢三姑娘好几年了，却不敢说。
+          en: He's been in love with Ba for years but doesn't dare say so.
   relations:
     collocation: [yêu thương, dễ thương]
     synonym: [yêu]
@@ -223,7 +234,7 @@
       equivalents: {zh: [觉得, 感到], en: [feel]}
       examples:
         - vi: Đứng dậy nhanh là tôi thấy chóng mặt.
-          zh: 一猛地站起来，我就觉得头晕。
+          zh: 猛地一站起来，我就觉得头晕。
           en: I feel dizzy when I stand up quickly.
     - sense_key: find
       pos: verb
@@ -295,7 +306,7 @@
         en: To want something good to happen and believe that it can.
       equivalents: {zh: [希望], en: [hope]}
       examples:
-        - vi: Em đoán cỡ thôi, hy vọng anh đi vừa.
+        - vi: Em chỉ đoán cỡ giày thôi, hy vọng anh đi vừa.
           zh: 尺码是我猜的，希望你穿着合适。
           en: I guessed the size, so I hope they fit you.
     - sense_key: prospect
@@ -377,6 +388,17 @@
         - vi: Có tin gì từ bệnh viện thì gọi cho chị ngay nhé.
           zh: 医院那边一有消息，就马上给我打电话。
           en: Call me as soon as there's any news from the hospital.
+    - sense_key: message
+      pos: noun
+      definitions:
+        vi: Lời ngắn gửi cho ai qua điện thoại hoặc qua mạng.
+        zh: 通过手机或网络发给别人的简短的话。
+        en: A few words sent to someone by phone or online.
+      equivalents: {zh: [短信, 信息], en: [message, text]}
+      examples:
+        - vi: Về đến nhà thì nhắn tin cho tớ nhé.
+          zh: 到家了给我发个信息。
+          en: Send me a message when you get home.
   relations:
     collocation: [tự tin, tin vui]
     synonym: [tin tức]
@@ -395,9 +417,9 @@
         - vi: Anh có nhớ mình đỗ xe ở tầng mấy không?
           zh: 你记得我们把车停在几层吗？
           en: Do you remember which level we parked on?
-        - vi: Ba mươi năm rồi mà cô vẫn nhớ tên từng học trò.
-          zh: 三十年过去了，老师还记得每个学生的名字。
-          en: Thirty years on, she still remembers every student's name.
+        - vi: Số tài khoản dài quá, tôi không nhớ nổi.
+          zh: 账号太长了，我记不住。
+          en: The account number is too long for me to remember.
     - sense_key: miss
       pos: verb
       definitions:
@@ -447,7 +469,7 @@
       equivalents: {zh: [落, 忘带], en: [forget, leave behind]}
       examples:
         - vi: Anh ơi, anh quên tiền thừa này!
-          zh: 先生，您忘了拿找零！
+          zh: 先生，找您的钱忘拿了！
           en: Sir, you forgot your change!
   relations:
     collocation: [quên mất, ngủ quên]
@@ -512,8 +534,7 @@
           zh: 你敢尝尝鸭仔蛋吗？
           en: Do you dare to try a fertilized duck egg?
   relations:
-    antonym: [sợ]
-    related: [thử]
+    related: [sợ, thử]
 - headword: sợ
   frequency_level: 2
   senses:
@@ -541,8 +562,7 @@
           en: I was afraid of bothering you, so I didn't call.
   relations:
     collocation: [đáng sợ]
-    antonym: [dám]
-    related: [lo]
+    related: [lo, dám]
 - headword: lo
   frequency_level: 2
   senses:
@@ -565,9 +585,9 @@
         en: To take on a task and see that it gets done.
       equivalents: {zh: [负责, 张罗], en: [take care of, handle]}
       examples:
-        - vi: Anh đặt vé đi, còn khách sạn để em lo.
-          zh: 你订票，酒店由我来负责。
-          en: You book the tickets and I'll take care of the hotel.
+        - vi: Mẹ cứ đi chơi đi, cơm nước đã có con lo.
+          zh: 妈，您放心去玩吧，做饭的事由我负责。
+          en: Go and enjoy yourself, Mom. I'll take care of the meals.
   relations:
     collocation: [đừng lo]
     synonym: [lo lắng]
@@ -696,7 +716,7 @@
       equivalents: {zh: [愉快, 快乐], en: [cheerful, happy]}
       examples:
         - vi: Tôi thử cả chục đôi mà cô bán hàng vẫn vui vẻ.
-          zh: 我试了十来双鞋，售货员还是很愉快。
+          zh: 我试了十来双鞋，售货员还是乐呵呵的。
           en: I tried on a dozen pairs and the sales clerk stayed cheerful.
   relations:
     collocation: [cuối tuần vui vẻ]
@@ -767,7 +787,7 @@
       equivalents: {zh: [想], en: [feel like]}
       examples:
         - vi: Đường quanh co quá làm tôi buồn nôn.
-          zh: 路太绕了，弄得我想吐。
+          zh: 路上弯道太多，弄得我想吐。
           en: The winding road makes me feel like throwing up.
   relations:
     collocation: [nỗi buồn, chia buồn, buồn cười, buồn ngủ]
@@ -979,7 +999,7 @@
       examples:
         - vi: Tình yêu của họ bắt đầu từ một lần đi chung ô.
           zh: 他们的爱情是从一次同撑一把伞开始的。
-          en: Their love began when they once shared an umbrella.
+          en: Their love began with a shared umbrella.
     - sense_key: devotion
       pos: noun
       definitions:
@@ -1017,7 +1037,7 @@
       equivalents: {zh: [重感情], en: [affectionate, sentimental]}
       examples:
         - vi: Thằng út tình cảm lắm, đi học về là ôm mẹ.
-          zh: 小儿子很重感情，一放学就抱妈妈。
+          zh: 小儿子跟人特别亲，放学一回家就抱妈妈。
           en: My youngest is very affectionate and hugs me as soon as he gets home from school.
   relations:
     collocation: [bày tỏ tình cảm]
@@ -1069,7 +1089,7 @@
       examples:
         - vi: Bộ lòng gà để xào với mướp nhé.
           zh: 鸡内脏留着炒丝瓜吧。
-          en: Save the chicken giblets to stir-fry with gourd.
+          en: Save the chicken giblets to stir-fry with luffa.
   relations:
     collocation: [lòng tốt, hài lòng]
     related: [tim, tình cảm, bụng]
@@ -1152,7 +1172,6 @@
           en: My new classmates are very friendly and invited me to lunch on the first day.
   relations:
     collocation: [thân thiện với môi trường]
-    antonym: [lạnh]
     related: [vui vẻ, hiền]
 - headword: lịch sự
   frequency_level: 2
@@ -1245,9 +1264,9 @@
         en: At ease, with nothing restricting body or mind.
       equivalents: {zh: [舒服, 自在], en: [comfortable, relaxed]}
       examples:
-        - vi: Mai đi bộ nhiều, em nên chọn đôi giày thoải mái.
-          zh: 明天要走很多路，你最好挑双舒服的鞋。
-          en: We'll be walking a lot tomorrow, so pick comfortable shoes.
+        - vi: Ghế này ngồi cả ngày vẫn thấy thoải mái.
+          zh: 这把椅子坐一整天也很舒服。
+          en: This chair is comfortable even if you sit in it all day.
     - sense_key: freely
       pos: adverb
       definitions:
@@ -1257,7 +1276,7 @@
       equivalents: {zh: [随便, 尽情], en: [freely]}
       examples:
         - vi: Rau sống miễn phí, anh cứ lấy thoải mái.
-          zh: 生菜是免费的，您随便拿。
+          zh: 生吃的配菜是免费的，您随便拿。
           en: The fresh greens are free, so take as much as you like.
   relations:
     collocation: [tinh thần thoải mái]
@@ -1290,7 +1309,7 @@
           en: He seemed annoyed at being asked about his salary.
   relations:
     collocation: [mùi khó chịu]
-    antonym: [thoải mái]
+    antonym: [dễ chịu, thoải mái]
     related: [giận, đau]
 - headword: lạ
   frequency_level: 2
@@ -1348,7 +1367,6 @@
           en: Don't jump to conclusions before you've heard both sides.
   relations:
     collocation: [vội vàng]
-    antonym: [chậm]
     related: [nhanh, bận]
 - headword: yêu nhau
   frequency_level: 3
@@ -1404,7 +1422,7 @@
     - sense_key: prefer
       pos: phrase
       definitions:
-        vi: Thấy một thứ hợp ý mình so với thứ kia.
+        vi: Thấy một thứ hợp ý mình hơn thứ kia.
         zh: 觉得某一个比另一个更合心意。
         en: To like one thing better than another.
       equivalents: {zh: [更喜欢], en: [prefer]}
@@ -1442,7 +1460,7 @@
       equivalents: {zh: [愿望, 期望], en: [wish, desire]}
       examples:
         - vi: Mong muốn lớn nhất của ông là được về thăm làng cũ.
-          zh: 爷爷最大的愿望是回老村子看看。
+          zh: 爷爷最大的愿望是回故乡的村子看看。
           en: Grandpa's greatest wish is to visit his old village.
   relations:
     related: [mong, muốn]
@@ -1492,6 +1510,17 @@
         - vi: Vay tiền mua nhà là việc lớn, phải suy nghĩ cho kỹ.
           zh: 贷款买房是大事，得好好考虑。
           en: Borrowing to buy a house is a big step, so think it over carefully.
+    - sense_key: thought
+      pos: phrase
+      definitions:
+        vi: Ý hoặc cách nhìn của một người về một việc.
+        zh: 一个人对某件事的念头或看法。
+        en: An idea or view that a person has about something.
+      equivalents: {zh: [想法], en: [thought]}
+      examples:
+        - vi: Con lớn rồi, con có suy nghĩ của riêng mình.
+          zh: 我长大了，有自己的想法。
+          en: I'm grown up now and have thoughts of my own.
   relations:
     related: [nghĩ]
 - headword: nghĩ ra
@@ -1564,7 +1593,7 @@
     - sense_key: hear
       pos: phrase
       definitions:
-        vi: Nhận được một âm thanh bằng tai.
+        vi: Nhận biết được một âm thanh bằng tai.
         zh: 耳朵接收到声音。
         en: To pick up a sound with the ears.
       equivalents: {zh: [听见, 听到], en: [hear]}
@@ -1777,7 +1806,7 @@
         en: What a person means to do.
       equivalents: {zh: [打算, 意图], en: [intention]}
       examples:
-        - vi: Ai trả giá cao mấy, ông cũng không có ý định bán bức tranh.
+        - vi: Dù ai trả cao đến mấy, ông cũng không có ý định bán bức tranh.
           zh: 不管别人出多高的价，爷爷都没有卖画的打算。
           en: However much people offer, Grandpa has no intention of selling the painting.
   relations:
@@ -1820,7 +1849,7 @@
     - sense_key: worry_too_much
       pos: phrase
       definitions:
-        vi: Bất an nhiều hơn mức sự việc đáng phải thế.
+        vi: Bất an nhiều trong khi sự việc không đến mức như vậy.
         zh: 不安的程度超出了事情本身的需要。
         en: To be more anxious than the situation calls for.
       equivalents: {zh: [过度担心], en: [worry too much]}
@@ -2001,7 +2030,7 @@
         en: How pleased someone is with something.
       equivalents: {zh: [满意度], en: [satisfaction level]}
       examples:
-        - vi: Xin quý khách chấm mức độ hài lòng từ một đến năm sao.
+        - vi: Xin quý khách đánh giá mức độ hài lòng từ một đến năm sao.
           zh: 请您用一到五颗星评价满意度。
           en: Please rate your level of satisfaction from one to five stars.
   relations:

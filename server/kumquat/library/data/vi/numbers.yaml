@@ -398,9 +398,9 @@
     - sense_key: thousand
       pos: numeral
       definitions:
-        vi: Số 1.000, bằng mười trăm.
-        zh: 数目1000，十个一百。
-        en: The number 1,000, ten hundreds.
+        vi: Số 1.000, bằng mười trăm; miền Nam thường nói “ngàn”.
+        zh: 数目1000，十个一百，南方多说“ngàn”。
+        en: The number 1,000, ten hundreds; usually “ngàn” in the South.
       equivalents: {zh: [千], en: [thousand]}
       examples:
         - vi: Gửi xe máy mất năm nghìn đồng.
@@ -441,7 +441,7 @@
       equivalents: {zh: [百万], en: [million]}
       examples:
         - vi: Tôi thuê phòng này bốn triệu một tháng.
-          zh: 这个房间我每月花四百万盾租的。
+          zh: 我租这个房间，每月四百万盾。
           en: I rent this room for four million a month.
   relations:
     related: [nghìn, tỷ]
@@ -467,9 +467,9 @@
     - sense_key: zero_tens
       pos: numeral
       definitions:
-        vi: Từ đọc thay cho số 0 ở hàng chục, giữa hàng trăm và hàng đơn vị.
-        zh: 读数时表示十位上是零。
-        en: Stands for a zero in the tens place when a number is read out.
+        vi: Từ đọc thay cho số 0 ở hàng chục, giữa hàng trăm và hàng đơn vị; miền Bắc thường nói “linh”.
+        zh: 读数时表示十位上是零，北方多说“linh”。
+        en: Stands for a zero in the tens place when a number is read out; usually “linh” in the North.
       equivalents: {zh: [零], en: [oh, and]}
       examples:
         - vi: Phòng của chị là hai trăm lẻ sáu.
@@ -578,6 +578,17 @@
         - vi: Số khách du lịch năm nay tăng mạnh.
           zh: 今年游客数量大幅增加。
           en: The number of tourists has risen sharply this year.
+    - sense_key: size
+      pos: noun
+      definitions:
+        vi: Cỡ của giày dép hay quần áo, ghi bằng con số.
+        zh: 用数字表示的鞋或衣服的大小。
+        en: How big a shoe or garment is, given as a figure.
+      equivalents: {zh: [号, 码], en: [size]}
+      examples:
+        - vi: Tôi đi giày số ba mươi chín.
+          zh: 我穿三十九码的鞋。
+          en: I wear size thirty-nine shoes.
     - sense_key: fate
       pos: noun
       definitions:
@@ -625,7 +636,7 @@
       definitions:
         vi: Từ dùng trong tên các ngày trong tuần, trừ Chủ nhật.
         zh: 用于星期日以外各天的名称。
-        en: The word in the names of all weekdays except Sunday.
+        en: The word in the name of every day of the week except Sunday.
       equivalents: {zh: [星期], en: [day of the week]}
       examples:
         - vi: Lớp yoga học vào thứ mấy?
@@ -673,9 +684,9 @@
         en: The general classifier for counting or pointing out objects.
       equivalents: {zh: [个, 件], en: [piece, one]}
       examples:
-        - vi: Nhà mình cần thêm một cái quạt.
-          zh: 咱们家需要再添一个电扇。
-          en: We need one more fan at home.
+        - vi: Nhà mình cần thêm một cái gối.
+          zh: 咱们家需要再添一个枕头。
+          en: We need one more pillow at home.
         - vi: Tôi thích cái này hơn cái kia.
           zh: 比起那个，我更喜欢这个。
           en: I like this one better than that one.
@@ -690,6 +701,17 @@
         - vi: Anh gõ cửa ba cái là em biết.
           zh: 你敲三下门，我就知道了。
           en: Knock three times and I'll know it's you.
+    - sense_key: noun_marker
+      pos: classifier
+      definitions:
+        vi: Từ đặt trước tính từ hoặc động từ để biến nó thành danh từ.
+        zh: 用在形容词或动词前，使它变成名词。
+        en: Turns the adjective or verb after it into a noun.
+      equivalents: {zh: [], en: [the]}
+      examples:
+        - vi: Cái rét ở Hà Nội khó chịu thật.
+          zh: 河内的那种冷真让人难受。
+          en: The cold in Hanoi is really unpleasant.
     - sense_key: female
       pos: adjective
       definitions:
@@ -737,9 +759,9 @@
     - sense_key: child_pronoun
       pos: pronoun
       definitions:
-        vi: Từ con cái tự xưng với cha mẹ và cha mẹ dùng để gọi con.
-        zh: 子女对父母的自称，也是父母对子女的称呼。
-        en: Used by children for themselves with parents, and by parents to address them.
+        vi: Từ con cái tự xưng với cha mẹ và cha mẹ dùng để gọi con; ở miền Nam dùng với cả người lớn tuổi khác.
+        zh: 子女对父母的自称，也是父母对子女的称呼，在南方也用于跟其他长辈之间。
+        en: Used by children for themselves with parents, and by parents to address them; in the South, also with other elders.
       equivalents: {zh: [我, 你], en: [I, you]}
       examples:
         - vi: Mẹ ơi, con về rồi!
@@ -781,9 +803,9 @@
         en: Counts a single item from a pair.
       equivalents: {zh: [只], en: [one, single]}
       examples:
-        - vi: Con chó tha mất một chiếc dép của tôi.
-          zh: 狗把我的一只拖鞋叼走了。
-          en: The dog ran off with one of my sandals.
+        - vi: Đôi giày này chiếc to chiếc nhỏ.
+          zh: 这双鞋一只大一只小。
+          en: One of these shoes is bigger than the other.
   relations:
     synonym: [cái]
     related: [đôi]
@@ -889,9 +911,9 @@
         - vi: Chị chọn giúp em quả dưa nào ngọt nhé.
           zh: 帮我挑个甜的瓜吧。
           en: Pick out a sweet melon for me, please.
-        - vi: Quả bóng bay sang sân nhà hàng xóm.
-          zh: 球飞到邻居家的院子里去了。
-          en: The ball flew into the neighbors' yard.
+        - vi: Quả bóng này xì hơi rồi.
+          zh: 这个球漏气了。
+          en: This ball has gone flat.
     - sense_key: fruit
       pos: noun
       definitions:
@@ -931,6 +953,17 @@
         - vi: Con gái tôi viết bằng tay trái.
           zh: 我女儿用左手写字。
           en: My daughter writes with her left hand.
+    - sense_key: fruit
+      pos: noun
+      definitions:
+        vi: (Miền Nam) Bộ phận của cây do hoa kết thành, thường ăn được.
+        zh: （南方）植物开花后结出的部分，多可食用。
+        en: (Southern) The part of a plant that grows from the flower and is often eaten.
+      equivalents: {zh: [果实, 果子], en: [fruit]}
+      examples:
+        - vi: Cây mít sau nhà năm nay nhiều trái lắm.
+          zh: 屋后的菠萝蜜树今年结了好多果子。
+          en: The jackfruit tree behind the house has a lot of fruit this year.
     - sense_key: contrary
       pos: adjective
       definitions:
@@ -942,6 +975,17 @@
         - vi: Trái với dự báo, trời nắng cả ngày.
           zh: 跟预报相反，一整天都是晴天。
           en: Contrary to the forecast, it was sunny all day.
+    - sense_key: inside_out
+      pos: adjective
+      definitions:
+        vi: Có mặt trong lộn ra ngoài, nói về quần áo.
+        zh: 衣服的里面翻到了外面。
+        en: Of clothes, with the inner side showing.
+      equivalents: {zh: [反], en: [inside out]}
+      examples:
+        - vi: Lộn trái quần bò trước khi phơi cho đỡ bạc màu.
+          zh: 牛仔裤翻到反面再晒，不容易褪色。
+          en: Turn jeans inside out before drying them so they fade less.
   relations:
     collocation: [trái cây, bên trái]
     synonym: [quả]
@@ -1011,6 +1055,17 @@
         - vi: Phòng này có một giường đôi.
           zh: 这个房间有一张双人床。
           en: This room has one double bed.
+    - sense_key: couple
+      pos: noun
+      definitions:
+        vi: Hai người yêu nhau hoặc là vợ chồng.
+        zh: 相爱或结为夫妻的两个人。
+        en: Two people who are in love or married.
+      equivalents: {zh: [一对, 情侣], en: [couple]}
+      examples:
+        - vi: Hai người ấy thành một đôi từ bao giờ thế?
+          zh: 他们俩什么时候成一对了？
+          en: Since when have those two been a couple?
   relations:
     collocation: [gấp đôi]
     related: [hai, chiếc, cặp]
@@ -1054,9 +1109,9 @@
         en: (Southern) A container to drink from, also used to count drinks.
       equivalents: {zh: [杯子, 杯], en: [glass, cup]}
       examples:
-        - vi: Trưa nắng mà có ly nước mía thì đã quá!
-          zh: 大热的中午来杯甘蔗汁，太爽了！
-          en: Nothing beats a glass of sugarcane juice on a hot afternoon!
+        - vi: Rót giùm má ly nước nha con.
+          zh: 孩子，帮妈妈倒杯水吧。
+          en: Pour me a glass of water, will you, dear?
   relations:
     collocation: [cụng ly]
     synonym: [cốc]
@@ -1272,7 +1327,7 @@
       equivalents: {zh: [米], en: [meter]}
       examples:
         - vi: Bể bơi chỗ này sâu tới hai mét.
-          zh: 泳池的这一头有两米深。
+          zh: 泳池的这个位置有两米深。
           en: This part of the pool is two meters deep.
   relations:
     collocation: [mét vuông]
@@ -1617,9 +1672,9 @@
         en: (Northern) To clean the dishes after a meal.
       equivalents: {zh: [洗碗], en: [do the dishes]}
       examples:
-        - vi: Ai thua thì phải rửa bát nhé!
-          zh: 谁输了谁洗碗！
-          en: Whoever loses does the dishes!
+        - vi: Đeo găng vào mà rửa bát cho đỡ hại da tay.
+          zh: 戴上手套洗碗，免得伤手。
+          en: Wear gloves to do the dishes so you don't ruin your hands.
   relations: {related: [rửa, bát]}
 - headword: chén bát
   frequency_level: 4
@@ -1752,7 +1807,7 @@
         en: Bills or coins of low value.
       equivalents: {zh: [零钱], en: [small change]}
       examples:
-        - vi: Đi xe buýt thì nên chuẩn bị sẵn tiền lẻ.
-          zh: 坐公交车最好准备好零钱。
-          en: Have some small change ready when you take the bus.
+        - vi: Chị có tiền lẻ không, em không đủ tiền trả lại.
+          zh: 您有零钱吗？我找不开。
+          en: Do you have anything smaller? I don't have enough change.
   relations: {related: [tiền, lẻ]}

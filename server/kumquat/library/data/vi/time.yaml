@@ -23,7 +23,7 @@
         en: A particular day of the month or year.
       equivalents: {zh: [号, 日期], en: [date]}
       examples:
-        - vi: Trường khai giảng vào ngày năm tháng Chín.
+        - vi: Trường khai giảng vào ngày mùng năm tháng Chín.
           zh: 学校九月五号开学。
           en: School starts on the fifth of September.
     - sense_key: daytime
@@ -236,9 +236,9 @@
         - vi: Sáng nào ông cũng ra hồ đi bộ.
           zh: 爷爷每天早上都去湖边散步。
           en: Grandpa goes for a walk by the lake every morning.
-        - vi: Tàu đến Huế lúc năm giờ sáng.
-          zh: 火车早上五点到顺化。
-          en: The train reaches Hue at five in the morning.
+        - vi: Mới bốn giờ sáng, gà đã gáy ầm lên.
+          zh: 才早上四点，公鸡就大声叫起来了。
+          en: The roosters were already crowing at four in the morning.
     - sense_key: bright
       pos: adjective
       definitions:
@@ -321,9 +321,9 @@
         en: A measurement in one direction, such as length, width or height.
       equivalents: {zh: [维度], en: [dimension]}
       examples:
-        - vi: Em đo giúp chị chiều rộng của cái tủ.
-          zh: 你帮我量一下柜子的宽度。
-          en: Measure the width of the cabinet for me.
+        - vi: Em đo giúp chị cả ba chiều của cái tủ nhé.
+          zh: 你帮我把柜子的长、宽、高都量一下。
+          en: Measure all three dimensions of the cabinet for me.
     - sense_key: indulge
       pos: verb
       definitions:
@@ -478,7 +478,7 @@
       examples:
         - vi: Cây mai trước sân nở vàng đúng mùng một.
           zh: 院子前的黄梅正好在大年初一开了花。
-          en: The yellow apricot tree in the yard bloomed right on New Year's Day.
+          en: The yellow apricot tree in the yard bloomed right on the first day of Tet.
     - sense_key: shell
       pos: noun
       classifier: cái
@@ -520,6 +520,17 @@
         - vi: Cánh đồng năm xưa nay đã thành khu phố.
           zh: 当年的田野如今已经变成了街区。
           en: The old fields have now become a neighborhood.
+    - sense_key: today
+      pos: noun
+      definitions:
+        vi: Cách nói ngắn của “hôm nay” trong khẩu ngữ.
+        zh: 口语中“hôm nay”的简短说法。
+        en: Short for “hôm nay” in casual speech.
+      equivalents: {zh: [今天], en: [today]}
+      examples:
+        - vi: Nay em không đi làm à?
+          zh: 你今天不上班啊？
+          en: Aren't you working today?
   relations:
     collocation: [tối nay, hôm nay, năm nay]
     related: [này, bây giờ]
@@ -833,7 +844,7 @@
       equivalents: {zh: [未来, 将来, 前途], en: [future]}
       examples:
         - vi: Bố mẹ nào cũng lo cho tương lai của con.
-          zh: 哪个父母都为孩子的未来操心。
+          zh: 做父母的都为孩子的未来操心。
           en: All parents worry about their children's future.
   relations:
     collocation: [trong tương lai]
@@ -940,9 +951,9 @@
     - sense_key: daily
       pos: adverb
       definitions:
-        vi: Lặp lại đều đặn, ngày nào cũng có.
-        zh: 一天也不间断地重复。
-        en: Happening regularly on each day.
+        vi: Lặp lại đều đặn, ngày nào cũng có; cũng hay được viết là “hàng ngày”.
+        zh: 一天也不间断地重复，也常写作“hàng ngày”。
+        en: Happening regularly on each day; often also spelled “hàng ngày”.
       equivalents: {zh: [每天, 日常], en: [every day, daily]}
       examples:
         - vi: Khăn tắm trong phòng được thay hằng ngày.
@@ -1049,6 +1060,17 @@
         - vi: Chị trông giúp em cái túi một lát nhé.
           zh: 麻烦你帮我看一会儿包。
           en: Could you watch my bag for a moment?
+    - sense_key: later
+      pos: adverb
+      definitions:
+        vi: Sau lúc này một chút; cách nói ngắn của “lát nữa”.
+        zh: 过一小段时间以后，是“lát nữa”的简短说法。
+        en: A little after now; short for “lát nữa”.
+      equivalents: {zh: [待会儿], en: [later, in a bit]}
+      examples:
+        - vi: Cậu vào trước đi, lát tớ vào.
+          zh: 你先进去吧，我待会儿进去。
+          en: You go on in. I'll come in a bit.
     - sense_key: slice
       pos: classifier
       definitions:
@@ -1124,9 +1146,9 @@
         - vi: Trẻ dưới sáu tuổi không phải mua vé.
           zh: 六岁以下的儿童不用买票。
           en: Children under six don't need a ticket.
-        - vi: Chồng tôi hơn tôi ba tuổi.
-          zh: 我丈夫比我大三岁。
-          en: My husband is three years older than I am.
+        - vi: Hai đứa bằng tuổi nên cứ gọi nhau bằng tên.
+          zh: 他们俩同岁，所以就互相叫名字。
+          en: They're the same age, so they just call each other by name.
     - sense_key: life_stage
       pos: noun
       definitions:
@@ -1208,6 +1230,17 @@
         - vi: Anh tài xế ơi, tính tiền theo đồng hồ nhé.
           zh: 师傅，请打表。
           en: Driver, please go by the meter.
+    - sense_key: full_hour
+      pos: noun
+      definitions:
+        vi: Đứng sau “tiếng” hoặc “giờ” để nhấn mạnh độ dài thời gian.
+        zh: 用在“tiếng”或“giờ”后面，强调时间的长度。
+        en: Follows “tiếng” or “giờ” to stress a length of time.
+      equivalents: {zh: [钟头], en: [hour]}
+      examples:
+        - vi: Ca mổ kéo dài sáu tiếng đồng hồ.
+          zh: 手术做了六个钟头。
+          en: The operation lasted six whole hours.
   relations:
     collocation: [đồng hồ báo thức]
     related: [giờ, phút]
@@ -1234,7 +1267,7 @@
       equivalents: {zh: [节], en: [festival]}
       examples:
         - vi: Trẻ con đi rước đèn vào Tết Trung thu.
-          zh: 孩子们在中秋节提着灯笼游街。
+          zh: 孩子们在中秋节提着灯笼上街游玩。
           en: Children parade with lanterns at the Mid-Autumn Festival.
   relations:
     collocation: [ăn Tết, chúc Tết]
@@ -1282,9 +1315,9 @@
         en: A time far back in the past.
       equivalents: {zh: [从前], en: [in the old days, long ago]}
       examples:
-        - vi: Ngày xưa muốn qua sông này phải đi đò.
-          zh: 从前要过这条河得坐渡船。
-          en: In the old days you had to take a ferry to cross this river.
+        - vi: Ngày xưa, phụ nữ Việt có tục nhuộm răng đen.
+          zh: 从前，越南妇女有把牙齿染黑的习俗。
+          en: In the old days, Vietnamese women used to blacken their teeth.
   relations:
     related: [ngày, trước đây]
 - headword: ban ngày
@@ -1634,9 +1667,9 @@
         en: The measurement of a person or thing from bottom to top.
       equivalents: {zh: [身高, 高度], en: [height]}
       examples:
-        - vi: Vé trẻ em được tính theo chiều cao.
-          zh: 儿童票按身高计算。
-          en: Children's tickets are priced by height.
+        - vi: Cái ghế này chỉnh được chiều cao.
+          zh: 这把椅子可以调节高度。
+          en: The height of this chair is adjustable.
   relations:
     related: [chiều, cao]
 - headword: tối nay
@@ -1730,9 +1763,9 @@
         en: Starting the day before and continuing until now.
       equivalents: {zh: [从昨天起], en: [since yesterday]}
       examples:
-        - vi: Cả tòa nhà bị mất nước từ hôm qua.
-          zh: 整栋楼从昨天起就停水了。
-          en: The whole building has had no water since yesterday.
+        - vi: Từ hôm qua đến giờ tôi không liên lạc được với anh ấy.
+          zh: 从昨天起我就一直联系不上他。
+          en: I haven't been able to reach him since yesterday.
   relations:
     related: [từ, hôm qua]
 - headword: đêm hôm kia

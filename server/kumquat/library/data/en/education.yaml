@@ -277,9 +277,9 @@
         vi: Việc kiểm tra y tế đối với một phần cơ thể.
       equivalents: {zh: [检查, 化验], vi: [xét nghiệm]}
       examples:
-        - en: Don't eat anything before your blood test.
-          zh: 验血之前不要吃东西。
-          vi: Đừng ăn gì trước khi xét nghiệm máu.
+        - en: The blood test showed that I'm low on iron.
+          zh: 血液检查显示我缺铁。
+          vi: Xét nghiệm máu cho thấy tôi bị thiếu sắt.
     - sense_key: try_out
       pos: verb
       definitions:
@@ -2077,9 +2077,9 @@
         vi: Đưa mắt lên phía trên.
       equivalents: {zh: [抬头看], vi: [ngước nhìn]}
       examples:
-        - en: Look up, there's a rainbow!
-          zh: 快抬头看，有彩虹！
-          vi: Nhìn lên kìa, có cầu vồng!
+        - en: The clerk didn't even look up from her screen.
+          zh: 那个职员盯着屏幕，连头都没抬。
+          vi: Cô nhân viên cứ dán mắt vào màn hình, chẳng buồn ngước lên.
   relations: {related: [look, dictionary]}
 - headword: second language
   reading: ˈsɛkənd ˈlæŋɡwɪdʒ

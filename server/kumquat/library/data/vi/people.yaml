@@ -76,6 +76,17 @@
         - vi: Anh ấy nối nghề làm gốm của cha.
           zh: 他继承了父亲的制陶手艺。
           en: He followed his father into pottery.
+    - sense_key: priest
+      pos: noun
+      definitions:
+        vi: Từ người Công giáo dùng để gọi linh mục.
+        zh: 天主教徒对司铎的称呼。
+        en: The word that Catholics use for a priest.
+      equivalents: {zh: [神父], en: [priest, Father]}
+      examples:
+        - vi: Sáng nay cha làm lễ cưới cho họ ở nhà thờ.
+          zh: 今天早上神父在教堂为他们主持了婚礼。
+          en: The priest married them at the church this morning.
   relations:
     collocation: [cha mẹ]
     synonym: [bố, ba]
@@ -96,7 +107,7 @@
     - sense_key: cheek
       pos: noun
       definitions:
-        vi: Phần mềm ở hai bên mặt, phía dưới mắt.
+        vi: Phần thịt mềm ở hai bên mặt, phía dưới mắt.
         zh: 脸的两侧、眼睛下面柔软的部分。
         en: The soft part on each side of the face below the eye.
       equivalents: {zh: [脸颊], en: [cheek]}
@@ -114,9 +125,9 @@
     - sense_key: parents
       pos: noun
       definitions:
-        vi: Bố và mẹ của một người, gọi chung.
-        zh: 父亲和母亲的合称。
-        en: Someone's father and mother together.
+        vi: Bố và mẹ của một người, gọi chung; hay dùng ở miền Bắc.
+        zh: 父亲和母亲的合称，北方常用。
+        en: Someone's father and mother together; the usual word in the North.
       equivalents: {zh: [父母, 爸妈], en: [parents]}
       examples:
         - vi: Bạn ở riêng hay vẫn ở với bố mẹ?
@@ -139,7 +150,7 @@
         - vi: Ông đang tưới cây ngoài vườn.
           zh: 爷爷正在院子里浇花。
           en: Grandpa is out watering the garden.
-        - vi: Con diều này là ông làm cho cháu đấy.
+        - vi: Con diều này là ông tớ làm cho đấy.
           zh: 这个风筝是爷爷给我做的。
           en: My grandpa made this kite for me.
     - sense_key: formal_male_address
@@ -256,6 +267,17 @@
         - vi: Chú cho cháu xuống ở cổng trường ạ.
           zh: 叔叔，我在学校门口下车。
           en: Please let me off at the school gate, sir.
+    - sense_key: endearing_classifier
+      pos: classifier
+      definitions:
+        vi: Từ đứng trước tên con vật hoặc bé trai để tỏ ý yêu mến.
+        zh: 用在动物或小男孩前，带有喜爱的语气。
+        en: An affectionate classifier for animals and little boys.
+      equivalents: {zh: [只, 个], en: []}
+      examples:
+        - vi: Một chú chim sẻ đậu trên bậu cửa sổ.
+          zh: 一只小麻雀落在窗台上。
+          en: A little sparrow landed on the windowsill.
   relations:
     collocation: [cô chú]
     related: [bác, cậu]
@@ -266,13 +288,13 @@
       pos: noun
       classifier: người
       definitions:
-        vi: Anh hoặc chị của bố mẹ, ở miền Nam chủ yếu là anh của bố.
-        zh: 父母的哥哥或姐姐，在南方主要指父亲的哥哥。
-        en: A parent's older sibling, or in the south mainly your father's older brother.
+        vi: Anh, chị của bố mẹ hoặc vợ, chồng của họ; ở miền Nam chủ yếu là anh của bố và vợ người ấy.
+        zh: 父母的哥哥、姐姐或其配偶，在南方主要指父亲的哥哥和嫂子。
+        en: A parent's older sibling or their spouse; in the south, mainly your father's older brother and his wife.
       equivalents: {zh: [伯父, 伯母], en: [uncle, aunt]}
       examples:
         - vi: Giỗ ông năm nào cũng làm ở nhà bác cả.
-          zh: 爷爷的忌日每年都在大伯家办。
+          zh: 每年爷爷的忌日都在大伯家祭拜。
           en: Grandpa's memorial is held at my eldest uncle's house every year.
     - sense_key: elder_address
       pos: pronoun
@@ -327,11 +349,11 @@
         vi: Con của con mình.
         zh: 子女的孩子。
         en: A child of your son or daughter.
-      equivalents: {zh: [孙子, 孙女], en: [grandchild]}
+      equivalents: {zh: [孙子, 孙女, 外孙], en: [grandchild]}
       examples:
-        - vi: Bà lên thành phố trông cháu giúp con gái.
-          zh: 外婆进城帮女儿带外孙。
-          en: She came to the city to help her daughter by minding her grandchild.
+        - vi: Ông bà ấy có bốn đứa cháu, đứa nào cũng ngoan.
+          zh: 老两口有四个孙子，个个都很乖。
+          en: The old couple have four grandchildren, all of them well behaved.
     - sense_key: nephew_or_niece
       pos: noun
       classifier: đứa
@@ -473,8 +495,8 @@
       equivalents: {zh: [女儿], en: [daughter]}
       examples:
         - vi: Con gái của bố giỏi quá!
-          zh: 爸爸的女儿真棒！
-          en: That's my clever daughter!
+          zh: 我的宝贝女儿真棒！
+          en: What a clever daughter I have!
     - sense_key: girl
       pos: noun
       classifier: đứa
@@ -505,9 +527,9 @@
         - vi: Vợ tôi quê ở Cần Thơ.
           zh: 我妻子的老家在芹苴。
           en: My wife comes from Can Tho.
-        - vi: Em làm vợ anh nhé?
-          zh: 你愿意做我的妻子吗？
-          en: Will you be my wife?
+        - vi: Anh ấy đi đâu cũng mua quà cho vợ.
+          zh: 他去哪儿都给妻子买礼物。
+          en: Wherever he goes, he buys a present for his wife.
   relations:
     collocation: [vợ chồng, lấy vợ, bố vợ]
     related: [chồng]
@@ -701,8 +723,8 @@
         en: Someone's friends taken as a group.
       equivalents: {zh: [朋友], en: [friends]}
       examples:
-        - vi: Bạn bè góp tiền mua tặng tôi cây đàn.
-          zh: 朋友们凑钱给我买了一把琴。
+        - vi: Bạn bè góp tiền mua tặng tôi cây ghi ta.
+          zh: 朋友们凑钱给我买了一把吉他。
           en: My friends chipped in to buy me a guitar.
   relations:
     collocation: [gặp gỡ bạn bè]
@@ -784,12 +806,23 @@
         en: The word by which a person, thing or place is known.
       equivalents: {zh: [名字, 名称], en: [name]}
       examples:
-        - vi: Tôi nhớ mặt anh ấy mà không nhớ tên.
-          zh: 我记得他的长相，却不记得名字。
-          en: I remember his face but not his name.
+        - vi: Sao trong danh sách không có tên em ạ?
+          zh: 名单上怎么没有我的名字？
+          en: Why isn't my name on the list?
         - vi: Tên của bạn có nghĩa là gì?
           zh: 你的名字是什么意思？
           en: What does your name mean?
+    - sense_key: be_named
+      pos: verb
+      definitions:
+        vi: Được gọi bằng một tên nào đó.
+        zh: 名字是某某。
+        en: To have a certain name.
+      equivalents: {zh: [叫], en: [be called, be named]}
+      examples:
+        - vi: Em tên Thảo, còn anh tên gì?
+          zh: 我叫阿草，你叫什么？
+          en: My name is Thao. What's yours?
     - sense_key: wrongdoer_classifier
       pos: classifier
       definitions:
@@ -815,9 +848,9 @@
         en: Not far on in life.
       equivalents: {zh: [年轻], en: [young]}
       examples:
-        - vi: Để tóc ngắn trông chị trẻ hẳn ra.
-          zh: 你留短发显得年轻多了。
-          en: Short hair makes you look much younger.
+        - vi: Em còn trẻ, cứ thử đi, sai thì làm lại.
+          zh: 你还年轻，尽管去试，错了就重来。
+          en: You're still young, so try it and start over if it goes wrong.
     - sense_key: child
       pos: noun
       classifier: đứa
@@ -827,9 +860,9 @@
         en: A young boy or girl.
       equivalents: {zh: [孩子, 小孩], en: [child, kid]}
       examples:
-        - vi: Mấy đứa trẻ đang thả diều trên đê.
-          zh: 几个孩子正在堤上放风筝。
-          en: Some kids are flying kites on the dike.
+        - vi: Có một đứa trẻ bị lạc đang khóc ở cổng.
+          zh: 有个走失的孩子正在大门口哭。
+          en: There's a lost child crying at the gate.
   relations:
     collocation: [giới trẻ, trẻ em]
     antonym: [già]
@@ -891,7 +924,7 @@
       equivalents: {zh: [结婚], en: [marry, get married]}
       examples:
         - vi: Người thành phố có xu hướng kết hôn muộn.
-          zh: 城里人有晚结婚的趋势。
+          zh: 城里人有晚婚的趋势。
           en: City people tend to marry late.
   relations:
     collocation: [đăng ký kết hôn]
@@ -1003,6 +1036,17 @@
         - vi: Chết, tôi chưa tắt bếp!
           zh: 糟了，我没关火！
           en: Oh no, I left the stove on!
+    - sense_key: extremely
+      pos: adverb
+      definitions:
+        vi: Trong khẩu ngữ, đứng sau tính từ để chỉ mức độ rất cao.
+        zh: 口语中用在形容词后，表示程度极高。
+        en: In casual speech, follows an adjective to show an extreme degree.
+      equivalents: {zh: [死了, 要命], en: [terribly, to death]}
+      examples:
+        - vi: Đứng phơi nắng cả buổi, khát chết đi được!
+          zh: 在太阳底下站了半天，渴死了！
+          en: I've been standing in the sun for hours and I'm dying of thirst!
   relations:
     collocation: [chết máy]
     synonym: [mất]
@@ -1049,6 +1093,17 @@
         - vi: Đêm ở quê chỉ nghe tiếng ếch kêu.
           zh: 乡下的夜里只听得见蛙声。
           en: At night in the countryside you hear only frogs.
+    - sense_key: unfashionable
+      pos: adjective
+      definitions:
+        vi: Trông lỗi thời, không hợp kiểu thành thị, dùng trong khẩu ngữ.
+        zh: 口语中指样子过时，不时髦。
+        en: Informally, looking dated or unsophisticated.
+      equivalents: {zh: [土, 土气], en: [unfashionable, tacky]}
+      examples:
+        - vi: Kiểu tóc này trông có quê không?
+          zh: 这个发型看着土不土？
+          en: Does this hairstyle look unfashionable?
     - sense_key: embarrassed
       pos: adjective
       definitions:
@@ -1130,6 +1185,17 @@
         - vi: Giai điệu này nghe quen quá.
           zh: 这个旋律听着真耳熟。
           en: This tune sounds so familiar.
+    - sense_key: date
+      pos: verb
+      definitions:
+        vi: (Miền Nam) Có quan hệ yêu đương với ai.
+        zh: （南方）跟某人有恋爱关系。
+        en: (Southern) To be in a romantic relationship with someone.
+      equivalents: {zh: [交往, 谈恋爱], en: [date, go out with]}
+      examples:
+        - vi: Tụi em quen nhau ba năm rồi mới cưới.
+          zh: 我们交往了三年才结婚。
+          en: We dated for three years before getting married.
   relations:
     collocation: [làm quen, khách quen, thói quen]
     antonym: [lạ]
@@ -1322,7 +1388,7 @@
       examples:
         - vi: Anh đã lập gia đình chưa?
           zh: 你成家了吗？
-          en: Are you married yet?
+          en: Are you married?
   relations: {related: [gia đình, kết hôn]}
 - headword: thành viên gia đình
   frequency_level: 4
@@ -1412,7 +1478,7 @@
       examples:
         - vi: Xa quê bốn chục năm, ông vẫn không quên tiếng mẹ đẻ.
           zh: 离乡四十年，他仍然没有忘记母语。
-          en: After forty years abroad, he still hasn't forgotten his mother tongue.
+          en: After forty years away from home, he still hasn't forgotten his mother tongue.
   relations: {related: [tiếng, mẹ]}
 - headword: cha mẹ
   frequency_level: 3
@@ -1470,9 +1536,9 @@
         en: Someone's grandfather and grandmother together.
       equivalents: {zh: [爷爷奶奶, 祖父母], en: [grandparents]}
       examples:
-        - vi: Ông bà chiều cháu lắm, đòi gì cũng mua.
-          zh: 爷爷奶奶很宠孙子，要什么买什么。
-          en: The grandparents spoil him and buy whatever he asks for.
+        - vi: Nghỉ hè, bọn trẻ về ở với ông bà một tháng.
+          zh: 放暑假时，孩子们回去跟爷爷奶奶住一个月。
+          en: In the summer the kids go to stay with their grandparents for a month.
   relations: {related: [ông, bà]}
 - headword: ông nội
   frequency_level: 3
@@ -1615,9 +1681,9 @@
     - sense_key: eldest_brother
       pos: phrase
       definitions:
-        vi: Người anh lớn tuổi nhất trong nhà.
-        zh: 家里年纪最大的哥哥。
-        en: The oldest of someone's brothers.
+        vi: (Miền Bắc) Người anh lớn tuổi nhất trong nhà.
+        zh: （北方）家里年纪最大的哥哥。
+        en: (Northern) The oldest of someone's brothers.
       equivalents: {zh: [大哥], en: [eldest brother]}
       examples:
         - vi: Anh trai cả đi làm sớm để nuôi chúng tôi ăn học.
@@ -1681,7 +1747,7 @@
       equivalents: {zh: [生儿子], en: [have a son]}
       examples:
         - vi: Sinh con trai hay con gái thì cũng đều quý cả.
-          zh: 生儿子还是生女儿都一样宝贵。
+          zh: 不管生儿子还是生女儿，都是宝贝。
           en: Whether you have a son or a daughter, the child is just as precious.
   relations: {related: [sinh, con trai]}
 - headword: con gái đầu lòng
@@ -1770,7 +1836,7 @@
         en: A gentle, everyday way to speak of giving birth.
       equivalents: {zh: [生宝宝, 生孩子], en: [have a baby]}
       examples:
-        - vi: Chị kế toán nghỉ sinh em bé đến tháng sáu.
+        - vi: Chị kế toán nghỉ sinh em bé đến tháng Sáu.
           zh: 会计休假生孩子，要休到六月。
           en: Our accountant is off until June to have a baby.
   relations: {related: [sinh, em bé]}
@@ -1780,9 +1846,9 @@
     - sense_key: adult_matters
       pos: phrase
       definitions:
-        vi: Những việc được coi là trẻ con chưa nên biết hay xen vào.
-        zh: 被认为孩子不该知道或插嘴的事。
-        en: Matters that children are not meant to know about or join in.
+        vi: Những việc được coi là trẻ con chưa nên biết hay xen vào; cũng là cách nói tránh về tình dục.
+        zh: 被认为孩子不该知道或插嘴的事，也是性的委婉说法。
+        en: Matters that children are not meant to know about or join in; also a euphemism for sex.
       equivalents: {zh: [大人的事], en: [grown-up matters]}
       examples:
         - vi: Tiền nong là chuyện người lớn, con cứ lo học đi.
@@ -2208,6 +2274,17 @@
         - vi: Biết tôi ốm, cô giáo gọi điện hỏi thăm.
           zh: 知道我病了，老师打电话来问候。
           en: Hearing I was sick, my teacher called to ask after me.
+    - sense_key: inquire
+      pos: phrase
+      definitions:
+        vi: Hỏi một cách lịch sự để biết đường hay một thông tin.
+        zh: 客气地问路或了解情况。
+        en: To ask politely for directions or information.
+      equivalents: {zh: [打听], en: [inquire, ask]}
+      examples:
+        - vi: Bác cho cháu hỏi thăm đường ra bến xe ạ.
+          zh: 伯伯，我想打听一下去汽车站怎么走。
+          en: Excuse me, could I ask you the way to the bus station?
   relations: {related: [hỏi, thăm]}
 - headword: lời mời
   frequency_level: 3
@@ -2238,6 +2315,17 @@
         - vi: Muốn chụp ảnh ai thì nên xin phép họ trước.
           zh: 想给别人拍照，应该先征得同意。
           en: You should ask permission before photographing someone.
+    - sense_key: excuse_oneself
+      pos: phrase
+      definitions:
+        vi: Lời nói lịch sự khi muốn rời đi.
+        zh: 想离开时说的客气话。
+        en: A polite thing to say when you want to leave.
+      equivalents: {zh: [失陪, 告辞], en: [excuse me]}
+      examples:
+        - vi: Muộn rồi, cháu xin phép về ạ.
+          zh: 不早了，我先告辞了。
+          en: It's late, so please excuse me; I should be going.
   relations: {related: [xin, cho phép]}
 - headword: xin hỏi
   frequency_level: 3

@@ -45,7 +45,7 @@
       pos: adjective
       definitions:
         vi: Có kích thước kém hẳn mức bình thường.
-        zh: 体积或尺寸明显不如一般。
+        zh: 体积或尺寸明显小于一般。
         en: Well below the usual size.
       equivalents: {zh: [小], en: [small, little]}
       examples:
@@ -142,9 +142,9 @@
         en: Below average in amount, price or quality.
       equivalents: {zh: [低], en: [low]}
       examples:
-        - vi: Bị điểm thấp, nó giấu bài kiểm tra dưới gối.
-          zh: 他考了低分，把试卷藏在了枕头底下。
-          en: He got a low grade and hid the test under his pillow.
+        - vi: Lãi suất thấp nên ít người muốn gửi tiết kiệm.
+          zh: 利率低，所以想存钱的人不多。
+          en: Interest rates are low, so few people want to put money in savings.
   relations:
     collocation: [thu nhập thấp]
     antonym: [cao]
@@ -159,9 +159,9 @@
         en: Measuring a lot from one end to the other.
       equivalents: {zh: [长], en: [long]}
       examples:
-        - vi: Quần hơi dài, tiệm có cắt gấu giúp không?
-          zh: 裤子有点儿长，店里能帮忙改裤脚吗？
-          en: The pants are a bit long. Can the shop hem them?
+        - vi: Móng tay con dài rồi, lại đây mẹ cắt cho.
+          zh: 你的指甲长了，过来妈妈给你剪。
+          en: Your nails have gotten long. Come here and I'll cut them.
         - vi: Tôi cần một sợi dây sạc dài hai mét.
           zh: 我需要一根两米长的充电线。
           en: I need a charging cable two meters long.
@@ -390,6 +390,17 @@
         - vi: Cắn quả ổi ra mới thấy có con sâu bên trong.
           zh: 咬开番石榴才发现里面有条虫子。
           en: I bit into the guava and found a worm inside.
+    - sense_key: decayed
+      pos: adjective
+      definitions:
+        vi: Bị đục hỏng từ bên trong, nói về răng hoặc quả.
+        zh: 指牙齿或果实被蛀坏。
+        en: Of a tooth or fruit, eaten away inside.
+      equivalents: {zh: [蛀], en: [decayed]}
+      examples:
+        - vi: Cái răng này bị sâu rồi, phải trám lại.
+          zh: 这颗牙蛀了，得补一下。
+          en: This tooth is decayed and needs a filling.
   relations:
     collocation: [sâu sắc, sâu răng]
     related: [rộng, cao]
@@ -488,9 +499,9 @@
         en: Having a great deal of something all over.
       equivalents: {zh: [满是, 充满], en: [full of, covered with]}
       examples:
-        - vi: Tay mẹ đầy bột, con nghe điện thoại giúp mẹ.
-          zh: 妈妈满手都是面粉，你帮我接一下电话。
-          en: My hands are covered with flour. Answer the phone for me.
+        - vi: Con đi đâu về mà giày đầy bùn thế?
+          zh: 你去哪儿了？鞋上满是泥。
+          en: Where have you been? Your shoes are covered with mud.
     - sense_key: complete_amount
       pos: adjective
       definitions:
@@ -717,14 +728,13 @@
         en: A group of plants or animals with the same inherited features.
       equivalents: {zh: [品种], en: [breed, variety]}
       examples:
-        - vi: Giống lúa mới chịu được nước mặn.
-          zh: 这个新的水稻品种耐咸水。
-          en: The new variety of rice can tolerate salt water.
+        - vi: Con chó nhà anh là giống gì mà lông xù thế?
+          zh: 你家的狗是什么品种？毛这么蓬松。
+          en: What breed is your dog? It's so fluffy.
   relations:
     collocation: [giống nhau]
-    synonym: [như]
     antonym: [khác]
-    related: [loại]
+    related: [như, loại]
 - headword: yên tĩnh
   frequency_level: 2
   senses:
@@ -782,9 +792,9 @@
         en: Not in the place where you usually are or ought to be.
       equivalents: {zh: [缺席, 不在], en: [absent, away]}
       examples:
-        - vi: Thưa cô, hôm nay lớp vắng hai bạn ạ.
-          zh: 报告老师，今天班里有两个同学缺席。
-          en: Two students are absent today, ma'am.
+        - vi: Sinh viên vắng quá ba buổi sẽ không được thi.
+          zh: 缺席超过三次的学生不能参加考试。
+          en: Students who are absent more than three times can't take the exam.
   relations:
     collocation: [đi vắng]
     antonym: [đông, có mặt]
@@ -906,7 +916,7 @@
       examples:
         - vi: Chị sờ thử xem, lụa này mềm lắm.
           zh: 您摸摸看，这种丝绸很柔软。
-          en: Have a feel. This silk is very soft.
+          en: Feel it. This silk is very soft.
     - sense_key: tender
       pos: adjective
       definitions:
@@ -1114,8 +1124,7 @@
           en: Since you're going downstairs, take the trash with you.
   relations:
     collocation: [tiện đường]
-    antonym: [phiền]
-    related: [dễ]
+    related: [dễ, phiền]
 - headword: hỏng
   frequency_level: 2
   senses:
@@ -1246,9 +1255,9 @@
         en: Doing or using something along with others.
       equivalents: {zh: [一起, 合], en: [together, jointly]}
       examples:
-        - vi: Mình đi chung taxi cho rẻ nhé.
-          zh: 我们一起打车吧，便宜点儿。
-          en: Let's take a taxi together to save money.
+        - vi: Hồi nhỏ, hai anh em tôi ngủ chung một giường.
+          zh: 小时候，我们兄弟俩一起睡一张床。
+          en: As kids, my brother and I shared a bed.
     - sense_key: general
       pos: adjective
       definitions:
@@ -1286,8 +1295,8 @@
         en: Apart from other people or things.
       equivalents: {zh: [单独, 分开], en: [separately, privately]}
       examples:
-        - vi: Áo đỏ phải giặt riêng kẻo phai màu.
-          zh: 红衣服要单独洗，免得掉色。
+        - vi: Áo đỏ phải giặt riêng kẻo phai màu sang áo khác.
+          zh: 红衣服要单独洗，免得把别的衣服染了。
           en: Wash the red shirt separately in case the color runs.
     - sense_key: singling_out
       pos: particle
@@ -1329,6 +1338,17 @@
         - vi: Một phần lẩu có đủ cho ba người không em?
           zh: 一份火锅够三个人吃吗？
           en: Is one portion of hot pot enough for three?
+    - sense_key: fraction
+      pos: noun
+      definitions:
+        vi: Từ đứng giữa hai con số để đọc phân số, tử số nói trước.
+        zh: 用在两个数字之间读出分数，分子在前。
+        en: Goes between two numbers to read a fraction, with the numerator first.
+      equivalents: {zh: [分之], en: [over]}
+      examples:
+        - vi: Mình đi được hai phần ba quãng đường rồi.
+          zh: 我们已经走了三分之二的路程。
+          en: We've covered two-thirds of the distance.
     - sense_key: save_for
       pos: verb
       definitions:
@@ -1342,8 +1362,7 @@
           en: I've eaten out, Mom, so there's no need to save me dinner.
   relations:
     collocation: [phần lớn, phần trăm]
-    antonym: [tất cả]
-    related: [chia, miếng]
+    related: [chia, miếng, tất cả]
 - headword: điều
   frequency_level: 2
   senses:
@@ -1356,7 +1375,7 @@
       equivalents: {zh: [事, 事情], en: [thing, matter]}
       examples:
         - vi: Chuyến đi đã dạy tôi nhiều điều.
-          zh: 这趟旅行教会了我很多事情。
+          zh: 这趟旅行让我懂得了很多事情。
           en: The trip taught me many things.
     - sense_key: article
       pos: noun
@@ -1369,6 +1388,18 @@
         - vi: Tiền đặt cọc được quy định ở điều năm của hợp đồng.
           zh: 押金在合同第五条里有规定。
           en: The deposit is covered in article five of the contract.
+    - sense_key: cashew
+      pos: noun
+      classifier: cây
+      definitions:
+        vi: Cây nhiệt đới cho loại hạt cong, ăn béo và bùi.
+        zh: 一种热带树，果仁弯曲，吃起来很香。
+        en: A tropical tree grown for its rich, curved nuts.
+      equivalents: {zh: [腰果], en: [cashew]}
+      examples:
+        - vi: Mời bác ăn thử hạt điều rang muối quê cháu.
+          zh: 请您尝尝我老家的盐焗腰果。
+          en: Please try these salted roasted cashews from my hometown.
     - sense_key: dispatch
       pos: verb
       definitions:
@@ -1455,8 +1486,7 @@
           en: When will the blood test results be ready?
   relations:
     collocation: [kết quả là]
-    antonym: [lý do]
-    related: [thành công, điểm]
+    related: [lý do, thành công, điểm]
 - headword: khó khăn
   frequency_level: 2
   senses:
@@ -1497,9 +1527,9 @@
         en: Able to do as you wish without being forced or held back.
       equivalents: {zh: [自由], en: [free]}
       examples:
-        - vi: Buổi chiều, cả đoàn được tự do dạo phố.
-          zh: 下午，全团可以自由逛街。
-          en: In the afternoon the group is free to explore the town.
+        - vi: Bố mẹ để chúng tôi tự do chọn nghề.
+          zh: 父母让我们自由选择职业。
+          en: Our parents left us free to choose our own careers.
     - sense_key: freedom
       pos: noun
       definitions:
@@ -1589,6 +1619,17 @@
         - vi: Chú ấy sang Nhật một năm để nâng cao tay nghề.
           zh: 他去日本待了一年，为的是提高手艺。
           en: He spent a year in Japan to improve his skills.
+    - sense_key: advanced
+      pos: phrase
+      definitions:
+        vi: Ở mức khó hơn mức cơ bản, nói về lớp học hay bài tập.
+        zh: 指课程或练习的难度高于基础水平。
+        en: Of a course or exercise, harder than the basic level.
+      equivalents: {zh: [高级, 进阶], en: [advanced]}
+      examples:
+        - vi: Học hết lớp này, em có thể đăng ký lớp nâng cao.
+          zh: 上完这个班，你可以报高级班。
+          en: After this class you can sign up for the advanced one.
   relations:
     related: [cao]
 - headword: cao cấp
@@ -1634,9 +1675,9 @@
         en: The measurement of something from end to end.
       equivalents: {zh: [长度], en: [length]}
       examples:
-        - vi: Tôi đã bơi được hết chiều dài của bể mà không nghỉ.
-          zh: 我已经能不停歇地从泳池这头游到那头了。
-          en: I can now swim the whole length of the pool without stopping.
+        - vi: Anh đo chiều dài bức tường rồi hãy đặt tủ.
+          zh: 你先量好墙的长度再订柜子。
+          en: Measure the length of the wall before you order the cabinet.
   relations:
     related: [chiều, dài]
 - headword: dài dòng
@@ -1668,7 +1709,7 @@
       examples:
         - vi: Mời bạn giới thiệu ngắn gọn về bản thân.
           zh: 请你简短地介绍一下自己。
-          en: Please give a brief introduction of yourself.
+          en: Please introduce yourself briefly.
   relations:
     related: [ngắn]
 - headword: mở rộng
@@ -1909,6 +1950,17 @@
         - vi: Dù là bạn thân, chuyện tiền nong vẫn phải rõ ràng.
           zh: 就算是好朋友，钱的事也要算清楚。
           en: Even between close friends, money matters have to be clear.
+    - sense_key: obviously
+      pos: phrase
+      definitions:
+        vi: Dùng để khẳng định một điều là chắc chắn, không thể chối cãi.
+        zh: 用来肯定某事确实如此，无可否认。
+        en: Used to insist that something is certain and cannot be denied.
+      equivalents: {zh: [明明, 显然], en: [obviously, definitely]}
+      examples:
+        - vi: Rõ ràng tôi đã khóa cửa, sao giờ lại mở?
+          zh: 我明明锁了门，现在怎么开着？
+          en: I definitely locked the door, so why is it open now?
   relations:
     related: [rõ]
 - headword: hàng giả
@@ -2013,7 +2065,7 @@
     - sense_key: tall_and_handsome
       pos: phrase
       definitions:
-        vi: Lời khen người nam có cả vóc dáng lẫn gương mặt ưa nhìn.
+        vi: Lời khen một người đàn ông có cả vóc dáng lẫn gương mặt ưa nhìn.
         zh: 称赞男子身材和相貌都好。
         en: Praise for a man who has both a fine build and a fine face.
       equivalents: {zh: [又高又帅], en: [tall and handsome]}
@@ -2324,7 +2376,7 @@
       examples:
         - vi: Anh ấy tự sửa vòi nước, kết quả là ngập cả bếp.
           zh: 他自己修水龙头，结果把厨房都淹了。
-          en: He fixed the tap himself, and as a result the whole kitchen flooded.
+          en: He tried to fix the faucet himself, and as a result the whole kitchen flooded.
   relations:
     related: [kết quả, là]
 - headword: vượt qua khó khăn

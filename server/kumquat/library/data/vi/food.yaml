@@ -112,7 +112,7 @@
       pos: noun
       classifier: ổ
       definitions:
-        vi: Ổ bánh được xẻ ra, kẹp thịt hoặc trứng cùng rau và nước xốt.
+        vi: Ổ bánh được xẻ ra, kẹp thịt hoặc trứng cùng rau và nước sốt.
         zh: 夹着肉或蛋以及蔬菜、酱汁的越式法棍。
         en: A small baguette split and filled with meat or egg, vegetables and sauce.
       equivalents: {zh: [越南法棍, 越式三明治], en: [banh mi, sandwich]}
@@ -433,8 +433,8 @@
       pos: noun
       classifier: quả
       definitions:
-        vi: (Miền Bắc) Cây họ cam có quả nhỏ, chua, hay bày ngày Tết; miền Nam gọi là “tắc”.
-        zh: （北方）果实小而酸的柑橘类植物，春节常用作摆设，南方叫“tắc”。
+        vi: (Miền Bắc) Quả nhỏ, chua, thuộc họ cam, cây hay được bày ngày Tết; miền Nam gọi là “tắc”.
+        zh: （北方）小而酸的柑橘类果实，其树春节常用作摆设，南方叫“tắc”。
         en: (Northern) A small, sour citrus whose tree is displayed at Tet; called “tắc” in the South.
       equivalents: {zh: [金橘], en: [kumquat, calamansi]}
       examples:
@@ -462,7 +462,7 @@
       pos: noun
       classifier: quả
       definitions:
-        vi: Quả mềm, khi chín màu đỏ, dùng nấu canh, làm xốt hoặc ăn sống.
+        vi: Quả mềm, khi chín màu đỏ, dùng nấu canh, làm sốt hoặc ăn sống.
         zh: 成熟后呈红色的多汁果实，可做汤、做酱或生吃。
         en: A soft red fruit that is used in soups and sauces or eaten raw.
       equivalents: {zh: [西红柿, 番茄], en: [tomato]}
@@ -499,7 +499,7 @@
       classifier: bát
       definitions:
         vi: Món nhiều nước nấu từ rau, thường có thịt hoặc cá, ăn cùng cơm.
-        zh: 用蔬菜加肉或鱼煮成、配米饭吃的多水的菜。
+        zh: 用蔬菜加水煮成的菜，常放肉或鱼，配米饭吃。
         en: A light broth of vegetables, often with meat or fish, served with rice.
       equivalents: {zh: [汤], en: [soup]}
       examples:
@@ -727,9 +727,9 @@
         en: To hit something with a swing of the foot.
       equivalents: {zh: [踢], en: [kick]}
       examples:
-        - vi: Cậu bé đá quả bóng bay sang sân nhà hàng xóm.
-          zh: 男孩把球踢到了邻居的院子里。
-          en: The boy kicked the ball into the neighbor's yard.
+        - vi: Đừng đứng sau con ngựa, nó đá đấy.
+          zh: 别站在马后面，它会踢人的。
+          en: Don't stand behind the horse; it kicks.
   relations:
     collocation: [trà đá, cà phê sữa đá, bóng đá]
     related: [lạnh, núi]
@@ -798,9 +798,9 @@
         en: Used to count gifts, articles or sums of money.
       equivalents: {zh: [件, 份, 笔], en: [item, piece]}
       examples:
-        - vi: Em có một món quà nhỏ muốn tặng cô.
-          zh: 我有一份小礼物想送给老师。
-          en: I have a small gift I'd like to give you.
+        - vi: Trong cửa hàng này, món đồ nào cũng làm bằng tay.
+          zh: 这家店里每件东西都是手工做的。
+          en: Every item in this shop is handmade.
   relations:
     collocation: [món ăn, gọi món, món tráng miệng]
     related: [thức ăn, thực đơn]
@@ -902,13 +902,13 @@
       classifier: cái
       definitions:
         vi: Cửa hàng nhỏ, bình dân, thường bán đồ ăn hoặc đồ uống.
-        zh: 多卖吃的或喝的的平价小店。
+        zh: 多卖食物或饮料的平价小店。
         en: A small, simple shop that usually sells food or drinks.
       equivalents: {zh: [小店, 馆子], en: [eatery, shop, stall]}
       examples:
         - vi: Cái quán đầu ngõ bé tí mà lúc nào cũng đông khách.
-          zh: 巷口那家小店一点点大，却总是坐满了人。
-          en: The eatery at the end of the alley is tiny but always busy.
+          zh: 巷口那家小店只有巴掌大，却总是坐满了人。
+          en: The eatery at the entrance to the alley is tiny but always busy.
   relations:
     collocation: [quán cà phê]
     related: [nhà hàng, cửa hàng]
@@ -924,9 +924,9 @@
         en: A list of the dishes at a restaurant or a meal.
       equivalents: {zh: [菜单], en: [menu]}
       examples:
-        - vi: Quán mình có thực đơn tiếng Anh không em?
-          zh: 你们店有英文菜单吗？
-          en: Do you have a menu in English?
+        - vi: Món này không có trong thực đơn, nhưng bếp làm được ạ.
+          zh: 这道菜菜单上没有，不过厨房可以做。
+          en: That dish isn't on the menu, but the kitchen can make it.
   relations:
     collocation: [lên thực đơn]
     related: [món, nhà hàng]
@@ -1018,7 +1018,6 @@
           en: I've had this bike for ten years and it still runs great.
   relations:
     collocation: [ngon miệng, ngủ ngon, thơm ngon]
-    antonym: [tệ]
     related: [thơm, món]
 - headword: ngọt
   frequency_level: 2
@@ -1118,7 +1117,7 @@
       examples:
         - vi: Tôi lỡ nêm hai lần nên nồi thịt mặn quá.
           zh: 我不小心放了两次盐，这锅肉太咸了。
-          en: I seasoned it twice by mistake, so the pork is too salty.
+          en: I seasoned it twice by mistake, so the meat is too salty.
     - sense_key: non_vegetarian
       pos: adjective
       definitions:
@@ -1130,6 +1129,17 @@
         - vi: Ngày rằm, mẹ làm một mâm chay và một mâm mặn.
           zh: 农历十五，妈妈做一桌素菜和一桌荤菜。
           en: On the full moon, Mom prepares one vegetarian spread and one with meat.
+    - sense_key: savory
+      pos: adjective
+      definitions:
+        vi: Nói về bánh hoặc xôi nêm mắm muối, trái với loại ngọt.
+        zh: 指用盐等调味的点心或糯米饭，跟甜的相对。
+        en: Describes pastries or sticky rice that are seasoned rather than sweet.
+      equivalents: {zh: [咸], en: [savory]}
+      examples:
+        - vi: Tiệm có bánh mặn không, tôi không thích đồ ngọt.
+          zh: 店里有咸的点心吗？我不喜欢甜食。
+          en: Do you have any savory pastries? I don't like sweets.
   relations:
     collocation: [ăn mặn]
     related: [muối, nước mắm, ngọt]
@@ -1214,7 +1224,7 @@
         en: Rice noodle soup with thin slices of beef in a beef bone broth.
       equivalents: {zh: [牛肉河粉], en: [beef pho]}
       examples:
-        - vi: Phở bò của anh ăn tái hay chín ạ?
+        - vi: Anh ăn phở bò tái hay chín ạ?
           zh: 您的牛肉河粉要半熟的肉还是全熟的？
           en: Would you like the meat in your beef pho rare or well done?
   relations:
@@ -1241,9 +1251,9 @@
     - sense_key: instant_noodles
       pos: phrase
       definitions:
-        vi: Mì khô đóng túi, chỉ cần chế nước sôi là ăn được.
-        zh: 用开水一泡就能吃的袋装干面。
-        en: Dried noodles in a packet that need only boiling water.
+        vi: Mì khô đóng túi, chỉ cần chế nước sôi là ăn được; miền Bắc hay gọi là “mì tôm”.
+        zh: 用开水一泡就能吃的袋装干面，北方多叫“mì tôm”。
+        en: Dried noodles in a packet that need only boiling water; often called “mì tôm” in the North.
       equivalents: {zh: [方便面], en: [instant noodles]}
       examples:
         - vi: Nghe tin bão, mẹ mua sẵn một thùng mì gói.
@@ -1630,9 +1640,9 @@
         en: A thick red sauce cooked from tomatoes and poured over food.
       equivalents: {zh: [番茄酱, 茄汁], en: [tomato sauce]}
       examples:
-        - vi: Đậu phụ sốt cà chua vừa rẻ vừa dễ làm.
-          zh: 茄汁豆腐又便宜又好做。
-          en: Tofu in tomato sauce is cheap and easy to make.
+        - vi: Rưới sốt cà chua lên mì rồi trộn đều.
+          zh: 把番茄酱浇在面上，再拌匀。
+          en: Pour the tomato sauce over the noodles and mix well.
   relations:
     related: [sốt, cà chua]
 - headword: tương ớt
@@ -1977,9 +1987,9 @@
     - sense_key: teaspoon
       pos: phrase
       definitions:
-        vi: Loại thìa nhỏ, hay dùng để đong gia vị.
-        zh: 常用来量调料的小勺。
-        en: A small spoon that is often used to measure seasoning.
+        vi: (Miền Bắc) Loại thìa nhỏ, hay dùng để đong gia vị.
+        zh: （北方）常用来量调料的小勺。
+        en: (Northern) A small spoon that is often used to measure seasoning.
       equivalents: {zh: [茶匙], en: [teaspoon]}
       examples:
         - vi: Công thức ghi nửa thìa cà phê muối thôi.
@@ -2015,7 +2025,7 @@
       equivalents: {zh: [睡得香, 晚安], en: [sleep well, good night]}
       examples:
         - vi: Mẹ tắt đèn đây, hai đứa ngủ ngon nhé.
-          zh: 妈妈关灯了，你们俩晚安。
+          zh: 妈妈关灯了，你们俩好好睡，晚安。
           en: I'm turning off the light. Sleep well, you two.
   relations:
     related: [ngủ, ngon]
@@ -2100,9 +2110,9 @@
         en: To eat meat and fish, as opposed to being vegetarian.
       equivalents: {zh: [吃荤], en: [eat meat]}
       examples:
-        - vi: Chị đăng ký suất ăn chay hay ăn mặn?
-          zh: 您订的是素餐还是荤餐？
-          en: Did you sign up for the vegetarian meal or the one with meat?
+        - vi: Mẹ tôi ăn chay ngày rằm, còn ngày thường vẫn ăn mặn.
+          zh: 我妈妈农历十五吃素，平时还是吃荤。
+          en: My mother eats vegetarian on the full moon but eats meat on other days.
   relations:
     related: [ăn, mặn]
 - headword: mướp đắng

@@ -1260,9 +1260,9 @@
         vi: Ghi một dấu nhỏ cạnh một mục để chọn hoặc cho biết đã làm xong.
       equivalents: {zh: [打钩, 勾选], vi: [đánh dấu, tích]}
       examples:
-        - en: Check this box if you need a vegetarian meal.
-          zh: 如果需要素食，请在这个方框里打钩。
-          vi: Nếu cần suất ăn chay, hãy đánh dấu vào ô này.
+        - en: I accidentally checked the wrong box on the visa form.
+          zh: 我不小心在签证表上勾错了一项。
+          vi: Tôi lỡ đánh dấu nhầm ô trên đơn xin thị thực.
     - sense_key: restaurant_bill
       pos: noun
       definitions:

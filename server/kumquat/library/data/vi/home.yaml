@@ -426,9 +426,9 @@
       pos: noun
       classifier: cái
       definitions:
-        vi: (Miền Nam) Máy làm mát không khí trong phòng hoặc trong xe.
-        zh: （南方）使室内或车内空气变凉的机器。
-        en: (Southern) A machine that cools the air in a room or vehicle.
+        vi: (Miền Nam) Máy làm mát không khí trong phòng hoặc trong xe; miền Bắc gọi là “điều hòa”.
+        zh: （南方）使室内或车内空气变凉的机器，北方叫“điều hòa”。
+        en: (Southern) A machine that cools the air in a room or vehicle; called “điều hòa” in the North.
       equivalents: {zh: [空调, 冷气], en: [air conditioner]}
       examples:
         - vi: Máy lạnh hư rồi, nóng chịu không nổi.
@@ -449,9 +449,9 @@
         en: A device with a screen for watching broadcast programs.
       equivalents: {zh: [电视, 电视机], en: [television, TV]}
       examples:
-        - vi: Có ai thấy cái điều khiển ti vi không?
-          zh: 有人看见电视遥控器了吗？
-          en: Has anyone seen the TV remote?
+        - vi: Trường con vừa được lên ti vi đấy!
+          zh: 我们学校刚刚上电视了！
+          en: My school was just on TV!
   relations:
     collocation: [xem ti vi]
     related: [chương trình, phim]
@@ -480,9 +480,9 @@
       pos: noun
       classifier: cái
       definitions:
-        vi: Đồ đựng thức ăn có lòng nông, thường hình tròn.
-        zh: 盛食物的浅底餐具，多为圆形。
-        en: A shallow, usually round dish for food.
+        vi: Đồ đựng thức ăn có lòng nông, thường hình tròn; miền Nam gọi là “dĩa”.
+        zh: 盛食物的浅底餐具，多为圆形，南方叫“dĩa”。
+        en: A shallow, usually round dish for food; called “dĩa” in the South.
       equivalents: {zh: [盘子, 碟子], en: [plate, dish]}
       examples:
         - vi: Gọi thêm một đĩa rau xào nữa đi.
@@ -717,9 +717,9 @@
         en: To come out of sleep.
       equivalents: {zh: [醒], en: [wake, wake up]}
       examples:
-        - vi: Tiếng sấm làm cả nhà thức giấc.
-          zh: 雷声把全家都吵醒了。
-          en: The thunder woke the whole house.
+        - vi: Em bé thức rồi, anh vào bế con đi.
+          zh: 宝宝醒了，你进去抱抱吧。
+          en: The baby has woken up; go in and pick her up.
   relations:
     collocation: [thức khuya]
     antonym: [ngủ]
@@ -820,7 +820,7 @@
       equivalents: {zh: [摆, 端上], en: [serve, set out]}
       examples:
         - vi: Bố về rồi, dọn cơm thôi.
-          zh: 爸爸回来了，摆饭吧。
+          zh: 爸爸回来了，把饭菜端上来吧。
           en: Dad's home, so let's serve dinner.
     - sense_key: relocate
       pos: verb
@@ -889,9 +889,9 @@
         en: To be away from work or school, or closed, for a time.
       equivalents: {zh: [放假, 请假], en: [be off, take time off]}
       examples:
-        - vi: Bão về nên học sinh được nghỉ hai ngày.
-          zh: 台风来了，学生放两天假。
-          en: Pupils get two days off because of the storm.
+        - vi: Tết này công ty anh nghỉ mấy ngày?
+          zh: 今年春节你们公司放几天假？
+          en: How many days does your company get off for Tet this year?
     - sense_key: quit
       pos: verb
       definitions:
@@ -902,7 +902,7 @@
       examples:
         - vi: Anh ấy nghỉ ở công ty cũ để ra làm riêng.
           zh: 他从原来的公司辞职，自己单干了。
-          en: He quit his old company to work for himself.
+          en: He quit his old job to work for himself.
   relations:
     collocation: [nghỉ trưa, ngày nghỉ, xin nghỉ]
     synonym: [nghỉ ngơi]
@@ -943,7 +943,7 @@
         en: To start a new business or activity.
       equivalents: {zh: [开, 开办], en: [open, set up]}
       examples:
-        - vi: Ước mơ của chị là mở một tiệm hoa.
+        - vi: Ước mơ của chị ấy là mở một tiệm hoa.
           zh: 她的梦想是开一家花店。
           en: Her dream is to open a flower shop.
   relations:
@@ -983,9 +983,9 @@
         en: To perform a character in a film or play.
       equivalents: {zh: [扮演], en: [play, act]}
       examples:
-        - vi: Ông ấy chuyên đóng vai ác.
-          zh: 他专门扮演反派。
-          en: He specializes in playing villains.
+        - vi: Diễn viên nào đóng ông vua trong phim này?
+          zh: 这部电影里的国王是哪个演员扮演的？
+          en: Which actor plays the king in this movie?
     - sense_key: hammer
       pos: verb
       definitions:
@@ -997,6 +997,17 @@
         - vi: Chủ nhà không cho đóng đinh lên tường.
           zh: 房东不让往墙上钉钉子。
           en: The landlord won't let us hammer nails into the walls.
+    - sense_key: pack
+      pos: verb
+      definitions:
+        vi: Cho hàng vào thùng, hộp hoặc chai rồi bịt kín.
+        zh: 把东西装进箱、盒或瓶里封好。
+        en: To put goods in a box or bottle and seal it.
+      equivalents: {zh: [装, 包装], en: [pack]}
+      examples:
+        - vi: Sách thì anh đóng vào thùng này nhé.
+          zh: 书就装进这个箱子里吧。
+          en: Pack the books in this box, please.
   relations:
     collocation: [đóng cửa]
     antonym: [mở]
@@ -1113,9 +1124,9 @@
     - sense_key: dirty
       pos: adjective
       definitions:
-        vi: Bị dính bụi, bùn hoặc những thứ mất vệ sinh.
-        zh: 沾有灰尘、泥土或不卫生的东西。
-        en: Marked with dust, mud or other unclean matter.
+        vi: Bị dính bụi, bùn hoặc những thứ mất vệ sinh; miền Nam thường nói “dơ”.
+        zh: 沾有灰尘、泥土或不卫生的东西，南方多说“dơ”。
+        en: Marked with dust, mud or other unclean matter; usually “dơ” in the South.
       equivalents: {zh: [脏], en: [dirty]}
       examples:
         - vi: Kẹo rơi xuống đất bẩn rồi, đừng nhặt.
@@ -1263,6 +1274,17 @@
         - vi: Mưa rồi, ra lấy đồ vô mau!
           zh: 下雨了，快去收衣服！
           en: It's raining; bring the clothes in, quick!
+    - sense_key: insult_marker
+      pos: noun
+      definitions:
+        vi: Từ đặt trước một từ chê để mắng hoặc trêu ai.
+        zh: 用在贬义词前，用来骂人或取笑人。
+        en: Goes before an unflattering word to scold or tease someone.
+      equivalents: {zh: [家伙], en: [you]}
+      examples:
+        - vi: Đồ ngốc, sao không nói sớm?
+          zh: 你这个傻家伙，怎么不早说？
+          en: You silly thing, why didn't you say so sooner?
   relations:
     collocation: [đồ đạc, giặt đồ, đồ uống]
     related: [thứ, quần áo]
@@ -1277,7 +1299,7 @@
         en: To make something broken work again.
       equivalents: {zh: [修, 修理], en: [repair, fix]}
       examples:
-        - vi: Vòi nước bị rỉ, phải gọi thợ đến sửa.
+        - vi: Vòi nước bị rò, phải gọi thợ đến sửa.
           zh: 水龙头漏水，得叫师傅来修。
           en: The faucet is leaking, so we need someone to come and fix it.
     - sense_key: correct
@@ -1410,9 +1432,9 @@
         en: To move a door so that people can pass.
       equivalents: {zh: [开门], en: [open the door]}
       examples:
-        - vi: Ở nhà một mình, con đừng mở cửa cho người lạ.
-          zh: 一个人在家，别给陌生人开门。
-          en: When you're home alone, don't open the door to strangers.
+        - vi: Em xuống mở cửa cho anh với, anh quên chìa khóa.
+          zh: 你下来给我开一下门吧，我忘带钥匙了。
+          en: Come down and open the door for me; I forgot my key.
     - sense_key: open_for_business
       pos: phrase
       definitions:
@@ -1835,9 +1857,9 @@
         vi: Ngủ quá giờ hoặc thiếp đi khi không định ngủ.
         zh: 睡过了时间，或不知不觉睡着了。
         en: To sleep too long, or fall asleep without meaning to.
-      equivalents: {zh: [睡过头], en: [oversleep, doze off]}
+      equivalents: {zh: [睡过头, 睡着], en: [oversleep, doze off]}
       examples:
-        - vi: Tôi ngủ quên trên xe buýt, đi lố mất ba bến.
+        - vi: Tôi ngủ quên trên xe buýt, đi quá mất ba bến.
           zh: 我在公交车上睡着了，坐过了三站。
           en: I dozed off on the bus and went three stops too far.
   relations: {related: [ngủ, quên]}
@@ -1942,9 +1964,20 @@
         en: To ask to be excused from work or class.
       equivalents: {zh: [请假], en: [ask for time off]}
       examples:
-        - vi: Em xin nghỉ buổi chiều để đưa mẹ đi khám.
-          zh: 我下午想请个假，带妈妈去看病。
-          en: I'd like the afternoon off to take my mother to the doctor.
+        - vi: Muốn xin nghỉ thì phải báo trước ba ngày.
+          zh: 想请假得提前三天说。
+          en: You have to give three days' notice to ask for time off.
+    - sense_key: resign
+      pos: phrase
+      definitions:
+        vi: Đề nghị được thôi hẳn công việc đang làm.
+        zh: 提出不再担任现在的工作。
+        en: To ask to leave your job for good.
+      equivalents: {zh: [辞职], en: [resign]}
+      examples:
+        - vi: Lương thấp quá nên chị ấy xin nghỉ, tìm việc khác.
+          zh: 工资太低，她就辞职另找工作了。
+          en: The pay was so low that she resigned to look for another job.
   relations: {related: [xin, nghỉ]}
 - headword: mở khóa
   frequency_level: 3
@@ -1958,7 +1991,7 @@
       equivalents: {zh: [开锁, 解锁], en: [unlock]}
       examples:
         - vi: Tay ướt nên tôi không mở khóa điện thoại được.
-          zh: 手是湿的，所以我解不开手机锁。
+          zh: 我的手是湿的，手机没法解锁。
           en: My hands are wet, so I can't unlock my phone.
   relations: {related: [mở, chìa khóa]}
 - headword: tắt máy
@@ -2018,7 +2051,7 @@
       equivalents: {zh: [倒垃圾], en: [take out the trash]}
       examples:
         - vi: Nghe tiếng kẻng là cả xóm ra đổ rác.
-          zh: 一听到敲铃声，街坊们就都出来倒垃圾。
+          zh: 一听到铃声，街坊们就都出来倒垃圾。
           en: When the bell clangs, the whole lane takes out the trash.
   relations: {related: [rác]}
 - headword: thùng rác
@@ -2092,7 +2125,7 @@
         en: Household or personal possessions in general.
       equivalents: {zh: [家当, 物品], en: [belongings, furniture]}
       examples:
-        - vi: Đồ đạc của tôi chỉ vừa hai cái va li.
+        - vi: Đồ đạc của tôi chỉ gói gọn trong hai cái va li.
           zh: 我的全部家当两个箱子就装下了。
           en: All my belongings fit in just two suitcases.
   relations: {related: [đồ]}

@@ -1221,9 +1221,9 @@
         vi: Nằm cách mình nhiều nhất hoặc cách một quãng dài.
       equivalents: {zh: [远, 远处], vi: [xa, đằng kia]}
       examples:
-        - en: The restrooms are at the far end of the hall.
-          zh: 洗手间在走廊的尽头。
-          vi: Nhà vệ sinh ở tít cuối hành lang đằng kia.
+        - en: A light was flashing on the far side of the bay.
+          zh: 海湾远处的那一头有灯光在闪。
+          vi: Có ánh đèn nhấp nháy ở phía xa bên kia vịnh.
     - sense_key: by_much
       pos: adverb
       definitions:

@@ -139,9 +139,9 @@
         en: The organ in the face that you see with.
       equivalents: {zh: [眼睛], en: [eye]}
       examples:
-        - vi: Con bé có đôi mắt giống hệt mẹ.
-          zh: 这孩子的眼睛跟她妈妈一模一样。
-          en: She has eyes just like her mother's.
+        - vi: Cậu vừa khóc à, sao mắt sưng thế?
+          zh: 你刚哭过吗？眼睛怎么肿了？
+          en: Have you been crying? Your eyes are so puffy.
         - vi: Khoan đã, có hạt bụi bay vào mắt tôi.
           zh: 等一下，我眼睛里进灰了。
           en: Hold on, I've got a speck of dust in my eye.
@@ -371,7 +371,7 @@
         vi: Phần phía sau của thân người, từ vai xuống hông.
         zh: 躯干后面从肩到腰的部分。
         en: The rear of the body, from the shoulders to the hips.
-      equivalents: {zh: [背, 后背], en: [back]}
+      equivalents: {zh: [背, 后背, 腰], en: [back]}
       examples:
         - vi: Người mẹ địu con trên lưng đi chợ phiên.
           zh: 那位母亲把孩子背在背上去赶集。
@@ -564,9 +564,9 @@
         en: A thick, seasoned liquid for pouring or dipping; also spelled “xốt”.
       equivalents: {zh: [酱, 酱汁], en: [sauce]}
       examples:
-        - vi: Món xà lách của tôi để riêng nước sốt nhé.
-          zh: 我那份沙拉的酱汁请另外放。
-          en: I'd like the sauce on the side with my salad.
+        - vi: Gà rán chấm loại sốt này ngon lắm.
+          zh: 炸鸡蘸这种酱很好吃。
+          en: Fried chicken is delicious dipped in this sauce.
   relations:
     collocation: [sốt cao, sốt cà chua]
     related: [cảm, nóng]
@@ -660,7 +660,7 @@
         - vi: Bác sĩ dặn một tuần nữa quay lại cắt chỉ.
           zh: 医生嘱咐一周后回来拆线。
           en: The doctor said to come back in a week to have the stitches out.
-        - vi: Có người bị ngất, ở đây ai là bác sĩ không?
+        - vi: Có người bị ngất, ở đây có ai là bác sĩ không?
           zh: 有人晕倒了，这里有医生吗？
           en: Someone has fainted. Is anyone here a doctor?
   relations:
@@ -711,9 +711,9 @@
         en: A person who is receiving medical care.
       equivalents: {zh: [病人, 患者], en: [patient]}
       examples:
-        - vi: Mời bệnh nhân số mười hai vào phòng khám.
-          zh: 请十二号患者进诊室。
-          en: Patient number twelve, please come in.
+        - vi: Mùa cúm, phòng khám lúc nào cũng đông bệnh nhân.
+          zh: 流感季节，诊所里总是有很多病人。
+          en: In flu season the clinic is always full of patients.
   relations:
     collocation: [người nhà bệnh nhân]
     related: [bác sĩ, bệnh]
@@ -800,7 +800,7 @@
     - sense_key: tired
       pos: adjective
       definitions:
-        vi: Thấy hết sức và muốn được nghỉ.
+        vi: Thấy mất sức và muốn được nghỉ.
         zh: 觉得没力气，想休息。
         en: Low on energy and wanting to rest.
       equivalents: {zh: [累], en: [tired]}
@@ -811,6 +811,17 @@
         - vi: Leo hết năm tầng cầu thang, tôi mệt đứt hơi.
           zh: 爬完五层楼，我累得喘不过气来。
           en: After five flights of stairs I was so tired I could hardly breathe.
+    - sense_key: unwell
+      pos: adjective
+      definitions:
+        vi: Không được khỏe; cách nói nhẹ đi của việc bị bệnh.
+        zh: 身体不太好，是生病的委婉说法。
+        en: Not in good health; a mild way of saying that someone is sick.
+      equivalents: {zh: [不舒服], en: [unwell]}
+      examples:
+        - vi: Bà mệt mấy hôm nay, uống thuốc mãi chưa đỡ.
+          zh: 奶奶这几天不舒服，一直吃药也不见好。
+          en: Grandma has been unwell for a few days, and the medicine hasn't helped.
     - sense_key: troublesome
       pos: adjective
       definitions:
@@ -928,9 +939,9 @@
     - sense_key: thin
       pos: adjective
       definitions:
-        vi: Có ít thịt và mỡ trên người; miền Nam thường nói “ốm”.
-        zh: 身上肉少，南方多说“ốm”。
-        en: Having little flesh or fat; usually “ốm” in the South.
+        vi: (Miền Bắc) Có ít thịt và mỡ trên người; miền Nam thường nói “ốm”.
+        zh: （北方）身上肉少，南方多说“ốm”。
+        en: (Northern) Having little flesh or fat; usually “ốm” in the South.
       equivalents: {zh: [瘦], en: [thin, skinny]}
       examples:
         - vi: Anh ấy là người cao, gầy, đeo kính đứng đằng kia.
@@ -968,7 +979,7 @@
         en: To do something again and again to gain skill or fitness.
       equivalents: {zh: [练, 练习], en: [practice, train]}
       examples:
-        - vi: Chiều nào bố cũng giữ xe cho tôi tập đi xe đạp.
+        - vi: Chiều nào bố cũng giữ yên xe cho tôi tập đi xe đạp.
           zh: 每天下午，爸爸都扶着车让我练骑自行车。
           en: Every afternoon Dad holds the bike while I practice riding.
     - sense_key: episode
@@ -1138,9 +1149,20 @@
         en: Likely to cause serious harm or death.
       equivalents: {zh: [危险], en: [dangerous]}
       examples:
-        - vi: Vừa lái xe vừa nhắn tin là rất nguy hiểm.
-          zh: 边开车边发消息非常危险。
-          en: Texting while driving is very dangerous.
+        - vi: Khúc sông này nước xoáy, bơi rất nguy hiểm.
+          zh: 这段河有漩涡，游泳非常危险。
+          en: This stretch of the river has whirlpools, so swimming is very dangerous.
+    - sense_key: danger
+      pos: noun
+      definitions:
+        vi: Điều có thể gây hại lớn cho con người.
+        zh: 可能使人受到严重伤害的情况。
+        en: Something that could cause serious harm.
+      equivalents: {zh: [危险], en: [danger]}
+      examples:
+        - vi: Lính cứu hỏa ngày nào cũng đối mặt với nguy hiểm.
+          zh: 消防员每天都要面对危险。
+          en: Firefighters face danger every day.
   relations:
     collocation: [gặp nguy hiểm]
     antonym: [an toàn]
@@ -1159,6 +1181,17 @@
         - vi: Khu này buổi tối đi một mình có an toàn không?
           zh: 晚上一个人在这一带走安全吗？
           en: Is it safe to walk alone in this area at night?
+    - sense_key: safety
+      pos: noun
+      definitions:
+        vi: Tình trạng không bị đe dọa bởi tai nạn hay điều có hại.
+        zh: 不受事故或伤害威胁的状态。
+        en: The state of being protected from accidents or harm.
+      equivalents: {zh: [安全], en: [safety]}
+      examples:
+        - vi: An toàn của hành khách là trên hết.
+          zh: 乘客的安全是第一位的。
+          en: The safety of passengers comes first.
   relations:
     collocation: [dây an toàn]
     antonym: [nguy hiểm]
@@ -1271,9 +1304,9 @@
         en: Introduces the place or state that is left behind.
       equivalents: {zh: [出, 离], en: [out of, away from]}
       examples:
-        - vi: Lạnh quá, tôi chẳng muốn chui ra khỏi chăn.
-          zh: 太冷了，我一点儿也不想钻出被窝。
-          en: It's so cold that I don't want to get out of bed.
+        - vi: Tàu vừa ra khỏi ga thì trời hửng sáng.
+          zh: 火车刚驶出车站，天就蒙蒙亮了。
+          en: Day broke just as the train pulled out of the station.
     - sense_key: no_need
       pos: auxiliary
       definitions:
@@ -1381,7 +1414,7 @@
       equivalents: {zh: [脸型, 脸庞], en: [face]}
       examples:
         - vi: Gọng kính này hợp với khuôn mặt tròn.
-          zh: 这款镜框适合圆脸型。
+          zh: 这款镜框适合圆脸的人。
           en: These frames suit a round face.
   relations:
     related: [mặt]
@@ -1583,7 +1616,7 @@
     - sense_key: bleed
       pos: phrase
       definitions:
-        vi: Bị máu thoát ra từ vết thương.
+        vi: Có máu ứa ra từ vết thương.
         zh: 血从伤口里出来。
         en: To lose blood from a wound.
       equivalents: {zh: [流血], en: [bleed]}
@@ -1652,9 +1685,9 @@
         en: To stay away from work or school because of illness.
       equivalents: {zh: [请病假], en: [take sick leave, be out sick]}
       examples:
-        - vi: Thầy Nam nghỉ ốm nên hôm nay cô dạy thay.
-          zh: 南老师请病假了，今天由我代课。
-          en: Mr. Nam is out sick, so I'm teaching his class today.
+        - vi: Nghỉ ốm thì có được hưởng lương không?
+          zh: 请病假还有工资吗？
+          en: Do you still get paid when you take sick leave?
   relations:
     related: [nghỉ, ốm]
 - headword: cảm lạnh
@@ -1727,9 +1760,9 @@
     - sense_key: pharmacy
       pos: phrase
       definitions:
-        vi: Cửa hàng bán thuốc chữa bệnh.
-        zh: 卖药品的商店。
-        en: A shop that sells medicines.
+        vi: Cửa hàng bán thuốc chữa bệnh; miền Nam thường gọi là “nhà thuốc”.
+        zh: 卖药品的商店，南方多叫“nhà thuốc”。
+        en: A shop that sells medicines; usually “nhà thuốc” in the South.
       equivalents: {zh: [药店], en: [pharmacy, drugstore]}
       examples:
         - vi: Hiệu thuốc cạnh bệnh viện mở cửa suốt đêm.
@@ -1925,7 +1958,7 @@
       equivalents: {zh: [筋疲力尽, 累坏], en: [exhausted]}
       examples:
         - vi: Trông ba đứa cháu một ngày, bà mệt lử.
-          zh: 带了一天三个孙子，奶奶累坏了。
+          zh: 带了三个孙子一整天，奶奶累坏了。
           en: Grandma was exhausted after a day with her three grandchildren.
   relations:
     related: [mệt]
@@ -1983,9 +2016,9 @@
     - sense_key: lose_weight
       pos: phrase
       definitions:
-        vi: Trở nên nhẹ cân hơn so với trước.
-        zh: 体重比以前轻了。
-        en: To become thinner than before.
+        vi: (Miền Bắc) Trở nên nhẹ cân hơn so với trước.
+        zh: （北方）体重比以前轻了。
+        en: (Northern) To become thinner than before.
       equivalents: {zh: [变瘦], en: [lose weight, get thinner]}
       examples:
         - vi: Lên thành phố học có mấy tháng mà con gầy đi nhiều quá.

@@ -266,9 +266,9 @@
         vi: Từ thế đứng chuyển sang nằm, hoặc sao cho mặt kia quay lên trên.
       equivalents: {zh: [倒, 翻过来], vi: [đổ, lật lại]}
       examples:
-        - en: Who knocked the vase over?
-          zh: 是谁把花瓶碰倒了？
-          vi: Ai làm đổ lọ hoa thế?
+        - en: A gust of wind blew my bike over.
+          zh: 一阵风把我的自行车吹倒了。
+          vi: Một cơn gió thổi đổ xe đạp của tôi.
   relations:
     collocation: [all over, over there]
     synonym: [above]
@@ -576,9 +576,9 @@
         vi: Ở gần một nơi nhưng không nằm trong đó.
       equivalents: {zh: [外, 以外], vi: [ngoài]}
       examples:
-        - en: Fans waited outside the hotel for hours.
-          zh: 歌迷在酒店外等了好几个小时。
-          vi: Người hâm mộ đợi ngoài khách sạn hàng giờ liền.
+        - en: Parents wait outside the school gate at four.
+          zh: 四点钟，家长们都在校门外等着。
+          vi: Cứ bốn giờ là phụ huynh đứng đợi ngoài cổng trường.
     - sense_key: outer_part
       pos: noun
       definitions:
@@ -1518,9 +1518,9 @@
         vi: Dừng và để xe ở một chỗ trong một thời gian.
       equivalents: {zh: [停车, 停], vi: [đỗ xe, đậu xe]}
       examples:
-        - en: I can't remember where I parked.
-          zh: 我想不起来把车停在哪儿了。
-          vi: Tôi không nhớ mình đỗ xe ở đâu nữa.
+        - en: You can park here for free after six.
+          zh: 六点以后可以在这儿免费停车。
+          vi: Sau sáu giờ thì đỗ xe ở đây không mất tiền.
   relations:
     collocation: [national park]
     related: [garden, tree, car]

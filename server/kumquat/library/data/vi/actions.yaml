@@ -40,9 +40,9 @@
         en: To put something to a purpose, in more formal language.
       equivalents: {zh: [使用], en: [use, utilize]}
       examples:
-        - vi: Thí sinh không được sử dụng tài liệu.
-          zh: 考生不得使用参考资料。
-          en: Candidates may not use reference materials.
+        - vi: Cảm ơn quý khách đã sử dụng dịch vụ của chúng tôi.
+          zh: 感谢您使用我们的服务。
+          en: Thank you for using our service.
   relations:
     collocation: [hạn sử dụng]
     synonym: [dùng]
@@ -61,7 +61,7 @@
           zh: 你把柜子翻了个遍，找什么呢？
           en: What are you looking for, turning the whole closet upside down?
         - vi: Bọn mình đang tìm thêm một người ở ghép.
-          zh: 我们正在再找一个人合租。
+          zh: 我们还在找一个合租的人。
           en: We're looking for one more roommate.
     - sense_key: work_out
       pos: verb
@@ -94,6 +94,17 @@
         - vi: Xe sửa xong rồi, chiều chị đến lấy nhé.
           zh: 车修好了，您下午来取吧。
           en: Your bike is fixed, so come and get it this afternoon.
+    - sense_key: choose_to_buy
+      pos: verb
+      definitions:
+        vi: Chọn mua hoặc gọi một thứ ở cửa hàng, quán ăn.
+        zh: 在商店或饭馆里选定要某样东西。
+        en: To choose something to buy or order in a shop or restaurant.
+      equivalents: {zh: [要], en: [take, have]}
+      examples:
+        - vi: Chị lấy chai lớn hay chai nhỏ ạ?
+          zh: 您要大瓶的还是小瓶的？
+          en: Will you take the large bottle or the small one?
     - sense_key: marry
       pos: verb
       definitions:
@@ -221,9 +232,9 @@
         en: To move something elsewhere, often in order to do something with it.
       equivalents: {zh: [拿, 带], en: [take, bring]}
       examples:
-        - vi: Nắng lên rồi, đem chăn ra phơi thôi.
-          zh: 出太阳了，把被子拿出去晒晒吧。
-          en: The sun's out, so let's take the blankets outside to air.
+        - vi: Quạt không quay nữa, mai bố đem đi sửa.
+          zh: 风扇不转了，明天爸爸拿去修。
+          en: The fan has stopped turning, so I'll take it to be fixed tomorrow.
     - sense_key: bring_about
       pos: verb
       definitions:
@@ -300,9 +311,9 @@
         en: To stop doing or pursuing something.
       equivalents: {zh: [放弃, 戒], en: [give up, quit]}
       examples:
-        - vi: Nhà nghèo nên mẹ phải bỏ học từ lớp bảy.
-          zh: 因为家里穷，妈妈读到七年级就辍学了。
-          en: Her family was poor, so Mom had to quit school in seventh grade.
+        - vi: Chú tôi bỏ rượu được ba năm rồi.
+          zh: 我叔叔戒酒已经三年了。
+          en: My uncle gave up drinking three years ago.
     - sense_key: put_in
       pos: verb
       definitions:
@@ -336,6 +347,17 @@
         - vi: Ai lại bỏ mấy con mèo con ở đây thế này?
           zh: 是谁把这几只小猫丢在这儿的？
           en: Who would abandon these kittens here?
+    - sense_key: skip
+      pos: verb
+      definitions:
+        vi: Không làm hoặc không dự một lần việc vốn thường làm.
+        zh: 本来常做的事，有一次没做或没参加。
+        en: To miss one occasion of something that you normally do.
+      equivalents: {zh: [缺, 跳过], en: [skip, miss]}
+      examples:
+        - vi: Cả khóa học, chị ấy không bỏ buổi nào.
+          zh: 整期课程，她一次课都没缺。
+          en: She didn't skip a single class in the whole course.
   relations:
     collocation: [bỏ cuộc]
     antonym: [giữ]
@@ -743,7 +765,7 @@
         en: To come or bring to the last point and go no further.
       equivalents: {zh: [结束], en: [end, finish]}
       examples:
-        - vi: Hợp đồng thuê nhà sẽ kết thúc vào tháng tám.
+        - vi: Hợp đồng thuê nhà sẽ kết thúc vào tháng Tám.
           zh: 租房合同将在八月结束。
           en: The lease ends in August.
     - sense_key: ending
@@ -940,13 +962,24 @@
       pos: verb
       definitions:
         vi: Mất thăng bằng và đổ người xuống, ở miền Nam hay nói là té.
-        zh: 身体失去平衡而倒下。
-        en: To lose your balance and go down.
+        zh: 身体失去平衡而倒下，南方多说“té”。
+        en: To lose your balance and go down; Southerners usually say “té”.
       equivalents: {zh: [摔倒, 跌倒], en: [fall, fall over]}
       examples:
         - vi: Mới tập trượt băng, ai mà chẳng ngã vài lần.
           zh: 刚学滑冰，谁不摔几次呢。
           en: Everyone falls a few times when learning to skate.
+    - sense_key: junction
+      pos: noun
+      definitions:
+        vi: Đứng trước con số để chỉ chỗ đường tỏa ra bấy nhiêu hướng.
+        zh: 用在数字前，指道路通向那么多个方向的地方。
+        en: Goes before a number to name a point where that many roads meet.
+      equivalents: {zh: [路口], en: [junction]}
+      examples:
+        - vi: Đến ngã ba thì đi theo lối có cây đa.
+          zh: 到了三岔路口，走有榕树的那条路。
+          en: At the three-way junction, take the road with the banyan tree.
     - sense_key: broken_tone
       pos: noun
       definitions:
@@ -997,6 +1030,17 @@
         - vi: Công an đã bắt được kẻ lừa đảo.
           zh: 警方已经抓到了那个骗子。
           en: The police have arrested the swindler.
+    - sense_key: catch_ride
+      pos: verb
+      definitions:
+        vi: Vẫy hoặc đón xe để đi.
+        zh: 拦下或搭上车辆出行。
+        en: To stop or board a bus or taxi in order to travel.
+      equivalents: {zh: [搭, 拦], en: [catch, hail]}
+      examples:
+        - vi: Xuống tàu, chị bắt xe ôm về nhà em nhé.
+          zh: 下了火车，你搭摩的来我家吧。
+          en: When you get off the train, catch a motorbike taxi to my place.
     - sense_key: receive_signal
       pos: verb
       definitions:
@@ -1022,9 +1066,9 @@
         en: To send something through the air with a swing of the arm.
       equivalents: {zh: [扔, 投], en: [throw]}
       examples:
-        - vi: Xin đừng ném thức ăn vào chuồng thú.
-          zh: 请不要往动物的笼舍里扔食物。
-          en: Please do not throw food into the animal enclosures.
+        - vi: Cô dâu quay lưng lại rồi ném bó hoa.
+          zh: 新娘转过身去，把花束扔了出去。
+          en: The bride turned her back and threw the bouquet.
   relations:
     collocation: [ném bóng]
     related: [bắt]
@@ -1085,7 +1129,7 @@
       equivalents: {zh: [成为], en: [become]}
       examples:
         - vi: Từ đối thủ, họ trở thành bạn thân.
-          zh: 他们从对手成为了好朋友。
+          zh: 他们原来是对手，后来成了好朋友。
           en: They started as rivals and became close friends.
   relations:
     collocation: [trở thành hiện thực]
@@ -1104,6 +1148,17 @@
         - vi: Cho nhiều nước quá, cơm thành cháo rồi.
           zh: 水放得太多，米饭变成粥了。
           en: There was too much water, and the rice turned into porridge.
+    - sense_key: into
+      pos: preposition
+      definitions:
+        vi: Từ đứng sau động từ để nêu dạng mới mà hành động tạo ra.
+        zh: 用在动词后，引出动作造成的新形态。
+        en: Follows a verb to introduce the new form that the action produces.
+      equivalents: {zh: [成], en: [into]}
+      examples:
+        - vi: Lớp mình chia thành bốn nhóm nhé.
+          zh: 我们班分成四组吧。
+          en: Let's split the class into four groups.
     - sense_key: succeed
       pos: verb
       definitions:
@@ -1144,7 +1199,7 @@
       examples:
         - vi: Dịp lễ, ngành đường sắt tăng thêm mười chuyến tàu.
           zh: 节日期间，铁路部门增加了十趟列车。
-          en: For the holiday, the railway is increasing service by ten trains.
+          en: For the holiday, the railroad is adding ten more trains.
   relations:
     collocation: [tăng lương, tăng giá]
     antonym: [giảm]
@@ -1221,14 +1276,14 @@
     - sense_key: intend
       pos: verb
       definitions:
-        vi: Có ý định làm việc gì, hay dùng ở miền Nam.
-        zh: 有做某事的念头，多用于南方。
-        en: To have it in mind to do something, mostly in southern speech.
+        vi: (Miền Nam) Có ý định làm việc gì.
+        zh: （南方）有做某事的念头。
+        en: (Southern) To have it in mind to do something.
       equivalents: {zh: [打算], en: [plan, intend]}
       examples:
-        - vi: Tôi đang tính gọi thì anh tới.
-          zh: 我正打算打电话，你就来了。
-          en: I was just planning to call when you showed up.
+        - vi: Tết này anh tính về quê mấy bữa?
+          zh: 今年春节你打算回老家待几天？
+          en: How many days do you plan to spend back home this Tet?
     - sense_key: temperament
       pos: noun
       definitions:
@@ -1237,9 +1292,20 @@
         en: The characteristic way a person thinks and behaves.
       equivalents: {zh: [性格, 脾气], en: [personality, nature]}
       examples:
-        - vi: Tính anh ấy thẳng, nghĩ gì nói nấy.
-          zh: 他性格直爽，想什么说什么。
-          en: He's blunt by nature and says whatever he thinks.
+        - vi: Hai chị em sinh đôi mà mỗi đứa một tính.
+          zh: 姐妹俩是双胞胎，性格却各不相同。
+          en: The sisters are twins, but each has her own personality.
+    - sense_key: quality
+      pos: noun
+      definitions:
+        vi: Đặc điểm của một sự vật, thường đứng trước tính từ để tạo thành danh từ.
+        zh: 事物的性质，常用在形容词前构成名词。
+        en: A property of something, often placed before an adjective to form a noun.
+      equivalents: {zh: [性, 性质], en: [quality, nature]}
+      examples:
+        - vi: Nhà báo phải kiểm tra tính chính xác của thông tin.
+          zh: 记者必须核实信息的准确性。
+          en: Journalists must check the accuracy of their information.
   relations:
     collocation: [tính tiền, máy tính, khó tính]
     related: [đếm, toán, định]
@@ -1325,7 +1391,7 @@
         vi: Tạo điều kiện để một việc có thể thực hiện.
         zh: 提供条件，使某事能够做到。
         en: To provide the conditions for something to be done.
-      equivalents: {zh: [容许, 使能够], en: [enable, allow]}
+      equivalents: {zh: [容许, 允许], en: [enable, allow]}
       examples:
         - vi: Sức khỏe không cho phép ông đi xa nữa.
           zh: 爷爷的身体已经不容许他出远门了。
@@ -1630,7 +1696,7 @@
         en: To take another person's hand in yours.
       equivalents: {zh: [拉手, 握着手], en: [hold hands]}
       examples:
-        - vi: Cô giáo cầm tay bé, tập viết từng nét.
+        - vi: Cô giáo cầm tay bé, dạy viết từng nét.
           zh: 老师握着孩子的手，一笔一笔地教写字。
           en: The teacher held the child's hand and guided each stroke.
     - sense_key: handheld
@@ -1926,9 +1992,20 @@
         en: To travel in someone else's vehicle without paying.
       equivalents: {zh: [搭便车], en: [get a ride, hitch a ride]}
       examples:
-        - vi: Xe hỏng nên tuần này tôi đi nhờ đồng nghiệp.
-          zh: 车坏了，所以这周我搭同事的便车。
-          en: My bike is broken, so I'm getting a ride with a coworker this week.
+        - vi: Anh có ra thị trấn không, cho em đi nhờ với?
+          zh: 你去镇上吗？让我搭个便车吧。
+          en: Are you going into town? Could I get a ride?
+    - sense_key: pass_through
+      pos: phrase
+      definitions:
+        vi: Đi qua chỗ người khác đang đứng hoặc đang ở, dùng khi xin nhường lối.
+        zh: 从别人所在的地方通过，用于请人让路。
+        en: To go through someone else's space, said when asking them to make way.
+      equivalents: {zh: [借过], en: [get past, excuse me]}
+      examples:
+        - vi: Nước sôi đây, các bác cho cháu đi nhờ!
+          zh: 开水来了，各位借过一下！
+          en: Hot water coming through; excuse me, everyone!
   relations: {related: [đi, nhờ]}
 - headword: bắt đầu từ
   frequency_level: 3
@@ -1956,9 +2033,9 @@
         en: To go back and begin from the first step.
       equivalents: {zh: [重新开始], en: [start over]}
       examples:
-        - vi: Bốn mươi tuổi bắt đầu lại cũng chưa muộn.
-          zh: 四十岁重新开始也不晚。
-          en: Forty isn't too late to start over.
+        - vi: Sai nhịp rồi, mình bắt đầu lại nhé.
+          zh: 拍子错了，我们重新开始吧。
+          en: We're off the beat; let's start over.
   relations: {related: [bắt đầu, lại]}
 - headword: người mới bắt đầu
   frequency_level: 3
@@ -2398,9 +2475,9 @@
         en: To return to a place you have left.
       equivalents: {zh: [回来, 返回], en: [come back, go back]}
       examples:
-        - vi: Nhất định tôi sẽ quay lại Ninh Bình vào mùa lúa.
+        - vi: Nhất định tôi sẽ quay lại Ninh Bình vào mùa lúa chín.
           zh: 稻子成熟的季节，我一定会再回宁平。
-          en: I'll definitely come back to Ninh Binh in the rice season.
+          en: I'll definitely come back to Ninh Binh when the rice is ripe.
     - sense_key: turn_around
       pos: phrase
       definitions:

@@ -272,9 +272,9 @@
         vi: Dùng thời gian ở một nơi hay cho một việc.
       equivalents: {zh: [度过, 花], vi: [dành, trải qua]}
       examples:
-        - en: We spent the afternoon playing cards.
-          zh: 我们打了一下午牌。
-          vi: Chúng tôi dành cả buổi chiều chơi bài.
+        - en: She spent two years writing her first novel.
+          zh: 她花了两年写第一部小说。
+          vi: Chị ấy dành hai năm để viết cuốn tiểu thuyết đầu tay.
   relations:
     collocation: [spend money, spend time]
     antonym: [save]

@@ -55,7 +55,7 @@
     - sense_key: you_older_male
       pos: pronoun
       definitions:
-        vi: Từ gọi người nam hơn mình ít tuổi, hoặc gọi chồng, bạn trai.
+        vi: Từ gọi người nam hơn mình vài tuổi, hoặc gọi chồng, bạn trai.
         zh: 称呼比自己稍大的男性，也用来称呼丈夫或男朋友。
         en: Used to address a slightly older man, or a husband or boyfriend.
       equivalents: {zh: [你], en: [you]}
@@ -97,7 +97,7 @@
     - sense_key: you_older_female
       pos: pronoun
       definitions:
-        vi: Từ gọi người nữ hơn mình ít tuổi, hoặc gọi lịch sự một phụ nữ còn trẻ.
+        vi: Từ gọi người nữ hơn mình vài tuổi, hoặc gọi lịch sự một phụ nữ còn trẻ.
         zh: 称呼比自己稍大的女性，也是对年轻女性的礼貌称呼。
         en: Used to address a slightly older woman, or any youngish woman politely.
       equivalents: {zh: [你], en: [you]}
@@ -123,7 +123,7 @@
     - sense_key: self_older_female
       pos: pronoun
       definitions:
-        vi: Từ người nữ tự xưng với người kém mình ít tuổi.
+        vi: Từ người nữ tự xưng với người kém mình vài tuổi.
         zh: 女性对比自己稍小的人的自称。
         en: Used by a woman for herself when speaking to someone a little younger.
       equivalents: {zh: [我], en: [I, me]}
@@ -139,7 +139,7 @@
     - sense_key: you_younger
       pos: pronoun
       definitions:
-        vi: Từ gọi người kém mình ít tuổi, học trò, hoặc vợ, bạn gái.
+        vi: Từ gọi người kém mình vài tuổi, học trò, hoặc vợ, bạn gái.
         zh: 称呼比自己稍小的人、学生，或妻子、女朋友。
         en: Used to address someone a little younger, a pupil, or a wife or girlfriend.
       equivalents: {zh: [你], en: [you]}
@@ -153,7 +153,7 @@
     - sense_key: self_younger
       pos: pronoun
       definitions:
-        vi: Từ tự xưng với người hơn mình ít tuổi, thầy cô, hoặc chồng, bạn trai.
+        vi: Từ tự xưng với người hơn mình vài tuổi, thầy cô, hoặc chồng, bạn trai.
         zh: 对比自己稍大的人、老师，或丈夫、男朋友的自称。
         en: Used for yourself when speaking to someone a little older, a teacher, or a husband or boyfriend.
       equivalents: {zh: [我], en: [I, me]}
@@ -171,7 +171,7 @@
       equivalents: {zh: [弟弟, 妹妹], en: [younger brother, younger sister]}
       examples:
         - vi: Lan phải ở nhà trông hai đứa em.
-          zh: 阿兰得在家照看两个弟弟妹妹。
+          zh: 阿兰得在家照看弟弟和妹妹。
           en: Lan has to stay home and look after her two younger siblings.
   relations:
     related: [anh, chị]
@@ -278,6 +278,17 @@
         - vi: Có, tôi vẫn nhớ anh chứ!
           zh: 是啊，我当然还记得你！
           en: Yes, of course I remember you!
+    - sense_key: only
+      pos: particle
+      definitions:
+        vi: Từ đứng trước số lượng để nhấn mạnh rằng như thế là ít.
+        zh: 用在数量前，强调数量少。
+        en: Goes before an amount to stress how small it is.
+      equivalents: {zh: [才, 只], en: [only, just]}
+      examples:
+        - vi: Đêm qua tôi ngủ có ba tiếng.
+          zh: 昨晚我才睡了三个小时。
+          en: I slept only three hours last night.
   relations:
     collocation: [không có, có mặt, có ích]
     antonym: [không]
@@ -472,7 +483,7 @@
     - sense_key: small
       pos: adjective
       definitions:
-        vi: Có kích thước, số lượng hoặc mức độ kém bình thường.
+        vi: Có kích thước, số lượng hoặc mức độ dưới mức bình thường.
         zh: 体积、数量或程度不及一般。
         en: Below the usual size, amount or degree.
       equivalents: {zh: [小], en: [small, little]}
@@ -567,6 +578,17 @@
         - vi: Sao con ăn ít thế?
           zh: 你怎么吃得这么少？
           en: Why are you eating so little?
+    - sense_key: a_little
+      pos: determiner
+      definitions:
+        vi: Từ đặt trước danh từ để chỉ một lượng nhỏ, không xác định.
+        zh: 用在名词前，表示不确定的少量。
+        en: Goes before a noun to mean a small, unspecified amount.
+      equivalents: {zh: [一点儿, 一些], en: [a little, some]}
+      examples:
+        - vi: Mẹ gửi cho con ít bánh quê đấy.
+          zh: 妈妈给你寄了一些老家的点心。
+          en: I've sent you some cakes from home, dear.
     - sense_key: seldom
       pos: adverb
       definitions:
@@ -747,6 +769,17 @@
         - vi: Chị là người nước nào?
           zh: 你是哪国人？
           en: Which country are you from?
+    - sense_key: drink
+      pos: noun
+      definitions:
+        vi: Đồ để uống nói chung, như trà, cà phê hay sinh tố.
+        zh: 泛指茶、咖啡、果昔等喝的东西。
+        en: Anything to drink, such as tea, coffee or a smoothie.
+      equivalents: {zh: [饮料], en: [drink]}
+      examples:
+        - vi: Anh chị dùng nước gì ạ?
+          zh: 请问两位喝什么饮料？
+          en: What drinks would you like?
     - sense_key: juice
       pos: noun
       definitions:
@@ -799,7 +832,7 @@
       equivalents: {zh: [线], en: [line]}
       examples:
         - vi: Các em dùng thước kẻ một đường thẳng.
-          zh: 同学们用尺子画一条直线。
+          zh: 同学们，用尺子画一条直线。
           en: Use your rulers to draw a straight line.
   relations:
     collocation: [đường phố, đường lớn, ít đường]
@@ -1007,9 +1040,9 @@
     - sense_key: wear
       pos: verb
       definitions:
-        vi: Mang giày, dép hoặc tất vào chân.
-        zh: 把鞋袜套在脚上。
-        en: To have shoes or socks on your feet.
+        vi: (Miền Bắc) Mang giày, dép hoặc tất vào chân.
+        zh: （北方）把鞋袜套在脚上。
+        en: (Northern) To have shoes or socks on your feet.
       equivalents: {zh: [穿], en: [wear, put on]}
       examples:
         - vi: Sàn lạnh lắm, con đi tất vào.
@@ -1069,6 +1102,17 @@
         - vi: Anh phải nghĩ đến các con chứ.
           zh: 你得想想孩子们啊。
           en: You have to think of the children.
+    - sense_key: as_much_as
+      pos: particle
+      definitions:
+        vi: Từ đứng trước số lượng để nhấn mạnh rằng như thế là nhiều.
+        zh: 用在数量前，强调数量多。
+        en: Goes before an amount to stress how large it is.
+      equivalents: {zh: [足足, 多达], en: [as much as, as many as]}
+      examples:
+        - vi: Đám cưới ấy có đến năm trăm khách.
+          zh: 那场婚礼的客人多达五百位。
+          en: There were as many as five hundred guests at that wedding.
   relations:
     collocation: [đến nơi, đến từ, nói đến]
     related: [đi, về]
@@ -1196,6 +1240,17 @@
         - vi: Kế hoạch đó nghe hay đấy.
           zh: 那个计划听起来不错。
           en: That plan sounds good.
+    - sense_key: answer_call
+      pos: verb
+      definitions:
+        vi: Nhận một cuộc gọi điện thoại.
+        zh: 接通打来的电话。
+        en: To take a phone call.
+      equivalents: {zh: [接, 接听], en: [answer, pick up]}
+      examples:
+        - vi: Số lạ gọi thì tôi không nghe đâu.
+          zh: 陌生号码打来的电话我是不接的。
+          en: I don't answer calls from unknown numbers.
   relations:
     collocation: [nghe nói, nghe lời, tai nghe]
     related: [nói, tai]
@@ -1396,6 +1451,17 @@
         - vi: Có người tìm anh ở ngoài cổng.
           zh: 大门外有人找你。
           en: There's someone asking for you at the gate.
+    - sense_key: person_classifier
+      pos: classifier
+      definitions:
+        vi: Từ đứng trước danh từ chỉ người khi đếm hoặc chỉ rõ.
+        zh: 用在指人的名词前的量词。
+        en: The classifier for counting or pointing out people.
+      equivalents: {zh: [个, 位], en: []}
+      examples:
+        - vi: Ông bà tôi có năm người con.
+          zh: 我爷爷奶奶有五个孩子。
+          en: My grandparents have five children.
     - sense_key: body
       pos: noun
       definitions:
@@ -1450,6 +1516,17 @@
         - vi: Con bé mơ ước trở thành nhà khoa học.
           zh: 小姑娘梦想成为科学家。
           en: The girl dreams of becoming a scientist.
+    - sense_key: spouse
+      pos: noun
+      definitions:
+        vi: Từ người đứng tuổi dùng để nhắc đến vợ hoặc chồng mình, thường đi với “tôi”.
+        zh: 年纪较大的人对别人称自己的配偶，常与“tôi”连用。
+        en: Used by older speakers to mention their husband or wife, usually with “tôi”.
+      equivalents: {zh: [爱人, 老伴], en: [spouse, husband, wife]}
+      examples:
+        - vi: Nhà tôi đi chợ rồi, lát nữa bà ấy mới về.
+          zh: 我老伴买菜去了，过一会儿才回来。
+          en: My wife has gone to the market and won't be back for a bit.
   relations:
     collocation: [về nhà, mua nhà, tiền nhà, nhà sách]
     related: [người]
@@ -1577,9 +1654,9 @@
         en: Said when you have done something wrong or caused trouble.
       equivalents: {zh: [对不起], en: [sorry]}
       examples:
-        - vi: Xin lỗi, tôi gọi nhầm số.
-          zh: 对不起，我打错电话了。
-          en: Sorry, I dialed the wrong number.
+        - vi: Xin lỗi, tôi lỡ giẫm vào chân anh.
+          zh: 对不起，我不小心踩到你的脚了。
+          en: Sorry, I didn't mean to step on your foot.
         - vi: Xin lỗi vì đã để chị chờ lâu.
           zh: 对不起，让你久等了。
           en: Sorry to have kept you waiting.
@@ -1757,16 +1834,16 @@
         en: The limb from shoulder to fingers, or its end that holds things.
       equivalents: {zh: [手, 胳膊], en: [hand, arm]}
       examples:
-        - vi: Sao tay em lạnh thế?
-          zh: 你的手怎么这么凉？
-          en: Why are your hands so cold?
+        - vi: Ai biết câu trả lời thì giơ tay lên.
+          zh: 谁知道答案就举手。
+          en: Raise your hand if you know the answer.
         - vi: Nó ngã xe đạp, bị gãy tay.
           zh: 他骑自行车摔了，胳膊骨折了。
           en: He fell off his bike and broke his arm.
     - sense_key: sleeve
       pos: noun
       definitions:
-        vi: Phần của áo che từ vai trở xuống cánh tay.
+        vi: Phần của áo dùng để che cánh tay.
         zh: 衣服套在胳膊上的部分。
         en: The part of a garment that covers the arm.
       equivalents: {zh: [袖子], en: [sleeve]}
@@ -1849,9 +1926,9 @@
         en: To sound an instrument by striking or plucking it.
       equivalents: {zh: [弹, 敲], en: [play, beat]}
       examples:
-        - vi: Bác bảo vệ đánh trống báo giờ vào lớp.
-          zh: 门卫敲鼓通知上课。
-          en: The guard beats the drum to signal the start of class.
+        - vi: Chị ấy vừa hát vừa đánh ghi ta.
+          zh: 她一边唱歌一边弹吉他。
+          en: She sings while playing the guitar.
     - sense_key: polish
       pos: verb
       definitions:
@@ -1885,6 +1962,28 @@
         - vi: Đánh trứng với chút muối rồi đổ vào chảo.
           zh: 鸡蛋加点儿盐打散，再倒进锅里。
           en: Whisk the eggs with a little salt and pour them into the pan.
+    - sense_key: attack
+      pos: verb
+      definitions:
+        vi: Dùng quân đội và vũ khí để chống lại đối phương.
+        zh: 用军队和武器对付敌方。
+        en: To use troops and weapons against an enemy.
+      equivalents: {zh: [攻打, 打], en: [attack, fight]}
+      examples:
+        - vi: Truyện kể về một cậu bé cưỡi ngựa sắt đi đánh giặc.
+          zh: 故事讲的是一个男孩骑着铁马去打敌人。
+          en: The story is about a boy who rides an iron horse to fight the invaders.
+    - sense_key: catch_fish
+      pos: verb
+      definitions:
+        vi: Bắt cá, tôm bằng lưới.
+        zh: 用网捉鱼虾。
+        en: To take fish or shrimp with a net.
+      equivalents: {zh: [捕, 打], en: [catch, fish]}
+      examples:
+        - vi: Biển động nên không ai ra khơi đánh cá.
+          zh: 海上风浪大，没有人出海捕鱼。
+          en: The sea is rough, so nobody is going out to fish.
     - sense_key: by_accident
       pos: verb
       definitions:
@@ -1960,6 +2059,17 @@
         - vi: Anh sắp được làm bố rồi!
           zh: 你快要当爸爸了！
           en: You're going to be a father!
+    - sense_key: get_document
+      pos: verb
+      definitions:
+        vi: Tiến hành thủ tục để có một loại giấy tờ.
+        zh: 办理手续以取得某种证件。
+        en: To go through the steps needed to obtain a document.
+      equivalents: {zh: [办, 办理], en: [get, apply for]}
+      examples:
+        - vi: Làm thẻ thư viện có mất phí không ạ?
+          zh: 办借书证要收费吗？
+          en: Is there a fee to get a library card?
   relations:
     collocation: [đi làm, làm ăn, làm bạn]
     related: [học]
@@ -1992,9 +2102,9 @@
     - sense_key: kiss
       pos: verb
       definitions:
-        vi: Hôn nhẹ lên má, thường nói với trẻ em.
-        zh: 轻轻亲脸颊，多用于孩子。
-        en: To give a light kiss on the cheek, said mostly with children.
+        vi: (Miền Bắc) Hôn nhẹ lên má, thường nói với trẻ em.
+        zh: （北方）轻轻亲脸颊，多用于孩子。
+        en: (Northern) To give a light kiss on the cheek, said mostly with children.
       equivalents: {zh: [亲], en: [kiss]}
       examples:
         - vi: Lại đây thơm bà một cái nào.
@@ -2181,14 +2291,25 @@
     - sense_key: how_about
       pos: phrase
       definitions:
-        vi: Cụm từ nêu một gợi ý hoặc một khả năng khác.
-        zh: 提出建议或另一种可能。
-        en: Offers a suggestion or another possibility.
-      equivalents: {zh: [要不, 还是], en: [how about, or]}
+        vi: Cụm từ mở đầu một lời gợi ý.
+        zh: 用来提出建议。
+        en: Opens a suggestion.
+      equivalents: {zh: [要不], en: [how about]}
       examples:
         - vi: Quán đông quá, hay là mình mua mang về?
           zh: 店里人太多了，要不咱们打包吧？
           en: It's so crowded here; how about getting takeout?
+    - sense_key: or
+      pos: phrase
+      definitions:
+        vi: Cụm từ nối hai khả năng để chọn một.
+        zh: 连接两种可能，表示从中选一。
+        en: Joins two possibilities, only one of which holds.
+      equivalents: {zh: [还是, 或者], en: [or]}
+      examples:
+        - vi: Anh quên thật hay là giả vờ quên?
+          zh: 你是真忘了还是装忘了？
+          en: Did you really forget, or are you just pretending?
   relations: {related: [là]}
 - headword: rất là
   frequency_level: 3
@@ -2263,7 +2384,7 @@
       examples:
         - vi: May mà gặp người tốt nên tôi tìm lại được túi.
           zh: 幸好遇到好人，我的包找回来了。
-          en: Luckily a good person found my bag, and I got it back.
+          en: Luckily I came across a good person and got my bag back.
   relations: {related: [người, tốt]}
 - headword: tốt bụng
   frequency_level: 3
@@ -3086,9 +3207,9 @@
         en: Written with a pen rather than typed.
       equivalents: {zh: [手写], en: [handwritten, write by hand]}
       examples:
-        - vi: Bà vẫn giữ những lá thư viết tay của ông.
-          zh: 奶奶还留着爷爷手写的信。
-          en: Grandma still keeps Grandpa's handwritten letters.
+        - vi: Đơn này viết tay có được không ạ?
+          zh: 这份申请可以手写吗？
+          en: Can this application be handwritten?
   relations: {related: [viết, tay]}
 - headword: viết sách
   frequency_level: 4
@@ -3177,7 +3298,7 @@
       equivalents: {zh: [用越南语], en: [in Vietnamese]}
       examples:
         - vi: Lần đầu tiên tôi gọi món được bằng tiếng Việt!
-          zh: 我第一次用越南语点成了菜！
+          zh: 这是我第一次成功地用越南语点菜！
           en: For the first time I managed to order in Vietnamese!
   relations: {related: [tiếng Việt]}
 - headword: thẻ sinh viên

@@ -656,9 +656,9 @@
         en: A foamy, mildly alcoholic drink brewed from barley.
       equivalents: {zh: [啤酒], en: [beer]}
       examples:
-        - vi: Lát nữa tôi phải lái xe nên không uống bia đâu.
-          zh: 我待会儿要开车，就不喝啤酒了。
-          en: I have to drive later, so no beer for me.
+        - vi: Bia không lạnh thì cho thêm đá vào nhé.
+          zh: 啤酒不凉的话，就加点儿冰吧。
+          en: If the beer isn't cold, add some ice.
     - sense_key: stele
       pos: noun
       classifier: tấm

@@ -412,9 +412,9 @@
         vi: Bản nhạc ngắn có lời.
       equivalents: {zh: [歌, 歌曲], vi: [bài hát]}
       examples:
-        - en: That song has been stuck in my head all day.
-          zh: 那首歌在我脑子里转了一整天。
-          vi: Bài hát đó cứ văng vẳng trong đầu tôi cả ngày.
+        - en: He wrote this song for his daughter.
+          zh: 这首歌是他为女儿写的。
+          vi: Ông ấy viết bài hát này tặng con gái.
   relations:
     collocation: [folk song]
     related: [sing, music]

@@ -1349,7 +1349,7 @@
       equivalents: {zh: [优质, 晴朗], vi: [hảo hạng, đẹp]}
       examples:
         - en: These hills produce some of the finest tea in Asia.
-          zh: 这一带山区出产亚洲最优质的茶叶。
+          zh: 这一带山区出产亚洲数一数二的优质茶叶。
           vi: Vùng đồi này cho loại chè hảo hạng bậc nhất châu Á.
     - sense_key: penalty
       pos: noun

@@ -199,9 +199,9 @@
         - en: Is anyone using this outlet?
           zh: 这个插座有人在用吗？
           vi: Có ai đang dùng ổ cắm này không?
-        - en: I used honey instead of sugar.
-          zh: 我用蜂蜜代替了糖。
-          vi: Tôi dùng mật ong thay cho đường.
+        - en: He used his jacket as a pillow.
+          zh: 他用外套当枕头。
+          vi: Anh ấy dùng áo khoác làm gối.
     - sense_key: consume
       pos: verb
       definitions:
@@ -609,9 +609,9 @@
         vi: Một lần hướng mắt về phía nào đó.
       equivalents: {zh: [看, 一眼], vi: [cái nhìn]}
       examples:
-        - en: Could you take a look at my essay?
-          zh: 你能帮我看一下作文吗？
-          vi: Chị xem qua bài luận giúp em được không?
+        - en: The mechanic took one look and shook his head.
+          zh: 修车师傅看了一眼就摇了摇头。
+          vi: Bác thợ máy chỉ nhìn một cái rồi lắc đầu.
     - sense_key: expression
       pos: noun
       definitions:
@@ -938,9 +938,9 @@
         vi: Biết được điều gì qua các dấu hiệu.
       equivalents: {zh: [看出, 分辨], vi: [nhận ra, phân biệt]}
       examples:
-        - en: How can you tell if a melon is ripe?
-          zh: 怎么看出瓜熟没熟？
-          vi: Làm sao nhận ra quả dưa đã chín?
+        - en: I could tell from her eyes that she'd been crying.
+          zh: 我从她的眼睛看得出她哭过。
+          vi: Nhìn mắt là tôi nhận ra cô ấy vừa khóc.
   relations:
     collocation: [tell a story, tell a lie, tell the truth]
     related: [say, ask]

@@ -102,3 +102,14 @@ export const ROAD_VI = createEntry("đường", {
 });
 
 export const ENTRIES = [BANK_ZH, BANK_CARD_ZH, SILVER_ZH, LONG_ZH, BANK_EN, ROAD_VI];
+
+/** Unrelated words of one language, each with an example. */
+export const ANIMALS_EN = Object.entries({ cat: "mèo", dog: "chó", fish: "cá", bird: "chim" }).map(
+  ([headword, meaning]) => {
+    const sense = createSense(headword, {
+      equivalents: { zh: [], vi: [meaning], en: [] },
+      examples: [createExample(`The ${headword} is asleep.`, { vi: `Con ${meaning} đang ngủ.` })],
+    });
+    return createEntry(headword, { senses: [sense] });
+  },
+);

@@ -10,6 +10,7 @@ import type {
 } from "@/src/lib/api/generated";
 import { getRecordIds } from "@/src/lib/data/record-ids";
 import { createNewSchedule } from "@/src/lib/scheduling/schedule-card";
+import { createStudyWord } from "@/src/lib/study-word";
 
 /** 10:00 on Wednesday 10 March in `TIME_ZONE`. */
 export const NOW = new Date("2027-03-10T03:00:00.000Z");
@@ -53,7 +54,7 @@ export function createSense(name: string, fields: Partial<Sense> = {}): Sense {
 export function createSearchKey(
   key: string,
   match = "spelling",
-  { score = 0, isWrittenForm = false } = {},
+  { score = 0, isWrittenForm = match === "headword" } = {},
 ) {
   return { key, match, score, isWrittenForm };
 }
@@ -113,4 +114,8 @@ export function createSyncPage(fields: Partial<SyncPage> = {}): SyncPage {
     hasMore: false,
     ...fields,
   };
+}
+
+export function createTestStudyWord(entry: Entry, senseIndex = 0) {
+  return createStudyWord(entry, entry.senses[senseIndex], createSavedWord(entry).card, PROFILE);
 }

@@ -17,7 +17,10 @@ import Creation from "@mdi/svg/svg/creation.svg";
 import FileDocumentOutline from "@mdi/svg/svg/file-document-outline.svg";
 import Fire from "@mdi/svg/svg/fire.svg";
 import FlagOutline from "@mdi/svg/svg/flag-outline.svg";
+import FormTextbox from "@mdi/svg/svg/form-textbox.svg";
 import InformationOutline from "@mdi/svg/svg/information-outline.svg";
+import KeyboardOutline from "@mdi/svg/svg/keyboard-outline.svg";
+import LockOutline from "@mdi/svg/svg/lock-outline.svg";
 import Logout from "@mdi/svg/svg/logout.svg";
 import Magnify from "@mdi/svg/svg/magnify.svg";
 import MenuDown from "@mdi/svg/svg/menu-down.svg";
@@ -27,11 +30,16 @@ import Star from "@mdi/svg/svg/star.svg";
 import ThemeLightDark from "@mdi/svg/svg/theme-light-dark.svg";
 import Translate from "@mdi/svg/svg/translate.svg";
 import TrashCanOutline from "@mdi/svg/svg/trash-can-outline.svg";
+import TrayArrowDown from "@mdi/svg/svg/tray-arrow-down.svg";
+import TrayArrowUp from "@mdi/svg/svg/tray-arrow-up.svg";
 import TrophyOutline from "@mdi/svg/svg/trophy-outline.svg";
 import Undo from "@mdi/svg/svg/undo.svg";
+import VectorLink from "@mdi/svg/svg/vector-link.svg";
 import VolumeHigh from "@mdi/svg/svg/volume-high.svg";
+import Waveform from "@mdi/svg/svg/waveform.svg";
 import WeatherNight from "@mdi/svg/svg/weather-night.svg";
 import WeatherSunsetUp from "@mdi/svg/svg/weather-sunset-up.svg";
+import WeightLifter from "@mdi/svg/svg/weight-lifter.svg";
 import { View } from "react-native";
 
 import { usePalette } from "@/src/lib/contexts/theme-context";
@@ -44,19 +52,25 @@ const ICONS = {
   camera: CameraOutline,
   check: Check,
   close: Close,
+  cloze: FormTextbox,
   dailyTime: ClockOutline,
   delete: TrashCanOutline,
   dropdown: MenuDown,
   error: AlertCircleOutline,
+  export: TrayArrowUp,
   generate: Creation,
   home: BookSearch,
+  import: TrayArrowDown,
   interfaceLanguage: Translate,
   license: FileDocumentOutline,
+  locked: LockOutline,
   longestStreak: TrophyOutline,
+  matching: VectorLink,
   nativeLanguage: AccountVoice,
   next: ChevronRight,
   offline: CloudOffOutline,
   play: VolumeHigh,
+  practice: WeightLifter,
   previous: ChevronLeft,
   progress: ChartBox,
   quietEnd: WeatherSunsetUp,
@@ -70,6 +84,8 @@ const ICONS = {
   streak: Fire,
   targetLanguage: SchoolOutline,
   theme: ThemeLightDark,
+  tones: Waveform,
+  typing: KeyboardOutline,
   undo: Undo,
   unsaved: StarOutline,
   words: Cards,

@@ -39,7 +39,7 @@ export type EntryDescription = Omit<SearchItem, "match">;
 
 /** Describes an entry for the learner. The reading and the first equivalents are those of `senseId`. */
 export function describeEntry(
-  summary: EntrySummary,
+  summary: Omit<EntrySummary, "cachedAt">,
   pair: LanguagePair,
   senseId?: string | null,
 ): EntryDescription {

@@ -11,11 +11,8 @@ export type WordOrder = (typeof WORD_ORDERS)[number];
 export type WordFilter = { text: string; state: CardState | "all" };
 export type ListedWord = { word: SavedWord; summary: EntrySummary };
 
-/** Lists the latest added or the earliest due words first. */
-export function listSavedWords(
-  { savedWords, entrySummaries }: Pick<AccountSnapshot, "savedWords" | "entrySummaries">,
-  order: WordOrder,
-): ListedWord[] {
+/** Pairs each saved word with its entry's summary. */
+export function listSavedWords({ savedWords, entrySummaries }: AccountSnapshot): ListedWord[] {
   const listedWords: ListedWord[] = [];
   for (const word of savedWords.values()) {
     const summary = entrySummaries.get(word.entryId);
@@ -23,7 +20,12 @@ export function listSavedWords(
       listedWords.push({ word, summary });
     }
   }
-  return listedWords.sort(({ word: first }, { word: second }) =>
+  return listedWords;
+}
+
+/** Puts the latest added or the earliest due words first. */
+export function sortListedWords(listedWords: ListedWord[], order: WordOrder): ListedWord[] {
+  return [...listedWords].sort(({ word: first }, { word: second }) =>
     order === "added"
       ? compareInstants(second.addedAt, first.addedAt)
       : compareInstants(first.card.dueAt, second.card.dueAt),

@@ -44,12 +44,14 @@ export class RecordStorage {
   ): Promise<Value[]> {
     const jsonSchema = v.pipe(v.string(), v.parseJson(), schema);
     const records: Value[] = [];
-    for (const json of await this.readValues(keys)) {
-      const result = v.safeParse(jsonSchema, json);
-      if (result.success) {
-        records.push(result.output);
-      } else {
-        this.hasCorruptRecord = true;
+    for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
+      for (const json of await this.readValues(keys.slice(index, index + READ_BATCH_SIZE))) {
+        const result = v.safeParse(jsonSchema, json);
+        if (result.success) {
+          records.push(result.output);
+        } else {
+          this.hasCorruptRecord = true;
+        }
       }
     }
     return records;
@@ -92,14 +94,7 @@ export class RecordStorage {
   }
 
   private async readValues(keys: string[]): Promise<string[]> {
-    const values: (string | null)[] = [];
-    for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
-      const storageKeys = keys
-        .slice(index, index + READ_BATCH_SIZE)
-        .map((key) => this.prefix + key);
-      const pairs = await this.storage.multiGet(storageKeys);
-      values.push(...pairs.map(([, value]) => value));
-    }
-    return values.filter((value) => typeof value === "string");
+    const pairs = await this.storage.multiGet(keys.map((key) => this.prefix + key));
+    return pairs.flatMap(([, value]) => value ?? []);
   }
 }

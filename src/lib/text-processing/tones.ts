@@ -1,6 +1,9 @@
 /** 5 is the neutral tone. */
-export type PinyinTone = 1 | 2 | 3 | 4 | 5;
-export type VietnameseTone = "ngang" | "huyền" | "sắc" | "hỏi" | "ngã" | "nặng";
+export const PINYIN_TONES = [1, 2, 3, 4, 5] as const;
+export const VIETNAMESE_TONES = ["ngang", "huyền", "sắc", "hỏi", "ngã", "nặng"] as const;
+
+export type PinyinTone = (typeof PINYIN_TONES)[number];
+export type VietnameseTone = (typeof VIETNAMESE_TONES)[number];
 
 export type Syllable<Tone> = { text: string; tone: Tone };
 
@@ -41,6 +44,16 @@ export function parsePinyinSyllables(reading: string): Syllable<PinyinTone>[] {
 
 export function parseVietnameseSyllables(word: string): Syllable<VietnameseTone>[] {
   return parseSyllables(word, VIETNAMESE_TONES_BY_MARK, "ngang");
+}
+
+/** Removes the tone marks of pinyin and Vietnamese, and keeps the other diacritics (ü, ơ, â). */
+export function removeToneMarks(text: string): string {
+  return Array.from(text.normalize("NFD"))
+    .filter(
+      (character) => !(character in PINYIN_TONES_BY_MARK || character in VIETNAMESE_TONES_BY_MARK),
+    )
+    .join("")
+    .normalize("NFC");
 }
 
 function parseSyllables<Tone>(

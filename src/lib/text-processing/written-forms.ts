@@ -4,6 +4,11 @@ import { normalizeText } from "./query-keys";
 
 type IndexableEntry = Pick<Entry, "headword" | "lang" | "searchKeys">;
 
+/** Returns the normalized headword with its traditional, variant and inflected spellings. */
+export function listWrittenForms(entry: IndexableEntry): string[] {
+  return entry.searchKeys.filter(({ isWrittenForm }) => isWrittenForm).map(({ key }) => key);
+}
+
 /**
  * Returns a function that finds the entry of a word as it is written in a `lang` text: its headword,
  * or a traditional or inflected form. Unlike a search, "ban" does not find bạn.

@@ -1,6 +1,8 @@
+import { router } from "expo-router";
 import { useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Button } from "@/src/lib/components/button";
 import { ScreenContent } from "@/src/lib/components/screen";
 import { StatusView } from "@/src/lib/components/status-view";
 import { TabScreen } from "@/src/lib/components/tab-screen";
@@ -9,6 +11,7 @@ import { WordListControls } from "@/src/lib/components/words/word-list-controls"
 import {
   filterListedWords,
   listSavedWords,
+  sortListedWords,
   type WordFilter,
   type WordOrder,
 } from "@/src/lib/data/list-saved-words";
@@ -26,7 +29,14 @@ export default function WordsRoute() {
         <FilterableWordList />
       ) : (
         <ScreenContent refreshControl={refreshControl}>
-          <StatusView title={t("words.emptyTitle")} message={t("words.emptyMessage")} />
+          <StatusView title={t("words.emptyTitle")} message={t("words.emptyMessage")}>
+            <Button
+              variant="plain"
+              icon="import"
+              label={t("import.title")}
+              onPress={() => router.navigate("/import")}
+            />
+          </StatusView>
         </ScreenContent>
       )}
     </TabScreen>
@@ -34,14 +44,14 @@ export default function WordsRoute() {
 }
 
 function FilterableWordList() {
-  const { savedWords, entrySummaries } = useAccountSnapshot();
+  const snapshot = useAccountSnapshot();
   const [order, setOrder] = useState<WordOrder>("added");
   const [filter, setFilter] = useState<WordFilter>({ text: "", state: "all" });
   const deferredFilter = useDeferredValue(filter);
 
   const sortedWords = useMemo(
-    () => listSavedWords({ savedWords, entrySummaries }, order),
-    [savedWords, entrySummaries, order],
+    () => sortListedWords(listSavedWords(snapshot), order),
+    [snapshot, order],
   );
   const listedWords = useMemo(
     () => filterListedWords(sortedWords, deferredFilter),

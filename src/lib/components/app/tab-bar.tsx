@@ -11,6 +11,7 @@ import { usePalette } from "@/src/lib/contexts/theme-context";
 const TABS = [
   { routeName: "index", name: "home" },
   { routeName: "words", name: "words" },
+  { routeName: "practice", name: "practice" },
   { routeName: "progress", name: "progress" },
 ] as const;
 

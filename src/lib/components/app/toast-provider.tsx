@@ -1,14 +1,16 @@
 import { type PropsWithChildren, useEffect, useState } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Text } from "@/src/lib/components/text";
 import { Touchable } from "@/src/lib/components/touchable";
 import { usePalette } from "@/src/lib/contexts/theme-context";
 import { type Toast, ToastContext } from "@/src/lib/contexts/toast-context";
-import { BORDER_RADIUS, SCREEN_MARGIN, TOP_BAR_HEIGHT } from "@/src/lib/themes";
+import { BORDER_RADIUS, SCREEN_MARGIN } from "@/src/lib/themes";
 
 const TOAST_DURATION_MS = 5000;
+/** Clears the tab bar and the rating buttons. */
+const BOTTOM_OFFSET = 84;
 
 export function ToastProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<Toast | null>(null);
@@ -30,7 +32,6 @@ export function ToastProvider({ children }: PropsWithChildren) {
   );
 }
 
-/** Sits at the top, where neither the keyboard nor the controls under the thumb cover it. */
 function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
@@ -41,32 +42,32 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
   }
 
   return (
-    <View
-      role="alert"
-      style={[styles.toast, { top: insets.top + TOP_BAR_HEIGHT, backgroundColor: palette.toast }]}
-    >
-      <Text color="onToast" style={styles.message}>
-        {toast.message}
-      </Text>
-      {toast.action && (
-        <Touchable onPress={runAction} style={styles.action}>
-          <Text color="toastAction" isBold>
-            {toast.action.label}
-          </Text>
-        </Touchable>
-      )}
-    </View>
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <View
+        role="alert"
+        style={[
+          styles.toast,
+          { marginBottom: insets.bottom + BOTTOM_OFFSET, backgroundColor: palette.toast },
+        ]}
+      >
+        <Text color="onToast" style={styles.message}>
+          {toast.message}
+        </Text>
+        {toast.action && (
+          <Touchable onPress={runAction} style={styles.action}>
+            <Text color="toastAction" isBold>
+              {toast.action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: {
-    position: "absolute",
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
-    flexDirection: "row",
-    borderRadius: BORDER_RADIUS,
-  },
+  overlay: { justifyContent: "flex-end", pointerEvents: "box-none" },
+  toast: { marginHorizontal: SCREEN_MARGIN, flexDirection: "row", borderRadius: BORDER_RADIUS },
   message: { flex: 1, paddingHorizontal: 16, paddingVertical: 12 },
   action: { justifyContent: "center", paddingHorizontal: 16 },
 });

@@ -3,9 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import type { Language } from "@/src/lib/api/generated";
 import { Button } from "@/src/lib/components/button";
-import { LanguageControl } from "@/src/lib/components/language-controls";
+import { SegmentedControl } from "@/src/lib/components/segmented-control";
 import { Surface } from "@/src/lib/components/surface";
 import { Text } from "@/src/lib/components/text";
+import { LANGUAGES } from "@/src/lib/languages";
 
 type Props = { text: string; defaultLang: Language; onGenerate: (lang: Language) => void };
 
@@ -20,7 +21,12 @@ export function GenerateOffer({ text, defaultLang, onGenerate }: Props) {
         {t("generation.offer")}
       </Text>
       <Text color="secondaryText">{t("generation.offerMessage", { text })}</Text>
-      <LanguageControl label={t("generation.language")} value={lang} onChange={setChosenLang} />
+      <SegmentedControl
+        label={t("generation.language")}
+        options={LANGUAGES.map((value) => ({ value, label: t(`search.filter.${value}`) }))}
+        value={lang}
+        onChange={setChosenLang}
+      />
       <Button icon="generate" label={t("generation.generate")} onPress={() => onGenerate(lang)} />
     </Surface>
   );

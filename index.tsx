@@ -7,6 +7,7 @@ import { openSettings } from "expo-linking";
 import { AppRoot } from "@/src/app-root";
 import type { Services } from "@/src/lib/contexts/services-context";
 import { nativeAudioPlayer } from "@/src/lib/device/native-audio-player";
+import { nativeFileGateway } from "@/src/lib/device/native-file-gateway";
 import { nativeHapticFeedback } from "@/src/lib/device/native-haptic-feedback";
 import { nativeLocaleProvider } from "@/src/lib/device/native-locale-provider";
 import { nativeNetworkMonitor } from "@/src/lib/device/native-network-monitor";
@@ -24,6 +25,7 @@ const services: Services = {
   networkMonitor: nativeNetworkMonitor,
   localeProvider: nativeLocaleProvider,
   hapticFeedback: nativeHapticFeedback,
+  fileGateway: nativeFileGateway,
   speechSynthesizer: nativeSpeechSynthesizer,
   audioPlayer: nativeAudioPlayer,
   pushGateway: nativePushGateway,

@@ -10,6 +10,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { registerRootComponent } from "expo";
 import { randomUUID } from "expo-crypto";
 
+import { browserFileGateway } from "./browser-file-gateway";
 import { browserNetworkMonitor } from "./browser-network-monitor";
 import { BrowserTimePicker } from "./browser-time-picker";
 import { browserTokenStore } from "./browser-token-store";
@@ -25,6 +26,7 @@ const services: Services = {
   networkMonitor: browserNetworkMonitor,
   localeProvider: nativeLocaleProvider,
   hapticFeedback: nativeHapticFeedback,
+  fileGateway: browserFileGateway,
   speechSynthesizer: nativeSpeechSynthesizer,
   audioPlayer: nativeAudioPlayer,
   pushGateway: new RecordingPushGateway(),

@@ -42,6 +42,11 @@ export function createFakeServices(server: FakeServer, isOnline: boolean) {
     networkMonitor: createNetworkMonitor(isOnline),
     localeProvider: { listLanguageCodes: () => ["en"], getTimeZone: () => TIME_ZONE },
     hapticFeedback: { playRatingFeedback: jest.fn() },
+    fileGateway: {
+      pickFile: jest.fn(async () => new Blob(["银行"])),
+      createFile: ({ text }) => new Blob([text]),
+      shareFile: jest.fn(async () => {}),
+    },
     speechSynthesizer: {
       listVoices: async () =>
         ["zh-CN", "vi-VN", "en-US"].map((languageTag) => createVoice(languageTag)),

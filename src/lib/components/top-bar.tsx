@@ -8,14 +8,14 @@ import { TOP_BAR_HEIGHT } from "@/src/lib/themes";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
-type Props = PropsWithChildren<{ title?: string }>;
+type Props = PropsWithChildren<{ title?: string; onBack?: () => void }>;
 
 /** The bar of a stacked screen. `children` are the actions on its right. */
-export function TopBar({ title, children }: Props) {
+export function TopBar({ title, onBack = navigateBack, children }: Props) {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
-      <IconButton icon="back" color="text" label={t("common.back")} onPress={navigateBack} />
+      <IconButton icon="back" color="text" label={t("common.back")} onPress={onBack} />
       <View style={styles.title}>
         {title !== undefined && (
           <Text role="heading" variant="heading" numberOfLines={2}>

@@ -10,7 +10,7 @@ import { Touchable } from "./touchable";
 
 type Props = AccessibilityProps & {
   word: { headword: string; lang: Language; reading: string | null; gloss: string };
-  onPress: () => void;
+  onPress: (() => void) | undefined;
   trailing?: ReactNode;
 };
 

@@ -2,6 +2,7 @@ import type { ServerConnection } from "@/src/lib/api/create-api";
 import type { KeyValueStorage } from "@/src/lib/data/record-storage";
 import type {
   AudioPlayer,
+  FileGateway,
   HapticFeedback,
   LocaleProvider,
   NetworkMonitor,
@@ -22,6 +23,7 @@ export type Services = {
   networkMonitor: NetworkMonitor;
   localeProvider: LocaleProvider;
   hapticFeedback: HapticFeedback;
+  fileGateway: FileGateway;
   speechSynthesizer: SpeechSynthesizer;
   audioPlayer: AudioPlayer;
   pushGateway: PushGateway;

@@ -65,3 +65,16 @@ export type TimePickerProps = {
 
 /** A modal picker that is open while it is mounted. */
 export type TimePicker = ComponentType<TimePickerProps>;
+
+export type TextFile = { name: string; mimeType: string; text: string };
+
+/** A file as `FormData` takes it: React Native reads a file's content from its `uri`. */
+export type UploadFile = Blob | { uri: string; name: string; type: string; size: number };
+
+export interface FileGateway {
+  /** Resolves to null if the learner cancels. */
+  pickFile(): Promise<UploadFile | null>;
+  createFile(file: TextFile): UploadFile;
+  /** Opens the system's share sheet. */
+  shareFile(file: TextFile): Promise<void>;
+}

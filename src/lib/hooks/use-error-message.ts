@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { getApiErrorCode, isNetworkError } from "@/src/lib/api/errors";
+import { FileTooLargeError } from "@/src/lib/api/preview-word-list";
 import { useShowToast } from "@/src/lib/contexts/toast-context";
 import { StorageWriteError } from "@/src/lib/data/record-storage";
 
@@ -10,6 +11,9 @@ export function useErrorMessage(): (error: unknown) => string {
   return function getErrorMessage(error) {
     if (error instanceof StorageWriteError) {
       return t("errors.storage");
+    }
+    if (error instanceof FileTooLargeError) {
+      return t("errors.body_too_large");
     }
     if (isNetworkError(error)) {
       return t("errors.network");

@@ -1,12 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 
+import {
+  GENERATION_POLL_INTERVAL_MS,
+  GENERATION_TIMEOUT_MS,
+} from "@/src/lib/api/generation-timing";
 import { useAccount } from "@/src/lib/contexts/account-context";
 
 import { createEntryQuery } from "./use-entry";
-
-const POLL_INTERVAL_MS = 2000;
-const GENERATION_TIMEOUT_MS = 30_000;
 
 /**
  * Keeps an unfinished entry's query current: at once through the WebSocket, and by polling while
@@ -22,7 +23,7 @@ export function useGenerationUpdates(
   const { refetch } = useQuery({
     ...createEntryQuery(api, entryId),
     refetchOnMount: false,
-    refetchInterval: isWaiting && POLL_INTERVAL_MS,
+    refetchInterval: isWaiting && GENERATION_POLL_INTERVAL_MS,
   });
 
   useEffect(() => {

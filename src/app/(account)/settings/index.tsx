@@ -8,6 +8,7 @@ import { LanguageSettings } from "@/src/lib/components/settings/language-setting
 import { ReminderSettings } from "@/src/lib/components/settings/reminder-settings";
 import { SettingRow } from "@/src/lib/components/settings/setting-row";
 import { SignOutRow } from "@/src/lib/components/settings/sign-out-row";
+import { TransferSettings } from "@/src/lib/components/settings/transfer-settings";
 import { StackScreen } from "@/src/lib/components/stack-screen";
 import { useShowError } from "@/src/lib/hooks/use-error-message";
 import { useThemePreference } from "@/src/lib/hooks/use-theme-preference";
@@ -22,6 +23,7 @@ export default function SettingsRoute() {
     <StackScreen title={t("settings.title")}>
       <LanguageSettings />
       <ReminderSettings />
+      <TransferSettings />
       <RowGroup title={t("settings.app")}>
         <ChoiceRow
           icon="theme"

@@ -1,0 +1,2 @@
+export const GENERATION_POLL_INTERVAL_MS = 2000;
+export const GENERATION_TIMEOUT_MS = 30_000;

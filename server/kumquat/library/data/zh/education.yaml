@@ -327,7 +327,7 @@
       equivalents: {vi: [bài, bài học], en: [lesson]}
       examples:
         - zh: 第八课的语法有点儿难。
-          reading: Dì bā kè de yǔfǎ yǒudiǎnr nán.
+          reading: Dì-bā kè de yǔfǎ yǒudiǎnr nán.
           vi: Ngữ pháp bài tám hơi khó.
           en: The grammar in lesson eight is a bit hard.
   relations:
@@ -343,7 +343,7 @@
       pos: verb
       definitions:
         zh: 学生听老师讲课，也指一节课开始。
-        vi: Dự giờ giảng; cũng chỉ lúc tiết học bắt đầu.
+        vi: Nghe giáo viên giảng bài; cũng chỉ lúc tiết học bắt đầu.
         en: To be in a lesson as a student, or for a lesson to begin.
       equivalents: {vi: [vào học, lên lớp], en: [attend class, go to class]}
       examples:
@@ -404,7 +404,7 @@
         - zh: 姐弟俩每天一起走路上学。
           reading: Jiě dì liǎ měi tiān yīqǐ zǒulù shàngxué.
           vi: Hai chị em ngày nào cũng cùng đi bộ đến trường.
-          en: The sister and brother walk to school together every day.
+          en: The girl and her little brother walk to school together every day.
   relations:
     collocation: [上学路上]
     related: [学校, 上课]
@@ -464,6 +464,19 @@
           reading: Nǐ néng jiāo wǒ bāo chūnjuǎn ma?
           vi: Bạn dạy mình gói nem được không?
           en: Can you teach me to wrap spring rolls?
+    - sense_key: religion
+      pos: noun
+      reading: jiào
+      definitions:
+        zh: 对神或佛的一套信仰和规矩。
+        vi: Hệ thống niềm tin và lễ nghi hướng về thần, Phật.
+        en: A system of belief and worship.
+      equivalents: {vi: [đạo, tôn giáo], en: [religion]}
+      examples:
+        - zh: 我们家只有奶奶信教。
+          reading: Wǒmen jiā zhǐyǒu nǎinai xìn jiào.
+          vi: Nhà tôi chỉ có bà nội theo đạo.
+          en: Grandma is the only one in our family who follows a religion.
   relations:
     collocation: [教书]
     antonym: [学]
@@ -645,7 +658,7 @@
       equivalents: {vi: [vấn đề, trục trặc], en: [problem, issue, trouble]}
       examples:
         - zh: 刹车好像有点儿问题。
-          reading: Shāchē hǎoxiàng yǒudiǎnr wèntí.
+          reading: Shāchē hǎoxiàng yǒu diǎnr wèntí.
           vi: Hình như phanh xe có vấn đề.
           en: There seems to be a problem with the brakes.
   relations:
@@ -924,7 +937,7 @@
       pos: noun
       classifier: 个
       definitions:
-        zh: 句子里能单独使用、有意思的最小单位。
+        zh: 句子里能单独使用、有意义的最小单位。
         vi: Đơn vị nhỏ nhất có nghĩa và dùng độc lập được trong câu.
         en: The smallest meaningful unit that can be used by itself in a sentence.
       equivalents: {vi: [từ], en: [word]}
@@ -1514,7 +1527,7 @@
         - zh: 老同学，你怎么一点儿都没变！
           reading: Lǎo tóngxué, nǐ zěnme yīdiǎnr dōu méi biàn!
           vi: Ông bạn học cũ, sao ông chẳng thay đổi chút nào thế!
-          en: My old classmate, you haven't changed a bit!
+          en: Hey, old friend, you haven't changed a bit since school!
   relations:
     related: [老, 同学]
 - headword: 同班同学
@@ -1812,7 +1825,7 @@
       equivalents: {vi: [điểm thi, kết quả thi], en: [exam results, test score]}
       examples:
         - zh: 考试成绩可以在网上查。
-          reading: Kǎoshì chéngjì kěyǐ zài wǎng shang chá.
+          reading: Kǎoshì chéngjì kěyǐ zài wǎng shàng chá.
           vi: Có thể tra điểm thi trên mạng.
           en: You can check your exam results online.
   relations:
@@ -2127,7 +2140,7 @@
       pos: phrase
       definitions:
         zh: 用笔把文字写出来。
-        vi: Dùng bút tạo nên con chữ.
+        vi: Dùng bút ghi chữ lên giấy hay lên bảng.
         en: To form characters with a pen or brush.
       equivalents: {vi: [viết chữ], en: [write]}
       examples:
@@ -2432,7 +2445,7 @@
       equivalents: {vi: [văn hóa truyền thống], en: [traditional culture]}
       examples:
         - zh: 学了京剧以后，他迷上了传统文化。
-          reading: Xué le Jīngjù yǐhòu, tā míshang le chuántǒng wénhuà.
+          reading: Xué le jīngjù yǐhòu, tā míshang le chuántǒng wénhuà.
           vi: Học Kinh kịch xong, anh ấy đâm mê văn hóa truyền thống.
           en: After taking up Peking opera, he became fascinated with traditional culture.
   relations:

@@ -374,7 +374,7 @@
       examples:
         - zh: 他一半的工资都寄给了家里。
           reading: Tā yībàn de gōngzī dōu jì gěi le jiā li.
-          vi: Một nửa tiền lương anh ấy đều gửi về nhà.
+          vi: Anh ấy gửi một nửa tiền lương về nhà.
           en: He sends half his salary home.
   relations:
     collocation: [发工资]
@@ -570,7 +570,7 @@
       equivalents: {vi: [kế hoạch], en: [plan]}
       examples:
         - zh: 一场台风打乱了我们的计划。
-          reading: Yī chǎng táifēng dǎluànle wǒmen de jìhuà.
+          reading: Yī cháng táifēng dǎluànle wǒmen de jìhuà.
           vi: Một cơn bão đã làm đảo lộn kế hoạch của chúng tôi.
           en: A typhoon upset our plans.
     - sense_key: intend
@@ -657,6 +657,18 @@
           reading: Bùguǎn zěnyàng, wǒ dōu zhīchí nǐ de juédìng.
           vi: Dù thế nào mẹ cũng ủng hộ quyết định của con.
           en: Whatever happens, I support your decision.
+    - sense_key: determine
+      pos: verb
+      definitions:
+        zh: 一件事使另一件事有某种结果。
+        vi: Là yếu tố làm cho một việc khác có kết quả thế này hay thế kia.
+        en: To be the thing that controls how something else turns out.
+      equivalents: {vi: [quyết định], en: [determine]}
+      examples:
+        - zh: 房子的位置决定了它的价格。
+          reading: Fángzi de wèizhi juédìngle tā de jiàgé.
+          vi: Vị trí của ngôi nhà quyết định giá của nó.
+          en: A home's location determines its price.
   relations:
     collocation: [做决定]
     related: [选择, 计划]
@@ -732,6 +744,18 @@
           reading: Háizimen de yǎnchū hěn chénggōng.
           vi: Buổi biểu diễn của các em rất thành công.
           en: The children's show was very successful.
+    - sense_key: success
+      pos: noun
+      definitions:
+        zh: 努力以后得到的好结果。
+        vi: Kết quả tốt đẹp đạt được sau khi cố gắng.
+        en: A good result reached through effort.
+      equivalents: {vi: [thành công], en: [success]}
+      examples:
+        - zh: 她的成功离不开家人的支持。
+          reading: Tā de chénggōng lí bu kāi jiārén de zhīchí.
+          vi: Chị ấy có được thành công một phần lớn là nhờ gia đình ủng hộ.
+          en: She owes much of her success to her family's support.
   relations:
     collocation: [祝你成功]
     related: [努力, 赢]
@@ -796,6 +820,18 @@
           reading: Wǒ nǔlì rěnzhe, méi xiào chūlai.
           vi: Tôi cố gắng nhịn để không bật cười.
           en: I tried hard not to laugh.
+    - sense_key: hardworking
+      pos: adjective
+      definitions:
+        zh: 学习或工作时肯花时间和力气。
+        vi: Chịu bỏ nhiều thời gian, công sức khi học hay làm việc.
+        en: Willing to give a lot of time and energy to study or work.
+      equivalents: {vi: [chăm chỉ, chịu khó], en: [hardworking, diligent]}
+      examples:
+        - zh: 新来的实习生很努力，就是有点儿粗心。
+          reading: Xīn lái de shíxíshēng hěn nǔlì, jiùshì yǒudiǎnr cūxīn.
+          vi: Bạn thực tập sinh mới rất chịu khó, mỗi tội hơi ẩu.
+          en: The new intern is hardworking, just a little careless.
     - sense_key: effort
       pos: noun
       definitions:
@@ -979,7 +1015,7 @@
           en: I left my phone in the taxi.
         - zh: 山里手机没有信号。
           reading: Shān li shǒujī méiyǒu xìnhào.
-          vi: Trong núi điện thoại không có sóng.
+          vi: Trên núi điện thoại không có sóng.
           en: There's no cell phone signal in the mountains.
   relations:
     collocation: [玩手机, 手机号, 智能手机]
@@ -1020,6 +1056,19 @@
           reading: Wǒ zài děng yī ge hěn zhòngyào de diànhuà.
           vi: Tôi đang chờ một cuộc gọi rất quan trọng.
           en: I'm waiting for a very important call.
+    - sense_key: phone_number
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 给某人打电话时要拨的号码。
+        vi: Dãy số cần bấm để gọi cho một người.
+        en: The digits dialed to call someone.
+      equivalents: {vi: [số điện thoại], en: [phone number]}
+      examples:
+        - zh: 你有房东的电话吗？
+          reading: Nǐ yǒu fángdōng de diànhuà ma?
+          vi: Cậu có số điện thoại của chủ nhà không?
+          en: Do you have the landlord's phone number?
   relations:
     collocation: [打电话, 接电话, 挂电话]
     related: [手机, 号码]
@@ -1566,7 +1615,7 @@
     - sense_key: sales_manager
       pos: phrase
       definitions:
-        zh: 在公司里管理卖产品的工作的人。
+        zh: 在公司里带领团队卖产品的负责人。
         vi: Người phụ trách việc bán sản phẩm của công ty.
         en: The person in charge of selling a company's products.
       equivalents: {vi: [trưởng phòng kinh doanh], en: [sales manager]}
@@ -1718,7 +1767,7 @@
     - sense_key: leave_note
       pos: phrase
       definitions:
-        zh: 写明不能来的原因和时间的短信件。
+        zh: 写明不能来的原因和时间的便条。
         vi: Tờ giấy ghi lý do và thời gian xin vắng mặt.
         en: A short letter giving the reason and dates of an absence.
       equivalents: {vi: [đơn xin nghỉ], en: [leave request, absence note]}
@@ -2168,7 +2217,7 @@
       pos: phrase
       definitions:
         zh: 分开以后还经常通消息。
-        vi: Vẫn thường xuyên hỏi han nhau sau khi chia tay.
+        vi: Vẫn thường xuyên hỏi han nhau khi đã ở xa.
         en: To go on calling or writing after parting.
       equivalents: {vi: [giữ liên lạc], en: [keep in touch]}
       examples:
@@ -2232,7 +2281,7 @@
         - zh: 听说我是程序员，亲戚都来找我修电脑。
           reading: Tīngshuō wǒ shì chéngxùyuán, qīnqi dōu lái zhǎo wǒ xiū diànnǎo.
           vi: Nghe tôi là lập trình viên, họ hàng đều đến nhờ sửa máy tính.
-          en: On hearing I'm a programmer, all my relatives ask me to fix their computers.
+          en: Ever since they heard I'm a programmer, all my relatives have been asking me to fix their computers.
   relations: {related: [电脑]}
 - headword: 玩手机
   traditional: 玩手機

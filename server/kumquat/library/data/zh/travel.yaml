@@ -61,10 +61,10 @@
         en: A car with a driver who takes you where you want for a fare.
       equivalents: {vi: [taxi, xe taxi], en: [taxi, cab]}
       examples:
-        - zh: 我把手机落在出租车上了。
-          reading: Wǒ bǎ shǒujī là zài chūzūchē shang le.
-          vi: Tôi để quên điện thoại trên taxi rồi.
-          en: I left my phone in the taxi.
+        - zh: 五个人，一辆出租车坐不下。
+          reading: Wǔ ge rén, yī liàng chūzūchē zuò bu xià.
+          vi: Năm người thì một chiếc taxi không đủ chỗ.
+          en: Five people won't fit in one taxi.
   relations:
     collocation: [叫出租车]
     related: [打车, 司机]
@@ -358,7 +358,7 @@
       examples:
         - zh: 去海边的主意不错，我投一票。
           reading: Qù hǎibiān de zhǔyi bùcuò, wǒ tóu yī piào.
-          vi: Ý đi biển hay đấy, tôi bỏ một phiếu.
+          vi: Ý tưởng đi biển hay đấy, tôi bỏ một phiếu.
           en: The beach idea sounds good. It gets my vote.
   relations:
     collocation: [买票, 火车票]
@@ -548,6 +548,18 @@
           reading: Wǒ yǒu jiàzhào, kěshì bù gǎn zài shìqū kāichē.
           vi: Tôi có bằng nhưng không dám lái xe trong nội thành.
           en: I have a license, but I'm afraid to drive in the city.
+    - sense_key: depart
+      pos: verb
+      definitions:
+        zh: 火车、公共汽车等开始离开车站。
+        vi: Nói về tàu, xe khách bắt đầu rời ga hay bến.
+        en: Of a train or bus, to start moving out of a station.
+      equivalents: {vi: [chạy, khởi hành], en: [depart, leave]}
+      examples:
+        - zh: 开车前五分钟停止检票。
+          reading: Kāichē qián wǔ fēnzhōng tíngzhǐ jiǎnpiào.
+          vi: Nhà ga ngừng soát vé năm phút trước giờ tàu chạy.
+          en: The ticket gates close five minutes before the train departs.
   relations:
     collocation: [学开车]
     related: [司机, 汽车]
@@ -772,6 +784,18 @@
           reading: Nǐ zěnme yī zhěng tiān dōu bù huí wǒ xiāoxi?
           vi: Sao cả ngày anh không trả lời tin nhắn của em?
           en: Why haven't you answered my messages all day?
+    - sense_key: turn_around
+      pos: verb
+      definitions:
+        zh: 把头或身体转向后面。
+        vi: Xoay đầu hay thân mình về phía sau.
+        en: To move the head or body to face backward.
+      equivalents: {vi: [quay lại, ngoảnh lại], en: [turn around]}
+      examples:
+        - zh: 听到有人叫她，她回过头来。
+          reading: Tīngdào yǒu rén jiào tā, tā huí guò tóu lai.
+          vi: Nghe có người gọi, cô ấy ngoảnh đầu lại.
+          en: She turned around when she heard someone call her.
     - sense_key: occasion
       pos: classifier
       definitions:
@@ -838,7 +862,7 @@
         - zh: 别送了，外面冷，快回去吧。
           reading: Bié sòng le, wàimiàn lěng, kuài huíqu ba.
           vi: Đừng tiễn nữa, ngoài này lạnh, mau về đi.
-          en: No need to see me any farther. It's cold out, so go on back.
+          en: No need to walk me any farther. It's cold out, so go on back.
     - sense_key: back_there
       pos: verb
       definitions:
@@ -946,7 +970,7 @@
       examples:
         - zh: 摩托车请停在白线里面。
           reading: Mótuōchē qǐng tíng zài bái xiàn lǐmiàn.
-          vi: Xe máy xin đỗ bên trong vạch trắng.
+          vi: Vui lòng đỗ xe máy bên trong vạch trắng.
           en: Please park motorbikes inside the white line.
   relations:
     collocation: [停车, 停电]
@@ -997,6 +1021,18 @@
           reading: Zhèlǐ chūchǎn mángguǒ, lìzhī děng shuǐguǒ.
           vi: Vùng này trồng các loại quả như xoài, vải, vân vân.
           en: This area produces mangoes, lychees and other fruit.
+    - sense_key: grade
+      pos: classifier
+      definitions:
+        zh: 用在数字后，表示按好坏、高低分出的级别。
+        vi: Đứng sau con số để chỉ thứ bậc về chất lượng hay mức độ.
+        en: Used after a number to give a rank or level of quality.
+      equivalents: {vi: [hạng, loại], en: [class, grade]}
+      examples:
+        - zh: 一等座比二等座贵多少？
+          reading: Yī děng zuò bǐ èr děng zuò guì duōshao?
+          vi: Ghế hạng nhất đắt hơn ghế hạng hai bao nhiêu?
+          en: How much more is a first-class seat than a second-class one?
   relations:
     collocation: [等一下, 稍等, 等车]
     related: [迟到, 接]
@@ -1386,6 +1422,18 @@
           reading: Yǒu rén yūndǎo le, kuài jiào jiùhùchē!
           vi: Có người ngất, mau gọi xe cấp cứu!
           en: Someone has fainted. Call an ambulance, quickly!
+    - sense_key: sharp
+      pos: adjective
+      definitions:
+        zh: 刀、剪刀等很容易切开东西。
+        vi: Nói về dao, kéo cắt đứt mọi thứ dễ dàng.
+        en: Of a knife or scissors, cutting easily.
+      equivalents: {vi: [sắc], en: [sharp]}
+      examples:
+        - zh: 这把刀刚磨过，特别快。
+          reading: Zhè bǎ dāo gāng mó guo, tèbié kuài.
+          vi: Con dao này mới mài, sắc lắm.
+          en: This knife has just been honed, so it's very sharp.
   relations:
     collocation: [快点儿, 很快, 越快越好]
     antonym: [慢]
@@ -1408,6 +1456,18 @@
           reading: Wǎngsù tài màn, zhàopiàn fā bu chūqù.
           vi: Mạng chậm quá, không gửi được ảnh.
           en: The internet is so slow that the photo won't send.
+    - sense_key: behind_time
+      pos: adjective
+      definitions:
+        zh: 钟表显示的时间落在实际时间的后面。
+        vi: Nói về đồng hồ chạy không kịp giờ thực tế.
+        en: Of a clock, showing a time earlier than the real one.
+      equivalents: {vi: [chậm], en: [slow, behind]}
+      examples:
+        - zh: 墙上的钟又慢了，该换电池了。
+          reading: Qiáng shang de zhōng yòu màn le, gāi huàn diànchí le.
+          vi: Đồng hồ treo tường lại chậm rồi, phải thay pin thôi.
+          en: The wall clock is slow again. It needs a new battery.
   relations:
     collocation: [慢走, 慢慢来]
     antonym: [快]
@@ -1495,7 +1555,7 @@
       pos: phrase
       definitions:
         zh: 作为乘客搭汽车或火车。
-        vi: Làm hành khách trên ô tô hay tàu.
+        vi: Đi lại bằng ô tô hay tàu do người khác lái.
         en: To travel as a passenger in a car, bus or train.
       equivalents: {vi: [đi xe], en: [ride, take the bus]}
       examples:
@@ -1615,7 +1675,7 @@
       pos: phrase
       definitions:
         zh: 作为乘客搭飞机出行。
-        vi: Làm hành khách trên một chuyến bay.
+        vi: Đến một nơi bằng đường hàng không.
         en: To travel as a passenger on an airplane.
       equivalents: {vi: [đi máy bay], en: [fly, take a plane]}
       examples:
@@ -1694,9 +1754,9 @@
     - sense_key: ride_motorcycle
       pos: phrase
       definitions:
-        zh: 驾驶摩托车。
-        vi: Điều khiển xe máy.
-        en: To drive a motorcycle.
+        zh: 坐在摩托车上，控制它前进。
+        vi: Ngồi trên xe máy và điều khiển cho xe chạy.
+        en: To sit on a motorcycle and control it as it moves.
       equivalents: {vi: [đi xe máy], en: [ride a motorcycle]}
       examples:
         - zh: 骑摩托车一定要戴头盔。
@@ -2035,7 +2095,7 @@
       pos: phrase
       definitions:
         zh: 不坐车，步行去工作的地方。
-        vi: Đến chỗ làm bằng chân, không dùng xe.
+        vi: Cuốc bộ từ nhà tới chỗ làm, không dùng xe.
         en: To get to your job on foot.
       equivalents: {vi: [đi bộ đi làm], en: [walk to work]}
       examples:
@@ -2439,10 +2499,10 @@
         en: Used to ask about distance.
       equivalents: {vi: [bao xa], en: [how far]}
       examples:
-        - zh: 你一口气能游多远？
-          reading: Nǐ yī kǒu qì néng yóu duō yuǎn?
-          vi: Cậu bơi một mạch được bao xa?
-          en: How far can you swim without stopping?
+        - zh: 最近的加油站还有多远？
+          reading: Zuì jìn de jiāyóuzhàn hái yǒu duō yuǎn?
+          vi: Còn bao xa nữa thì tới cây xăng gần nhất?
+          en: How far is it to the nearest gas station?
   relations:
     related: [多, 远]
 - headword: 不远
@@ -2475,7 +2535,7 @@
       pos: phrase
       definitions:
         zh: 离开家到很远的地方去。
-        vi: Rời nhà đến một nơi cách trở.
+        vi: Rời nhà đi một chuyến dài tới nơi xa.
         en: To travel a long way from home.
       equivalents: {vi: [đi xa], en: [go on a long trip]}
       examples:
@@ -2641,7 +2701,7 @@
       examples:
         - zh: 我怕路上堵车，特意早走了一个小时。
           reading: Wǒ pà lù shang dǔchē, tèyì zǎo zǒu le yī ge xiǎoshí.
-          vi: Sợ bị tắc đường nên tôi cố ý đi sớm một tiếng.
+          vi: Sợ bị tắc đường nên tôi chủ động đi sớm một tiếng.
           en: I left an hour early on purpose in case I hit traffic.
   relations:
     related: [路, 堵车]

@@ -56,6 +56,30 @@
           reading: Wǒ érzi míngnián shàng xiǎoxué.
           vi: Sang năm con trai tôi vào tiểu học.
           en: My son starts elementary school next year.
+    - sense_key: attached_result
+      pos: verb
+      definitions:
+        zh: 放在动词后，表示合拢、加在某处或开始某种状态。
+        vi: Đứng sau động từ, cho biết vật đã khép lại, gắn vào đâu đó hoặc một trạng thái đã bắt đầu.
+        en: Follows a verb to show closing, attaching or the start of a state.
+      equivalents: {vi: [vào, lại], en: [on, shut]}
+      examples:
+        - zh: 出去的时候请把门关上。
+          reading: Chūqu de shíhou qǐng bǎ mén guānshang.
+          vi: Khi ra ngoài nhớ đóng cửa lại nhé.
+          en: Please shut the door on your way out.
+    - sense_key: aspect
+      pos: noun
+      definitions:
+        zh: 放在名词后，表示某个方面。
+        vi: Đứng sau danh từ để chỉ một mặt, một lĩnh vực.
+        en: Follows a noun to name the area being talked about.
+      equivalents: {vi: [về, về mặt], en: [in, in terms of]}
+      examples:
+        - zh: 时间上没问题，就是价格有点儿高。
+          reading: Shíjiān shang méi wèntí, jiùshì jiàgé yǒudiǎnr gāo.
+          vi: Về thời gian thì không vấn đề gì, chỉ có giá là hơi cao.
+          en: It's fine in terms of timing, but the price is a bit high.
     - sense_key: serve
       pos: verb
       definitions:
@@ -130,6 +154,18 @@
           reading: Zhè cháng yǔ xiàle zhěngzhěng sān tiān.
           vi: Trận mưa này kéo dài trọn ba ngày.
           en: The rain fell for three whole days.
+    - sense_key: downward_result
+      pos: verb
+      definitions:
+        zh: 放在动词后，表示动作向下，或让东西脱离、固定。
+        vi: Đứng sau động từ, chỉ hướng từ cao đến thấp, hoặc việc tách ra, giữ lại.
+        en: Follows a verb to show downward movement, removal or fixing in place.
+      equivalents: {vi: [xuống, lại], en: [down, off]}
+      examples:
+        - zh: 我记下了那辆车的车牌号。
+          reading: Wǒ jìxiàle nà liàng chē de chēpáihào.
+          vi: Tôi đã ghi lại biển số chiếc xe đó.
+          en: I wrote down that car's license plate number.
     - sense_key: have_room
       pos: verb
       definitions:
@@ -154,6 +190,30 @@
           reading: Àn liǎng xià, dēng jiù biàn àn le.
           vi: Bấm hai cái là đèn mờ đi.
           en: Press twice and the light dims.
+    - sense_key: under_condition
+      pos: noun
+      definitions:
+        zh: 和“在”一起用，表示某种条件或情况。
+        vi: Đi với 在 để nêu một điều kiện hay hoàn cảnh.
+        en: Used with 在 to give the conditions in which something happens.
+      equivalents: {vi: [dưới, trong, với], en: [under, with]}
+      examples:
+        - zh: 在邻居的帮助下，火很快就灭了。
+          reading: Zài línjū de bāngzhù xià, huǒ hěn kuài jiù miè le.
+          vi: Với sự giúp đỡ của hàng xóm, đám cháy nhanh chóng được dập tắt.
+          en: With the neighbors' help, the fire was soon put out.
+    - sense_key: play_board_game
+      pos: verb
+      definitions:
+        zh: 在棋盘上走棋子，跟人比输赢。
+        vi: Đi quân trên bàn cờ để phân thắng thua.
+        en: To move pieces on a board against an opponent.
+      equivalents: {vi: [đánh, chơi], en: [play]}
+      examples:
+        - zh: 这盘棋我们下了两个小时。
+          reading: Zhè pán qí wǒmen xiàle liǎng ge xiǎoshí.
+          vi: Ván cờ này chúng tôi đánh mất hai tiếng.
+          en: We played this game of chess for two hours.
   relations:
     collocation: [下楼, 下个月, 上上下下]
     antonym: [上]
@@ -204,6 +264,18 @@
           reading: Qián sān míng dōu yǒu jiǎngpǐn.
           vi: Ba người đứng đầu đều có phần thưởng.
           en: The top three all get prizes.
+    - sense_key: former
+      pos: determiner
+      definitions:
+        zh: 以前是，现在已经不是的。
+        vi: Trước kia từng là như vậy, nay không còn nữa.
+        en: Having had a role in the past but not now.
+      equivalents: {vi: [cũ, cựu], en: [former]}
+      examples:
+        - zh: 这份工作是前同事介绍的。
+          reading: Zhè fèn gōngzuò shì qián tóngshì jièshào de.
+          vi: Công việc này do một đồng nghiệp cũ giới thiệu.
+          en: A former coworker referred me for this job.
   relations:
     collocation: [往前走, 前几天, 前排]
     antonym: [后]
@@ -218,7 +290,7 @@
       pos: noun
       definitions:
         zh: 人的背或东西的背面对着的方向。
-        vi: Phía mà lưng người hay mặt trái của vật hướng tới.
+        vi: Phía mà lưng người hay mặt sau của vật hướng tới.
         en: The direction opposite to the one faced.
       equivalents: {vi: [sau, phía sau], en: [back, behind]}
       examples:
@@ -240,7 +312,7 @@
       examples:
         - zh: 打开后请放进冰箱。
           reading: Dǎkāi hòu qǐng fàng jìn bīngxiāng.
-          vi: Sau khi mở xin cất vào tủ lạnh.
+          vi: Bảo quản trong tủ lạnh sau khi mở.
           en: Refrigerate after opening.
   relations:
     collocation: [往后退, 后门, 饭后]
@@ -303,6 +375,18 @@
           reading: Jiāzhǎngmen dōu zài kǎochǎng wài děngzhe.
           vi: Phụ huynh đều đứng chờ ngoài điểm thi.
           en: The parents are all waiting outside the exam hall.
+    - sense_key: apart_from
+      pos: noun
+      definitions:
+        zh: 和“除”一起用，表示不把前面说的算在里面。
+        vi: Đi với 除 để tách điều vừa nêu khỏi phần còn lại.
+        en: Used with 除 to set one thing aside from the rest.
+      equivalents: {vi: [ngoài, ngoại trừ], en: [besides, except]}
+      examples:
+        - zh: 除周一外，我们每天都营业。
+          reading: Chú zhōuyī wài, wǒmen měi tiān dōu yíngyè.
+          vi: Ngoại trừ thứ Hai, ngày nào chúng tôi cũng mở cửa.
+          en: We're open every day except Monday.
   relations:
     collocation: [窗外, 里里外外]
     antonym: [里]
@@ -528,6 +612,18 @@
           reading: Nàge páizi shàngmiàn xiězhe shénme?
           vi: Trên tấm biển kia viết gì vậy?
           en: What does it say on that sign?
+    - sense_key: earlier
+      pos: noun
+      definitions:
+        zh: 讲话或文章里刚提到过的部分。
+        vi: Phần vừa được nhắc tới trong lời nói hay bài viết.
+        en: The part of a talk or text that has just been covered.
+      equivalents: {vi: [ở trên, vừa nêu], en: [above]}
+      examples:
+        - zh: 上面说的三点，大家都记住了吗？
+          reading: Shàngmiàn shuō de sān diǎn, dàjiā dōu jìzhù le ma?
+          vi: Ba điểm vừa nêu ở trên, mọi người nhớ cả chưa?
+          en: Does everyone remember the three points above?
   relations:
     collocation: [最上面]
     antonym: [下面]
@@ -853,6 +949,19 @@
           reading: Hétong li yǒu liǎng ge dìfang yào gǎi.
           vi: Trong hợp đồng có hai chỗ cần sửa.
           en: Two parts of the contract need changing.
+    - sense_key: local_area
+      pos: noun
+      reading: dì fāng
+      definitions:
+        zh: 一个国家里的各个地区，跟中央或全国相对。
+        vi: Từng vùng trong một nước, phân biệt với trung ương hay cả nước.
+        en: A region of a country, as opposed to its central government or the whole nation.
+      equivalents: {vi: [địa phương], en: [local, region]}
+      examples:
+        - zh: 这座桥是地方政府出钱修的。
+          reading: Zhè zuò qiáo shì dìfāng zhèngfǔ chū qián xiū de.
+          vi: Cây cầu này do chính quyền địa phương bỏ tiền xây.
+          en: The local government paid to build this bridge.
   relations:
     collocation: [什么地方, 老地方, 好地方]
     related: [地址, 哪儿]
@@ -1279,7 +1388,7 @@
       examples:
         - zh: 儿子在博物馆里盯着恐龙不肯走。
           reading: Érzi zài bówùguǎn li dīngzhe kǒnglóng bù kěn zǒu.
-          vi: Vào bảo tàng, con trai cứ dán mắt vào khủng long không chịu đi.
+          vi: Vào bảo tàng, con trai tôi cứ dán mắt vào khủng long không chịu đi.
           en: At the museum my son stared at the dinosaur and refused to leave.
   relations:
     collocation: [参观博物馆]
@@ -1335,7 +1444,7 @@
       examples:
         - zh: 游客中心有免费的地图。
           reading: Yóukè zhōngxīn yǒu miǎnfèi de dìtú.
-          vi: Trung tâm du khách có bản đồ miễn phí.
+          vi: Trung tâm hỗ trợ du khách có bản đồ miễn phí.
           en: The visitor center has free maps.
   relations:
     collocation: [市中心]
@@ -1430,7 +1539,7 @@
       examples:
         - zh: 我和我的语伴是在网上认识的。
           reading: Wǒ hé wǒ de yǔbàn shì zài wǎng shàng rènshi de.
-          vi: Tôi và bạn luyện tiếng quen nhau trên mạng.
+          vi: Tôi quen người bạn cùng luyện ngoại ngữ ở trên mạng.
           en: I met my language partner online.
   relations: {related: [上, 上网]}
 - headword: 世界上
@@ -1544,7 +1653,7 @@
       examples:
         - zh: 到站的乘客请从后门下车。
           reading: Dào zhàn de chéngkè qǐng cóng hòumén xiàchē.
-          vi: Hành khách tới trạm xin xuống bằng cửa sau.
+          vi: Hành khách xuống trạm này vui lòng đi cửa sau.
           en: Passengers for this stop, please exit by the back door.
   relations: {related: [后, 门]}
 - headword: 饭后
@@ -1696,7 +1805,7 @@
       examples:
         - zh: 导航说两百米后向右转。
           reading: Dǎoháng shuō liǎngbǎi mǐ hòu xiàng yòu zhuǎn.
-          vi: Bản đồ chỉ đường bảo hai trăm mét nữa rẽ phải.
+          vi: Ứng dụng chỉ đường bảo hai trăm mét nữa rẽ phải.
           en: The GPS says to turn right in two hundred meters.
   relations: {related: [向, 右]}
 - headword: 东门
@@ -2152,7 +2261,7 @@
       examples:
         - zh: 外国人入境请排这一队。
           reading: Wàiguórén rùjìng qǐng pái zhè yī duì.
-          vi: Người nước ngoài nhập cảnh xin xếp hàng này.
+          vi: Người nước ngoài nhập cảnh vui lòng xếp vào hàng này.
           en: Foreigners entering the country, please use this line.
   relations: {related: [外国, 人]}
 - headword: 北京烤鸭

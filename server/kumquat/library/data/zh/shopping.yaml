@@ -170,6 +170,18 @@
           reading: Guì de dōngxi bù yīdìng jiù hǎo.
           vi: Đồ đắt chưa chắc đã tốt.
           en: Expensive things aren't always good.
+    - sense_key: honorific
+      pos: adjective
+      definitions:
+        zh: 放在跟对方有关的名词前，表示尊敬。
+        vi: Đặt trước danh từ chỉ thứ thuộc về người nghe để tỏ ý tôn trọng.
+        en: Put before a noun to speak respectfully of something that is the listener's.
+      equivalents: {vi: [quý], en: [your]}
+      examples:
+        - zh: 我们很希望跟贵公司合作。
+          reading: Wǒmen hěn xīwàng gēn guì gōngsī hézuò.
+          vi: Chúng tôi rất mong được hợp tác với quý công ty.
+          en: We very much hope to work with your company.
   relations:
     collocation: [太贵了, 不贵, 嫌贵]
     antonym: [便宜]
@@ -260,6 +272,18 @@
           reading: Zhuāngxiū chúfáng yīgòng huā le duōshao?
           vi: Sửa bếp tốn tổng cộng bao nhiêu?
           en: How much did you spend in all on redoing the kitchen?
+    - sense_key: patterned
+      pos: adjective
+      definitions:
+        zh: 有很多种颜色或图案。
+        vi: Có nhiều màu sắc hay họa tiết.
+        en: Having many colors or designs.
+      equivalents: {vi: [sặc sỡ, lòe loẹt], en: [colorful, patterned, loud]}
+      examples:
+        - zh: 这条领带太花了，不适合面试。
+          reading: Zhè tiáo lǐngdài tài huā le, bù shìhé miànshì.
+          vi: Cái cà vạt này lòe loẹt quá, không hợp đi phỏng vấn.
+          en: This tie is too loud for an interview.
   relations:
     collocation: [花钱, 浇花]
     related: [花园, 付]
@@ -710,7 +734,7 @@
       examples:
         - zh: 一吃热汤面，我的眼镜就起雾。
           reading: Yī chī rè tāngmiàn, wǒ de yǎnjìng jiù qǐ wù.
-          vi: Cứ ăn mì nước nóng là kính của tôi mờ hết.
+          vi: Cứ ăn bát mì nóng là kính của tôi mờ hết.
           en: My glasses fog up whenever I eat hot noodle soup.
   relations:
     collocation: [配眼镜]
@@ -810,10 +834,10 @@
         en: A folding cover on a handle that keeps off rain or sun.
       equivalents: {vi: [ô, dù], en: [umbrella]}
       examples:
-        - zh: 湿的伞请放在门外。
-          reading: Shī de sǎn qǐng fàng zài mén wài.
-          vi: Ô ướt xin để ngoài cửa.
-          en: Please leave wet umbrellas outside the door.
+        - zh: 这把伞太小，遮不住两个人。
+          reading: Zhè bǎ sǎn tài xiǎo, zhē bu zhù liǎng ge rén.
+          vi: Cái ô này nhỏ quá, không che đủ hai người.
+          en: This umbrella is too small to cover two people.
   relations:
     collocation: [打伞]
     related: [雨, 下雨]
@@ -961,7 +985,7 @@
         - zh: 这个项目由黄经理负责。
           reading: Zhège xiàngmù yóu Huáng jīnglǐ fùzé.
           vi: Dự án này do giám đốc Hoàng phụ trách.
-          en: Manager Huang is in charge of this project.
+          en: Mr. Huang, the manager, is in charge of this project.
   relations:
     collocation: [发黄]
     related: [颜色, 红]
@@ -1122,10 +1146,10 @@
         en: The color of snow and milk.
       equivalents: {vi: [màu trắng], en: [white]}
       examples:
-        - zh: 白色的药片饭前吃。
-          reading: Báisè de yàopiàn fàn qián chī.
-          vi: Viên thuốc màu trắng uống trước bữa ăn.
-          en: Take the white pills before meals.
+        - zh: 白色好看是好看，就是容易脏。
+          reading: Báisè hǎokàn shì hǎokàn, jiùshì róngyì zāng.
+          vi: Màu trắng đẹp thì đẹp thật nhưng dễ bẩn.
+          en: White does look nice, but it gets dirty easily.
   relations:
     collocation: [纯白色]
     antonym: [黑色]
@@ -1342,7 +1366,7 @@
       examples:
         - zh: 她已经够忙了，别再去麻烦她。
           reading: Tā yǐjīng gòu máng le, bié zài qù máfan tā.
-          vi: Chị ấy đã đủ bận rồi, đừng làm phiền thêm nữa.
+          vi: Chị ấy đã bận lắm rồi, đừng làm phiền thêm nữa.
           en: She's busy enough already, so don't bother her.
     - sense_key: reach
       pos: verb
@@ -1375,7 +1399,7 @@
       examples:
         - zh: 离登机还早，我们去逛商店吧。
           reading: Lí dēngjī hái zǎo, wǒmen qù guàng shāngdiàn ba.
-          vi: Còn lâu mới lên máy bay, mình đi dạo cửa hàng đi.
+          vi: Còn lâu mới lên máy bay, mình dạo qua mấy cửa hàng đi.
           en: Boarding isn't for a while, so let's browse the shops.
   relations:
     related: [商店]
@@ -1556,7 +1580,7 @@
         - zh: 这口锅能用十年，算下来真不贵。
           reading: Zhè kǒu guō néng yòng shí nián, suàn xiàlai zhēn bù guì.
           vi: Cái nồi này dùng được mười năm, tính ra không đắt chút nào.
-          en: This pot will last ten years, so it really works out inexpensive.
+          en: This pot will last ten years, so it really isn't expensive in the long run.
   relations:
     related: [不, 贵]
 - headword: 嫌贵
@@ -1949,7 +1973,7 @@
       pos: phrase
       definitions:
         zh: 身上穿的是裙子。
-        vi: Dùng váy làm trang phục.
+        vi: Có trên người chiếc váy hay chiếc đầm.
         en: To have on a skirt or dress.
       equivalents: {vi: [mặc váy], en: [wear a skirt, wear a dress]}
       examples:
@@ -2049,7 +2073,7 @@
       pos: phrase
       definitions:
         zh: 把帽子放在头上。
-        vi: Mang mũ lên đầu.
+        vi: Đặt mũ lên đầu để che nắng hoặc giữ ấm.
         en: To put on or have on a hat.
       equivalents: {vi: [đội mũ, đội nón], en: [wear a hat]}
       examples:
@@ -2173,10 +2197,10 @@
         en: The signal at an intersection that tells traffic to stop or go.
       equivalents: {vi: [đèn giao thông], en: [traffic light]}
       examples:
-        - zh: 红绿灯坏了，交警正在路口指挥。
-          reading: Hónglǜdēng huài le, jiāojǐng zhèngzài lùkǒu zhǐhuī.
-          vi: Đèn giao thông hỏng, cảnh sát đang điều khiển ở ngã tư.
-          en: The traffic light is out, and an officer is directing cars at the intersection.
+        - zh: 过了第二个红绿灯就到了。
+          reading: Guò le dì-èr ge hónglǜdēng jiù dào le.
+          vi: Qua cột đèn giao thông thứ hai là tới.
+          en: It's just past the second traffic light.
   relations:
     related: [红, 绿, 灯]
 - headword: 红包
@@ -2456,6 +2480,6 @@
         - zh: 钱够用吗？不够就跟妈说。
           reading: Qián gòu yòng ma? Bù gòu jiù gēn mā shuō.
           vi: Tiền có đủ dùng không? Thiếu thì bảo mẹ nhé.
-          en: Do you have enough money? Tell Mom if you don't.
+          en: Do you have enough money? Tell me if you don't, dear.
   relations:
     related: [够, 用]

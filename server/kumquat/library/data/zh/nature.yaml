@@ -178,7 +178,7 @@
       classifier: 场
       definitions:
         zh: 天很冷时从云里落下的白色小冰片。
-        vi: Những bông băng nhỏ màu trắng rơi từ mây khi trời rất lạnh.
+        vi: Những tinh thể băng nhỏ màu trắng rơi từ mây khi trời rất lạnh.
         en: Soft white flakes of ice that fall in cold weather.
       equivalents: {vi: [tuyết], en: [snow]}
       examples:
@@ -809,8 +809,8 @@
       examples:
         - zh: 白等了两小时，我一肚子火。
           reading: Bái děngle liǎng xiǎoshí, wǒ yī dùzi huǒ.
-          vi: Chờ không công hai tiếng, tôi tức đầy bụng.
-          en: After waiting two hours for nothing, I was full of anger.
+          vi: Chờ uổng công hai tiếng, tôi tức sôi cả máu.
+          en: After waiting two hours for nothing, I was fuming.
   relations:
     collocation: [着火]
     related: [水, 热]
@@ -1035,6 +1035,20 @@
           reading: Zhè pǐ mǎ hěn wēnshùn, nǐ kěyǐ mōmo tā.
           vi: Con ngựa này hiền lắm, cháu cứ vuốt nó đi.
           en: This horse is gentle; you can pet her.
+    - sense_key: surname
+      pos: proper_noun
+      reading: Mǎ
+      sino_vietnamese: Mã
+      definitions:
+        zh: 中国人常见的一个姓。
+        vi: Một họ thường gặp của người Trung Quốc.
+        en: A common Chinese family name.
+      equivalents: {vi: [Mã], en: [Ma]}
+      examples:
+        - zh: 马医生今天不在，您改天再来吧。
+          reading: Mǎ yīshēng jīntiān bù zài, nín gǎitiān zài lái ba.
+          vi: Hôm nay bác sĩ Mã đi vắng, hôm khác bác quay lại nhé.
+          en: Dr. Ma is out today; please come back another day.
   relations:
     collocation: [骑马]
     related: [牛, 骑]
@@ -1051,7 +1065,7 @@
         zh: 头上有角、吃草的大动物，能耕地或产奶。
         vi: Con vật lớn có sừng, ăn cỏ, nuôi để cày ruộng hay lấy sữa.
         en: A large horned animal that eats grass, kept for work, milk or meat.
-      equivalents: {vi: [bò], en: [cow, ox]}
+      equivalents: {vi: [bò, trâu], en: [cow, ox, cattle]}
       examples:
         - zh: 现在村里很少用牛耕地了。
           reading: Xiànzài cūn li hěn shǎo yòng niú gēng dì le.
@@ -1247,9 +1261,9 @@
     - sense_key: natural
       pos: adjective
       definitions:
-        zh: 不紧张，也不像是故意装的。
+        zh: 不生硬，也不像是故意装的。
         vi: Không gượng gạo, không có vẻ cố làm ra.
-        en: Relaxed and not forced.
+        en: Not stiff or forced.
       equivalents: {vi: [tự nhiên], en: [natural]}
       examples:
         - zh: 这句话怎么说更自然？
@@ -1686,7 +1700,7 @@
       examples:
         - zh: 看你一头汗，进屋凉快一下。
           reading: Kàn nǐ yī tóu hàn, jìn wū liángkuai yīxià.
-          vi: Xem cháu mồ hôi đầy đầu kìa, vào nhà cho mát.
+          vi: Trông cháu mồ hôi nhễ nhại kìa, vào nhà cho mát.
           en: You're covered in sweat; come in and cool off.
   relations: {related: [凉快, 一下]}
 - headword: 旅游季节
@@ -1724,7 +1738,7 @@
       examples:
         - zh: 书里夹着去年秋天捡的红叶。
           reading: Shū li jiāzhe qùnián qiūtiān jiǎn de hóngyè.
-          vi: Trong sách kẹp chiếc lá đỏ nhặt từ mùa thu năm ngoái.
+          vi: Trong sách có kẹp chiếc lá đỏ nhặt từ mùa thu năm ngoái.
           en: Pressed in the book is a red leaf I picked up last fall.
   relations: {related: [去年, 秋天]}
 - headword: 整个冬天
@@ -1838,7 +1852,7 @@
       examples:
         - zh: 女儿在海边捡了一桶贝壳。
           reading: Nǚ'ér zài hǎibiān jiǎnle yī tǒng bèiké.
-          vi: Con gái nhặt được một xô vỏ sò ngoài bãi biển.
+          vi: Con gái tôi nhặt được một xô vỏ sò ngoài bãi biển.
           en: My daughter collected a bucket of shells at the beach.
   relations: {related: [海]}
 - headword: 种树
@@ -1952,7 +1966,7 @@
       examples:
         - zh: 路面结冰，高速公路暂时关闭。
           reading: Lùmiàn jiébīng, gāosù gōnglù zànshí guānbì.
-          vi: Mặt đường đóng băng, cao tốc tạm thời bị đóng.
+          vi: Mặt đường đóng băng, cao tốc tạm thời cấm xe.
           en: The road has iced over and the highway is closed for now.
   relations: {related: [冰]}
 - headword: 发光
@@ -2009,7 +2023,7 @@
       examples:
         - zh: 在小区里遛狗请牵好绳子。
           reading: Zài xiǎoqū li liù gǒu qǐng qiānhǎo shéngzi.
-          vi: Dắt chó đi dạo trong khu chung cư xin giữ dây xích.
+          vi: Khi dắt chó đi dạo trong khu chung cư, vui lòng giữ chắc dây dắt.
           en: Please use a leash when walking your dog in the complex.
   relations: {related: [狗]}
 - headword: 养猫
@@ -2083,10 +2097,10 @@
         en: To travel sitting on a horse's back.
       equivalents: {vi: [cưỡi ngựa], en: [ride a horse]}
       examples:
-        - zh: 草原上的孩子五六岁就学骑马。
-          reading: Cǎoyuán shang de háizi wǔ liù suì jiù xué qí mǎ.
-          vi: Trẻ em thảo nguyên năm, sáu tuổi đã học cưỡi ngựa.
-          en: Children on the grasslands learn to ride at five or six.
+        - zh: 头一回骑马，我吓得不敢松手。
+          reading: Tóu yī huí qí mǎ, wǒ xià de bù gǎn sōngshǒu.
+          vi: Lần đầu cưỡi ngựa, tôi sợ đến mức không dám buông tay.
+          en: The first time I rode a horse, I was too scared to let go.
   relations: {related: [骑, 马]}
 - headword: 放牛
   traditional: 放牛

@@ -196,6 +196,18 @@
           reading: Qīngwā yīxiàzi tiào jìn le shuǐ li.
           vi: Con ếch nhảy tõm xuống nước.
           en: The frog suddenly jumped into the water.
+    - sense_key: dance
+      pos: verb
+      definitions:
+        zh: 跟着音乐做某种舞蹈的动作。
+        vi: Thực hiện các động tác của một điệu múa theo nhạc.
+        en: To perform the steps of a particular style to music.
+      equivalents: {vi: [nhảy, múa], en: [dance]}
+      examples:
+        - zh: 她从五岁起就跳芭蕾。
+          reading: Tā cóng wǔ suì qǐ jiù tiào bālěi.
+          vi: Cô ấy múa ba lê từ hồi năm tuổi.
+          en: She has danced ballet since she was five.
     - sense_key: beat
       pos: verb
       definitions:
@@ -606,6 +618,18 @@
           reading: Shéi shū le shéi qù mǎi yǐnliào.
           vi: Ai thua thì đi mua nước.
           en: Whoever loses goes to buy the drinks.
+    - sense_key: input
+      pos: verb
+      definitions:
+        zh: 把数字或文字打进电脑、手机等。
+        vi: Gõ số hay chữ vào máy tính, điện thoại.
+        en: To type numbers or text into a device.
+      equivalents: {vi: [nhập], en: [enter, input]}
+      examples:
+        - zh: 验证码输错了，再试一次。
+          reading: Yànzhèngmǎ shūcuò le, zài shì yī cì.
+          vi: Nhập sai mã xác nhận rồi, thử lại lần nữa đi.
+          en: You entered the wrong verification code. Try again.
   relations:
     collocation: [输赢, 输给]
     antonym: [赢]
@@ -826,7 +850,7 @@
       examples:
         - zh: 滑雪太好玩了，我还想再来！
           reading: Huáxuě tài hǎowán le, wǒ hái xiǎng zài lái!
-          vi: Trượt tuyết vui quá, mình còn muốn đến nữa!
+          vi: Trượt tuyết vui quá, mình muốn đi thêm lần nữa!
           en: Skiing is so much fun that I want to come again!
   relations:
     collocation: [好玩的地方]
@@ -918,6 +942,19 @@
           reading: Xià shuǐ qián xiān huódòng yīxià shǒujiǎo.
           vi: Trước khi xuống nước hãy vận động chân tay một chút.
           en: Loosen up your arms and legs before getting in the water.
+    - sense_key: promotion
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 商店在一段时间里降价或送礼品的安排。
+        vi: Đợt cửa hàng giảm giá hay tặng quà để hút khách.
+        en: A period when a store offers lower prices or gifts.
+      equivalents: {vi: [khuyến mãi], en: [promotion, sale]}
+      examples:
+        - zh: 酸奶今天有活动，买一送一。
+          reading: Suānnǎi jīntiān yǒu huódòng, mǎi yī sòng yī.
+          vi: Hôm nay sữa chua có khuyến mãi, mua một tặng một.
+          en: There's a promotion on yogurt today, buy one and get one free.
   relations:
     collocation: [户外活动]
     related: [参加, 运动]
@@ -1064,10 +1101,10 @@
         en: Used to ask someone politely to do something.
       equivalents: {vi: [xin, mời, vui lòng], en: [please, ask]}
       examples:
-        - zh: 请把手机调成静音。
-          reading: Qǐng bǎ shǒujī tiáochéng jìngyīn.
-          vi: Vui lòng để điện thoại ở chế độ im lặng.
-          en: Please put your phones on silent.
+        - zh: 请在这里写下您的名字。
+          reading: Qǐng zài zhèlǐ xiěxià nín de míngzi.
+          vi: Vui lòng ghi tên của anh vào đây.
+          en: Please write your name here.
         - zh: 我想请您看看这份计划。
           reading: Wǒ xiǎng qǐng nín kànkan zhè fèn jìhuà.
           vi: Em muốn nhờ anh xem qua bản kế hoạch này.
@@ -1178,6 +1215,18 @@
           reading: Chī bu wán yě méi guānxi, kěyǐ dǎbāo.
           vi: Ăn không hết cũng không sao, gói mang về được mà.
           en: It doesn't matter if we can't finish. We can take it home.
+    - sense_key: unrelated
+      pos: verb
+      definitions:
+        zh: 跟某人或某事没有联系。
+        vi: Không dính dáng gì tới một người hay một việc.
+        en: To have no connection with a person or matter.
+      equivalents: {vi: [không liên quan], en: [have nothing to do with, be unrelated]}
+      examples:
+        - zh: 她辞职跟工资没关系。
+          reading: Tā cízhí gēn gōngzī méi guānxi.
+          vi: Chuyện cô ấy nghỉ việc không liên quan gì đến lương.
+          en: Her quitting had nothing to do with the pay.
   relations:
     synonym: [没事]
     related: [对不起, 不客气]
@@ -1594,7 +1643,7 @@
       examples:
         - zh: 每天早上都有人在亭子里唱京剧。
           reading: Měi tiān zǎoshang dōu yǒu rén zài tíngzi li chàng jīngjù.
-          vi: Sáng nào cũng có người hát Kinh kịch trong đình.
+          vi: Sáng nào cũng có người hát Kinh kịch trong chòi hóng mát.
           en: Every morning someone sings Peking opera in the pavilion.
   relations:
     related: [唱]
@@ -1654,7 +1703,7 @@
       examples:
         - zh: 我最怕看电影的时候旁边有人说话。
           reading: Wǒ zuì pà kàn diànyǐng de shíhou pángbiān yǒu rén shuōhuà.
-          vi: Tôi sợ nhất là đang xem phim mà bên cạnh có người nói chuyện.
+          vi: Tôi ghét nhất là đang xem phim mà bên cạnh có người nói chuyện.
           en: I can't stand people talking next to me while I watch a movie.
   relations:
     related: [看, 电影]
@@ -1747,9 +1796,9 @@
     - sense_key: play_soccer
       pos: phrase
       definitions:
-        zh: 参加足球运动。
-        vi: Chơi môn bóng đá.
-        en: To take part in a game of soccer.
+        zh: 用脚传球、射门，跟别人比赛或玩。
+        vi: Dùng chân chuyền và sút bóng để thi đấu hay giải trí.
+        en: To pass and shoot a ball with the feet in a match or for fun.
       equivalents: {vi: [đá bóng, đá banh], en: [play soccer]}
       examples:
         - zh: 小时候我们光着脚在街上踢足球。
@@ -1767,9 +1816,9 @@
     - sense_key: play_basketball
       pos: phrase
       definitions:
-        zh: 参加篮球运动。
-        vi: Tham gia môn bóng rổ.
-        en: To take part in a game of basketball.
+        zh: 用手运球、投篮，跟别人比赛或玩。
+        vi: Dùng tay dẫn bóng và ném vào rổ để thi đấu hay giải trí.
+        en: To dribble a ball and shoot it at a hoop in a game or for fun.
       equivalents: {vi: [chơi bóng rổ], en: [play basketball]}
       examples:
         - zh: 他的手指是打篮球时弄伤的。
@@ -1808,7 +1857,7 @@
       pos: phrase
       definitions:
         zh: 比赛是胜还是败的结果。
-        vi: Kết quả được hay mất của cuộc đấu.
+        vi: Kết quả ai hơn ai kém của cuộc đấu.
         en: Whether a contest ends in victory or defeat.
       equivalents: {vi: [thắng thua], en: [winning or losing]}
       examples:
@@ -1990,11 +2039,11 @@
         zh: 值得去游玩的地点。
         vi: Nơi đáng đến để vui chơi.
         en: A place worth visiting for enjoyment.
-      equivalents: {vi: [chỗ chơi vui], en: [fun place]}
+      equivalents: {vi: [chỗ vui chơi], en: [fun place]}
       examples:
         - zh: 你是本地人，推荐几个好玩的地方吧。
           reading: Nǐ shì běndìrén, tuījiàn jǐ ge hǎowán de dìfang ba.
-          vi: Bạn là dân ở đây, giới thiệu vài chỗ chơi vui đi.
+          vi: Bạn là dân ở đây, giới thiệu vài chỗ đi chơi hay hay đi.
           en: You're a local, so recommend a few fun places.
   relations:
     related: [好玩, 地方]
@@ -2152,10 +2201,10 @@
         en: What someone intends to do during time off.
       equivalents: {vi: [kế hoạch kỳ nghỉ], en: [vacation plans]}
       examples:
-        - zh: 一场感冒打乱了全家的假期计划。
-          reading: Yī cháng gǎnmào dǎluàn le quán jiā de jiàqī jìhuà.
-          vi: Một trận cảm làm đảo lộn kế hoạch kỳ nghỉ của cả nhà.
-          en: A cold upset the whole family's vacation plans.
+        - zh: 我的假期计划就是在家睡个够。
+          reading: Wǒ de jiàqī jìhuà jiù shì zài jiā shuì ge gòu.
+          vi: Kế hoạch kỳ nghỉ của tôi là ở nhà ngủ cho đã.
+          en: My vacation plan is to stay home and sleep all I want.
   relations:
     related: [假期, 计划]
 - headword: 请进

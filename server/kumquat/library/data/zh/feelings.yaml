@@ -79,7 +79,7 @@
           vi: Bạn thích loại nhạc nào?
           en: What kind of music do you like?
         - zh: 她不喜欢别人动她的东西。
-          reading: Tā bù xǐhuan biéren dòng tā de dōngxi.
+          reading: Tā bù xǐhuan biérén dòng tā de dōngxi.
           vi: Cô ấy không thích người khác động vào đồ của mình.
           en: She doesn't like people touching her things.
     - sense_key: have_crush
@@ -229,6 +229,30 @@
           reading: Wǒ qù qiántái zài yào yī tiáo tǎnzi.
           vi: Để tôi xuống lễ tân xin thêm cái chăn.
           en: I'll go ask the front desk for another blanket.
+    - sense_key: tell_to
+      pos: verb
+      definitions:
+        zh: 叫别人做某件事。
+        vi: Yêu cầu người khác làm một việc.
+        en: To say that someone else should do something.
+      equivalents: {vi: [bảo, yêu cầu], en: [tell, ask]}
+      examples:
+        - zh: 医生要我少吃盐。
+          reading: Yīshēng yào wǒ shǎo chī yán.
+          vi: Bác sĩ bảo tôi ăn ít muối thôi.
+          en: The doctor told me to eat less salt.
+    - sense_key: if
+      pos: conjunction
+      definitions:
+        zh: 口语里用来提出一种假设。
+        vi: Dùng trong văn nói để nêu một giả thiết.
+        en: Introduces a condition in everyday speech.
+      equivalents: {vi: [nếu], en: [if]}
+      examples:
+        - zh: 你要不信，就自己去问他。
+          reading: Nǐ yào bù xìn, jiù zìjǐ qù wèn tā.
+          vi: Nếu không tin thì cậu tự đi mà hỏi anh ấy.
+          en: If you don't believe me, go ask him yourself.
   relations:
     collocation: [要不要, 快要, 一定要]
     related: [想, 需要, 不要]
@@ -668,7 +692,7 @@
       examples:
         - zh: 每个学生的需要都不一样。
           reading: Měi ge xuésheng de xūyào dōu bù yīyàng.
-          vi: Nhu cầu của mỗi học sinh đều khác nhau.
+          vi: Mỗi học sinh có nhu cầu khác nhau.
           en: Every student's needs are different.
   relations:
     collocation: [需要帮忙, 需要时间, 根据需要]
@@ -688,14 +712,14 @@
         en: Says that an action is right or advisable.
       equivalents: {vi: [nên], en: [should, ought to]}
       examples:
-        - zh: 第一次去她家，我应该带什么？
-          reading: Dì-yī cì qù tā jiā, wǒ yīnggāi dài shénme?
-          vi: Lần đầu đến nhà cô ấy, tôi nên mang gì?
-          en: What should I bring the first time I visit her home?
-        - zh: 我不应该对你发脾气。
-          reading: Wǒ bù yīnggāi duì nǐ fā píqi.
-          vi: Lẽ ra anh không nên nổi nóng với em.
-          en: I shouldn't have lost my temper with you.
+        - zh: 咳嗽了这么久，你应该去医院看看。
+          reading: Késoule zhème jiǔ, nǐ yīnggāi qù yīyuàn kànkan.
+          vi: Ho lâu thế rồi, anh nên đi bệnh viện khám xem sao.
+          en: You've been coughing for so long that you should see a doctor.
+        - zh: 父母不应该偷看孩子的日记。
+          reading: Fùmǔ bù yīnggāi tōukàn háizi de rìjì.
+          vi: Bố mẹ không nên đọc trộm nhật ký của con.
+          en: Parents shouldn't secretly read their children's diaries.
     - sense_key: probably
       pos: auxiliary
       definitions:
@@ -912,6 +936,18 @@
           reading: Pà chǎoxǐng nǐ, wǒ jiù méi kāi dēng.
           vi: Sợ làm em thức giấc nên anh không bật đèn.
           en: I was afraid of waking you, so I left the light off.
+    - sense_key: cannot_stand
+      pos: verb
+      definitions:
+        zh: 受不了某种情况，或者容易被它弄坏。
+        vi: Không chịu được hoặc dễ hỏng vì một tác động nào đó.
+        en: To be easily bothered or harmed by something.
+      equivalents: {vi: [sợ, kỵ], en: [be sensitive to, cannot stand]}
+      examples:
+        - zh: 这种花怕晒，别放在窗台上。
+          reading: Zhè zhǒng huā pà shài, bié fàng zài chuāngtái shang.
+          vi: Loài hoa này kỵ nắng, đừng để trên bậu cửa sổ.
+          en: This plant can't stand direct sun, so keep it off the windowsill.
   relations:
     collocation: [怕冷, 怕麻烦]
     synonym: [害怕]
@@ -1141,8 +1177,8 @@
         en: Deeply content with one's life and relationships.
       equivalents: {vi: [hạnh phúc], en: [happy, blessed]}
       examples:
-        - zh: 他们家虽然不富，却过得很幸福。
-          reading: Tāmen jiā suīrán bù fù, què guò de hěn xìngfú.
+        - zh: 他们家虽然不富裕，却过得很幸福。
+          reading: Tāmen jiā suīrán bù fùyù, què guò de hěn xìngfú.
           vi: Nhà họ tuy không giàu nhưng sống rất hạnh phúc.
           en: Their family isn't rich, but they have a happy life.
     - sense_key: happiness
@@ -1200,6 +1236,18 @@
           reading: Lúndào wǒ fāyán shí, wǒ jǐnzhāng de shǒuxīn chū hàn.
           vi: Đến lượt phát biểu, tôi hồi hộp đến toát mồ hôi tay.
           en: When my turn came to speak, I was so nervous my palms were sweating.
+    - sense_key: intense
+      pos: adjective
+      definitions:
+        zh: 比赛、工作或关系让人一点儿也不能放松。
+        vi: Nói về trận đấu, công việc hay quan hệ gây nhiều áp lực.
+        en: Of a contest, job or relationship, full of pressure.
+      equivalents: {vi: [căng thẳng, gay cấn], en: [tense, intense]}
+      examples:
+        - zh: 两个人都不说话，气氛很紧张。
+          reading: Liǎng ge rén dōu bù shuōhuà, qìfēn hěn jǐnzhāng.
+          vi: Hai người chẳng ai nói gì, không khí rất căng thẳng.
+          en: Neither of them spoke, and the atmosphere was tense.
     - sense_key: tight
       pos: adjective
       definitions:
@@ -1251,7 +1299,7 @@
       equivalents: {vi: [ghét], en: [hate, dislike]}
       examples:
         - zh: 我最讨厌别人插队。
-          reading: Wǒ zuì tǎoyàn biéren chāduì.
+          reading: Wǒ zuì tǎoyàn biérén chāduì.
           vi: Tôi ghét nhất là người ta chen hàng.
           en: I really hate it when people cut in line.
     - sense_key: annoying
@@ -1417,10 +1465,10 @@
         en: The people and events seen in the mind during sleep.
       equivalents: {vi: [giấc mơ], en: [dream]}
       examples:
-        - zh: 在梦里，我居然说了一口流利的中文。
-          reading: Zài mèng li, wǒ jūrán shuōle yī kǒu liúlì de Zhōngwén.
+        - zh: 在梦里，我居然能说一口流利的中文。
+          reading: Zài mèng li, wǒ jūrán néng shuō yī kǒu liúlì de Zhōngwén.
           vi: Trong mơ, tôi lại nói tiếng Trung trôi chảy mới lạ chứ.
-          en: In my dream I was actually speaking fluent Chinese.
+          en: In my dream I could actually speak fluent Chinese.
     - sense_key: aspiration
       pos: noun
       classifier: 个
@@ -1564,10 +1612,21 @@
           reading: Bīngxiāng li yǒu yī gǔ qíguài de wèidao.
           vi: Trong tủ lạnh có mùi gì lạ lắm.
           en: There's a strange smell in the fridge.
+    - sense_key: wonder
+      pos: verb
+      definitions:
+        zh: 觉得意外，不明白为什么会这样。
+        vi: Thấy bất ngờ và không hiểu vì sao lại thế.
+        en: To be surprised and unable to see why something is so.
+      equivalents: {vi: [thắc mắc, lấy làm lạ], en: [wonder, be puzzled]}
+      examples:
+        - zh: 我正奇怪你怎么还没到呢。
+          reading: Wǒ zhèng qíguài nǐ zěnme hái méi dào ne.
+          vi: Tớ đang thắc mắc sao cậu mãi chưa tới.
+          en: I was just wondering why you hadn't arrived yet.
   relations:
     collocation: [觉得奇怪]
-    antonym: [普通]
-    related: [特别]
+    related: [特别, 普通]
 - headword: 我爱你
   traditional: 我愛你
   reading: wǒ ài nǐ
@@ -1958,7 +2017,7 @@
       pos: phrase
       definitions:
         zh: 对某件事已经没有印象。
-        vi: Không còn ấn tượng gì về một việc.
+        vi: Không còn giữ được một việc trong trí nhớ.
         en: To have no memory of something.
       equivalents: {vi: [không nhớ], en: [don't remember]}
       examples:
@@ -2040,7 +2099,7 @@
       examples:
         - zh: 先了解情况，再批评孩子也不迟。
           reading: Xiān liǎojiě qíngkuàng, zài pīpíng háizi yě bù chí.
-          vi: Tìm hiểu tình hình đã rồi hãy mắng con cũng chưa muộn.
+          vi: Cứ tìm hiểu tình hình đã, rồi mắng con cũng chưa muộn.
           en: Get the facts first; there's time to scold the child later.
   relations: {related: [了解, 情况]}
 - headword: 完全同意
@@ -2169,11 +2228,11 @@
         zh: 听到很难相信的事时说的话。
         vi: Lời thốt ra khi nghe chuyện khó tin.
         en: A reaction to something hard to believe.
-      equivalents: {vi: [không thể nào, không phải chứ], en: [no way]}
+      equivalents: {vi: [không thể nào, thật á], en: [no way]}
       examples:
         - zh: 不会吧，才九点就卖完了？
           reading: Bù huì ba, cái jiǔ diǎn jiù màiwán le?
-          vi: Không phải chứ, mới chín giờ đã bán hết rồi à?
+          vi: Không thể nào, mới chín giờ đã bán hết rồi à?
           en: No way, sold out and it's only nine?
   relations: {related: [不, 会, 吧]}
 - headword: 能不能
@@ -2190,10 +2249,10 @@
         en: Asks whether something is possible, often as a request.
       equivalents: {vi: [có được không], en: [could you]}
       examples:
-        - zh: 我买三件，能不能便宜点儿？
-          reading: Wǒ mǎi sān jiàn, néng bu néng piányi diǎnr?
-          vi: Tôi mua ba cái, bớt chút được không?
-          en: I'm buying three. Could you lower the price a bit?
+        - zh: 你能不能把电视声音关小一点儿？
+          reading: Nǐ néng bu néng bǎ diànshì shēngyīn guān xiǎo yīdiǎnr?
+          vi: Anh vặn nhỏ tiếng ti vi một chút có được không?
+          en: Could you turn the TV down a little?
   relations: {related: [能, 不]}
 - headword: 怕麻烦
   traditional: 怕麻煩
@@ -2338,7 +2397,7 @@
       pos: phrase
       definitions:
         zh: 心情不好，或有点儿生气。
-        vi: Có tâm trạng xấu hoặc hơi giận.
+        vi: Thấy khó chịu trong lòng hoặc hơi giận.
         en: In a bad mood or mildly annoyed.
       equivalents: {vi: [không vui, phật ý], en: [unhappy, displeased]}
       examples:
@@ -2362,7 +2421,7 @@
       equivalents: {vi: [mừng hụt], en: [get excited for nothing]}
       examples:
         - zh: 原来明天不放假，害我白高兴一场。
-          reading: Yuánlái míngtiān bù fàngjià, hài wǒ bái gāoxìng yī chǎng.
+          reading: Yuánlái míngtiān bù fàngjià, hài wǒ bái gāoxìng yī cháng.
           vi: Hóa ra mai không được nghỉ, làm tôi mừng hụt.
           en: So tomorrow isn't a holiday; I got excited for nothing.
   relations: {related: [白, 高兴]}
@@ -2551,7 +2610,7 @@
   relations: {related: [大, 笑]}
 - headword: 大哭一场
   traditional: 大哭一場
-  reading: dà kū yī chǎng
+  reading: dà kū yī cháng
   sino_vietnamese: đại khốc nhất trường
   frequency_level: 4
   senses:
@@ -2564,7 +2623,7 @@
       equivalents: {vi: [khóc một trận], en: [have a good cry]}
       examples:
         - zh: 大哭一场以后，她觉得轻松多了。
-          reading: Dà kū yī chǎng yǐhòu, tā juéde qīngsōng duō le.
+          reading: Dà kū yī cháng yǐhòu, tā juéde qīngsōng duō le.
           vi: Khóc một trận xong, cô ấy thấy nhẹ lòng hơn nhiều.
           en: After a good cry, she felt much lighter.
   relations: {related: [哭, 场]}
@@ -2584,7 +2643,7 @@
       examples:
         - zh: 别让堵车毁了一天的好心情。
           reading: Bié ràng dǔchē huǐle yī tiān de hǎo xīnqíng.
-          vi: Đừng để tắc đường phá hỏng tâm trạng tốt của cả ngày.
+          vi: Đừng để chuyện tắc đường làm mất vui cả ngày.
           en: Don't let traffic ruin your good mood for the day.
   relations: {related: [好, 心情]}
 - headword: 做梦

@@ -141,7 +141,7 @@
       examples:
         - zh: 老板，你多找了我十块。
           reading: Lǎobǎn, nǐ duō zhǎo le wǒ shí kuài.
-          vi: Ông chủ ơi, ông trả lại thừa cho tôi mười tệ rồi.
+          vi: Bác ơi, bác trả lại thừa cho cháu mười tệ rồi.
           en: Sir, you gave me ten yuan too much in change.
   relations:
     collocation: [找工作, 找不到, 找钱]
@@ -202,7 +202,7 @@
       pos: preposition
       definitions:
         zh: 引出所用的东西或对待的对象。
-        vi: Nêu vật được dùng hoặc đối tượng bị đem ra xử sự.
+        vi: Nêu vật được dùng hoặc đối tượng mà hành động nhắm tới.
         en: Introduces the thing used or the person being treated in some way.
       equivalents: {vi: [lấy, đem], en: [with]}
       examples:
@@ -383,6 +383,18 @@
           reading: Zhème duō jiājù, yī chē lā bu wán.
           vi: Nhiều đồ đạc thế này, một xe chở không hết.
           en: We can't haul this much furniture in one load.
+    - sense_key: defecate
+      pos: verb
+      definitions:
+        zh: 口语里指排出大便。
+        vi: Cách nói thường ngày chỉ việc đại tiện.
+        en: An everyday word for emptying the bowels.
+      equivalents: {vi: [đi ngoài, ị], en: [poop]}
+      examples:
+        - zh: 宝宝又拉了，快给他换尿布。
+          reading: Bǎobao yòu lā le, kuài gěi tā huàn niàobù.
+          vi: Con lại ị rồi, mau thay bỉm cho con đi.
+          en: The baby has pooped again. Quick, change his diaper.
   relations:
     collocation: [拉开, 手拉手]
     antonym: [推]
@@ -615,7 +627,7 @@
       examples:
         - zh: 你听出来我是谁了吗？
           reading: Nǐ tīng chūlai wǒ shì shéi le ma?
-          vi: Cậu nghe ra tớ là ai chưa?
+          vi: Cậu nhận ra giọng tớ chưa?
           en: Can you tell who I am from my voice?
   relations:
     collocation: [拿出来, 看出来]
@@ -709,6 +721,18 @@
           reading: Liúlián wén qǐlai chòu, chī qǐlai xiāng.
           vi: Sầu riêng ngửi thì thấy hôi mà ăn lại thấy thơm.
           en: Durian smells bad but tastes wonderful.
+    - sense_key: gathered_result
+      pos: verb
+      definitions:
+        zh: 用在动词后，表示东西聚到一起或被收好。
+        vi: Đứng sau động từ, cho biết vật được gom lại hoặc cất đi.
+        en: Used after a verb to show that things are brought together or put away.
+      equivalents: {vi: [lại, đi], en: [up, away]}
+      examples:
+        - zh: 客人快到了，把玩具收起来。
+          reading: Kèrén kuài dào le, bǎ wánjù shōu qǐlai.
+          vi: Khách sắp đến rồi, cất đồ chơi đi con.
+          en: The guests are almost here, so put your toys away.
   relations:
     collocation: [站起来, 看起来, 想起来]
     related: [起床]
@@ -776,6 +800,18 @@
           reading: Wǒ cóng méi jiàn tā shēng guo qì.
           vi: Tôi chưa từng thấy anh ấy nổi giận.
           en: I've never seen him get angry.
+    - sense_key: perceived_result
+      pos: verb
+      definitions:
+        zh: 用在“看”“听”“闻”等动词后，表示感觉到了。
+        vi: Đứng sau các động từ như 看, 听, 闻 để cho biết đã cảm nhận được.
+        en: Used after verbs such as 看, 听 and 闻 to show that something was perceived.
+      equivalents: {vi: [thấy], en: [perceive]}
+      examples:
+        - zh: 一进楼道我就闻见了饭香。
+          reading: Yī jìn lóudào wǒ jiù wénjiàn le fàn xiāng.
+          vi: Vừa vào hành lang tôi đã ngửi thấy mùi cơm thơm.
+          en: I smelled dinner as soon as I stepped into the hallway.
   relations:
     collocation: [明天见, 好久不见]
     related: [见面, 看见]
@@ -819,10 +855,10 @@
         en: To notice something by looking or reading.
       equivalents: {vi: [thấy, nhìn thấy], en: [see, notice]}
       examples:
-        - zh: 看到你平安回来，我就放心了。
-          reading: Kàndào nǐ píng'ān huílai, wǒ jiù fàngxīn le.
-          vi: Thấy con bình an trở về là mẹ yên tâm rồi.
-          en: I'm relieved to see you back safely.
+        - zh: 我在电梯里看到了停水的通知。
+          reading: Wǒ zài diàntī li kàndào le tíng shuǐ de tōngzhī.
+          vi: Tôi thấy thông báo cắt nước trong thang máy.
+          en: I saw a notice in the elevator about the water being shut off.
   relations:
     collocation: [看到希望]
     synonym: [看见]
@@ -864,7 +900,7 @@
       examples:
         - zh: 你听说了吗？小陈要结婚了。
           reading: Nǐ tīngshuō le ma? Xiǎo Chén yào jiéhūn le.
-          vi: Cậu nghe nói gì chưa? Tiểu Trần sắp cưới đấy.
+          vi: Cậu nghe tin gì chưa? Anh Trần sắp cưới đấy.
           en: Have you heard? Xiao Chen is getting married.
   relations:
     collocation: [听说过]
@@ -932,10 +968,10 @@
         en: To treat something as important and live up to it.
       equivalents: {vi: [coi trọng, giữ], en: [value, care about]}
       examples:
-        - zh: 做生意一定要讲信用。
-          reading: Zuò shēngyi yīdìng yào jiǎng xìnyòng.
-          vi: Làm ăn thì nhất định phải giữ chữ tín.
-          en: In business you must care about keeping your word.
+        - zh: 饭前要洗手，从小就得讲卫生。
+          reading: Fàn qián yào xǐ shǒu, cóngxiǎo jiù děi jiǎng wèishēng.
+          vi: Trước khi ăn phải rửa tay, từ nhỏ đã phải biết giữ vệ sinh.
+          en: Wash your hands before meals. You have to care about hygiene from an early age.
   relations:
     collocation: [讲故事, 讲道理]
     synonym: [说]
@@ -1325,7 +1361,6 @@
           en: Anyone who answers correctly gets a small gift.
   relations:
     collocation: [得到支持]
-    antonym: [丢]
     related: [得, 收]
 - headword: 丢
   traditional: 丟
@@ -1342,7 +1377,7 @@
       equivalents: {vi: [mất, đánh mất], en: [lose]}
       examples:
         - zh: 这是我今年丢的第三把伞了。
-          reading: Zhè shì wǒ jīnnián diū de dì sān bǎ sǎn le.
+          reading: Zhè shì wǒ jīnnián diū de dì-sān bǎ sǎn le.
           vi: Đây là cái ô thứ ba tôi đánh mất trong năm nay.
           en: That's the third umbrella I've lost this year.
     - sense_key: throw
@@ -1404,7 +1439,7 @@
       pos: verb
       definitions:
         zh: 接受别人给的或寄来的东西。
-        vi: Tiếp lấy thứ người khác đưa hay gửi đến.
+        vi: Đón lấy thứ người khác đưa hay gửi đến.
         en: To take what someone gives or sends.
       equivalents: {vi: [nhận], en: [receive, accept]}
       examples:
@@ -1528,7 +1563,7 @@
       pos: verb
       definitions:
         zh: 身体平放在床、地面等上面。
-        vi: Đặt thân mình dài ra trên giường hay mặt phẳng.
+        vi: Ngả cả thân mình trên giường hay một mặt phẳng.
         en: To have your body flat on a bed or other surface.
       equivalents: {vi: [nằm], en: [lie, lie down]}
       examples:
@@ -1553,10 +1588,10 @@
         en: To be similar to another in looks or nature.
       equivalents: {vi: [giống], en: [resemble, look like, be like]}
       examples:
-        - zh: 那朵云真像一只兔子。
-          reading: Nà duǒ yún zhēn xiàng yī zhī tùzi.
-          vi: Đám mây kia giống con thỏ quá.
-          en: That cloud really looks like a rabbit.
+        - zh: 你的声音真像你姐姐。
+          reading: Nǐ de shēngyīn zhēn xiàng nǐ jiějie.
+          vi: Giọng em giống chị gái em quá.
+          en: You sound just like your sister.
     - sense_key: seem
       pos: verb
       definitions:
@@ -1581,6 +1616,19 @@
           reading: Xiàng xiā, pángxiè zhèxiē hǎixiān, wǒ dōu bù néng chī.
           vi: Những hải sản như tôm, cua tôi đều không ăn được.
           en: I can't eat seafood such as shrimp and crab.
+    - sense_key: likeness
+      pos: noun
+      classifier: 张
+      definitions:
+        zh: 照着人的样子画成或做成的作品。
+        vi: Hình một người được vẽ hoặc tạc lại.
+        en: A picture or sculpture made to look like a person.
+      equivalents: {vi: [chân dung, tượng], en: [portrait, statue]}
+      examples:
+        - zh: 街头画家给我画了一张像。
+          reading: Jiētóu huàjiā gěi wǒ huà le yī zhāng xiàng.
+          vi: Họa sĩ đường phố vẽ cho tôi một bức chân dung.
+          en: A street artist drew my portrait.
   relations:
     collocation: [长得像]
     related: [一样, 样子]
@@ -1703,7 +1751,7 @@
       examples:
         - zh: 在我们那儿，三十度不算热。
           reading: Zài wǒmen nàr, sānshí dù bù suàn rè.
-          vi: Ở chỗ chúng tôi, ba mươi độ chưa coi là nóng.
+          vi: Ở chỗ chúng tôi, ba mươi độ chưa gọi là nóng.
           en: Where I'm from, thirty degrees doesn't count as hot.
     - sense_key: include
       pos: verb
@@ -1761,7 +1809,7 @@
       equivalents: {vi: [dòng, hàng], en: [line, row]}
       examples:
         - zh: 第三行有一个错别字。
-          reading: Dì sān háng yǒu yī ge cuòbiézì.
+          reading: Dì-sān háng yǒu yī ge cuòbiézì.
           vi: Dòng thứ ba có một chữ viết sai.
           en: There's a wrong character in the third line.
     - sense_key: profession
@@ -1916,7 +1964,7 @@
       equivalents: {vi: [tìm ra câu trả lời], en: [find the answer]}
       examples:
         - zh: 再读一遍第二段，你就能找到答案。
-          reading: Zài dú yī biàn dì èr duàn, nǐ jiù néng zhǎodào dá'àn.
+          reading: Zài dú yī biàn dì-èr duàn, nǐ jiù néng zhǎodào dá'àn.
           vi: Đọc lại đoạn hai một lượt là em sẽ tìm ra câu trả lời.
           en: Read the second paragraph again and you'll find the answer.
   relations:
@@ -1935,10 +1983,10 @@
         en: To remove something from inside by hand.
       equivalents: {vi: [lấy ra], en: [take out]}
       examples:
-        - zh: 请把包里的电脑拿出来。
-          reading: Qǐng bǎ bāo li de diànnǎo ná chūlai.
-          vi: Vui lòng lấy máy tính trong túi ra.
-          en: Please take the laptop out of your bag.
+        - zh: 蛋糕烤好了，戴上手套再拿出来。
+          reading: Dàngāo kǎohǎo le, dàishang shǒutào zài ná chūlai.
+          vi: Bánh nướng xong rồi, đeo găng vào rồi hãy lấy ra.
+          en: The cake is done. Put on oven mitts before you take it out.
   relations:
     related: [拿, 出来]
 - headword: 放下
@@ -2155,10 +2203,10 @@
         en: To detect something by observing.
       equivalents: {vi: [nhìn ra, nhận ra], en: [tell, make out]}
       examples:
-        - zh: 我早就看出来你喜欢她了。
-          reading: Wǒ zǎo jiù kàn chūlai nǐ xǐhuan tā le.
-          vi: Tớ nhận ra cậu thích cô ấy từ lâu rồi.
-          en: I could tell long ago that you liked her.
+        - zh: 这双鞋补过，你能看出来吗？
+          reading: Zhè shuāng xié bǔ guo, nǐ néng kàn chūlai ma?
+          vi: Đôi giày này vá rồi đấy, cậu có nhận ra không?
+          en: These shoes have been mended. Can you tell?
   relations:
     related: [看, 出来]
 - headword: 站起来
@@ -2251,7 +2299,7 @@
       pos: phrase
       definitions:
         zh: 眼睛没有注意到。
-        vi: Mắt đã không nhận ra.
+        vi: Không để ý thấy người hay vật nào đó.
         en: To have failed to notice by sight.
       equivalents: {vi: [không nhìn thấy], en: [did not see]}
       examples:
@@ -2295,10 +2343,10 @@
         en: To feel that things may turn out well.
       equivalents: {vi: [thấy hy vọng], en: [see hope]}
       examples:
-        - zh: 这种新药让很多病人看到希望。
-          reading: Zhè zhǒng xīn yào ràng hěn duō bìngrén kàndào xīwàng.
-          vi: Loại thuốc mới này giúp nhiều bệnh nhân thấy hy vọng.
-          en: This new drug is giving many patients hope.
+        - zh: 接到第一个订单，我们才看到希望。
+          reading: Jiēdào dì-yī ge dìngdān, wǒmen cái kàndào xīwàng.
+          vi: Nhận được đơn hàng đầu tiên, chúng tôi mới thấy có hy vọng.
+          en: We didn't see any hope until our first order came in.
   relations:
     related: [看到, 希望]
 - headword: 没听见
@@ -2311,7 +2359,7 @@
       pos: phrase
       definitions:
         zh: 耳朵没有注意到声音。
-        vi: Tai đã không nhận ra âm thanh.
+        vi: Không nhận ra là có tiếng động hay lời nói.
         en: To have failed to notice a sound.
       equivalents: {vi: [không nghe thấy], en: [did not hear]}
       examples:
@@ -2897,7 +2945,7 @@
       examples:
         - zh: 有人说过你长得像一个明星吗？
           reading: Yǒu rén shuō guo nǐ zhǎng de xiàng yī ge míngxīng ma?
-          vi: Đã có ai bảo bạn trông giống một ngôi sao chưa?
+          vi: Đã có ai bảo bạn trông giống một người nổi tiếng chưa?
           en: Has anyone ever told you that you look like a celebrity?
   relations:
     related: [长, 像]

@@ -15,7 +15,7 @@
         - zh: 那座最高的楼有八十一层。
           reading: Nà zuò zuì gāo de lóu yǒu bāshíyī céng.
           vi: Tòa nhà cao nhất kia có tám mươi mốt tầng.
-          en: That tallest building has eighty-one floors.
+          en: The tallest building over there has eighty-one floors.
         - zh: 灯笼再挂高一点儿。
           reading: Dēnglong zài guà gāo yīdiǎnr.
           vi: Treo đèn lồng cao thêm chút nữa.
@@ -179,7 +179,7 @@
       examples:
         - zh: 按摩的时候请轻一点儿。
           reading: Ànmó de shíhou qǐng qīng yīdiǎnr.
-          vi: Khi xoa bóp xin nhẹ tay một chút.
+          vi: Chị xoa bóp nhẹ tay một chút nhé.
           en: Please be a little gentler with the massage.
     - sense_key: mild
       pos: adjective
@@ -336,7 +336,7 @@
       examples:
         - zh: 弟弟吃得满脸都是奶油。
           reading: Dìdi chī de mǎn liǎn dōu shì nǎiyóu.
-          vi: Em trai ăn dính kem khắp mặt.
+          vi: Em trai tôi ăn dính kem khắp mặt.
           en: My little brother got frosting all over his face.
   relations:
     collocation: [坐满]
@@ -414,14 +414,28 @@
       pos: adjective
       definitions:
         zh: 放在“吃”“听”“看”等前，表示让人感觉不好。
-        vi: Đứng trước 吃, 听, 看 để chỉ thứ gây cảm giác tệ.
-        en: Comes before 吃, 听 or 看 to mean bad to taste, hear or see.
+        vi: Đứng trước các động từ như 吃, 喝, 听, 看 để chỉ thứ gây cảm giác tệ.
+        en: Comes before verbs such as 吃, 喝, 听 and 看 to mean bad to taste, hear or see.
       equivalents: {vi: [dở, khó], en: [unpleasant, bad]}
       examples:
         - zh: 中药虽然难喝，我还是喝完了。
           reading: Zhōngyào suīrán nán hē, wǒ háishi hēwán le.
           vi: Thuốc bắc tuy khó uống nhưng tôi vẫn uống hết.
           en: The herbal medicine tasted bad, but I drank it all.
+    - sense_key: disaster
+      pos: noun
+      reading: nàn
+      sino_vietnamese: nạn
+      definitions:
+        zh: 遇到的很大的不幸或危险。
+        vi: Điều bất hạnh hay nguy hiểm lớn gặp phải.
+        en: A great misfortune or danger that someone meets.
+      equivalents: {vi: [nạn, hoạn nạn], en: [disaster, trouble]}
+      examples:
+        - zh: 朋友有难，我怎么能不帮？
+          reading: Péngyou yǒu nàn, wǒ zěnme néng bù bāng?
+          vi: Bạn gặp nạn, tôi không giúp sao được?
+          en: How could I not help when a friend is in trouble?
   relations:
     collocation: [难学, 很难说, 难懂]
     antonym: [容易, 简单]
@@ -657,7 +671,7 @@
       examples:
         - zh: 拿毛笔的正确姿势是这样的。
           reading: Ná máobǐ de zhèngquè zīshì shì zhèyàng de.
-          vi: Tư thế cầm bút lông đúng là như thế này.
+          vi: Cầm bút lông thế này mới đúng tư thế.
           en: This is the correct way to hold a writing brush.
   relations:
     collocation: [正确答案]
@@ -740,6 +754,33 @@
           reading: Běijīng hé Hénèi de shíjiān chà yī ge xiǎoshí.
           vi: Giờ Bắc Kinh và giờ Hà Nội chênh nhau một tiếng.
           en: Beijing and Hanoi time differ by one hour.
+    - sense_key: difference
+      pos: noun
+      reading: chā
+      definitions:
+        zh: 两个数量相比，多出或少了的部分。
+        vi: Phần hơn kém khi so hai số lượng với nhau.
+        en: The amount by which one quantity is more or less than another.
+      equivalents: {vi: [mức chênh lệch, hiệu], en: [difference, gap]}
+      examples:
+        - zh: 他们俩的年龄差是十二岁。
+          reading: Tāmen liǎ de niánlíng chā shì shí'èr suì.
+          vi: Hai người họ chênh nhau mười hai tuổi.
+          en: The age gap between them is twelve years.
+    - sense_key: work_trip
+      pos: noun
+      reading: chāi
+      classifier: 趟
+      definitions:
+        zh: 被派到外地去办的公事，常和“出”一起用。
+        vi: Việc được cơ quan cử đi nơi khác làm; thường đi với 出.
+        en: Work that one is sent elsewhere to do, usually used with 出.
+      equivalents: {vi: [chuyến công tác], en: [business trip]}
+      examples:
+        - zh: 下周我得去深圳出一趟差。
+          reading: Xià zhōu wǒ děi qù Shēnzhèn chū yī tàng chāi.
+          vi: Tuần sau tôi phải đi công tác Thâm Quyến một chuyến.
+          en: I have to take a business trip to Shenzhen next week.
   relations:
     collocation: [差点儿, 差得远]
     antonym: [好, 棒]
@@ -758,10 +799,10 @@
         en: Not the same as another.
       equivalents: {vi: [khác, khác nhau], en: [different]}
       examples:
-        - zh: 声调不同，意思就变了。
-          reading: Shēngdiào bùtóng, yìsi jiù biàn le.
-          vi: Thanh điệu khác là nghĩa đổi ngay.
-          en: With a different tone, the meaning changes.
+        - zh: 这对双胞胎的性格完全不同。
+          reading: Zhè duì shuāngbāotāi de xìnggé wánquán bùtóng.
+          vi: Cặp sinh đôi này tính cách hoàn toàn khác nhau.
+          en: These twins have completely different personalities.
     - sense_key: difference
       pos: noun
       definitions:
@@ -997,7 +1038,6 @@
           en: This painter wasn't famous in his lifetime.
   relations:
     collocation: [最有名]
-    antonym: [普通]
     related: [火, 名字]
 - headword: 有用
   traditional: 有用
@@ -1043,7 +1083,7 @@
       definitions:
         zh: 以前没见过，让人觉得有意思。
         vi: Chưa từng gặp nên khiến người ta thấy thú vị.
-        en: Interesting because not met before.
+        en: Interesting because it has not been seen before.
       equivalents: {vi: [mới lạ], en: [new, novel]}
       examples:
         - zh: 刚到国外，看什么都觉得新鲜。
@@ -1296,7 +1336,7 @@
       equivalents: {vi: [rối, rối bời], en: [confused]}
       examples:
         - zh: 我脑子很乱，让我静一静。
-          reading: Wǒ nǎozi hěn luàn, ràng wǒ jìng yī jìng.
+          reading: Wǒ nǎozi hěn luàn, ràng wǒ jìng yi jìng.
           vi: Đầu óc tôi rối quá, để tôi yên một lát.
           en: I'm really confused; give me a moment to calm down.
   relations:
@@ -1529,10 +1569,10 @@
         en: Comes before a noun to show a large number or amount.
       equivalents: {vi: [nhiều, rất nhiều], en: [many, a lot of]}
       examples:
-        - zh: 越南语里有很多词来自汉语。
-          reading: Yuènányǔ li yǒu hěn duō cí láizì Hànyǔ.
-          vi: Trong tiếng Việt có rất nhiều từ gốc Hán.
-          en: Many words in Vietnamese come from Chinese.
+        - zh: 周末有很多人来这里放风筝。
+          reading: Zhōumò yǒu hěn duō rén lái zhèlǐ fàng fēngzheng.
+          vi: Cuối tuần có rất nhiều người đến đây thả diều.
+          en: Many people come here to fly kites on weekends.
         - zh: 为了这个家，她吃了很多苦。
           reading: Wèile zhège jiā, tā chīle hěn duō kǔ.
           vi: Vì gia đình này, bà đã chịu nhiều vất vả.
@@ -1570,7 +1610,7 @@
         - zh: 这种情况我还是第一次遇到。
           reading: Zhè zhǒng qíngkuàng wǒ háishi dì-yī cì yùdào.
           vi: Trường hợp thế này tôi mới gặp lần đầu.
-          en: This is the first time I've met such a situation.
+          en: This is the first time I've run into a situation like this.
   relations:
     collocation: [看情况, 情况复杂, 了解情况]
     related: [事情]
@@ -1628,6 +1668,19 @@
           reading: Wǒ zhǐ xiǎng mǎi píng shuǐ, jiéguǒ huāle liǎngbǎi kuài.
           vi: Tôi chỉ định mua chai nước, rốt cuộc tiêu hết hai trăm tệ.
           en: I only wanted a bottle of water and ended up spending two hundred yuan.
+    - sense_key: bear_fruit
+      pos: verb
+      reading: jiē guǒ
+      definitions:
+        zh: 植物开花以后长出果实。
+        vi: Nói về cây sinh ra trái sau khi nở hoa.
+        en: Of a plant, to produce fruit after flowering.
+      equivalents: {vi: [ra quả, kết trái], en: [bear fruit]}
+      examples:
+        - zh: 院子里的芒果树今年终于结果了。
+          reading: Yuànzi li de mángguǒshù jīnnián zhōngyú jiēguǒ le.
+          vi: Cây xoài trong sân năm nay cuối cùng cũng ra quả.
+          en: The mango tree in the yard finally bore fruit this year.
   relations:
     collocation: [比赛结果]
     antonym: [原因]
@@ -1646,10 +1699,10 @@
         en: The way that someone or something looks.
       equivalents: {vi: [dáng vẻ, hình dáng], en: [look, appearance]}
       examples:
-        - zh: 您丢的箱子是什么样子的？
-          reading: Nín diū de xiāngzi shì shénme yàngzi de?
-          vi: Chiếc va li chị bị mất trông như thế nào?
-          en: What does your lost suitcase look like?
+        - zh: 这种水果样子不好看，吃起来却很甜。
+          reading: Zhè zhǒng shuǐguǒ yàngzi bù hǎokàn, chī qǐlai què hěn tián.
+          vi: Loại quả này hình dáng không đẹp nhưng ăn lại rất ngọt.
+          en: This fruit isn't much to look at, but it tastes very sweet.
     - sense_key: manner
       pos: noun
       definitions:
@@ -1755,10 +1808,10 @@
         en: Below average height.
       equivalents: {vi: [thấp người], en: [short]}
       examples:
-        - zh: 别看他个子矮，篮球打得可好了。
-          reading: Bié kàn tā gèzi ǎi, lánqiú dǎ de kě hǎo le.
-          vi: Trông cậu ấy thấp người thế thôi chứ chơi bóng rổ giỏi lắm.
-          en: He may be short, but he's great at basketball.
+        - zh: 我个子矮，买的裤子总是太长。
+          reading: Wǒ gèzi ǎi, mǎi de kùzi zǒngshì tài cháng.
+          vi: Tôi thấp người nên mua quần lúc nào cũng bị dài.
+          en: I'm short, so the pants I buy are always too long.
   relations: {related: [矮]}
 - headword: 多重
   traditional: 多重
@@ -1808,7 +1861,7 @@
       pos: phrase
       definitions:
         zh: 慢慢地吸进很多空气，再吐出来。
-        vi: Từ từ lấy thật nhiều hơi vào rồi nhả ra.
+        vi: Từ từ lấy thật nhiều hơi vào rồi thở ra.
         en: To draw in a lot of air slowly and let it out.
       equivalents: {vi: [hít thở sâu], en: [take a deep breath]}
       examples:
@@ -1889,7 +1942,7 @@
       equivalents: {vi: [tay không], en: [empty-handed]}
       examples:
         - zh: 去别人家做客，不好意思空手去。
-          reading: Qù biéren jiā zuòkè, bù hǎoyìsi kōngshǒu qù.
+          reading: Qù biérén jiā zuòkè, bù hǎoyìsi kōngshǒu qù.
           vi: Đến chơi nhà người ta mà đi tay không thì ngại lắm.
           en: It's awkward to visit someone's home empty-handed.
   relations: {related: [空, 手]}
@@ -1945,10 +1998,10 @@
         en: Not possible to judge yet.
       equivalents: {vi: [khó nói lắm], en: [hard to say]}
       examples:
-        - zh: 两队水平接近，谁赢还很难说。
-          reading: Liǎng duì shuǐpíng jiējìn, shéi yíng hái hěn nán shuō.
-          vi: Hai đội ngang tài, ai thắng còn khó nói lắm.
-          en: The teams are evenly matched, so it's hard to say who'll win.
+        - zh: 明年房租涨不涨，现在还很难说。
+          reading: Míngnián fángzū zhǎng bu zhǎng, xiànzài hái hěn nán shuō.
+          vi: Sang năm tiền nhà có tăng không thì giờ còn khó nói lắm.
+          en: It's still hard to say whether the rent will go up next year.
   relations: {related: [很, 难, 说]}
 - headword: 难懂
   traditional: 難懂
@@ -2061,7 +2114,7 @@
       examples:
         - zh: 离家太远是他换工作的主要原因。
           reading: Lí jiā tài yuǎn shì tā huàn gōngzuò de zhǔyào yuányīn.
-          vi: Xa nhà quá là lý do chính khiến anh ấy đổi việc.
+          vi: Chỗ làm quá xa nhà là lý do chính khiến anh ấy đổi việc.
           en: The distance from home was his main reason for changing jobs.
   relations: {related: [主要, 原因]}
 - headword: 说清楚
@@ -2428,13 +2481,13 @@
       pos: phrase
       definitions:
         zh: 经历并忍受艰难的生活或工作。
-        vi: Trải qua và cam chịu cuộc sống hay công việc gian nan.
+        vi: Trải qua và chịu đựng cuộc sống hay công việc gian nan.
         en: To go through and put up with hard conditions.
       equivalents: {vi: [chịu khổ], en: [endure hardship]}
       examples:
         - zh: 想学武术就不能怕吃苦。
           reading: Xiǎng xué wǔshù jiù bù néng pà chīkǔ.
-          vi: Muốn học võ thì không được sợ chịu khổ.
+          vi: Muốn học võ thì không được ngại khổ.
           en: If you want to learn martial arts, you can't be afraid of hardship.
   relations: {related: [吃, 苦]}
 - headword: 香味
@@ -2717,10 +2770,10 @@
         en: Introduces a guess based on what can be seen.
       equivalents: {vi: [xem ra, có vẻ], en: [it looks like]}
       examples:
-        - zh: 看样子，这雨一时停不了。
-          reading: Kàn yàngzi, zhè yǔ yīshí tíng bu liǎo.
-          vi: Xem ra cơn mưa này chưa tạnh ngay được.
-          en: It looks like this rain won't stop anytime soon.
+        - zh: 灯都关着，看样子家里没人。
+          reading: Dēng dōu guānzhe, kàn yàngzi jiā li méi rén.
+          vi: Đèn tắt hết, xem ra không có ai ở nhà.
+          en: The lights are all off; it looks like nobody's home.
   relations: {related: [看, 样子]}
 - headword: 老样子
   traditional: 老樣子

@@ -107,7 +107,7 @@
       examples:
         - zh: 她们是双胞胎，连老师都分不清。
           reading: Tāmen shì shuāngbāotāi, lián lǎoshī dōu fēn bu qīng.
-          vi: Hai cô ấy sinh đôi, đến giáo viên cũng không phân biệt nổi.
+          vi: Họ là chị em sinh đôi, đến giáo viên cũng không phân biệt nổi.
           en: They're twins, and even the teacher can't tell them apart.
   relations:
     related: [她, 他们]
@@ -192,7 +192,7 @@
       examples:
         - zh: 这个书架是我自己做的。
           reading: Zhège shūjià shì wǒ zìjǐ zuò de.
-          vi: Cái giá sách này là tôi tự đóng đấy.
+          vi: Cái giá sách này do tôi tự đóng đấy.
           en: I made this bookshelf myself.
         - zh: 别对自己要求太高。
           reading: Bié duì zìjǐ yāoqiú tài gāo.
@@ -318,7 +318,7 @@
       pos: determiner
       definitions:
         zh: 用在量词前，请对方从几个里指出一个。
-        vi: Đứng trước lượng từ để hỏi là cái gì hay người gì trong số đã có.
+        vi: Đứng trước lượng từ để hỏi cái nào hay người nào trong số đã có.
         en: Used before a classifier to ask for one out of several.
       equivalents: {vi: [nào], en: [which]}
       examples:
@@ -330,6 +330,18 @@
           reading: Wǒ wàng le tā shì nǎ nián chūshēng de.
           vi: Tôi quên mất anh ấy sinh năm nào.
           en: I forget which year he was born.
+    - sense_key: any
+      pos: determiner
+      definitions:
+        zh: 和“都”或“也”一起用，指任何一个。
+        vi: Đi với 都 hoặc 也 để chỉ bất cứ cái nào.
+        en: Used with 都 or 也 to mean no matter which.
+      equivalents: {vi: [nào cũng, bất kỳ], en: [any, whichever]}
+      examples:
+        - zh: 下周我都有空，你哪天来都行。
+          reading: Xià zhōu wǒ dōu yǒu kòng, nǐ nǎ tiān lái dōu xíng.
+          vi: Cả tuần sau mình đều rảnh, bạn đến hôm nào cũng được.
+          en: I'm free all next week, so you can come any day.
     - sense_key: rhetorical_denial
       pos: adverb
       definitions:
@@ -386,7 +398,7 @@
       examples:
         - zh: 你站在那儿别动，我过去找你。
           reading: Nǐ zhàn zài nàr bié dòng, wǒ guòqu zhǎo nǐ.
-          vi: Em cứ đứng yên ở đó, anh qua tìm.
+          vi: Em cứ đứng yên ở đó, anh qua tìm em.
           en: Stay right there and I'll come find you.
         - zh: 那儿的海鲜又便宜又新鲜。
           reading: Nàr de hǎixiān yòu piányi yòu xīnxiān.
@@ -434,6 +446,18 @@
           reading: Qǐngwèn, zài nǎlǐ kěyǐ jìcún xíngli?
           vi: Cho hỏi có thể gửi hành lý ở đâu ạ?
           en: Excuse me, where can I store my luggage?
+    - sense_key: anywhere
+      pos: pronoun
+      definitions:
+        zh: 和“都”或“也”一起用，表示不管什么地方。
+        vi: Đi với 都 hoặc 也 để nói dù là nơi nào cũng vậy.
+        en: Used with 都 or 也 to mean no matter where.
+      equivalents: {vi: [bất cứ đâu, đâu cũng], en: [anywhere, wherever]}
+      examples:
+        - zh: 只要有网，我在哪里都能工作。
+          reading: Zhǐyào yǒu wǎng, wǒ zài nǎlǐ dōu néng gōngzuò.
+          vi: Chỉ cần có mạng là ở đâu tôi cũng làm việc được.
+          en: As long as there's internet, I can work anywhere.
     - sense_key: modest_reply
       pos: interjection
       definitions:
@@ -520,15 +544,15 @@
     - sense_key: which_one
       pos: pronoun
       definitions:
-        zh: 用来问是几个里面的哪一个。
+        zh: 用来提问，请对方从几个人或事物里选出一个。
         vi: Dùng để hỏi về một trong số nhiều người hay vật.
         en: Used to ask someone to identify one of several.
       equivalents: {vi: [cái nào, nào], en: [which, which one]}
       examples:
-        - zh: 去博物馆从哪个出口出去？
-          reading: Qù bówùguǎn cóng nǎge chūkǒu chūqu?
-          vi: Đến bảo tàng thì ra cửa nào?
-          en: Which exit do I take for the museum?
+        - zh: 这两个书包，你更喜欢哪个？
+          reading: Zhè liǎng ge shūbāo, nǐ gèng xǐhuan nǎge?
+          vi: Hai cái cặp này, con thích cái nào hơn?
+          en: Which of these two schoolbags do you like better?
   relations:
     related: [哪, 这个, 那个]
 - headword: 这些
@@ -745,7 +769,7 @@
         zh: 和“都”或“也”一起用，指任何事物。
         vi: Đi với 都 hoặc 也 để chỉ bất cứ thứ gì.
         en: Used with 都 or 也 to mean any thing at all.
-      equivalents: {vi: [gì cũng, bất cứ gì], en: [anything, everything]}
+      equivalents: {vi: [gì cũng, bất cứ thứ gì], en: [anything, everything]}
       examples:
         - zh: 屋里太黑，我什么也看不见。
           reading: Wū li tài hēi, wǒ shénme yě kàn bu jiàn.
@@ -791,7 +815,7 @@
     - sense_key: how_come
       pos: pronoun
       definitions:
-        zh: 带着奇怪的语气问原因。
+        zh: 带着惊讶的语气问原因。
         vi: Dùng để hỏi lý do với vẻ ngạc nhiên.
         en: Used to ask for a reason with some surprise.
       equivalents: {vi: [sao], en: [how come, why]}
@@ -800,6 +824,18 @@
           reading: Dōu shí diǎn le, nǐ zěnme hái méi qǐchuáng?
           vi: Mười giờ rồi, sao con còn chưa dậy?
           en: It's already ten. How come you're not up yet?
+    - sense_key: no_matter_how
+      pos: pronoun
+      definitions:
+        zh: 和“都”或“也”一起用，表示不管用什么办法。
+        vi: Đi với 都 hoặc 也 để nói dù dùng cách gì cũng vậy.
+        en: Used with 都 or 也 to say that the method makes no difference.
+      equivalents: {vi: [thế nào cũng, dù thế nào], en: [no matter how, however]}
+      examples:
+        - zh: 这块油怎么洗也洗不掉。
+          reading: Zhè kuài yóu zěnme xǐ yě xǐ bu diào.
+          vi: Vết dầu này giặt thế nào cũng không sạch.
+          en: This grease spot won't come out no matter how I wash it.
   relations:
     collocation: [怎么了, 不怎么, 怎么说]
     related: [怎么样, 为什么]
@@ -1225,7 +1261,7 @@
       examples:
         - zh: 钥匙锁在屋里了，怎么办？
           reading: Yàoshi suǒ zài wū li le, zěnme bàn?
-          vi: Chìa khóa bị khóa trong nhà rồi, làm sao bây giờ?
+          vi: Cửa khóa rồi mà chìa lại ở trong nhà, làm sao bây giờ?
           en: The keys are locked inside. What do we do?
   relations:
     related: [怎么, 办法]
@@ -1564,7 +1600,7 @@
       examples:
         - zh: 你怎么了？脸色这么差。
           reading: Nǐ zěnme le? Liǎnsè zhème chà.
-          vi: Cậu sao thế? Sắc mặt kém quá.
+          vi: Cậu sao thế? Trông xanh xao quá.
           en: What's wrong? You look so pale.
   relations:
     related: [怎么, 了]

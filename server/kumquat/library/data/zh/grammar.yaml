@@ -52,10 +52,10 @@
         en: Ends a sentence, often with 是, to stress when, where or how, or to add certainty.
       equivalents: {vi: [đấy], en: []}
       examples:
-        - zh: 我们是坐火车来的。
-          reading: Wǒmen shì zuò huǒchē lái de.
-          vi: Chúng tôi đến bằng tàu hỏa đấy.
-          en: We came by train.
+        - zh: 这张照片是在长城拍的。
+          reading: Zhè zhāng zhàopiàn shì zài Chángchéng pāi de.
+          vi: Tấm ảnh này chụp ở Vạn Lý Trường Thành đấy.
+          en: This photo was taken at the Great Wall.
   relations:
     collocation: [是的, 好的]
     related: [地, 得]
@@ -95,7 +95,7 @@
       reading: dì
       classifier: 块
       definitions:
-        zh: 用来种东西或盖房子的一片土。
+        zh: 用来种东西或盖房子的一片土地。
         vi: Khoảng đất dùng để trồng trọt hoặc xây nhà.
         en: An area used for growing crops or for building.
       equivalents: {vi: [ruộng, đất], en: [field, land]}
@@ -153,6 +153,19 @@
           reading: Bù zǎo le, wǒ děi zǒu le.
           vi: Muộn rồi, tôi phải đi đây.
           en: It's getting late; I have to go.
+    - sense_key: require
+      pos: verb
+      reading: děi
+      definitions:
+        zh: 要花一定的时间、钱或人力。
+        vi: Đòi hỏi một lượng thời gian, tiền bạc hay nhân lực.
+        en: To call for a certain amount of time, money or labor.
+      equivalents: {vi: [mất, cần], en: [take, need]}
+      examples:
+        - zh: 换个屏幕得五百块。
+          reading: Huàn ge píngmù děi wǔbǎi kuài.
+          vi: Thay màn hình phải mất năm trăm tệ.
+          en: You need five hundred yuan to replace the screen.
     - sense_key: obtain
       pos: verb
       reading: dé
@@ -202,6 +215,18 @@
           reading: Tiān hēi le, bǎ dēng dǎkāi ba.
           vi: Trời tối rồi, bật đèn lên đi.
           en: It's dark now; turn on the light.
+    - sense_key: imminent
+      pos: particle
+      definitions:
+        zh: 和“快”或“要”一起用在句末，表示事情马上发生。
+        vi: Đứng cuối câu, đi với 快 hoặc 要 để nói sự việc sắp xảy ra.
+        en: Ends a sentence with 快 or 要 to show that something will happen very soon.
+      equivalents: {vi: [rồi], en: [about to]}
+      examples:
+        - zh: 回座位吧，飞机要降落了。
+          reading: Huí zuòwèi ba, fēijī yào jiàngluò le.
+          vi: Về chỗ ngồi đi, máy bay sắp hạ cánh rồi.
+          en: Go back to your seat; the plane is about to land.
     - sense_key: manage
       pos: verb
       reading: liǎo
@@ -265,6 +290,19 @@
           reading: Yàoshi zǒngsuàn zhǎozháo le.
           vi: Cuối cùng cũng tìm được chìa khóa.
           en: I finally managed to find the keys.
+    - sense_key: burn
+      pos: verb
+      reading: zháo
+      definitions:
+        zh: 开始燃烧。
+        vi: Bắt đầu có lửa bốc lên.
+        en: To begin to be in flames.
+      equivalents: {vi: [cháy, bén lửa], en: [catch fire, burn]}
+      examples:
+        - zh: 木头太湿，点了半天也不着。
+          reading: Mùtou tài shī, diǎnle bàntiān yě bù zháo.
+          vi: Củi ướt quá, châm mãi không cháy.
+          en: The wood is so wet that it just won't catch fire.
   relations:
     related: [正在, 了, 过]
 - headword: 过
@@ -289,6 +327,18 @@
           reading: Wǒ zài Shànghǎi zhùguo liǎng nián.
           vi: Tôi từng sống ở Thượng Hải hai năm.
           en: I once lived in Shanghai for two years.
+    - sense_key: already_done
+      pos: particle
+      definitions:
+        zh: 放在动词后，常跟“了”一起表示该做的事已经做完。
+        vi: Đứng sau động từ, thường đi với 了, cho biết việc cần làm đã làm xong.
+        en: Follows a verb, often with 了, to show that an expected action is done.
+      equivalents: {vi: [rồi, xong], en: [already]}
+      examples:
+        - zh: 猫我喂过了，你别再喂了。
+          reading: Māo wǒ wèiguo le, nǐ bié zài wèi le.
+          vi: Mẹ cho mèo ăn rồi, con đừng cho ăn nữa.
+          en: I've already fed the cat, so don't feed it again.
     - sense_key: cross
       pos: verb
       reading: guò
@@ -326,7 +376,7 @@
       examples:
         - zh: 过了十点就没有早饭了。
           reading: Guòle shí diǎn jiù méiyǒu zǎofàn le.
-          vi: Quá mười giờ là hết bữa sáng.
+          vi: Quá mười giờ là không còn phục vụ bữa sáng nữa.
           en: There's no breakfast once it's past ten.
   relations:
     related: [了, 着, 经过, 过去]
@@ -344,10 +394,10 @@
         en: Ends a sentence to make it a yes-or-no question.
       equivalents: {vi: [không, à], en: []}
       examples:
-        - zh: 这个座位有人吗？
-          reading: Zhège zuòwèi yǒu rén ma?
-          vi: Chỗ này có ai ngồi không?
-          en: Is this seat taken?
+        - zh: 你们店能送货吗？
+          reading: Nǐmen diàn néng sònghuò ma?
+          vi: Cửa hàng mình có giao hàng không?
+          en: Does your store deliver?
         - zh: 你不认识我了吗？
           reading: Nǐ bù rènshi wǒ le ma?
           vi: Cậu không nhận ra tớ nữa à?
@@ -397,10 +447,10 @@
         en: Ends a statement to show that something is going on.
       equivalents: {vi: [đấy], en: []}
       examples:
-        - zh: 小声点儿，孩子在睡觉呢。
-          reading: Xiǎoshēng diǎnr, háizi zài shuìjiào ne.
-          vi: Nói nhỏ thôi, con đang ngủ đấy.
-          en: Keep it down; the baby is sleeping.
+        - zh: 先别走，外面还下着雨呢。
+          reading: Xiān bié zǒu, wàimiàn hái xiàzhe yǔ ne.
+          vi: Khoan hãy đi, ngoài trời vẫn đang mưa đấy.
+          en: Don't go yet; it's still raining outside.
     - sense_key: wondering
       pos: particle
       definitions:
@@ -413,6 +463,18 @@
           reading: Sòng tā shénme lǐwù hǎo ne?
           vi: Tặng cô ấy quà gì thì hay nhỉ?
           en: I wonder what present to give her.
+    - sense_key: emphasis
+      pos: particle
+      definitions:
+        zh: 用在陈述句末尾，强调事实，让对方相信。
+        vi: Đứng cuối câu kể để nhấn mạnh một sự thật cho người nghe tin.
+        en: Ends a statement to impress a fact on the listener.
+      equivalents: {vi: [cơ, mà], en: []}
+      examples:
+        - zh: 急什么，时间还早呢。
+          reading: Jí shénme, shíjiān hái zǎo ne.
+          vi: Vội gì, còn sớm mà.
+          en: What's the rush? It's still early.
   relations:
     related: [吗, 吧]
 - headword: 吧
@@ -433,10 +495,10 @@
           reading: Zánmen chūqu zǒuzou ba.
           vi: Mình ra ngoài đi dạo đi.
           en: Let's go out for a walk.
-        - zh: 你先吃吧，不用等我。
-          reading: Nǐ xiān chī ba, bùyòng děng wǒ.
-          vi: Em ăn trước đi, không cần đợi anh.
-          en: Go ahead and eat; don't wait for me.
+        - zh: 就让我再玩十分钟吧。
+          reading: Jiù ràng wǒ zài wán shí fēnzhōng ba.
+          vi: Cho con chơi thêm mười phút nữa đi mà.
+          en: Come on, let me play for ten more minutes.
     - sense_key: guess
       pos: particle
       definitions:
@@ -449,6 +511,18 @@
           reading: Nín shì Wáng lǎoshī ba?
           vi: Thầy là thầy Vương phải không ạ?
           en: You're Mr. Wang, right?
+    - sense_key: acceptance
+      pos: particle
+      definitions:
+        zh: 用在句末，表示同意或只好接受。
+        vi: Đứng cuối câu để tỏ ý đồng ý hoặc đành chấp nhận.
+        en: Ends a sentence to show agreement or resigned acceptance.
+      equivalents: {vi: [vậy], en: [then]}
+      examples:
+        - zh: 没有大杯？那就中杯吧。
+          reading: Méiyǒu dà bēi? Nà jiù zhōng bēi ba.
+          vi: Không có cốc lớn à? Thế thì cốc vừa vậy.
+          en: No large? A medium, then.
   relations:
     collocation: [好吧]
     related: [吗, 呢]
@@ -512,10 +586,10 @@
         en: A cry at something unexpected.
       equivalents: {vi: [ôi, ối], en: [oh, oops]}
       examples:
-        - zh: 呀，我忘了关火！
-          reading: Yā, wǒ wàngle guān huǒ!
-          vi: Ối, tôi quên tắt bếp rồi!
-          en: Oh, I forgot to turn off the stove!
+        - zh: 呀，都长这么高了！
+          reading: Yā, dōu zhǎng zhème gāo le!
+          vi: Ôi, cháu đã cao thế này rồi à!
+          en: Oh, look how tall you've grown!
   relations:
     synonym: [啊]
 - headword: 和
@@ -548,10 +622,10 @@
         en: Introduces a partner in an action or a thing compared.
       equivalents: {vi: [với], en: [with]}
       examples:
-        - zh: 我得和家人商量一下。
-          reading: Wǒ děi hé jiārén shāngliang yīxià.
-          vi: Tôi phải bàn với gia đình đã.
-          en: I need to talk it over with my family.
+        - zh: 明天我们班和三班比赛。
+          reading: Míngtiān wǒmen bān hé sān bān bǐsài.
+          vi: Ngày mai lớp mình đấu với lớp số ba.
+          en: Tomorrow our class has a game with Class Three.
   relations:
     synonym: [跟]
     related: [或者]
@@ -573,6 +647,18 @@
           reading: Shéi gēn wǒ qù chāoshì?
           vi: Ai đi siêu thị với tôi nào?
           en: Who's coming to the supermarket with me?
+    - sense_key: from
+      pos: preposition
+      definitions:
+        zh: 引出借东西、学习或打听的对象。
+        vi: Nêu người mà mình mượn đồ, học hỏi hay hỏi thăm.
+        en: Introduces the person one borrows, learns or inquires from.
+      equivalents: {vi: [của, từ], en: [from]}
+      examples:
+        - zh: 这个梯子是跟邻居借的。
+          reading: Zhège tīzi shì gēn línjū jiè de.
+          vi: Cái thang này tôi mượn của hàng xóm.
+          en: I borrowed this ladder from a neighbor.
     - sense_key: and
       pos: conjunction
       definitions:
@@ -678,10 +764,10 @@
         en: Introduces something that contrasts with what came before.
       equivalents: {vi: [nhưng], en: [but, however]}
       examples:
-        - zh: 房间不大，但是很干净。
-          reading: Fángjiān bù dà, dànshì hěn gānjìng.
-          vi: Phòng không rộng nhưng rất sạch.
-          en: The room isn't big, but it's very clean.
+        - zh: 我给他发了消息，但是他没回。
+          reading: Wǒ gěi tā fāle xiāoxi, dànshì tā méi huí.
+          vi: Tôi nhắn tin cho anh ấy rồi nhưng anh ấy không trả lời.
+          en: I sent him a message, but he didn't reply.
         - zh: 你可以出去玩，但是九点前要回来。
           reading: Nǐ kěyǐ chūqu wán, dànshì jiǔ diǎn qián yào huílai.
           vi: Con được đi chơi, nhưng phải về trước chín giờ.
@@ -1093,10 +1179,10 @@
         en: Comes before a verb to show an action in progress.
       equivalents: {vi: [đang], en: []}
       examples:
-        - zh: 你们在聊什么？
-          reading: Nǐmen zài liáo shénme?
-          vi: Các bạn đang nói chuyện gì thế?
-          en: What are you talking about?
+        - zh: 哥哥最近在找工作。
+          reading: Gēge zuìjìn zài zhǎo gōngzuò.
+          vi: Dạo này anh tôi đang tìm việc.
+          en: My brother is looking for a job these days.
   relations:
     collocation: [在家, 在一起]
     related: [正在]
@@ -1146,7 +1232,7 @@
     - sense_key: arrive
       pos: verb
       definitions:
-        zh: 达到某个地方或时间。
+        zh: 人或东西抵达某个地方，也指某个时间来临。
         vi: Tới được một nơi hay một thời điểm.
         en: To get to a place or a point in time.
       equivalents: {vi: [đến, tới], en: [arrive, reach]}
@@ -1220,6 +1306,18 @@
           reading: Tóngshìmen duì wǒ hěn hǎo.
           vi: Các đồng nghiệp rất tốt với tôi.
           en: My coworkers are very kind to me.
+    - sense_key: face
+      pos: verb
+      definitions:
+        zh: 正面朝着某个方向，常带“着”。
+        vi: Quay mặt về một phía, thường đi với 着.
+        en: To have the front turned to something, often with 着.
+      equivalents: {vi: [hướng về, đối diện], en: [face, point at]}
+      examples:
+        - zh: 我们的窗户正对着大海。
+          reading: Wǒmen de chuānghu zhèng duìzhe dàhǎi.
+          vi: Cửa sổ phòng chúng tôi hướng thẳng ra biển.
+          en: Our window directly faces the ocean.
     - sense_key: pair
       pos: classifier
       definitions:
@@ -1250,10 +1348,10 @@
         en: To let someone have something.
       equivalents: {vi: [cho, đưa], en: [give]}
       examples:
-        - zh: 请给我一双筷子。
-          reading: Qǐng gěi wǒ yī shuāng kuàizi.
-          vi: Cho tôi xin một đôi đũa.
-          en: Please give me a pair of chopsticks.
+        - zh: 房东只给了我们一把钥匙。
+          reading: Fángdōng zhǐ gěile wǒmen yī bǎ yàoshi.
+          vi: Chủ nhà chỉ đưa chúng tôi một chiếc chìa khóa.
+          en: The landlord gave us only one key.
         - zh: 外婆给了每个孩子一个红包。
           reading: Wàipó gěile měi ge háizi yī ge hóngbāo.
           vi: Bà ngoại cho mỗi đứa một bao lì xì.
@@ -1369,6 +1467,18 @@
           reading: Lí qǐfēi hái yǒu yī ge xiǎoshí.
           vi: Còn một tiếng nữa mới cất cánh.
           en: There's still an hour until takeoff.
+    - sense_key: leave
+      pos: verb
+      definitions:
+        zh: 跟某个人或地方分开。
+        vi: Không còn ở cùng một người hay ở một nơi nữa.
+        en: To go away from a person or place.
+      equivalents: {vi: [rời, xa], en: [leave, part from]}
+      examples:
+        - zh: 他十六岁就离家去打工了。
+          reading: Tā shíliù suì jiù lí jiā qù dǎgōng le.
+          vi: Mười sáu tuổi anh ấy đã xa nhà đi làm thuê.
+          en: He left home to work when he was only sixteen.
   relations:
     related: [从, 远, 近, 离开]
 - headword: 比
@@ -1402,9 +1512,21 @@
       equivalents: {vi: [so, thi], en: [compare, compete]}
       examples:
         - zh: 别总拿我跟别人比。
-          reading: Bié zǒng ná wǒ gēn biéren bǐ.
+          reading: Bié zǒng ná wǒ gēn biérén bǐ.
           vi: Đừng lúc nào cũng đem con ra so với người khác.
           en: Stop comparing me with other people.
+    - sense_key: score
+      pos: verb
+      definitions:
+        zh: 放在两个数中间，表示双方的得分或比例。
+        vi: Đứng giữa hai con số để nêu tỷ số hoặc tỷ lệ.
+        en: Stands between two numbers to give a score or ratio.
+      equivalents: {vi: [tỷ số, tỷ lệ], en: [to]}
+      examples:
+        - zh: 我们队三比一赢了。
+          reading: Wǒmen duì sān bǐ yī yíng le.
+          vi: Đội mình thắng với tỷ số ba một.
+          en: Our team won three to one.
   relations:
     collocation: [比如说]
     related: [比较, 更, 一样]
@@ -1422,10 +1544,10 @@
         en: Moves the object before the verb to say what is done to it.
       equivalents: {vi: [đem], en: []}
       examples:
-        - zh: 谁把我的蛋糕吃了？
-          reading: Shéi bǎ wǒ de dàngāo chī le?
-          vi: Ai ăn mất bánh kem của tôi rồi?
-          en: Who ate my cake?
+        - zh: 我把你的书忘在出租车上了。
+          reading: Wǒ bǎ nǐ de shū wàng zài chūzūchē shang le.
+          vi: Tớ để quên sách của cậu trên taxi mất rồi.
+          en: I left your book in the taxi.
     - sense_key: handled_things
       pos: classifier
       definitions:
@@ -1518,6 +1640,18 @@
           reading: Gēge bǎ dà fángjiān ràng gěi le wǒ.
           vi: Anh trai nhường phòng lớn cho tôi.
           en: My brother gave up the big room for me.
+    - sense_key: passive
+      pos: preposition
+      definitions:
+        zh: 口语里相当于“被”，后面要说出做动作的人或东西。
+        vi: Dùng như 被 trong văn nói, phía sau phải nêu người hay vật gây ra.
+        en: Works like 被 in speech and must be followed by the doer.
+      equivalents: {vi: [bị], en: [by]}
+      examples:
+        - zh: 晾的衣服全让雨淋湿了。
+          reading: Liàng de yīfu quán ràng yǔ línshī le.
+          vi: Quần áo đang phơi bị mưa làm ướt hết rồi.
+          en: The laundry on the line got soaked by the rain.
   relations:
     collocation: [让座, 让一下, 让路]
     related: [叫, 请, 被]
@@ -1557,7 +1691,7 @@
       examples:
         - zh: 朋友们都来帮我搬家了。
           reading: Péngyoumen dōu lái bāng wǒ bānjiā le.
-          vi: Các bạn đều đến giúp tôi chuyển nhà.
+          vi: Bạn bè đều đến giúp tôi chuyển nhà.
           en: My friends all came to help me move.
   relations:
     related: [我们, 你们, 他们]
@@ -1929,10 +2063,10 @@
         en: To arrive back where one lives.
       equivalents: {vi: [về đến nhà], en: [get home]}
       examples:
-        - zh: 到家以后告诉我一声。
-          reading: Dào jiā yǐhòu gàosu wǒ yī shēng.
-          vi: Về đến nhà thì báo mình một tiếng nhé.
-          en: Let me know when you get home.
+        - zh: 路上堵车，我九点才到家。
+          reading: Lù shang dǔchē, wǒ jiǔ diǎn cái dào jiā.
+          vi: Đường tắc nên chín giờ tôi mới về đến nhà.
+          en: Traffic was bad, and I didn't get home until nine.
   relations: {related: [到, 家]}
 - headword: 到时候
   traditional: 到時候

@@ -32,6 +32,18 @@
           reading: Dǎyìnjī yòu méi zhǐ le.
           vi: Máy in lại hết giấy rồi.
           en: The printer is out of paper again.
+    - sense_key: not_as
+      pos: verb
+      definitions:
+        zh: 用于比较，表示程度不如另一方。
+        vi: Dùng khi so sánh, cho biết chưa đạt tới mức của bên kia.
+        en: Shows in a comparison that one side falls short of the other.
+      equivalents: {vi: [không bằng], en: [not as, less than]}
+      examples:
+        - zh: 今天没昨天那么热。
+          reading: Jīntiān méi zuótiān nàme rè.
+          vi: Hôm nay không nóng bằng hôm qua.
+          en: Today isn't as hot as yesterday.
   relations:
     collocation: [没想到, 没什么]
     synonym: [没有]
@@ -132,14 +144,27 @@
       pos: adverb
       definitions:
         zh: 常跟“连”一起用，举出极端的例子来强调。
-        vi: Thường đi với 连, nêu trường hợp cực đoan để nhấn mạnh.
+        vi: Thường đi với 连, nêu trường hợp khó ngờ nhất để nhấn mạnh.
         en: Stresses an extreme case, often together with 连.
       equivalents: {vi: [cũng, ngay cả], en: [even]}
       examples:
-        - zh: 她忙得连水都没喝。
-          reading: Tā máng de lián shuǐ dōu méi hē.
-          vi: Chị ấy bận đến nỗi nước cũng chưa uống.
-          en: She's been too busy even to drink water.
+        - zh: 这个字连老师都不认识。
+          reading: Zhège zì lián lǎoshī dōu bù rènshi.
+          vi: Chữ này ngay cả thầy giáo cũng không biết.
+          en: Even the teacher doesn't know this character.
+    - sense_key: capital
+      pos: noun
+      reading: dū
+      definitions:
+        zh: 一个国家的政府所在的城市，也指因某样东西出名的大城市。
+        vi: Thành phố nơi đặt chính quyền một nước, hoặc thành phố lớn nổi tiếng về một thứ.
+        en: A country's seat of government, or a big city known for something.
+      equivalents: {vi: [kinh đô, thủ đô], en: [capital, metropolis]}
+      examples:
+        - zh: 巴黎被称为时尚之都。
+          reading: Bālí bèi chēngwéi shíshàng zhī dū.
+          vi: Paris được gọi là kinh đô thời trang.
+          en: Paris is known as the capital of fashion.
   relations:
     collocation: [都可以]
     related: [全, 也, 所有]
@@ -263,6 +288,18 @@
           reading: Shēngyīn néng zài dà yīdiǎnr ma?
           vi: Cho tiếng to thêm chút nữa được không?
           en: Could you turn it up a little more?
+    - sense_key: no_matter_how
+      pos: adverb
+      definitions:
+        zh: 放在形容词前，和“也”一起表示程度多高结果都不变。
+        vi: Đứng trước tính từ, đi với 也 để nói mức độ cao đến đâu kết quả cũng không đổi.
+        en: Comes before an adjective, with 也, to say that no degree changes the result.
+      equivalents: {vi: [đến mấy, đến đâu], en: [no matter how, however]}
+      examples:
+        - zh: 题再难，也不能抄别人的。
+          reading: Tí zài nán, yě bù néng chāo biérén de.
+          vi: Bài khó đến mấy cũng không được chép của người khác.
+          en: However hard the problems are, you mustn't copy from anyone.
   relations:
     collocation: [再说]
     related: [又, 再见]
@@ -296,6 +333,18 @@
           reading: Zhèlǐ de mángguǒ yòu dà yòu tián.
           vi: Xoài ở đây vừa to vừa ngọt.
           en: The mangoes here are both big and sweet.
+    - sense_key: in_addition
+      pos: adverb
+      definitions:
+        zh: 表示在已经做的事以外再加一件。
+        vi: Cho biết làm thêm một việc ngoài việc đã làm.
+        en: Adds a further action to one already done.
+      equivalents: {vi: [lại còn, thêm], en: [also, in addition]}
+      examples:
+        - zh: 他点了面条，又要了一盘饺子。
+          reading: Tā diǎnle miàntiáo, yòu yàole yī pán jiǎozi.
+          vi: Anh ấy gọi mì rồi lại gọi thêm một đĩa sủi cảo.
+          en: He ordered noodles and also asked for a plate of dumplings.
   relations:
     related: [再, 也]
 - headword: 就
@@ -413,6 +462,18 @@
           reading: Cái bā diǎn, zài zuò yīhuìr ba.
           vi: Mới tám giờ, ngồi chơi thêm lát nữa đi.
           en: It's only eight; stay a little longer.
+    - sense_key: just_now
+      pos: adverb
+      definitions:
+        zh: 表示事情不久以前发生。
+        vi: Cho biết sự việc xảy ra cách đây chưa lâu.
+        en: Shows that something happened only a moment ago.
+      equivalents: {vi: [vừa mới], en: [just, only just]}
+      examples:
+        - zh: 地才拖过，别穿着鞋进来。
+          reading: Dì cái tuōguo, bié chuānzhe xié jìnlai.
+          vi: Sàn vừa mới lau, đừng đi giày vào.
+          en: The floor was just mopped, so don't come in with your shoes on.
   relations:
     related: [就, 只有, 刚]
 - headword: 只
@@ -520,10 +581,10 @@
           reading: Nǐ de jìxing zhēn hǎo!
           vi: Trí nhớ của bạn tốt thật!
           en: You really have a good memory!
-        - zh: 我真不知道该怎么谢你。
-          reading: Wǒ zhēn bù zhīdào gāi zěnme xiè nǐ.
-          vi: Tôi thật không biết cảm ơn anh thế nào.
-          en: I really don't know how to thank you.
+        - zh: 好几年没回去了，真想看看老家。
+          reading: Hǎo jǐ nián méi huíqu le, zhēn xiǎng kànkan lǎojiā.
+          vi: Mấy năm rồi chưa về, tôi thật sự muốn thăm lại quê nhà.
+          en: I haven't been back in years, and I'd really love to see my hometown.
     - sense_key: genuine
       pos: adjective
       definitions:
@@ -829,11 +890,11 @@
   frequency_level: 2
   senses:
     - sense_key: a_moment_ago
-      pos: adverb
+      pos: noun
       definitions:
-        zh: 在说话以前不久的时候。
-        vi: Vào thời điểm ngay trước lúc đang nói.
-        en: At a time shortly before the moment of speaking.
+        zh: 说话以前不久的时候，可以放在主语前或“的”前。
+        vi: Thời điểm ngay trước lúc đang nói; có thể đứng trước chủ ngữ hoặc 的.
+        en: The time shortly before the moment of speaking; it can precede the subject or 的.
       equivalents: {vi: [vừa nãy, lúc nãy], en: [just now]}
       examples:
         - zh: 刚才是谁在敲门？
@@ -841,6 +902,7 @@
           vi: Vừa nãy ai gõ cửa thế?
           en: Who was knocking just now?
   relations:
+    collocation: [刚才的事]
     related: [刚, 现在]
 - headword: 马上
   traditional: 馬上
@@ -1207,7 +1269,7 @@
       pos: adjective
       definitions:
         zh: 能够发生或做到的。
-        vi: Có cơ xảy ra hoặc làm được.
+        vi: Có khả năng xảy ra hoặc làm được.
         en: Able to happen or be done.
       equivalents: {vi: [có thể, khả thi], en: [possible]}
       examples:
@@ -1317,10 +1379,10 @@
         en: Close to a certain amount or degree.
       equivalents: {vi: [gần, xấp xỉ], en: [almost, about]}
       examples:
-        - zh: 我们排了差不多一个小时的队。
-          reading: Wǒmen páile chàbuduō yī ge xiǎoshí de duì.
-          vi: Chúng tôi xếp hàng gần một tiếng.
-          en: We stood in line for almost an hour.
+        - zh: 体育馆差不多坐满了。
+          reading: Tǐyùguǎn chàbuduō zuòmǎn le.
+          vi: Nhà thi đấu đã gần kín chỗ.
+          en: The arena is almost full.
     - sense_key: similar
       pos: adjective
       definitions:
@@ -1404,10 +1466,10 @@
         en: To have no wish to get or keep something.
       equivalents: {vi: [không lấy, không cần], en: [not want]}
       examples:
-        - zh: 这些旧杂志我都不要了。
-          reading: Zhèxiē jiù zázhì wǒ dōu bù yào le.
-          vi: Mấy cuốn tạp chí cũ này tôi không cần nữa.
-          en: I don't want these old magazines anymore.
+        - zh: 太贵了，这件我不要了。
+          reading: Tài guì le, zhè jiàn wǒ bù yào le.
+          vi: Đắt quá, cái này tôi không lấy nữa.
+          en: It's too expensive; I don't want this one after all.
   relations:
     synonym: [别]
     related: [要, 不用]
@@ -1704,10 +1766,10 @@
         en: Introduces one more reason.
       equivalents: {vi: [vả lại], en: [besides]}
       examples:
-        - zh: 别打车了，再说也不远。
-          reading: Bié dǎchē le, zàishuō yě bù yuǎn.
-          vi: Đừng gọi taxi nữa, vả lại cũng không xa.
-          en: Let's skip the taxi; besides, it isn't far.
+        - zh: 走过去吧，现在不好打车，再说也不远。
+          reading: Zǒu guòqu ba, xiànzài bù hǎo dǎchē, zàishuō yě bù yuǎn.
+          vi: Đi bộ đi, giờ này khó bắt taxi, vả lại cũng không xa.
+          en: Let's walk. Taxis are hard to get now, and besides, it isn't far.
   relations: {related: [再, 说]}
 - headword: 就这样
   traditional: 就這樣
@@ -1759,7 +1821,7 @@
         zh: 表示程度不高，是比较委婉的否定。
         vi: Cách phủ định nhẹ, chỉ mức độ không cao.
         en: A gentle negative that shows a low degree.
-      equivalents: {vi: [không lắm, không mấy], en: [not very]}
+      equivalents: {vi: [không mấy, không quá], en: [not very]}
       examples:
         - zh: 我对这一带不太熟。
           reading: Wǒ duì zhè yīdài bù tài shú.
@@ -2032,3 +2094,22 @@
           vi: Anh đi đỗ xe, lát nữa gặp nhé.
           en: I'll go park the car; see you soon.
   relations: {related: [一会儿, 见]}
+- headword: 刚才的事
+  traditional: 剛才的事
+  reading: gāng cái de shì
+  sino_vietnamese: cương tài đích sự
+  frequency_level: 4
+  senses:
+    - sense_key: what_just_happened
+      pos: phrase
+      definitions:
+        zh: 不久以前发生、双方都知道的那件事。
+        vi: Việc vừa xảy ra cách đây ít phút mà cả hai bên đều biết.
+        en: An event of a few moments ago that both speakers know about.
+      equivalents: {vi: [chuyện lúc nãy], en: [what just happened]}
+      examples:
+        - zh: 刚才的事是我不对，你别生气了。
+          reading: Gāngcái de shì shì wǒ bù duì, nǐ bié shēngqì le.
+          vi: Chuyện lúc nãy là anh sai, em đừng giận nữa.
+          en: What just happened was my fault; please don't be angry.
+  relations: {related: [刚才, 事]}

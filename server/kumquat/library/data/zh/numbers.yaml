@@ -8,13 +8,13 @@
       pos: numeral
       definitions:
         zh: 表示没有数量的数，比一少一。
-        vi: Số chỉ sự không có gì, nhỏ hơn một một đơn vị.
+        vi: Số chỉ sự không có gì, đứng liền trước số một.
         en: The number that stands for no quantity at all.
       equivalents: {vi: [không, số không], en: [zero]}
       examples:
         - zh: 上半场结束，比分还是零比零。
           reading: Shàng bàn chǎng jiéshù, bǐfēn háishi líng bǐ líng.
-          vi: Hết hiệp một, tỉ số vẫn là không đều.
+          vi: Hết hiệp một, tỷ số vẫn là 0-0.
           en: At halftime the score was still zero to zero.
     - sense_key: empty_digit
       pos: numeral
@@ -24,8 +24,8 @@
         en: Put between two numbers to mark a skipped digit or a small remainder.
       equivalents: {vi: [linh, lẻ], en: [oh, and]}
       examples:
-        - zh: 村里最老的奶奶一百零二岁了。
-          reading: Cūn li zuì lǎo de nǎinai yībǎi líng èr suì le.
+        - zh: 村里年纪最大的奶奶一百零二岁了。
+          reading: Cūn li niánjì zuì dà de nǎinai yībǎi líng èr suì le.
           vi: Cụ bà cao tuổi nhất làng đã một trăm linh hai tuổi.
           en: The oldest woman in the village is a hundred and two.
   relations:
@@ -77,6 +77,18 @@
           reading: Niúnǎi sǎ le yī dì.
           vi: Sữa đổ ra khắp sàn.
           en: The milk spilled all over the floor.
+    - sense_key: brief_action
+      pos: numeral
+      definitions:
+        zh: 放在重复的动词中间，表示动作很短或试着做。
+        vi: Đứng giữa động từ lặp lại để nói làm trong chốc lát hoặc làm thử.
+        en: Put inside a doubled verb to make the action brief or tentative.
+      equivalents: {vi: [một chút, thử], en: [a bit, briefly]}
+      examples:
+        - zh: 这个问题我得想一想。
+          reading: Zhège wèntí wǒ děi xiǎng yi xiǎng.
+          vi: Câu này tôi phải nghĩ một chút đã.
+          en: I need to think about that question a bit.
   relations:
     collocation: [一半, 一个人]
     related: [二, 第一]
@@ -500,10 +512,10 @@
         en: The most common classifier, used for people and for things with no special one.
       equivalents: {vi: [cái, chiếc, quả], en: [piece]}
       examples:
-        - zh: 做这种蛋糕要用四个鸡蛋。
-          reading: Zuò zhè zhǒng dàngāo yào yòng sì ge jīdàn.
-          vi: Làm loại bánh này cần bốn quả trứng.
-          en: This kind of cake takes four eggs.
+        - zh: 我们班来了两个新同学。
+          reading: Wǒmen bān lái le liǎng ge xīn tóngxué.
+          vi: Lớp mình có hai bạn mới chuyển đến.
+          en: Two new students have joined our class.
         - zh: 别急，我想到了一个办法。
           reading: Bié jí, wǒ xiǎngdào le yī ge bànfǎ.
           vi: Đừng lo, tôi nghĩ ra một cách rồi.
@@ -573,10 +585,10 @@
         en: Used to count tops and coats, luggage and gifts.
       equivalents: {vi: [chiếc, cái, kiện], en: [piece, item]}
       examples:
-        - zh: 山上冷，带件外套吧。
-          reading: Shān shang lěng, dài jiàn wàitào ba.
-          vi: Trên núi lạnh, mang theo chiếc áo khoác nhé.
-          en: It's cold on the mountain, so bring a jacket.
+        - zh: 衬衫买两件送一件。
+          reading: Chènshān mǎi liǎng jiàn sòng yī jiàn.
+          vi: Áo sơ mi mua hai chiếc tặng một chiếc.
+          en: Buy two shirts and get one free.
         - zh: 您有几件行李要托运？
           reading: Nín yǒu jǐ jiàn xíngli yào tuōyùn?
           vi: Anh có mấy kiện hành lý ký gửi ạ?
@@ -721,7 +733,7 @@
       equivalents: {vi: [cốc, ly, tách], en: [cup, glass]}
       examples:
         - zh: 这已经是你今天的第三杯咖啡了。
-          reading: Zhè yǐjīng shì nǐ jīntiān de dì sān bēi kāfēi le.
+          reading: Zhè yǐjīng shì nǐ jīntiān de dì-sān bēi kāfēi le.
           vi: Đây đã là cốc cà phê thứ ba của anh hôm nay rồi đấy.
           en: That's already your third cup of coffee today.
     - sense_key: trophy
@@ -820,10 +832,10 @@
         en: Involving two of something.
       equivalents: {vi: [hai, đôi, kép], en: [double, both]}
       examples:
-        - zh: 这份材料请双面打印。
-          reading: Zhè fèn cáiliào qǐng shuāng miàn dǎyìn.
-          vi: Tài liệu này xin in hai mặt.
-          en: Please print this document double-sided.
+        - zh: 我的汉堡要双份牛肉。
+          reading: Wǒ de hànbǎo yào shuāng fèn niúròu.
+          vi: Bánh hamburger của tôi cho gấp đôi thịt bò nhé.
+          en: I'd like double beef on my burger.
   relations:
     related: [两, 鞋, 筷子]
 - headword: 辆
@@ -1082,7 +1094,7 @@
           en: She started piano when she was only four years old.
         - zh: 真看不出来您已经七十岁了！
           reading: Zhēn kàn bu chūlái nín yǐjīng qīshí suì le!
-          vi: Thật không nhìn ra là bác đã bảy mươi tuổi!
+          vi: Trông bác chẳng ai nghĩ đã bảy mươi tuổi!
           en: I'd never have guessed you were seventy!
   relations:
     collocation: [几岁]
@@ -1147,7 +1159,7 @@
       examples:
         - zh: 我很怀念留学的那段日子。
           reading: Wǒ hěn huáiniàn liúxué de nà duàn rìzi.
-          vi: Tôi rất nhớ quãng ngày đi du học.
+          vi: Tôi rất nhớ quãng thời gian đi du học.
           en: I really miss that period when I studied abroad.
   relations:
     related: [部分, 节]
@@ -1262,10 +1274,10 @@
         en: Used to count sentences, remarks and lines of verse.
       equivalents: {vi: [câu], en: [sentence, line]}
       examples:
-        - zh: 一路上他一句话也没说。
-          reading: Yīlù shang tā yī jù huà yě méi shuō.
-          vi: Suốt dọc đường anh ấy không nói một câu nào.
-          en: He didn't say a single word the whole way.
+        - zh: 这首歌我只会唱前两句。
+          reading: Zhè shǒu gē wǒ zhǐ huì chàng qián liǎng jù.
+          vi: Bài này tôi chỉ hát được hai câu đầu.
+          en: I can sing only the first two lines of this song.
   relations:
     collocation: [换句话说]
     related: [句子, 话]
@@ -1395,6 +1407,18 @@
           reading: Shíwàn kuài duì wǒ lái shuō bù shì ge xiǎo shùzì.
           vi: Một trăm nghìn tệ với tôi không phải con số nhỏ.
           en: A hundred thousand yuan is no small amount for me.
+    - sense_key: digital
+      pos: adjective
+      definitions:
+        zh: 用电脑和网络技术处理信息的。
+        vi: Xử lý thông tin bằng công nghệ máy tính và mạng.
+        en: Handling information by means of computers and networks.
+      equivalents: {vi: [số, kỹ thuật số], en: [digital]}
+      examples:
+        - zh: 数字技术改变了我们看书的方式。
+          reading: Shùzì jìshù gǎibiàn le wǒmen kàn shū de fāngshì.
+          vi: Công nghệ số đã thay đổi cách chúng ta đọc sách.
+          en: Digital technology has changed the way we read.
   relations:
     collocation: [幸运数字]
     related: [号码, 数学]
@@ -1760,7 +1784,7 @@
       pos: phrase
       definitions:
         zh: 一元钱的口语说法。
-        vi: Cách nói thường ngày của một nhân dân tệ.
+        vi: Cách nói thường ngày để chỉ một nhân dân tệ.
         en: The everyday way to name one unit of Chinese money.
       equivalents: {vi: [một tệ], en: [one yuan]}
       examples:

@@ -149,10 +149,10 @@
         en: A standard measure of clothes or shoes.
       equivalents: {vi: [cỡ], en: [size]}
       examples:
-        - zh: 这双鞋有大一号的吗？
-          reading: Zhè shuāng xié yǒu dà yī hào de ma?
-          vi: Đôi này có cỡ lớn hơn một số không?
-          en: Do you have these shoes one size up?
+        - zh: 您平时穿多大号的衬衫？
+          reading: Nín píngshí chuān duō dà hào de chènshān?
+          vi: Bình thường anh mặc sơ mi cỡ nào ạ?
+          en: What size shirt do you usually wear?
   relations:
     collocation: [几号, 房间号, 大号]
     synonym: [日]
@@ -262,6 +262,21 @@
           reading: Zhěnsuǒ zhōu yī dào zhōu wǔ kāimén.
           vi: Phòng khám mở cửa từ thứ Hai đến thứ Sáu.
           en: The clinic is open Monday to Friday.
+    - sense_key: surname
+      pos: proper_noun
+      reading: Zhōu
+      traditional: 周
+      sino_vietnamese: Chu
+      definitions:
+        zh: 中国一个常见的姓。
+        vi: Một họ thường gặp ở Trung Quốc.
+        en: A common Chinese family name.
+      equivalents: {vi: [Chu, Châu], en: [Zhou]}
+      examples:
+        - zh: 教我们历史的老师姓周。
+          reading: Jiāo wǒmen lìshǐ de lǎoshī xìng Zhōu.
+          vi: Thầy dạy sử lớp tôi họ Chu.
+          en: Our history teacher's last name is Zhou.
   relations:
     collocation: [每周]
     synonym: [星期]
@@ -455,7 +470,7 @@
           vi: Sao hôm qua cậu không đi học?
           en: Why weren't you in class yesterday?
         - zh: 把昨天的剩菜热一热吧。
-          reading: Bǎ zuótiān de shèngcài rè yī rè ba.
+          reading: Bǎ zuótiān de shèngcài rè yi rè ba.
           vi: Hâm lại đồ ăn thừa hôm qua đi.
           en: Let's heat up yesterday's leftovers.
   relations:
@@ -615,10 +630,10 @@
         en: The part of the day before noon.
       equivalents: {vi: [buổi sáng], en: [morning]}
       examples:
-        - zh: 我们上午有四节课。
-          reading: Wǒmen shàngwǔ yǒu sì jié kè.
-          vi: Buổi sáng chúng em có bốn tiết.
-          en: We have four classes in the morning.
+        - zh: 上午看病的人最多，你下午再来吧。
+          reading: Shàngwǔ kànbìng de rén zuì duō, nǐ xiàwǔ zài lái ba.
+          vi: Buổi sáng đông người khám nhất, chiều anh quay lại nhé.
+          en: The clinic is busiest in the morning, so come back this afternoon.
         - zh: 光擦窗户就花了一个上午。
           reading: Guāng cā chuānghu jiù huāle yī ge shàngwǔ.
           vi: Riêng lau cửa sổ đã mất cả buổi sáng.
@@ -720,10 +735,10 @@
         en: The hours after dark today.
       equivalents: {vi: [tối nay, đêm nay], en: [tonight]}
       examples:
-        - zh: 今晚我请客，随便点！
-          reading: Jīnwǎn wǒ qǐngkè, suíbiàn diǎn!
-          vi: Tối nay tôi mời, cứ gọi thoải mái!
-          en: It's my treat tonight; order anything!
+        - zh: 今晚河边要放烟花。
+          reading: Jīnwǎn hé biān yào fàng yānhuā.
+          vi: Tối nay ở bờ sông có bắn pháo hoa.
+          en: There will be fireworks by the river tonight.
   relations:
     collocation: [今晚见]
     synonym: [今天晚上]
@@ -801,10 +816,10 @@
         en: Shows a small amount or degree.
       equivalents: {vi: [chút, ít], en: [a little, a bit]}
       examples:
-        - zh: 回来的时候顺便买点水果。
-          reading: Huílai de shíhou shùnbiàn mǎi diǎn shuǐguǒ.
-          vi: Lúc về tiện thể mua ít trái cây nhé.
-          en: Pick up a bit of fruit on your way back.
+        - zh: 我有点事，先走一步。
+          reading: Wǒ yǒu diǎn shì, xiān zǒu yī bù.
+          vi: Tôi có chút việc, xin phép về trước.
+          en: I have a little something to take care of, so I'll head off.
     - sense_key: order
       pos: verb
       definitions:
@@ -1156,10 +1171,10 @@
         en: A period earlier than the present.
       equivalents: {vi: [trước đây], en: [before, formerly]}
       examples:
-        - zh: 这里以前是一片稻田。
-          reading: Zhèlǐ yǐqián shì yī piàn dàotián.
-          vi: Nơi này trước đây là một cánh đồng lúa.
-          en: This used to be a rice field.
+        - zh: 我以前很怕狗，现在不怕了。
+          reading: Wǒ yǐqián hěn pà gǒu, xiànzài bù pà le.
+          vi: Trước đây tôi rất sợ chó, giờ thì hết sợ rồi.
+          en: I used to be afraid of dogs, but not anymore.
     - sense_key: before
       pos: noun
       definitions:
@@ -1192,7 +1207,7 @@
       examples:
         - zh: 退休以后，他学会了画画。
           reading: Tuìxiū yǐhòu, tā xuéhuìle huà huà.
-          vi: Sau khi nghỉ hưu, ông ấy học được vẽ tranh.
+          vi: Sau khi nghỉ hưu, ông ấy học được cách vẽ tranh.
           en: After he retired, he learned to paint.
     - sense_key: in_future
       pos: noun
@@ -1230,18 +1245,20 @@
           en: Life in the village is much better than in the past.
     - sense_key: go_over
       pos: verb
+      reading: guò qu
       definitions:
         zh: 从说话的地方往别处移动。
         vi: Di chuyển từ chỗ người nói tới nơi khác.
         en: To move from where the speaker is to another place.
       equivalents: {vi: [qua đó, đi qua], en: [go over]}
       examples:
-        - zh: 你站着别动，我过去找你。
-          reading: Nǐ zhànzhe bié dòng, wǒ guòqu zhǎo nǐ.
-          vi: Em cứ đứng yên, anh qua đó tìm em.
-          en: Stay where you are; I'll come over and find you.
+        - zh: 那边围了好多人，咱们过去看看。
+          reading: Nàbiān wéile hǎo duō rén, zánmen guòqu kànkan.
+          vi: Đằng kia đông người xúm lại quá, mình qua đó xem đi.
+          en: There's a big crowd over there; let's go over and look.
     - sense_key: elapse
       pos: verb
+      reading: guò qu
       definitions:
         zh: 一段时间或一件事结束。
         vi: Nói về thời gian hay sự việc đã kết thúc.
@@ -1252,6 +1269,19 @@
           reading: Bié nánguò, yīqiè dōu huì guòqu de.
           vi: Đừng buồn, mọi chuyện rồi sẽ qua.
           en: Don't be sad; it will all pass.
+    - sense_key: away_from_speaker
+      pos: verb
+      reading: guo qu
+      definitions:
+        zh: 用在动词后，表示动作离开说话的人或从旁边经过。
+        vi: Đứng sau động từ, chỉ hướng rời xa người nói hoặc đi ngang qua.
+        en: Follows a verb to show movement away from or past the speaker.
+      equivalents: {vi: [qua, sang], en: [over, past]}
+      examples:
+        - zh: 文件我马上给您发过去。
+          reading: Wénjiàn wǒ mǎshàng gěi nín fā guòqu.
+          vi: Tài liệu em gửi sang cho anh ngay đây ạ.
+          en: I'll send the file over to you right away.
   relations:
     collocation: [过去的事]
     antonym: [将来, 过来]
@@ -1352,11 +1382,11 @@
   frequency_level: 2
   senses:
     - sense_key: afterward
-      pos: adverb
+      pos: noun
       definitions:
-        zh: 在过去某件事之后，只用来说已经发生的事。
-        vi: Sau một việc trong quá khứ; chỉ dùng cho chuyện đã xảy ra.
-        en: After an earlier event, used only about the past.
+        zh: 过去某件事之后的时间，只用来说已经发生的事。
+        vi: Thời gian sau một việc trong quá khứ; chỉ dùng cho chuyện đã xảy ra.
+        en: The time after an earlier event, used only about the past.
       equivalents: {vi: [về sau, sau đó], en: [later, afterward]}
       examples:
         - zh: 他们本来是同学，后来成了夫妻。
@@ -1364,6 +1394,7 @@
           vi: Họ vốn là bạn học, về sau nên vợ nên chồng.
           en: They started as classmates and later became husband and wife.
   relations:
+    collocation: [后来才知道]
     related: [以后, 然后]
 - headword: 每天
   traditional: 每天
@@ -1522,10 +1553,10 @@
         en: To spend the Spring Festival holiday, usually with family.
       equivalents: {vi: [ăn Tết, đón Tết], en: [celebrate Lunar New Year]}
       examples:
-        - zh: 再远我也要回家过年。
-          reading: Zài yuǎn wǒ yě yào huí jiā guònián.
-          vi: Xa mấy tôi cũng về nhà ăn Tết.
-          en: However far it is, I'm going home for Lunar New Year.
+        - zh: 孩子们都盼着过年收红包。
+          reading: Háizimen dōu pànzhe guònián shōu hóngbāo.
+          vi: Trẻ con đứa nào cũng mong đón Tết để được lì xì.
+          en: Children all look forward to getting red envelopes at Lunar New Year.
   relations: {related: [过, 年, 春节]}
 - headword: 半年
   traditional: 半年
@@ -1696,7 +1727,7 @@
         - zh: 这款雨衣只剩大号了。
           reading: Zhè kuǎn yǔyī zhǐ shèng dàhào le.
           vi: Mẫu áo mưa này chỉ còn cỡ lớn.
-          en: This raincoat is only left in large.
+          en: We only have this raincoat left in a large.
   relations: {related: [大, 号]}
 - headword: 半天
   traditional: 半天
@@ -1725,7 +1756,7 @@
       equivalents: {vi: [hồi lâu, mãi], en: [ages]}
       examples:
         - zh: 我敲了半天门也没人应。
-          reading: Wǒ qiāole bàntiān mén yě méi rén yìng.
+          reading: Wǒ qiāole bàntiān mén yě méi rén yīng.
           vi: Tôi gõ cửa mãi mà không ai thưa.
           en: I knocked for ages and nobody answered.
   relations: {related: [半, 天]}
@@ -1762,10 +1793,10 @@
         en: The few days around today.
       equivalents: {vi: [mấy hôm nay], en: [these past few days]}
       examples:
-        - zh: 这几天给你们添麻烦了。
-          reading: Zhè jǐ tiān gěi nǐmen tiān máfan le.
-          vi: Mấy hôm nay làm phiền anh chị quá.
-          en: Sorry for all the trouble these past few days.
+        - zh: 这几天早晚有点儿凉。
+          reading: Zhè jǐ tiān zǎowǎn yǒudiǎnr liáng.
+          vi: Mấy hôm nay sáng và tối hơi se lạnh.
+          en: The mornings and evenings have been chilly these past few days.
   relations: {related: [这, 几, 天]}
 - headword: 上个星期
   traditional: 上個星期
@@ -1933,10 +1964,10 @@
         en: Around lunchtime on a Thursday.
       equivalents: {vi: [trưa thứ Năm], en: [Thursday noon]}
       examples:
-        - zh: 我想订一张星期四中午的桌子。
-          reading: Wǒ xiǎng dìng yī zhāng xīngqīsì zhōngwǔ de zhuōzi.
-          vi: Tôi muốn đặt một bàn vào trưa thứ Năm.
-          en: I'd like to book a table for Thursday at noon.
+        - zh: 客户约我们星期四中午吃饭。
+          reading: Kèhù yuē wǒmen xīngqīsì zhōngwǔ chīfàn.
+          vi: Khách hàng hẹn chúng ta đi ăn vào trưa thứ Năm.
+          en: The client has asked us to lunch on Thursday.
   relations: {related: [星期四, 中午]}
 - headword: 星期五晚上
   traditional: 星期五晚上
@@ -2106,7 +2137,7 @@
       examples:
         - zh: 今年夏天我一定要学会冲浪。
           reading: Jīnnián xiàtiān wǒ yīdìng yào xuéhuì chōnglàng.
-          vi: Hè năm nay tôi nhất định phải biết lướt sóng.
+          vi: Hè năm nay tôi nhất định phải học lướt sóng cho bằng được.
           en: This summer I'm determined to learn to surf.
   relations: {related: [今年, 夏天]}
 - headword: 今年年初
@@ -2275,10 +2306,10 @@
         en: A polite greeting after dark.
       equivalents: {vi: [chào buổi tối], en: [good evening]}
       examples:
-        - zh: 晚上好，请问您几位？
-          reading: Wǎnshang hǎo, qǐngwèn nín jǐ wèi?
-          vi: Xin chào, anh chị đi mấy người ạ?
-          en: Good evening. How many in your party?
+        - zh: 各位观众晚上好，欢迎收看今天的新闻。
+          reading: Gèwèi guānzhòng wǎnshang hǎo, huānyíng shōukàn jīntiān de xīnwén.
+          vi: Kính chào quý vị khán giả, mời quý vị theo dõi bản tin tối nay.
+          en: Good evening, viewers, and welcome to today's news.
   relations: {related: [晚上, 好]}
 - headword: 今晚见
   traditional: 今晚見
@@ -2522,10 +2553,10 @@
         en: The years when someone was a child.
       equivalents: {vi: [hồi nhỏ], en: [as a child, childhood]}
       examples:
-        - zh: 这张照片是你小时候吗？
-          reading: Zhè zhāng zhàopiàn shì nǐ xiǎoshíhou ma?
-          vi: Tấm ảnh này là bạn hồi nhỏ à?
-          en: Is this a photo of you as a child?
+        - zh: 你小时候也这么淘气吗？
+          reading: Nǐ xiǎoshíhou yě zhème táoqì ma?
+          vi: Hồi nhỏ anh cũng nghịch thế này à?
+          en: Were you this naughty as a child too?
   relations: {related: [小, 时候]}
 - headword: 从现在起
   traditional: 從現在起
@@ -2709,7 +2740,7 @@
       definitions:
         zh: 晚上不熬夜，早上不睡懒觉。
         vi: Tối không thức khuya, sáng không ngủ nướng.
-        en: To go to bed and get up in good time.
+        en: To make a habit of neither staying up late nor sleeping in.
       equivalents: {vi: [ngủ sớm dậy sớm], en: [keep early hours]}
       examples:
         - zh: 住在乡下，自然就早睡早起了。
@@ -2793,3 +2824,22 @@
           vi: Ở quê tôi, mừng sinh nhật là phải ăn mì.
           en: Where I come from, you eat noodles on your birthday.
   relations: {related: [过, 生日]}
+- headword: 后来才知道
+  traditional: 後來才知道
+  reading: hòu lái cái zhī dào
+  sino_vietnamese: hậu lai tài tri đạo
+  frequency_level: 4
+  senses:
+    - sense_key: learn_only_later
+      pos: phrase
+      definitions:
+        zh: 当时不了解，过了一段时间才明白真实情况。
+        vi: Lúc đó không hay, một thời gian sau mới rõ sự thật.
+        en: To discover the facts some time after an event.
+      equivalents: {vi: [về sau mới biết], en: [find out later]}
+      examples:
+        - zh: 我后来才知道，那天是他替我付的钱。
+          reading: Wǒ hòulái cái zhīdào, nà tiān shì tā tì wǒ fù de qián.
+          vi: Về sau tôi mới biết hôm đó chính anh ấy đã trả tiền giúp tôi.
+          en: I found out only later that he had paid for me that day.
+  relations: {related: [后来, 才, 知道]}

@@ -263,7 +263,7 @@
       classifier: 位
       definitions:
         zh: 妈妈的母亲。
-        vi: Người sinh ra mẹ mình.
+        vi: Người phụ nữ sinh ra mẹ mình.
         en: Your mother's mother.
       equivalents: {vi: [bà ngoại], en: [grandmother, grandma]}
       examples:
@@ -427,11 +427,11 @@
         - zh: 几个孩子在楼下放风筝。
           reading: Jǐ ge háizi zài lóu xià fàng fēngzheng.
           vi: Mấy đứa trẻ đang thả diều dưới sân.
-          en: Some kids are flying kites downstairs.
-        - zh: 药要放在孩子拿不到的地方。
-          reading: Yào yào fàng zài háizi ná bu dào de dìfang.
-          vi: Thuốc phải để ở nơi trẻ con không với tới.
-          en: Keep medicine where children can't reach it.
+          en: Some kids are flying kites outside the building.
+        - zh: 这么小的孩子不能一个人坐电梯。
+          reading: Zhème xiǎo de háizi bù néng yī ge rén zuò diàntī.
+          vi: Trẻ nhỏ thế này không được đi thang máy một mình.
+          en: A child this young shouldn't ride the elevator alone.
     - sense_key: offspring
       pos: noun
       classifier: 个
@@ -460,7 +460,7 @@
       classifier: 个
       definitions:
         zh: 和某人结了婚的男子。
-        vi: Người đàn ông trong quan hệ với người mình đã cưới.
+        vi: Người đàn ông mà ai đó đã lấy làm bạn đời.
         en: The man that someone is married to.
       equivalents: {vi: [chồng], en: [husband]}
       examples:
@@ -483,7 +483,7 @@
       classifier: 个
       definitions:
         zh: 和某人结了婚的女子。
-        vi: Người phụ nữ trong quan hệ với người mình đã cưới.
+        vi: Người phụ nữ mà ai đó đã lấy làm bạn đời.
         en: The woman that someone is married to.
       equivalents: {vi: [vợ], en: [wife]}
       examples:
@@ -1034,6 +1034,18 @@
           reading: Yǔ tài dà le, jiào ge wàimài ba.
           vi: Mưa to quá, đặt đồ ăn về đi.
           en: It's pouring, so let's order in.
+    - sense_key: passive
+      pos: preposition
+      definitions:
+        zh: 口语里表示被动，后面跟做动作的人或东西。
+        vi: Tạo câu bị động trong khẩu ngữ, theo sau là người hay vật gây ra.
+        en: Makes a spoken sentence passive and is followed by the doer.
+      equivalents: {vi: [bị], en: [by]}
+      examples:
+        - zh: 我的自行车叫人骑走了。
+          reading: Wǒ de zìxíngchē jiào rén qízǒu le.
+          vi: Xe đạp của tôi bị ai lấy đi mất rồi.
+          en: My bike has been taken by someone.
   relations:
     collocation: [叫什么名字, 叫醒, 大叫]
     related: [名字, 让]
@@ -1133,6 +1145,18 @@
           reading: Lǎo Zhāng, zhōumò qù diàoyú ma?
           vi: Ông Trương, cuối tuần đi câu không?
           en: Lao Zhang, want to go fishing this weekend?
+    - sense_key: tough
+      pos: adjective
+      definitions:
+        zh: 食物长得或煮得过了头，吃起来不嫩。
+        vi: Không còn mềm vì quá lứa hoặc nấu quá lâu, nói về thức ăn.
+        en: No longer tender from growing or cooking too long, said of food.
+      equivalents: {vi: [dai, già], en: [tough, overcooked]}
+      examples:
+        - zh: 牛肉炒老了，咬不动。
+          reading: Niúròu chǎo lǎo le, yǎo bu dòng.
+          vi: Thịt bò xào lâu quá nên dai, không nhai nổi.
+          en: The beef is overcooked and too tough to chew.
   relations:
     collocation: [老邻居, 老先生]
     antonym: [年轻, 新]
@@ -1278,6 +1302,18 @@
           reading: Tā jìn gōngsī kào de shì nénglì, bù shì guānxi.
           vi: Anh ấy vào công ty nhờ năng lực chứ không phải nhờ quen biết.
           en: He got into the company on ability, not connections.
+    - sense_key: affect
+      pos: verb
+      definitions:
+        zh: 对某件事有重要影响，后面常跟“到”。
+        vi: Có tác động quan trọng đến một việc, thường đi với 到.
+        en: To have an important bearing on something, often followed by 到.
+      equivalents: {vi: [liên quan, ảnh hưởng], en: [affect, concern]}
+      examples:
+        - zh: 这次考试关系到他能不能毕业。
+          reading: Zhè cì kǎoshì guānxi dào tā néng bu néng bìyè.
+          vi: Kỳ thi này ảnh hưởng đến việc cậu ấy có tốt nghiệp được hay không.
+          en: This exam affects whether he can graduate.
   relations:
     collocation: [人际关系, 没关系]
     related: [联系]
@@ -1340,7 +1376,7 @@
       pos: verb
       definitions:
         zh: 让原来不认识的人互相认识。
-        vi: Giúp những người chưa quen biết nhau.
+        vi: Giúp những người còn xa lạ làm quen với nhau.
         en: To make people known to each other.
       equivalents: {vi: [giới thiệu], en: [introduce]}
       examples:
@@ -1360,6 +1396,18 @@
           reading: Zhège jiémù zhuānmén jièshào gè dì de měishí.
           vi: Chương trình này chuyên giới thiệu món ngon các vùng.
           en: This show presents the best food from different regions.
+    - sense_key: recommend
+      pos: verb
+      definitions:
+        zh: 把合适的工作、人或东西告诉需要的人。
+        vi: Mách công việc, người hay thứ phù hợp cho ai đang cần.
+        en: To point someone to a suitable job, person or thing.
+      equivalents: {vi: [giới thiệu], en: [recommend, refer]}
+      examples:
+        - zh: 你能给我介绍一位好牙医吗？
+          reading: Nǐ néng gěi wǒ jièshào yī wèi hǎo yáyī ma?
+          vi: Bạn giới thiệu cho mình một nha sĩ giỏi được không?
+          en: Could you recommend a good dentist?
   relations:
     collocation: [自我介绍]
     related: [认识]
@@ -1439,10 +1487,10 @@
         en: An affectionate way to refer to both parents.
       equivalents: {vi: [bố mẹ, ba mẹ], en: [mom and dad]}
       examples:
-        - zh: 不管考得怎么样，爸爸妈妈都爱你。
-          reading: Bùguǎn kǎo de zěnmeyàng, bàba māma dōu ài nǐ.
-          vi: Dù con thi thế nào thì bố mẹ vẫn yêu con.
-          en: Mom and Dad love you no matter how you do on the test.
+        - zh: 明天的演出，爸爸妈妈都会来看。
+          reading: Míngtiān de yǎnchū, bàba māma dōu huì lái kàn.
+          vi: Buổi diễn ngày mai cả bố lẫn mẹ đều sẽ đến xem.
+          en: Mom and Dad are both coming to tomorrow's show.
   relations:
     related: [爸爸, 妈妈, 父母]
 - headword: 新手爸爸
@@ -2115,7 +2163,7 @@
       pos: phrase
       definitions:
         zh: 有钱人家的女儿，常用来笑人娇气。
-        vi: Con gái nhà giàu; hay dùng để trêu người quen được nuông chiều.
+        vi: Con gái nhà giàu; hay dùng để trêu người vốn được nuông chiều.
         en: The daughter of a rich family; often said teasingly of someone spoiled.
       equivalents: {vi: [tiểu thư], en: [princess]}
       examples:
@@ -2242,7 +2290,7 @@
         - zh: 为了给孙子起名字，爷爷翻了三天字典。
           reading: Wèile gěi sūnzi qǐ míngzi, yéye fān le sān tiān zìdiǎn.
           vi: Để đặt tên cho cháu, ông nội tra tự điển suốt ba ngày.
-          en: Grandpa spent three days in the dictionary to name his grandson.
+          en: Grandpa spent three days going through the dictionary to name his grandson.
   relations:
     related: [名字]
 - headword: 中文名字
@@ -2277,12 +2325,12 @@
         zh: 问对方姓什么的礼貌说法。
         vi: Cách hỏi họ của người đối diện một cách lịch sự.
         en: A polite way to ask for someone's family name.
-      equivalents: {vi: [quý danh, họ gì], en: [your surname]}
+      equivalents: {vi: [họ gì, quý tính], en: [your surname]}
       examples:
-        - zh: 订四个人的位子，好的，请问您贵姓？
-          reading: Dìng sì ge rén de wèizi, hǎo de, qǐngwèn nín guìxìng?
-          vi: Đặt bàn bốn người, vâng, xin hỏi anh họ gì ạ?
-          en: A table for four, certainly. May I have your last name?
+        - zh: 位子给您留好了，请问您贵姓？
+          reading: Wèizi gěi nín liúhǎo le, qǐngwèn nín guìxìng?
+          vi: Em giữ bàn cho anh rồi, xin hỏi anh họ gì ạ?
+          en: Your table is reserved. May I have your last name?
   relations:
     related: [贵, 姓]
 - headword: 叫醒

@@ -97,7 +97,7 @@
       classifier: 个
       definitions:
         zh: 用发面包着馅蒸熟的圆形食物。
-        vi: Bánh tròn làm bằng bột nở, có nhân, đem hấp chín.
+        vi: Bánh tròn làm bằng bột mì ủ men, có nhân, đem hấp chín.
         en: A round of soft dough with a filling, cooked by steaming.
       equivalents: {vi: [bánh bao], en: [steamed bun]}
       examples:
@@ -280,10 +280,10 @@
         en: A plant grown for eating, especially a leafy one.
       equivalents: {vi: [rau], en: [vegetable, greens]}
       examples:
-        - zh: 外婆在阳台上种了不少菜。
-          reading: Wàipó zài yángtái shang zhòngle bù shǎo cài.
-          vi: Bà ngoại trồng khá nhiều rau ngoài ban công.
-          en: Grandma grows quite a few vegetables on the balcony.
+        - zh: 地里的菜都被虫子咬了。
+          reading: Dì li de cài dōu bèi chóngzi yǎo le.
+          vi: Rau ngoài ruộng bị sâu ăn cả rồi.
+          en: Bugs have chewed up all the vegetables in the field.
   relations:
     collocation: [点菜, 买菜, 中国菜]
     related: [蔬菜, 饭, 菜单]
@@ -544,7 +544,7 @@
       pos: noun
       definitions:
         zh: 用甘蔗等做成的、使食物变甜的东西。
-        vi: Chất làm từ mía hay củ cải, dùng để tạo vị ngọt.
+        vi: Chất làm từ mía hay củ cải đường, dùng để tạo vị ngọt.
         en: A substance from cane or beets that makes food sweet.
       equivalents: {vi: [đường], en: [sugar]}
       examples:
@@ -603,10 +603,10 @@
         en: Liquid fat from plants or animals, used in cooking.
       equivalents: {vi: [dầu, dầu ăn], en: [oil]}
       examples:
-        - zh: 等油热了再把鱼放进去。
-          reading: Děng yóu rèle zài bǎ yú fàng jìnqu.
-          vi: Đợi dầu nóng rồi hãy cho cá vào.
-          en: Wait until the oil is hot before adding the fish.
+        - zh: 炸鸡翅要用不少油。
+          reading: Zhá jīchì yào yòng bù shǎo yóu.
+          vi: Rán cánh gà tốn khá nhiều dầu.
+          en: Frying chicken wings takes a lot of oil.
     - sense_key: fuel
       pos: noun
       definitions:
@@ -737,10 +737,10 @@
         en: A foamy alcoholic drink brewed from barley.
       equivalents: {vi: [bia], en: [beer]}
       examples:
-        - zh: 青岛的啤酒很有名。
-          reading: Qīngdǎo de píjiǔ hěn yǒumíng.
-          vi: Bia Thanh Đảo rất nổi tiếng.
-          en: Qingdao is famous for its beer.
+        - zh: 啤酒倒得太快，杯子里全是泡沫。
+          reading: Píjiǔ dào de tài kuài, bēizi li quán shì pàomò.
+          vi: Rót bia nhanh quá nên cốc toàn là bọt.
+          en: The beer was poured so fast that the glass is all foam.
   relations:
     collocation: [冰啤酒]
     related: [酒]
@@ -1088,6 +1088,7 @@
           en: The green mango is so sour it makes my mouth water.
     - sense_key: sore
       pos: adjective
+      traditional: 痠
       definitions:
         zh: 肌肉因为累而有点儿疼、没力气。
         vi: Cơ bắp hơi đau và yếu đi vì mệt.
@@ -1673,7 +1674,7 @@
       pos: phrase
       definitions:
         zh: 用豆腐、肉末、辣椒和花椒做的四川菜。
-        vi: Món Tứ Xuyên nấu từ đậu phụ, thịt băm, ớt và hoa tiêu.
+        vi: Món Tứ Xuyên nấu từ đậu phụ, thịt băm, ớt và xuyên tiêu.
         en: A Sichuan dish of tofu and ground meat in a hot, numbing sauce.
       equivalents: {vi: [đậu phụ Tứ Xuyên], en: [mapo tofu]}
       examples:
@@ -1717,7 +1718,7 @@
       examples:
         - zh: 一碗酸辣汤下肚，全身都暖和了。
           reading: Yī wǎn suānlàtāng xià dù, quánshēn dōu nuǎnhuo le.
-          vi: Một bát canh chua cay vào bụng là ấm cả người.
+          vi: Húp xong bát canh chua cay là ấm cả người.
           en: A bowl of hot and sour soup warmed me right up.
   relations: {related: [酸, 辣, 汤]}
 - headword: 加糖
@@ -1736,7 +1737,7 @@
       examples:
         - zh: 您的红茶需要加糖吗？
           reading: Nín de hóngchá xūyào jiā táng ma?
-          vi: Hồng trà của chị có cần thêm đường không ạ?
+          vi: Chị có muốn thêm đường vào hồng trà không ạ?
           en: Would you like sugar in your tea?
   relations: {related: [糖]}
 - headword: 放盐
@@ -1862,7 +1863,7 @@
       examples:
         - zh: 她的论文是在咖啡馆里写完的。
           reading: Tā de lùnwén shì zài kāfēiguǎn li xiěwán de.
-          vi: Luận văn của cô ấy được viết xong ở quán cà phê.
+          vi: Cô ấy viết xong luận văn ở quán cà phê.
           en: She finished her thesis in a coffee shop.
   relations: {related: [咖啡]}
 - headword: 鲜榨果汁
@@ -1893,7 +1894,7 @@
     - sense_key: cold_beer
       pos: phrase
       definitions:
-        zh: 在冰箱里放凉了的啤酒。
+        zh: 在冰箱里冰过的啤酒。
         vi: Bia đã được ướp trong tủ lạnh hay nước đá.
         en: Beer that has been chilled.
       equivalents: {vi: [bia lạnh], en: [cold beer]}
@@ -1981,7 +1982,7 @@
   relations: {related: [做, 晚饭]}
 - headword: 出去吃饭
   traditional: 出去吃飯
-  reading: chū qù chī fàn
+  reading: chū qu chī fàn
   sino_vietnamese: xuất khứ ngật phạn
   frequency_level: 3
   senses:
@@ -2052,7 +2053,7 @@
       examples:
         - zh: 出国留学前，她开始跟妈妈学做饭。
           reading: Chūguó liúxué qián, tā kāishǐ gēn māma xué zuòfàn.
-          vi: Trước khi đi du học, cô ấy bắt đầu học mẹ nấu ăn.
+          vi: Trước khi đi du học, cô ấy bắt đầu theo mẹ học nấu ăn.
           en: Before studying abroad, she started learning to cook from her mom.
   relations: {related: [学, 做饭]}
 - headword: 开饭馆

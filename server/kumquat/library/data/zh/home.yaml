@@ -57,7 +57,7 @@
       classifier: 间
       definitions:
         zh: 做饭用的房间。
-        vi: Gian dùng để nấu ăn.
+        vi: Gian nhà dùng để nấu ăn.
         en: The room where food is cooked.
       equivalents: {vi: [bếp, nhà bếp], en: [kitchen]}
       examples:
@@ -79,7 +79,7 @@
       classifier: 间
       definitions:
         zh: 家里用来休息和接待客人的房间。
-        vi: Gian trong nhà để cả nhà nghỉ ngơi và tiếp khách.
+        vi: Căn phòng để cả nhà nghỉ ngơi và tiếp khách.
         en: The room in a home for relaxing and receiving guests.
       equivalents: {vi: [phòng khách], en: [living room]}
       examples:
@@ -101,7 +101,7 @@
       classifier: 间
       definitions:
         zh: 睡觉用的房间。
-        vi: Gian có giường, dùng để ngủ.
+        vi: Căn phòng có giường, dùng để ngủ.
         en: A room for sleeping in.
       equivalents: {vi: [phòng ngủ], en: [bedroom]}
       examples:
@@ -306,7 +306,7 @@
       classifier: 张
       definitions:
         zh: 上面是平的、下面有腿，用来吃饭或写字的家具。
-        vi: Đồ có mặt phẳng và chân, dùng để ăn uống hay làm việc.
+        vi: Đồ nội thất có mặt phẳng và chân, dùng để ăn uống hay làm việc.
         en: A piece of furniture with a flat top and legs, for eating or working at.
       equivalents: {vi: [bàn, cái bàn], en: [table, desk]}
       examples:
@@ -332,7 +332,7 @@
       classifier: 把
       definitions:
         zh: 有靠背、供一个人坐的家具。
-        vi: Đồ có lưng tựa, dành cho một người ngồi.
+        vi: Đồ nội thất có lưng tựa, dành cho một người ngồi.
         en: A seat with a back, for one person.
       equivalents: {vi: [ghế, ghế tựa], en: [chair]}
       examples:
@@ -358,7 +358,7 @@
       classifier: 张
       definitions:
         zh: 供人躺着睡觉的家具。
-        vi: Đồ dùng để nằm ngủ.
+        vi: Đồ nội thất để nằm ngủ.
         en: A piece of furniture for sleeping on.
       equivalents: {vi: [giường], en: [bed]}
       examples:
@@ -860,7 +860,7 @@
       examples:
         - zh: 手术很顺利，病人已经醒过来了。
           reading: Shǒushù hěn shùnlì, bìngrén yǐjīng xǐng guòlai le.
-          vi: Ca mổ rất thuận lợi, bệnh nhân đã tỉnh lại.
+          vi: Ca mổ rất suôn sẻ, bệnh nhân đã tỉnh lại.
           en: The operation went well, and the patient has come to.
   relations:
     collocation: [吵醒, 叫醒]
@@ -929,7 +929,7 @@
       pos: verb
       definitions:
         zh: 用牙刷和牙膏把牙弄干净。
-        vi: Làm sạch răng bằng bàn chải và kem.
+        vi: Làm sạch răng bằng bàn chải và kem đánh răng.
         en: To clean your teeth with a toothbrush.
       equivalents: {vi: [đánh răng], en: [brush teeth]}
       examples:
@@ -991,6 +991,18 @@
           reading: Zhè jiā lǐfàdiàn měi zhōu'èr xiūxi.
           vi: Tiệm cắt tóc này nghỉ thứ Ba hằng tuần.
           en: This barbershop is closed on Tuesdays.
+    - sense_key: go_to_bed
+      pos: verb
+      definitions:
+        zh: 晚上睡觉的比较客气的说法。
+        vi: Cách nói lịch sự về việc đi ngủ buổi tối.
+        en: A polite way to speak of sleeping at night.
+      equivalents: {vi: [đi nghỉ, đi ngủ], en: [go to bed, turn in]}
+      examples:
+        - zh: 不早了，您快去休息吧。
+          reading: Bù zǎo le, nín kuài qù xiūxi ba.
+          vi: Muộn rồi, bác đi nghỉ đi ạ.
+          en: It's getting late. You should turn in.
   relations:
     collocation: [休息一下]
     antonym: [工作]
@@ -1082,10 +1094,10 @@
         en: To set up and operate a store or company.
       equivalents: {vi: [mở], en: [open, run, start]}
       examples:
-        - zh: 她的梦想是开一家花店。
-          reading: Tā de mèngxiǎng shì kāi yī jiā huādiàn.
-          vi: Ước mơ của cô ấy là mở một tiệm hoa.
-          en: Her dream is to open a flower shop.
+        - zh: 这家公司是两个大学生开的。
+          reading: Zhè jiā gōngsī shì liǎng ge dàxuéshēng kāi de.
+          vi: Công ty này do hai sinh viên mở.
+          en: This company was started by two college students.
     - sense_key: hold_event
       pos: verb
       definitions:
@@ -1134,6 +1146,18 @@
           reading: Máfan gěi wǒ kāi yī zhāng fāpiào.
           vi: Làm ơn xuất cho tôi một tờ hóa đơn.
           en: Please write me out a receipt.
+    - sense_key: apart
+      pos: verb
+      definitions:
+        zh: 用在动词后，表示分开或离开原来的位置。
+        vi: Đứng sau động từ, chỉ sự tách rời hoặc rời khỏi chỗ cũ.
+        en: Used after a verb to show separating or moving out of the way.
+      equivalents: {vi: [ra], en: [apart, away]}
+      examples:
+        - zh: 把沙发挪开，我要扫下面。
+          reading: Bǎ shāfā nuó kāi, wǒ yào sǎo xiàmiàn.
+          vi: Dịch ghế sô pha ra để mẹ quét bên dưới.
+          en: Move the sofa away so I can sweep under it.
   relations:
     collocation: [开门, 开灯, 开车, 开会]
     synonym: [打开]
@@ -1276,10 +1300,10 @@
         en: Marked with dust, mud or grease.
       equivalents: {vi: [bẩn, dơ], en: [dirty]}
       examples:
-        - zh: 白鞋好看，就是容易脏。
-          reading: Bái xié hǎokàn, jiùshì róngyì zāng.
-          vi: Giày trắng đẹp đấy, chỉ tội dễ bẩn.
-          en: White shoes look good, but they get dirty easily.
+        - zh: 手这么脏，别揉眼睛。
+          reading: Shǒu zhème zāng, bié róu yǎnjing.
+          vi: Tay bẩn thế, đừng dụi mắt.
+          en: Your hands are so dirty. Don't rub your eyes.
   relations:
     collocation: [弄脏]
     antonym: [干净]
@@ -1345,6 +1369,18 @@
           reading: Jiù bīngxiāng tài fèi diàn le.
           vi: Cái tủ lạnh cũ tốn điện quá.
           en: The old fridge uses too much electricity.
+    - sense_key: battery_charge
+      pos: noun
+      definitions:
+        zh: 电池里存着的能量。
+        vi: Phần năng lượng còn trữ trong pin.
+        en: The energy stored in a battery.
+      equivalents: {vi: [pin], en: [charge, battery]}
+      examples:
+        - zh: 相机的电只够再拍几张了。
+          reading: Xiàngjī de diàn zhǐ gòu zài pāi jǐ zhāng le.
+          vi: Pin máy ảnh chỉ đủ chụp thêm vài tấm nữa.
+          en: The camera has only enough charge for a few more shots.
     - sense_key: shock
       pos: verb
       definitions:
@@ -1977,7 +2013,7 @@
         - zh: 这部电视剧竟然有七十多集。
           reading: Zhè bù diànshìjù jìngrán yǒu qīshí duō jí.
           vi: Bộ phim truyền hình này dài tận hơn bảy mươi tập.
-          en: This TV series actually has over seventy episodes.
+          en: Believe it or not, this TV series has over seventy episodes.
   relations:
     related: [电视]
 - headword: 电视节目

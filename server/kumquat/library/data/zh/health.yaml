@@ -28,10 +28,10 @@
         en: How well or ill a person is.
       equivalents: {vi: [sức khỏe], en: [health]}
       examples:
-        - zh: 你父母身体还好吗？
-          reading: Nǐ fùmǔ shēntǐ hái hǎo ma?
-          vi: Bố mẹ bạn vẫn khỏe chứ?
-          en: Are your parents in good health?
+        - zh: 自从戒了酒，他的身体好多了。
+          reading: Zìcóng jièle jiǔ, tā de shēntǐ hǎo duō le.
+          vi: Từ khi bỏ rượu, sức khỏe ông ấy khá hơn nhiều.
+          en: His health has been much better since he quit drinking.
   relations:
     collocation: [身体健康, 锻炼身体, 检查身体]
     related: [健康]
@@ -76,7 +76,7 @@
       examples:
         - zh: 到北京的头两个月最难。
           reading: Dào Běijīng de tóu liǎng ge yuè zuì nán.
-          vi: Hai tháng đầu đến Bắc Kinh là khó khăn nhất.
+          vi: Hai tháng đầu ở Bắc Kinh là khó khăn nhất.
           en: The first two months in Beijing were the hardest.
     - sense_key: livestock_classifier
       pos: classifier
@@ -290,10 +290,10 @@
         en: One of the hard white parts in the mouth used for biting.
       equivalents: {vi: [răng], en: [tooth]}
       examples:
-        - zh: 宝宝长出了第一颗牙。
-          reading: Bǎobao zhǎngchūle dì-yī kē yá.
-          vi: Em bé đã mọc chiếc răng đầu tiên.
-          en: The baby has cut her first tooth.
+        - zh: 这颗牙坏了，得拔掉。
+          reading: Zhè kē yá huài le, děi bádiào.
+          vi: Cái răng này sâu rồi, phải nhổ thôi.
+          en: This tooth has decayed and has to come out.
   relations:
     collocation: [刷牙, 牙疼]
     related: [嘴]
@@ -416,10 +416,10 @@
         en: One of the supports under a table or chair.
       equivalents: {vi: [chân], en: [leg]}
       examples:
-        - zh: 这把椅子有一条腿松了。
-          reading: Zhè bǎ yǐzi yǒu yī tiáo tuǐ sōng le.
-          vi: Cái ghế này có một chân bị lỏng.
-          en: One leg of this chair is loose.
+        - zh: 这张桌子的腿可以折起来。
+          reading: Zhè zhāng zhuōzi de tuǐ kěyǐ zhé qǐlai.
+          vi: Chân cái bàn này gập lại được.
+          en: The legs of this table fold up.
   relations:
     collocation: [腿抽筋]
     related: [脚, 走]
@@ -534,13 +534,13 @@
       pos: noun
       classifier: 滴
       definitions:
-        zh: 在身体里流动的红色液体。
+        zh: 在身体里流动的红色液体；口语里也读 xiě。
         vi: Chất lỏng màu đỏ chảy trong cơ thể; văn nói cũng đọc là xiě.
         en: The red liquid that flows through the body; also said xiě in speech.
       equivalents: {vi: [máu], en: [blood]}
       examples:
         - zh: 她一看见血就头晕。
-          reading: Tā yī kànjiàn xuè jiù tóuyūn.
+          reading: Tā yī kànjiàn xiě jiù tóuyūn.
           vi: Cô ấy cứ thấy máu là chóng mặt.
           en: She gets dizzy at the sight of blood.
   relations:
@@ -618,7 +618,7 @@
         - zh: 一个人在外地，最怕生病。
           reading: Yī ge rén zài wàidì, zuì pà shēngbìng.
           vi: Một mình xa nhà, sợ nhất là bị ốm.
-          en: When you live alone far from home, getting sick is the worst fear.
+          en: When you're alone far from home, what you dread most is getting sick.
   relations:
     collocation: [容易生病]
     synonym: [病]
@@ -645,15 +645,15 @@
       pos: noun
       classifier: 场
       definitions:
-        zh: 一种使鼻子和嗓子不舒服的轻病。
+        zh: 一种使鼻子和嗓子不舒服的小病。
         vi: Chứng bệnh nhẹ làm mũi và họng khó chịu.
         en: A mild infection of the nose and throat.
       equivalents: {vi: [cảm, cảm lạnh], en: [cold]}
       examples:
-        - zh: 你的感冒好点儿了吗？
-          reading: Nǐ de gǎnmào hǎo diǎnr le ma?
-          vi: Bạn đỡ cảm chưa?
-          en: Is your cold any better?
+        - zh: 只是普通的感冒，不用打针。
+          reading: Zhǐshì pǔtōng de gǎnmào, bùyòng dǎzhēn.
+          vi: Chỉ là cảm thường thôi, không cần tiêm.
+          en: It's just an ordinary cold; you don't need a shot.
   relations:
     collocation: [感冒药]
     related: [发烧, 咳嗽]
@@ -977,10 +977,10 @@
         en: Free of pain or sickness, mostly used in the negative.
       equivalents: {vi: [khỏe], en: [well]}
       examples:
-        - zh: 脸色这么差，你哪儿不舒服？
-          reading: Liǎnsè zhème chà, nǐ nǎr bù shūfu?
-          vi: Sắc mặt kém thế, bạn thấy không khỏe ở đâu?
-          en: You look so pale. Are you not feeling well?
+        - zh: 我今天不太舒服，想请半天假。
+          reading: Wǒ jīntiān bù tài shūfu, xiǎng qǐng bàn tiān jià.
+          vi: Hôm nay em không được khỏe, em xin nghỉ nửa ngày ạ.
+          en: I'm not feeling very well today and would like half a day off.
   relations:
     collocation: [不舒服]
     antonym: [疼]
@@ -1068,7 +1068,7 @@
       examples:
         - zh: 这只猫胖得跳不上沙发了。
           reading: Zhè zhī māo pàng de tiào bu shàng shāfā le.
-          vi: Con mèo này béo đến mức không nhảy nổi lên ghế sô-pha.
+          vi: Con mèo này béo đến mức không nhảy nổi lên ghế sô pha.
           en: This cat is too fat to jump onto the sofa.
   relations:
     collocation: [长胖]
@@ -1103,6 +1103,18 @@
           reading: Zhè kuài tài féi, gěi wǒ qiē kuài shòu de.
           vi: Miếng này mỡ quá, cắt cho tôi miếng nạc.
           en: This piece is too fatty; cut me a lean one.
+    - sense_key: tight
+      pos: adjective
+      definitions:
+        zh: 衣服、鞋等太窄，穿着紧。
+        vi: Nói về quần áo, giày dép hẹp, bó vào người.
+        en: Of clothes or shoes, cut too narrow.
+      equivalents: {vi: [chật, bó], en: [tight, narrow]}
+      examples:
+        - zh: 裤子长短合适，就是腰有点儿瘦。
+          reading: Kùzi chángduǎn héshì, jiùshì yāo yǒudiǎnr shòu.
+          vi: Quần dài vừa rồi, chỉ có cạp hơi chật.
+          en: The pants are the right length, just a bit tight at the waist.
   relations:
     collocation: [瘦下来]
     antonym: [胖]
@@ -1135,7 +1147,7 @@
         - zh: 当导游很能锻炼口语。
           reading: Dāng dǎoyóu hěn néng duànliàn kǒuyǔ.
           vi: Làm hướng dẫn viên rèn kỹ năng nói rất tốt.
-          en: Being a tour guide really develops your speaking.
+          en: Being a tour guide really builds your speaking skills.
   relations:
     collocation: [锻炼身体]
     synonym: [运动]
@@ -1255,10 +1267,22 @@
         en: The sound a person makes when speaking or singing.
       equivalents: {vi: [giọng, giọng nói], en: [voice]}
       examples:
-        - zh: 电话里你的声音跟你姐一模一样。
-          reading: Diànhuà li nǐ de shēngyīn gēn nǐ jiě yīmú-yīyàng.
-          vi: Qua điện thoại giọng em giống hệt chị em.
-          en: On the phone your voice is exactly like your sister's.
+        - zh: 我一听声音就知道是你。
+          reading: Wǒ yī tīng shēngyīn jiù zhīdào shì nǐ.
+          vi: Vừa nghe giọng tớ đã biết ngay là cậu.
+          en: I knew it was you as soon as I heard your voice.
+    - sense_key: volume
+      pos: noun
+      definitions:
+        zh: 说话或机器发出的响声的大小。
+        vi: Độ to nhỏ của tiếng nói hay tiếng máy phát ra.
+        en: How loud a speaker or device is.
+      equivalents: {vi: [âm lượng, tiếng], en: [volume]}
+      examples:
+        - zh: 戴耳机时别把声音开得太大。
+          reading: Dài ěrjī shí bié bǎ shēngyīn kāi de tài dà.
+          vi: Khi đeo tai nghe đừng mở âm lượng quá to.
+          en: Don't turn the volume up too high when you wear headphones.
   relations:
     collocation: [发出声音]
     related: [听, 耳朵]
@@ -1465,10 +1489,10 @@
         en: To come to find something normal.
       equivalents: {vi: [quen], en: [get used to, be used to]}
       examples:
-        - zh: 这里的气候你习惯了吗？
-          reading: Zhèlǐ de qìhòu nǐ xíguàn le ma?
-          vi: Bạn đã quen với khí hậu ở đây chưa?
-          en: Have you gotten used to the climate here?
+        - zh: 刚戴眼镜，我还不太习惯。
+          reading: Gāng dài yǎnjìng, wǒ hái bù tài xíguàn.
+          vi: Mới đeo kính nên tôi chưa quen lắm.
+          en: I've just started wearing glasses and am not used to them yet.
   relations:
     collocation: [养成习惯, 坏习惯]
     related: [生活, 经常]
@@ -1638,10 +1662,10 @@
         en: To part the lips and jaws.
       equivalents: {vi: [há miệng], en: [open your mouth]}
       examples:
-        - zh: 来，张嘴，我看看你的嗓子。
-          reading: Lái, zhāng zuǐ, wǒ kànkan nǐ de sǎngzi.
-          vi: Nào, há miệng ra để bác xem họng cháu.
-          en: Open your mouth and let me look at your throat.
+        - zh: 药太苦，孩子怎么也不肯张嘴。
+          reading: Yào tài kǔ, háizi zěnme yě bù kěn zhāng zuǐ.
+          vi: Thuốc đắng quá, thằng bé nhất định không chịu há miệng.
+          en: The medicine is so bitter that the child won't open his mouth.
   relations: {related: [张, 嘴]}
 - headword: 开口
   traditional: 開口
@@ -1834,7 +1858,7 @@
           en: Don't drink unboiled water; you'll get diarrhea.
   relations: {related: [拉, 肚子]}
 - headword: 腰酸背痛
-  traditional: 腰酸背痛
+  traditional: 腰痠背痛
   reading: yāo suān bèi tòng
   sino_vietnamese: yêu toan bối thống
   frequency_level: 4
@@ -2305,7 +2329,7 @@
       examples:
         - zh: 天天喝奶茶，能不长胖吗？
           reading: Tiāntiān hē nǎichá, néng bù zhǎngpàng ma?
-          vi: Ngày nào cũng uống trà sữa thì sao không béo lên được?
+          vi: Ngày nào cũng uống trà sữa thì làm sao mà không béo lên?
           en: With milk tea every day, how could you not gain weight?
   relations: {related: [长, 胖]}
 - headword: 瘦下来

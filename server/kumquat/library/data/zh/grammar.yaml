@@ -1544,10 +1544,10 @@
         en: Moves the object before the verb to say what is done to it.
       equivalents: {vi: [đem], en: []}
       examples:
-        - zh: 我把你的书忘在出租车上了。
-          reading: Wǒ bǎ nǐ de shū wàng zài chūzūchē shang le.
-          vi: Tớ để quên sách của cậu trên taxi mất rồi.
-          en: I left your book in the taxi.
+        - zh: 妈妈把旧牛仔裤改成了一个包。
+          reading: Māma bǎ jiù niúzǎikù gǎichéngle yī ge bāo.
+          vi: Mẹ đem chiếc quần bò cũ may lại thành cái túi.
+          en: Mom turned an old pair of jeans into a bag.
     - sense_key: handled_things
       pos: classifier
       definitions:

@@ -47,7 +47,7 @@ describe("renderAnkiText", () => {
     expect(readAnkiNote(WORD)).toEqual([
       "银行",
       "<div>yín háng</div><div>nhà băng</div><div>银行五点关门。</div><div>Ngân hàng đóng cửa lúc năm giờ.</div>",
-      "kumquat::zh kumquat::state::new kumquat::due::2027-03-10",
+      "kumquat::zh kumquat-state::new kumquat-due::2027-03-10",
     ]);
   });
 

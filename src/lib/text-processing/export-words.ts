@@ -58,15 +58,11 @@ export function renderAnkiText(words: StudyWord[], pair: LanguagePair, timeZone:
   const rows = words.map((word) => {
     const { entry, card } = word;
     const tags = [
-      entry.lang,
-      `state::${card.state}`,
-      `due::${getLocalDate(new Date(card.dueAt), timeZone)}`,
+      `kumquat::${entry.lang}`,
+      `kumquat-state::${card.state}`,
+      `kumquat-due::${getLocalDate(new Date(card.dueAt), timeZone)}`,
     ];
-    return [
-      escapeHtml(entry.headword),
-      renderAnkiBack(word, pair),
-      tags.map((tag) => `kumquat::${tag}`).join(" "),
-    ];
+    return [escapeHtml(entry.headword), renderAnkiBack(word, pair), tags.join(" ")];
   });
   const notes = Papa.unparse(rows, {
     delimiter: "\t",

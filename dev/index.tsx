@@ -8,6 +8,7 @@ import { nativeLocaleProvider } from "@/src/lib/device/native-locale-provider";
 import { nativeSpeechSynthesizer } from "@/src/lib/device/native-speech-synthesizer";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { registerRootComponent } from "expo";
+import { getStringAsync } from "expo-clipboard";
 import { randomUUID } from "expo-crypto";
 
 import { browserNetworkMonitor } from "./browser-network-monitor";
@@ -15,6 +16,9 @@ import { BrowserTimePicker } from "./browser-time-picker";
 import { browserTokenStore } from "./browser-token-store";
 import { RecordingPushGateway } from "./recording-push-gateway";
 import { registerFonts } from "./register-fonts";
+import { sampleImagePicker } from "./sample-image-picker";
+import { sampleTextRecognizer } from "./sample-text-recognizer";
+import { suppressClickAfterDrag } from "./suppress-click-after-drag";
 import "./preview.css";
 
 const services: Services = {
@@ -27,6 +31,9 @@ const services: Services = {
   hapticFeedback: nativeHapticFeedback,
   speechSynthesizer: nativeSpeechSynthesizer,
   audioPlayer: nativeAudioPlayer,
+  imagePicker: sampleImagePicker,
+  textRecognizer: sampleTextRecognizer,
+  readClipboardText: getStringAsync,
   pushGateway: new RecordingPushGateway(),
   openSystemSettings: async () =>
     alert("On a phone, this opens Kumquat's page in the system settings."),
@@ -37,4 +44,5 @@ const services: Services = {
 Object.assign(window, { pushGateway: services.pushGateway });
 
 registerFonts();
+suppressClickAfterDrag();
 registerRootComponent(() => <AppRoot services={services} />);

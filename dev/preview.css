@@ -22,3 +22,18 @@ textarea {
 [style*="touch-action: none"] {
   touch-action: pan-y !important;
 }
+
+/* A photo is panned and pinched by its gesture handlers alone. */
+[data-testid="photo-viewport"] {
+  touch-action: none;
+}
+
+.sample-picker {
+  display: grid;
+  gap: 6px;
+}
+
+.sample-picker button {
+  padding: 10px 24px;
+  font-size: 16px;
+}

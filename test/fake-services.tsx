@@ -48,6 +48,12 @@ export function createFakeServices(server: FakeServer, isOnline: boolean) {
       speakText: jest.fn(async () => {}),
     },
     audioPlayer: { playRecording: jest.fn(async () => {}) },
+    imagePicker: {
+      pickImage: async () => ({ status: "canceled" }),
+      recoverPendingImage: async () => undefined,
+    },
+    textRecognizer: { recognizeText: async () => ({ text: "", blocks: [] }) },
+    readClipboardText: async () => "",
     pushGateway: new RecordingPushGateway(),
     openSystemSettings: jest.fn(async () => {}),
     TimePicker: ({ title, onConfirm }) => (

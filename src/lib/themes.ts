@@ -34,6 +34,10 @@ const lightPalette = {
   lowActivity: "#FFE1C2",
   mediumActivity: "#FDAE62",
 
+  /** A word's box lies on a photo, so it is the same in both themes. */
+  wordBox: "#F9731624",
+  wordBoxOutline: "#EA580C",
+
   toast: "#27272C",
   onToast: "#FFFFFF",
   toastAction: "#FDBA74",
@@ -74,6 +78,9 @@ const darkPalette: Palette = {
 
   lowActivity: "#4A2A10",
   mediumActivity: "#8F4511",
+
+  wordBox: lightPalette.wordBox,
+  wordBoxOutline: lightPalette.wordBoxOutline,
 
   toast: "#3A3A42",
   onToast: "#FFFFFF",

@@ -2,6 +2,7 @@ import AccountVoice from "@mdi/svg/svg/account-voice.svg";
 import AlertCircleOutline from "@mdi/svg/svg/alert-circle-outline.svg";
 import ArrowLeft from "@mdi/svg/svg/arrow-left.svg";
 import BellOutline from "@mdi/svg/svg/bell-outline.svg";
+import BookOpenPageVariant from "@mdi/svg/svg/book-open-page-variant.svg";
 import BookSearch from "@mdi/svg/svg/book-search.svg";
 import CameraOutline from "@mdi/svg/svg/camera-outline.svg";
 import Cards from "@mdi/svg/svg/cards.svg";
@@ -13,14 +14,17 @@ import ClockOutline from "@mdi/svg/svg/clock-outline.svg";
 import Close from "@mdi/svg/svg/close.svg";
 import CloudOffOutline from "@mdi/svg/svg/cloud-off-outline.svg";
 import Cog from "@mdi/svg/svg/cog.svg";
+import ContentPaste from "@mdi/svg/svg/content-paste.svg";
 import Creation from "@mdi/svg/svg/creation.svg";
 import FileDocumentOutline from "@mdi/svg/svg/file-document-outline.svg";
 import Fire from "@mdi/svg/svg/fire.svg";
 import FlagOutline from "@mdi/svg/svg/flag-outline.svg";
+import ImageOutline from "@mdi/svg/svg/image-outline.svg";
 import InformationOutline from "@mdi/svg/svg/information-outline.svg";
 import Logout from "@mdi/svg/svg/logout.svg";
 import Magnify from "@mdi/svg/svg/magnify.svg";
 import MenuDown from "@mdi/svg/svg/menu-down.svg";
+import PencilOutline from "@mdi/svg/svg/pencil-outline.svg";
 import SchoolOutline from "@mdi/svg/svg/school-outline.svg";
 import StarOutline from "@mdi/svg/svg/star-outline.svg";
 import Star from "@mdi/svg/svg/star.svg";
@@ -47,6 +51,7 @@ const ICONS = {
   dailyTime: ClockOutline,
   delete: TrashCanOutline,
   dropdown: MenuDown,
+  edit: PencilOutline,
   error: AlertCircleOutline,
   generate: Creation,
   home: BookSearch,
@@ -56,11 +61,14 @@ const ICONS = {
   nativeLanguage: AccountVoice,
   next: ChevronRight,
   offline: CloudOffOutline,
+  paste: ContentPaste,
+  photoLibrary: ImageOutline,
   play: VolumeHigh,
   previous: ChevronLeft,
   progress: ChartBox,
   quietEnd: WeatherSunsetUp,
   quietStart: WeatherNight,
+  read: BookOpenPageVariant,
   reminder: BellOutline,
   report: FlagOutline,
   saved: Star,

@@ -1,5 +1,6 @@
 import type { ServerConnection } from "@/src/lib/api/create-api";
 import type { KeyValueStorage } from "@/src/lib/data/record-storage";
+import type { ImagePicker, TextRecognizer } from "@/src/lib/device/photo-types";
 import type {
   AudioPlayer,
   HapticFeedback,
@@ -24,6 +25,10 @@ export type Services = {
   hapticFeedback: HapticFeedback;
   speechSynthesizer: SpeechSynthesizer;
   audioPlayer: AudioPlayer;
+  imagePicker: ImagePicker;
+  textRecognizer: TextRecognizer;
+  /** Resolves to "" if the clipboard has no text or the learner refuses access. */
+  readClipboardText: () => Promise<string>;
   pushGateway: PushGateway;
   openSystemSettings: () => Promise<void>;
   TimePicker: TimePicker;

@@ -31,6 +31,8 @@ export class AccountStore {
 
   private constructor(
     readonly queue: ChangeQueue,
+    /** The Read tab's text, which is never synced. */
+    readonly readerRecords: RecordStorage,
     private readonly replica: ServerReplica,
     private readonly entryCache: EntryCache,
     private readonly recordStorages: RecordStorage[],
@@ -42,12 +44,14 @@ export class AccountStore {
     const queueRecords = new RecordStorage(storage, `${signInProfile.id}/queue`);
     const replicaRecords = new RecordStorage(storage, `${signInProfile.id}/replica`);
     const cacheRecords = new RecordStorage(storage, `${signInProfile.id}/cache`);
+    const readerRecords = new RecordStorage(storage, `${signInProfile.id}/reader`);
     const [queue, replica, entryCache] = await Promise.all([
       ChangeQueue.load(queueRecords),
       ServerReplica.load(replicaRecords, signInProfile),
       EntryCache.load(cacheRecords),
     ]);
-    return new AccountStore(queue, replica, entryCache, [
+    return new AccountStore(queue, readerRecords, replica, entryCache, [
+      readerRecords,
       queueRecords,
       replicaRecords,
       cacheRecords,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { RecentLookups } from "@/src/lib/components/home/recent-lookups";
 import { StudySummary } from "@/src/lib/components/home/study-summary";
+import { PhotoLookupButton } from "@/src/lib/components/photo/photo-lookup-button";
 import { ScreenContent } from "@/src/lib/components/screen";
 import { SearchResults } from "@/src/lib/components/search/search-results";
 import { SearchBox } from "@/src/lib/components/search-box";
@@ -28,6 +29,7 @@ export default function HomeRoute() {
             onChangeText={setText}
           />
         </View>
+        <PhotoLookupButton />
       </View>
       {query === "" ? (
         <ScreenContent refreshControl={refreshControl}>

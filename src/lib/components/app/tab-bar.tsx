@@ -10,6 +10,7 @@ import { usePalette } from "@/src/lib/contexts/theme-context";
 /** `name` selects a tab's icon and its label. */
 const TABS = [
   { routeName: "index", name: "home" },
+  { routeName: "read", name: "read" },
   { routeName: "words", name: "words" },
   { routeName: "progress", name: "progress" },
 ] as const;

@@ -5,8 +5,10 @@ import { EntryLoader } from "@/src/lib/components/entry/entry-loader";
 import { PendingEntryView } from "@/src/lib/components/entry/pending-entry-view";
 import { ErrorText } from "@/src/lib/components/error-text";
 import { StackScreen } from "@/src/lib/components/stack-screen";
+import { WordParts } from "@/src/lib/components/word-parts";
 import { useCreateEntry } from "@/src/lib/hooks/use-create-entry";
 import { useErrorMessage } from "@/src/lib/hooks/use-error-message";
+import { lookUpWord } from "@/src/lib/navigation";
 
 import { GenerateOffer } from "./generate-offer";
 
@@ -43,11 +45,14 @@ export function MissingWordScreen({ text, lang, query, isConfirmed }: Props) {
       {isPending || (isIdle && isConfirmed) ? (
         <PendingEntryView result={{ status: "loading" }} />
       ) : (
-        <GenerateOffer
-          text={text}
-          defaultLang={variables?.lang ?? lang}
-          onGenerate={(chosenLang) => createEntry({ headword: text, lang: chosenLang })}
-        />
+        <>
+          <WordParts text={text} lang={lang} onSelect={lookUpWord} />
+          <GenerateOffer
+            text={text}
+            defaultLang={variables?.lang ?? lang}
+            onGenerate={(chosenLang) => createEntry({ headword: text, lang: chosenLang })}
+          />
+        </>
       )}
       {error && <ErrorText>{getErrorMessage(error)}</ErrorText>}
     </StackScreen>

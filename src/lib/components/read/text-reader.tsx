@@ -1,0 +1,107 @@
+import { FlashList, type ViewToken } from "@shopify/flash-list";
+import { useCallback, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { Language } from "@/src/lib/api/generated";
+import { IconButton } from "@/src/lib/components/icon-button";
+import { Surface } from "@/src/lib/components/surface";
+import { useAccount } from "@/src/lib/contexts/account-context";
+import { type ReaderDocument, writePosition } from "@/src/lib/data/reader-document";
+import { useCardStateFinder } from "@/src/lib/hooks/use-card-state-finder";
+import { useReaderDocument } from "@/src/lib/hooks/use-reader-document";
+import { logBackgroundError } from "@/src/lib/log-background-error";
+import { splitParagraphs } from "@/src/lib/text-processing/split-paragraphs";
+import type { TextWord } from "@/src/lib/text-processing/text-words";
+import type { Segment } from "@/src/lib/text-processing/tokenize-text";
+import { SCREEN_MARGIN } from "@/src/lib/themes";
+
+import { CardStateLegend } from "./card-state-legend";
+import { ClearTextButton } from "./clear-text-button";
+import { ReaderParagraph } from "./reader-paragraph";
+import { WordSheet } from "./word-sheet";
+
+type Props = { document: ReaderDocument; lang: Language };
+
+export function TextReader({ document, lang }: Props) {
+  const { t } = useTranslation();
+  const { openDocument } = useReaderDocument();
+  return (
+    <>
+      <Surface style={styles.page}>
+        <ParagraphList document={document} lang={lang} />
+      </Surface>
+      <View style={styles.controls}>
+        <CardStateLegend />
+        <ClearTextButton />
+        <IconButton
+          icon="edit"
+          color="onAccent"
+          background="accent"
+          label={t("read.edit")}
+          onPress={() => openDocument({ ...document, isEditing: true })}
+        />
+      </View>
+    </>
+  );
+}
+
+function ParagraphList({ document, lang }: Props) {
+  const { readerRecords } = useAccount().store;
+  const findCardState = useCardStateFinder();
+  const paragraphs = useMemo(() => splitParagraphs(document.text, lang), [document.text, lang]);
+  // The word stays selected after its sheet closes, which shows where to read on.
+  const [selectedWord, setSelectedWord] = useState<TextWord>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const openSheet = useCallback((word: TextWord) => {
+    setSelectedWord(word);
+    setIsSheetOpen(true);
+  }, []);
+
+  function storePosition({ viewableItems }: { viewableItems: ViewToken<Segment>[] }): void {
+    const paragraphIndex = viewableItems[0]?.index;
+    if (typeof paragraphIndex === "number") {
+      const position = { documentId: document.id, paragraphIndex };
+      writePosition(readerRecords, position).catch(logBackgroundError);
+    }
+  }
+
+  return (
+    <>
+      <FlashList
+        testID="paragraphs"
+        data={paragraphs}
+        initialScrollIndex={document.restoredParagraphIndex}
+        onViewableItemsChanged={storePosition}
+        renderItem={({ item }) => (
+          <ReaderParagraph
+            paragraph={item}
+            lang={lang}
+            selectedIndex={selectedWord?.startIndex}
+            findCardState={findCardState}
+            onPressWord={openSheet}
+          />
+        )}
+      />
+      {isSheetOpen && selectedWord && (
+        <WordSheet
+          key={selectedWord.startIndex}
+          word={selectedWord}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, gap: 0, padding: 0, marginHorizontal: SCREEN_MARGIN, overflow: "hidden" },
+  controls: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 8,
+  },
+});

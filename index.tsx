@@ -8,6 +8,7 @@ import { openSettings } from "expo-linking";
 import { AppRoot } from "@/src/app-root";
 import type { Services } from "@/src/lib/contexts/services-context";
 import { nativeAudioPlayer } from "@/src/lib/device/native-audio-player";
+import { nativeFileGateway } from "@/src/lib/device/native-file-gateway";
 import { nativeHapticFeedback } from "@/src/lib/device/native-haptic-feedback";
 import { nativeImagePicker } from "@/src/lib/device/native-image-picker";
 import { nativeLocaleProvider } from "@/src/lib/device/native-locale-provider";
@@ -27,6 +28,7 @@ const services: Services = {
   networkMonitor: nativeNetworkMonitor,
   localeProvider: nativeLocaleProvider,
   hapticFeedback: nativeHapticFeedback,
+  fileGateway: nativeFileGateway,
   speechSynthesizer: nativeSpeechSynthesizer,
   audioPlayer: nativeAudioPlayer,
   imagePicker: nativeImagePicker,

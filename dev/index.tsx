@@ -11,6 +11,7 @@ import { registerRootComponent } from "expo";
 import { getStringAsync } from "expo-clipboard";
 import { randomUUID } from "expo-crypto";
 
+import { browserFileGateway } from "./browser-file-gateway";
 import { browserNetworkMonitor } from "./browser-network-monitor";
 import { BrowserTimePicker } from "./browser-time-picker";
 import { browserTokenStore } from "./browser-token-store";
@@ -29,6 +30,7 @@ const services: Services = {
   networkMonitor: browserNetworkMonitor,
   localeProvider: nativeLocaleProvider,
   hapticFeedback: nativeHapticFeedback,
+  fileGateway: browserFileGateway,
   speechSynthesizer: nativeSpeechSynthesizer,
   audioPlayer: nativeAudioPlayer,
   imagePicker: sampleImagePicker,

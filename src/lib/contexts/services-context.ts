@@ -3,6 +3,7 @@ import type { KeyValueStorage } from "@/src/lib/data/record-storage";
 import type { ImagePicker, TextRecognizer } from "@/src/lib/device/photo-types";
 import type {
   AudioPlayer,
+  FileGateway,
   HapticFeedback,
   LocaleProvider,
   NetworkMonitor,
@@ -23,6 +24,7 @@ export type Services = {
   networkMonitor: NetworkMonitor;
   localeProvider: LocaleProvider;
   hapticFeedback: HapticFeedback;
+  fileGateway: FileGateway;
   speechSynthesizer: SpeechSynthesizer;
   audioPlayer: AudioPlayer;
   imagePicker: ImagePicker;

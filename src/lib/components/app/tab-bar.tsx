@@ -12,6 +12,7 @@ const TABS = [
   { routeName: "index", name: "home" },
   { routeName: "read", name: "read" },
   { routeName: "words", name: "words" },
+  { routeName: "practice", name: "practice" },
   { routeName: "progress", name: "progress" },
 ] as const;
 

@@ -4,7 +4,7 @@ import { useMemo } from "react";
 import { getApiErrorCode } from "@/src/lib/api/errors";
 import type { Language } from "@/src/lib/api/generated";
 import { useAccount } from "@/src/lib/contexts/account-context";
-import { indexWrittenForms } from "@/src/lib/text-processing/written-forms";
+import { findWrittenForm } from "@/src/lib/text-processing/written-forms";
 
 import { createEntryQuery, type PendingResult } from "./use-entry";
 
@@ -16,7 +16,7 @@ export function useResolvedWord(text: string, lang: Language): ResolvedWord {
   const { api, store } = useAccount();
   const queryClient = useQueryClient();
   const cachedEntry = useMemo(
-    () => indexWrittenForms(store.getSnapshot().entrySummaries.values(), lang)(text),
+    () => findWrittenForm(store.getSnapshot().entrySummaries.values(), text, lang),
     [store, text, lang],
   );
   // For a mere form the server may know better: "left" has an entry besides that of leave.

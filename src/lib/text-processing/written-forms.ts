@@ -16,7 +16,7 @@ export function listWrittenForms(entry: IndexableEntry): string[] {
 export function indexWrittenForms<EntryType extends IndexableEntry>(
   entries: Iterable<EntryType>,
   lang: Language,
-): (text: string) => EntryType | undefined {
+): (text: string, textKey?: string) => EntryType | undefined {
   const entriesByHeadword = new Map<string, EntryType>();
   const entriesByKey = new Map<string, EntryType>();
 
@@ -33,5 +33,19 @@ export function indexWrittenForms<EntryType extends IndexableEntry>(
     }
   }
 
-  return (text) => entriesByHeadword.get(text) ?? entriesByKey.get(normalizeText(text));
+  return (text, textKey = normalizeText(text)) =>
+    entriesByHeadword.get(text) ?? entriesByKey.get(textKey);
+}
+
+/** Finds one word as `indexWrittenForms` does, without the cost of indexing every entry. */
+export function findWrittenForm<EntryType extends IndexableEntry>(
+  entries: Iterable<EntryType>,
+  text: string,
+  lang: Language,
+): EntryType | undefined {
+  const textKey = normalizeText(text);
+  const candidates = Array.from(entries).filter(
+    (entry) => entry.headword === text || entry.searchKeys.some(({ key }) => key === textKey),
+  );
+  return indexWrittenForms(candidates, lang)(text, textKey);
 }

@@ -1,3 +1,4 @@
+import type { TFunction } from "i18next";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 
@@ -15,18 +16,18 @@ const WORD_JOINER = "\u2060";
 type Props = {
   word: TextWord;
   cardState: CardState | undefined;
-  /** Replaces the text for a screen reader. */
-  label: string | undefined;
   isSelected: boolean;
   onPress: (word: TextWord) => void;
+  /** Passed in, so that hundreds of words do not each subscribe to the language. */
+  t: TFunction;
 };
 
 export const TappableWord = memo(function TappableWord({
   word,
   cardState,
-  label,
   isSelected,
   onPress,
+  t,
 }: Props) {
   const palette = usePalette();
   const tint = cardState && CARD_STATE_TINTS[cardState];
@@ -36,7 +37,7 @@ export const TappableWord = memo(function TappableWord({
   return (
     <Text
       role="link"
-      aria-label={label}
+      aria-label={cardState && `${word.text}, ${t(`cardStates.${cardState}`)}`}
       color={color}
       onPress={() => onPress(word)}
       style={[readerStyles.text, background && { backgroundColor: palette[background] }]}

@@ -8,12 +8,12 @@ import { IconButton } from "@/src/lib/components/icon-button";
 import { Surface } from "@/src/lib/components/surface";
 import { useAccount } from "@/src/lib/contexts/account-context";
 import { type ReaderDocument, writePosition } from "@/src/lib/data/reader-document";
-import { useCardStateFinder } from "@/src/lib/hooks/use-card-state-finder";
+import { useCardStateIndex } from "@/src/lib/hooks/use-card-state-index";
 import { useReaderDocument } from "@/src/lib/hooks/use-reader-document";
 import { logBackgroundError } from "@/src/lib/log-background-error";
 import { splitParagraphs } from "@/src/lib/text-processing/split-paragraphs";
 import type { TextWord } from "@/src/lib/text-processing/text-words";
-import type { Segment } from "@/src/lib/text-processing/tokenize-text";
+import { getEndIndex, type Segment } from "@/src/lib/text-processing/tokenize-text";
 import { SCREEN_MARGIN } from "@/src/lib/themes";
 
 import { CardStateLegend } from "./card-state-legend";
@@ -48,7 +48,7 @@ export function TextReader({ document, lang }: Props) {
 
 function ParagraphList({ document, lang }: Props) {
   const { readerRecords } = useAccount().store;
-  const findCardState = useCardStateFinder();
+  const cardStateIndex = useCardStateIndex();
   const paragraphs = useMemo(() => splitParagraphs(document.text, lang), [document.text, lang]);
   // The word stays selected after its sheet closes, which shows where to read on.
   const [selectedWord, setSelectedWord] = useState<TextWord>();
@@ -58,6 +58,12 @@ function ParagraphList({ document, lang }: Props) {
     setSelectedWord(word);
     setIsSheetOpen(true);
   }, []);
+
+  /** Undefined for the other paragraphs, so that a tap does not render them again. */
+  function getSelectedIndex(paragraph: Segment): number | undefined {
+    const index = selectedWord?.startIndex ?? -1;
+    return index >= paragraph.startIndex && index < getEndIndex(paragraph) ? index : undefined;
+  }
 
   function storePosition({ viewableItems }: { viewableItems: ViewToken<Segment>[] }): void {
     const paragraphIndex = viewableItems[0]?.index;
@@ -78,8 +84,8 @@ function ParagraphList({ document, lang }: Props) {
           <ReaderParagraph
             paragraph={item}
             lang={lang}
-            selectedIndex={selectedWord?.startIndex}
-            findCardState={findCardState}
+            selectedIndex={getSelectedIndex(item)}
+            cardStateIndex={cardStateIndex}
             onPressWord={openSheet}
           />
         )}

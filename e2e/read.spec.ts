@@ -3,7 +3,7 @@ import { expect, test } from "@playwright/test";
 import { createAccount, fetchServerState } from "./support/accounts";
 import { getButton, getVisibleText, openTab, signIn } from "./support/app";
 
-/** About 20,000 characters with no line break. */
+/** Over 18,000 characters with no line break. */
 const LONG_TEXT = Array.from({ length: 1500 }, (_, index) => `${index}我明天去银行取钱。`).join("");
 
 async function readPastedText(page, text) {

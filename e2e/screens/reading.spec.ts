@@ -74,6 +74,8 @@ screenTest("photo", async ({ page, account, t, checkScreen }) => {
   await getButton(page, t("photo.title")).click();
   await checkScreen("photo-empty");
 
+  // The Chinese model reads every sample.
+  await page.getByRole("radio", { name: t("languages.zh") }).click();
   for (const [option, expectedText, screenName] of [
     ["Deny camera access", t("photo.deniedTitle"), "photo-denied"],
     ["Tall screenshot", t("photo.hint"), "photo-tall"],

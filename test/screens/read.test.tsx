@@ -3,14 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { BANK_EN, BANK_ZH } from "../entries";
 import { createSavedWord } from "../factories";
 import { FakeServer } from "../fake-server";
-import {
-  advanceTime,
-  pressButton,
-  pressControl,
-  renderApp,
-  typeText,
-  waitForSync,
-} from "../render-app";
+import { pressButton, pressControl, renderApp, typeText, waitForSync } from "../render-app";
 
 const SENTENCE = "我明天去银行取钱。";
 
@@ -144,7 +137,7 @@ describe("The text", () => {
 
 describe("A saved word", () => {
   it.each([
-    ["new", "New", "○"],
+    ["new", "New", "★"],
     ["learning", "Learning", "◆"],
     ["review", "Review", "✓"],
     ["relearning", "Relearning", "↻"],

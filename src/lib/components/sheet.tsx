@@ -14,12 +14,12 @@ import { usePalette } from "@/src/lib/contexts/theme-context";
 import { useBackButton } from "@/src/lib/hooks/use-back-button";
 
 import { IconButton } from "./icon-button";
-import { Text } from "./text";
+import { Text, type TextVariant } from "./text";
 
-type Props = PropsWithChildren<{ title: string; onClose: () => void }>;
+type Props = PropsWithChildren<{ title: string; titleVariant?: TextVariant; onClose: () => void }>;
 
 /** A bottom sheet that is open while it is mounted. */
-export function Sheet({ title, onClose, children }: Props) {
+export function Sheet({ title, titleVariant = "heading", onClose, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
@@ -51,7 +51,7 @@ export function Sheet({ title, onClose, children }: Props) {
           style={{ paddingBottom: insets.bottom + 8 }}
         >
           <View style={styles.header}>
-            <Text role="heading" variant="heading" style={styles.title}>
+            <Text role="heading" variant={titleVariant} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" label={t("common.close")} onPress={onClose} />

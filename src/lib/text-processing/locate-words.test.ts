@@ -79,7 +79,7 @@ it.each([
 });
 
 it("divides the line's frame if an element has none", () => {
-  const line = createLine("the bank", createFrame(0, 0, 80, 10), [
+  const line = createLine("the bank", createFrame(5, 0, 75, 10), [
     { text: "the" },
     { text: "bank" },
   ]);

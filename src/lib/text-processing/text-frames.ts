@@ -8,6 +8,7 @@ import type {
 import { hasHanCharacter } from "./tokenize-text";
 
 const FULL_WIDTH_CHARACTER = /[\p{Script=Han}\u3000-\u303F\uFF01-\uFF60]/u;
+const NARROW_CHARACTER = /[ .,:;!'()]/;
 const COMBINING_MARKS = /\p{M}/gu;
 
 export function isFullWidth(character: string): boolean {
@@ -17,9 +18,16 @@ export function isFullWidth(character: string): boolean {
 /** Estimates the width of `text` in Latin letters. */
 export function estimateTextWidth(text: string): number {
   return Array.from(text.replace(COMBINING_MARKS, "")).reduce(
-    (width, character) => width + (isFullWidth(character) ? 2 : 1),
+    (width, character) => width + estimateCharacterWidth(character),
     0,
   );
+}
+
+function estimateCharacterWidth(character: string): number {
+  if (isFullWidth(character)) {
+    return 2;
+  }
+  return NARROW_CHARACTER.test(character) ? 0.5 : 1;
 }
 
 /**

@@ -8,7 +8,7 @@ import { CARD_STATE_TINTS } from "@/src/lib/themes";
 
 /** Follows a saved word in a text, so that color is not the only signal of its state. */
 export const CARD_STATE_SYMBOLS: Record<CardState, string> = {
-  new: "○",
+  new: "★",
   learning: "◆",
   review: "✓",
   relearning: "↻",

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { Language } from "@/src/lib/api/generated";
 import { Button } from "@/src/lib/components/button";
@@ -19,9 +19,6 @@ import { useReaderDocument } from "@/src/lib/hooks/use-reader-document";
 
 import { ClearTextButton } from "./clear-text-button";
 
-/** The height of everything on the screen but the input, system bars included. */
-const CONTROLS_HEIGHT = 430;
-
 type Props = { document: ReaderDocument; lang: Language };
 
 export function TextEditor({ document, lang }: Props) {
@@ -29,7 +26,6 @@ export function TextEditor({ document, lang }: Props) {
   const { readClipboardText } = useServices();
   const { saveDocument, openDocument } = useReaderDocument();
   const showToast = useShowToast();
-  const inputHeight = useWindowDimensions().height - CONTROLS_HEIGHT;
 
   const lengths = { length: countCharacters(document.text), maxLength: MAX_TEXT_LENGTH };
   const isTooLong = lengths.length > MAX_TEXT_LENGTH;
@@ -49,12 +45,12 @@ export function TextEditor({ document, lang }: Props) {
       <ScreenContent keyboardDismissMode="on-drag" contentContainerStyle={styles.content}>
         <TextField
           multiline
+          fillsHeight
           label={t("read.inputLabel")}
           placeholder={t("read.placeholder")}
           defaultValue={document.text}
           onChangeText={(text) => saveDocument({ ...document, text })}
           error={isTooLong ? t("read.tooLong", lengths) : undefined}
-          style={{ height: inputHeight }}
         />
         <View style={styles.counterRow}>
           <Text variant="caption" color={isTooLong ? "negative" : "secondaryText"}>

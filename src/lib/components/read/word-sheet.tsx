@@ -51,7 +51,7 @@ export function WordSheet({ word, onClose }: Props) {
   }
 
   return (
-    <Sheet title={text} onClose={onClose}>
+    <Sheet title={text} titleVariant="headword" onClose={onClose}>
       {renderContent()}
     </Sheet>
   );

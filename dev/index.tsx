@@ -6,13 +6,13 @@ import { nativeAudioPlayer } from "@/src/lib/device/native-audio-player";
 import { nativeHapticFeedback } from "@/src/lib/device/native-haptic-feedback";
 import { nativeLocaleProvider } from "@/src/lib/device/native-locale-provider";
 import { nativeSpeechSynthesizer } from "@/src/lib/device/native-speech-synthesizer";
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { registerRootComponent } from "expo";
 import { getStringAsync } from "expo-clipboard";
 import { randomUUID } from "expo-crypto";
 
 import { browserFileGateway } from "./browser-file-gateway";
 import { browserNetworkMonitor } from "./browser-network-monitor";
+import { browserStorage } from "./browser-storage";
 import { BrowserTimePicker } from "./browser-time-picker";
 import { browserTokenStore } from "./browser-token-store";
 import { RecordingPushGateway } from "./recording-push-gateway";
@@ -24,7 +24,7 @@ import "./preview.css";
 
 const services: Services = {
   server: { apiUrl: process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:8000", WebSocket },
-  storage: AsyncStorage,
+  storage: browserStorage,
   createUuid: randomUUID,
   tokenStore: browserTokenStore,
   networkMonitor: browserNetworkMonitor,

@@ -65,12 +65,11 @@ test("the reading position survives a visit to an entry", async ({ page }) => {
   await expect.poll(() => getTopParagraphText(page)).toBe(topParagraphText);
 });
 
-test("the text and the reading position survive a restart", async ({ page }) => {
+test("the text and the reading position survive a restart", async ({ page, context }) => {
   await readPastedText(page, LONG_TEXT);
   const topParagraphText = await scrollDown(page);
-  await page.waitForFunction(() =>
-    /"paragraphIndex":[1-9]/.test(Object.values(localStorage).join()),
-  );
+  const readStorage = async () => JSON.stringify(await context.storageState({ indexedDB: true }));
+  await expect.poll(readStorage).toMatch(/paragraphIndex\W+[1-9]/);
 
   await page.reload();
 

@@ -6,7 +6,8 @@ from uuid import UUID
 
 import anyio
 from celery import Celery
-from celery.beat import Scheduler, Service
+from celery.beat import ScheduleEntry, Scheduler, Service
+from kombu import Producer
 
 from kumquat.auth.service import purge_expired_credentials
 from kumquat.broker import create_celery_app, purge_consumed_messages
@@ -21,6 +22,13 @@ from kumquat.reminders.push_gateway import WebSocketPushGateway
 from kumquat.settings import DatabaseSettings
 
 DEFAULT_CONCURRENCY = 4
+
+
+class ReconnectingScheduler(Scheduler):
+    """Publishes through the producer pool. Beat's own producer stays closed after an outage."""
+
+    def apply_entry(self, entry: ScheduleEntry, producer: Producer | None = None) -> None:
+        super().apply_entry(entry, producer=None)
 
 
 def create_worker(
@@ -65,6 +73,6 @@ def create_worker(
 
 def run_worker(worker: Celery, *, concurrency: int = DEFAULT_CONCURRENCY) -> None:
     """Run tasks and beat in threads, so that a killed worker leaves no child process behind."""
-    beat = Service(worker, scheduler_cls=Scheduler)
+    beat = Service(worker, scheduler_cls=ReconnectingScheduler)
     Thread(target=beat.start, name="beat", daemon=True).start()
     worker.worker_main(["--quiet", "worker", "--pool=threads", f"--concurrency={concurrency}"])

@@ -12,7 +12,7 @@ from sqlalchemy.orm import Session
 from kumquat.audio.store import AudioStore
 from kumquat.database import Database
 from kumquat.dictionary.models import Entry
-from kumquat.dictionary.service import resolve_texts
+from kumquat.dictionary.resolution import resolve_texts
 from kumquat.dictionary.storage import mark_entries_changed
 from kumquat.languages.language import Language
 from kumquat.languages.text import normalize_headword

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from kumquat.dictionary.service import resolve_texts
+from kumquat.dictionary.resolution import resolve_texts
 from kumquat.languages.chinese import convert_to_simplified
 from kumquat.languages.language import Language
 from kumquat.languages.query import normalize_text

@@ -1,38 +1,19 @@
 """Reading entries, by id or by a spelling of the headword."""
 
-from collections import defaultdict
 from collections.abc import Collection
-from typing import Any, NamedTuple
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ScalarSelect, Uuid, any_, bindparam, func, literal_column, null, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import QueryableAttribute, Session, aliased
 
-from kumquat.database import is_any_of
 from kumquat.dictionary import schemas
-from kumquat.dictionary.models import Entry, EntryStatus, Relation, SearchKey, Sense
+from kumquat.dictionary.models import Entry, EntrySource, EntryStatus, Relation, SearchKey, Sense
+from kumquat.dictionary.resolution import resolve_texts
 from kumquat.errors import NotFoundError
 from kumquat.languages.language import Language
-from kumquat.languages.query import normalize_text
-from kumquat.languages.text import normalize_headword
 from kumquat.library.schema import ExampleContent
-
-
-class EntrySummary(NamedTuple):
-    id: UUID
-    lang: Language
-    headword: str
-    reading: str | None
-    glosses: dict[str, str]
-
-    def get_gloss(self, *preferred_langs: Language | None) -> str:
-        """Return the gloss in the first of `preferred_langs` that is not the entry's language."""
-        langs = [*preferred_langs, Language.EN, Language.ZH]
-        return next(self.glosses[lang] for lang in langs if lang and lang is not self.lang)
-
-
-SUMMARY_COLUMNS = (Entry.id, Entry.lang, Entry.headword, Entry.reading, Entry.glosses)
 
 
 def _aggregate_rows(
@@ -61,35 +42,41 @@ def _aggregate_character_ids() -> ScalarSelect[Any]:
 
 
 # Child rows arrive as JSON, so that any number of entries takes one round trip.
-_SELECT_ENTRIES = select(
+_SELECT_ALL_ENTRIES = select(
     Entry.__table__,
     _aggregate_rows(Sense, Sense.order).label("senses"),
     _aggregate_rows(Relation, Relation.order).label("relations"),
     _aggregate_rows(SearchKey, SearchKey.key).label("search_keys"),
     _aggregate_character_ids().label("character_ids"),
-).where(Entry.id == any_(bindparam("entry_ids", type_=ARRAY(Uuid))))
+)
+_SELECT_ENTRIES = _SELECT_ALL_ENTRIES.where(Entry.id == any_(bindparam("ids", type_=ARRAY(Uuid))))
+# PostgreSQL reuses the plan of this one, but plans each array of ids anew.
+_SELECT_ENTRY = _SELECT_ALL_ENTRIES.where(Entry.id == bindparam("id"))
+
+
+def _convert_example(
+    texts: dict[str, str], lang: Language, origin: schemas.ExampleOrigin
+) -> dict[str, Any]:
+    translations = dict(texts)
+    text, reading = translations.pop(lang), translations.pop("reading", None)
+    return {"text": text, "reading": reading, "translations": translations, "origin": origin}
 
 
 def build_example(
     content: ExampleContent, lang: Language, origin: schemas.ExampleOrigin
 ) -> schemas.Example:
-    return schemas.Example(
-        text=content.get_text(lang),
-        reading=content.reading,
-        translations={other: content.get_text(other) for other in Language if other is not lang},
-        origin=origin,
-    )
+    return schemas.Example.model_validate(_convert_example(content.model_dump(), lang, origin))
 
 
-def _build_sense(sense: dict[str, Any], entry: dict[str, Any]) -> dict[str, Any]:
-    example_groups = [
-        (sense["examples"], schemas.ExampleOrigin(entry["source"])),
-        (sense["generated_examples"], schemas.ExampleOrigin.AI),
-    ]
+def _convert_sense(sense: dict[str, Any], lang: Language, source: EntrySource) -> dict[str, Any]:
+    origins = {
+        "examples": schemas.ExampleOrigin(source),
+        "generated_examples": schemas.ExampleOrigin.AI,
+    }
     examples = [
-        build_example(ExampleContent.model_construct(**example), entry["lang"], origin)
-        for group, origin in example_groups
-        for example in group
+        _convert_example(texts, lang, origin)
+        for column_name, origin in origins.items()
+        for texts in sense[column_name]
     ]
     return {**sense, "examples": examples}
 
@@ -109,7 +96,9 @@ def _build_entry(entry: dict[str, Any]) -> schemas.Entry:
         {
             **entry,
             "audio_url": f"/entries/{entry['id']}/audio" if entry["audio_key"] else None,
-            "senses": [_build_sense(sense, entry) for sense in entry["senses"]],
+            "senses": [
+                _convert_sense(sense, entry["lang"], entry["source"]) for sense in entry["senses"]
+            ],
             "characters": _build_characters(entry),
         }
     )
@@ -119,46 +108,15 @@ def load_entries(session: Session, entry_ids: Collection[UUID]) -> list[schemas.
     """Return the entries that exist among `entry_ids`, in no particular order."""
     if not entry_ids:
         return []
-    rows = session.connection().execute(_SELECT_ENTRIES, {"entry_ids": list(entry_ids)})
-    return [_build_entry(row._asdict()) for row in rows]
+    rows = session.connection().execute(_SELECT_ENTRIES, {"ids": list(entry_ids)})
+    return [_build_entry(row._asdict()) for row in rows.all()]
 
 
 def get_entry(session: Session, *, entry_id: UUID) -> schemas.Entry:
-    entries = load_entries(session, [entry_id])
-    if not entries:
+    row = session.connection().execute(_SELECT_ENTRY, {"id": entry_id}).first()
+    if row is None:
         raise NotFoundError(f"Entry {entry_id} does not exist.")
-    return entries[0]
-
-
-def resolve_texts(
-    session: Session, texts: Collection[str], langs: Collection[Language]
-) -> dict[str, list[EntrySummary]]:
-    """Return, for each text, the ready entries of which it is a written form, best first."""
-    keys_by_text = {text: normalize_text(text) for text in texts}
-    rows = session.execute(
-        select(SearchKey.key, *SUMMARY_COLUMNS)
-        .join(Entry)
-        .where(
-            SearchKey.lang.in_(langs),
-            is_any_of(SearchKey.key, keys_by_text.values()),
-            SearchKey.is_written_form,
-            Entry.status == EntryStatus.READY,
-        )
-        .order_by(SearchKey.match, SearchKey.score.desc(), Entry.headword)
-    )
-    summaries_by_key = defaultdict(list)
-    for row in rows:
-        summaries_by_key[row.key].append(EntrySummary._make(row[1:]))
-    return {
-        text: _put_exact_case_first(summaries_by_key[key], text)
-        for text, key in keys_by_text.items()
-    }
-
-
-def _put_exact_case_first(summaries: list[EntrySummary], text: str) -> list[EntrySummary]:
-    return sorted(
-        summaries, key=lambda summary: summary.headword != normalize_headword(text, summary.lang)
-    )
+    return _build_entry(row._asdict())
 
 
 def find_entry_id(session: Session, *, text: str, lang: Language) -> UUID | None:

@@ -5,7 +5,7 @@ from collections.abc import Collection, Iterable, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, func, or_, select, update
+from sqlalchemy import delete, func, select, update
 from sqlalchemy.orm import Session, aliased
 
 from kumquat.database import Base, build_bulk_insert, is_any_of
@@ -63,8 +63,9 @@ def store_entries(
     ]
     _upsert_rows(session, Entry, entry_rows)
     _replace_child_rows(session, changed_contents, lang)
-    if linked_entry_ids := _link_relations(session, changed_contents) - changed_contents.keys():
-        mark_entries_changed(session, linked_entry_ids, now=now)
+    linked_entry_ids = _link_relations(session, changed_contents, lang)
+    if other_entry_ids := linked_entry_ids - changed_contents.keys():
+        mark_entries_changed(session, other_entry_ids, now=now)
     return len(changed_contents)
 
 
@@ -107,25 +108,29 @@ def _replace_child_rows(
             session.execute(build_bulk_insert(model, rows))
 
 
-def _link_relations(session: Session, contents: dict[UUID, EntryContent]) -> set[UUID]:
+def _link_relations(
+    session: Session, contents: dict[UUID, EntryContent], lang: Language
+) -> set[UUID]:
     """Link the relations from and to `contents`, and return the ids of their entries."""
-    owner, target = aliased(Entry), aliased(Entry)
-    headwords = [content.headword for content in contents.values()]
+    target_ids = contents.keys() | {
+        derive_entry_id(lang, target)
+        for content in contents.values()
+        for _, target in content.relations.list_targets()
+    }
+    owner = aliased(Entry)
     statement = (
         update(Relation)
         .where(
-            or_(is_any_of(Relation.entry_id, contents), is_any_of(Relation.text, headwords)),
+            is_any_of(Entry.id, target_ids),
+            Entry.status == EntryStatus.READY,
+            Relation.text == Entry.headword,
             Relation.target_entry_id.is_(None),
-            owner.id == Relation.entry_id,
-            target.lang == owner.lang,
-            target.headword == Relation.text,
-            target.status == EntryStatus.READY,
+            select(owner.lang).where(owner.id == Relation.entry_id).scalar_subquery() == lang,
         )
-        .values(target_entry_id=target.id)
+        .values(target_entry_id=Entry.id)
         .returning(Relation.entry_id)
-        .execution_options(synchronize_session=False)
     )
-    return set(session.scalars(statement))
+    return set(session.connection().scalars(statement))
 
 
 def load_entry_contents(session: Session, entry_ids: Collection[UUID]) -> list[EntryContent]:

@@ -5,7 +5,8 @@ from collections.abc import Mapping, Sequence
 
 from sqlalchemy.orm import Session
 
-from kumquat.dictionary.service import EntrySummary, resolve_texts
+from kumquat.dictionary.resolution import resolve_texts
+from kumquat.dictionary.summaries import EntrySummary
 from kumquat.imports.decoding import decode_file
 from kumquat.imports.schemas import ImportPreview, ImportRow
 from kumquat.imports.word_list import read_words
@@ -20,7 +21,7 @@ def preview_import(
     session: Session, *, data: bytes, native_lang: Language | None, target_lang: Language | None
 ) -> ImportPreview:
     words = read_words(session, decode_file(data), target_lang)
-    entries_by_text = resolve_texts(session, {word.text for word in words}, list(Language))
+    entries_by_text = resolve_texts(session, {word.text for word in words})
     language_counts = _count_languages(entries_by_text)
     rows = []
     for text, declared_lang in words:

@@ -6,7 +6,7 @@ from typing import NamedTuple
 
 from sqlalchemy.orm import Session
 
-from kumquat.dictionary.service import resolve_texts
+from kumquat.dictionary.resolution import resolve_texts
 from kumquat.errors import ApiError, ErrorCode
 from kumquat.imports.cells import extract_word
 from kumquat.imports.labels import parse_language
@@ -37,9 +37,7 @@ def read_words(session: Session, text: str, target_lang: Language | None) -> lis
     if _is_list_on_one_line(table):
         table = replace(table, rows=[[cell] for cell in table.rows[0][:_MAX_READ_ROW_COUNT]])
     sample = extract_sample(table)
-    entries_by_cell = resolve_texts(
-        session, {cell for row in sample for cell in row}, list(Language)
-    )
+    entries_by_cell = resolve_texts(session, {cell for row in sample for cell in row})
     known_words = {cell for cell, entries in entries_by_cell.items() if entries}
     layout = detect_layout(table, sample, known_words=known_words, target_lang=target_lang)
     rows = table.rows[layout.first_row_index :]

@@ -103,23 +103,22 @@ def _expand_contractions(normalized_text: str) -> str:
     return normalized_text
 
 
-def _build_form_pattern(form: str, *, is_separable: bool) -> str:
+def _contains_form(normalized_sentence: str, form: str, *, is_separable: bool) -> bool:
     verb, _, particle = form.partition(" ")
     if is_separable and _SEPARABLE_PARTICLE.fullmatch(particle):
-        return rf"\b{verb}( \w+){{0,{_MAX_OBJECT_WORDS}}} {particle}\b"
-    return rf"\b{form}\b"
+        pattern = rf"\b{verb}( \w+){{0,{_MAX_OBJECT_WORDS}}} {particle}\b"
+        return bool(re.search(pattern, normalized_sentence))
+    return f" {form} " in f" {normalized_sentence} "
 
 
 def contains_word(
     sentence: str, word: str, parts_of_speech: Collection[PartOfSpeech], *, is_separable: bool
 ) -> bool:
     """Tell whether `sentence` has a form of `word`, whole or, if `is_separable`, split."""
-    pattern = "|".join(
-        _build_form_pattern(form, is_separable=is_separable)
-        for form in get_inflections(normalize_text(word), parts_of_speech)
-    )
     normalized_sentence = normalize_text(sentence)
-    return bool(
-        re.search(pattern, normalized_sentence)
-        or re.search(pattern, _expand_contractions(normalized_sentence))
+    forms = get_inflections(normalize_text(word), parts_of_speech)
+    return any(
+        _contains_form(variant, form, is_separable=is_separable)
+        for variant in (normalized_sentence, _expand_contractions(normalized_sentence))
+        for form in forms
     )

@@ -1,5 +1,6 @@
 """Pinyin readings: their syllables, spoken variants, and agreement with the characters."""
 
+import os
 import unicodedata
 from functools import cache
 from typing import NamedTuple
@@ -11,7 +12,7 @@ _TONES_BY_MARK = {"\u0304": 1, "\u0301": 2, "\u030c": 3, "\u0300": 4}
 _ERHUA_CHARACTER = "儿"
 _ERHUA_SUFFIX = "r"
 # pypinyin also lists the sandhi tones of these two, which a written reading must not use.
-_CITATION_READINGS = {"一": ("yī", "yāo"), "不": ("bù",)}
+_CITATION_READINGS = {"一": ["yī", "yāo"], "不": ["bù"]}
 
 
 class Syllable(NamedTuple):
@@ -28,15 +29,20 @@ def _split_tone(marked_syllable: str) -> tuple[str, int]:
     return marked_syllable, _NEUTRAL_TONE
 
 
+def _look_up_readings(character: str) -> list[str]:
+    # pypinyin reads these options on import. They spare it 50 MB that single characters never use.
+    os.environ.update(PYPINYIN_NO_PHRASES="true", PYPINYIN_NO_DICT_COPY="true")
+    import pypinyin
+
+    return pypinyin.pinyin(character, heteronym=True)[0]
+
+
 @cache
 def _get_known_readings(character: str) -> tuple[str, ...]:
     """Return the readings of `character`, most common first, and then their neutral forms."""
     if not HAN_CHARACTER.match(character):
         return (character,)
-    # pypinyin loads 60 MB of tables on import, and an API process never needs them.
-    import pypinyin
-
-    readings = _CITATION_READINGS.get(character) or pypinyin.pinyin(character, heteronym=True)[0]
+    readings = _CITATION_READINGS.get(character) or _look_up_readings(character)
     neutral_readings = [_split_tone(reading)[0] for reading in readings]
     suffixes = [_ERHUA_SUFFIX] if character == _ERHUA_CHARACTER else []
     return tuple(dict.fromkeys([*readings, *neutral_readings, *suffixes]))

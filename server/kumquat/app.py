@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, closing
 from importlib.metadata import version
@@ -5,6 +6,7 @@ from importlib.metadata import version
 import anyio
 import uvicorn
 from fastapi import APIRouter, Depends, FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 
 from kumquat.audio.router import router as audio_router
 from kumquat.auth.dependencies import get_current_learner
@@ -29,6 +31,7 @@ from kumquat.study.router import router as study_router
 from kumquat.sync.router import router as sync_router
 
 MAX_BODY_SIZE = 1024 * 1024
+MIN_COMPRESSED_REPLY_SIZE = 100 * 1024
 MAX_WEBSOCKET_MESSAGE_SIZE = 4096
 SHUTDOWN_TIMEOUT_SECONDS = 10
 
@@ -61,6 +64,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.services = services
     app.include_router(build_router())
     app.add_middleware(BodyTooLargeMiddleware)
+    app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_REPLY_SIZE, compresslevel=1)
     app.add_middleware(AccessLogMiddleware)
     add_error_handlers(app)
     return app
@@ -90,6 +94,8 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
 def serve_app(app: FastAPI) -> None:
     """Serve `app` until the process is interrupted."""
     settings: Settings = app.state.settings
+    # Otherwise each full collection scans every imported module, and stalls a request.
+    gc.freeze()
     uvicorn.run(
         app,
         host=settings.host,

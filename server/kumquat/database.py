@@ -1,21 +1,25 @@
 """The connection pool, transactions and the base class of the models."""
 
 import enum
-from collections.abc import Callable, Iterable, Mapping, Sequence
+from collections.abc import Callable, Collection, Iterable, Mapping, Sequence
 from contextlib import AbstractContextManager
 from datetime import datetime
 from typing import Any, Concatenate, ParamSpec, TypeVar
 
 from anyio import to_thread
 from pydantic.alias_generators import to_snake
+from pydantic_core import from_json
 from sqlalchemy import (
     URL,
     ColumnElement,
+    CursorResult,
     DateTime,
     Enum,
+    Executable,
     MetaData,
     Text,
     any_,
+    bindparam,
     cast,
     create_engine,
     func,
@@ -66,9 +70,47 @@ def build_bulk_insert(model: type[Base], rows: Sequence[Mapping[str, Any]]) -> I
     return insert(model).from_select(column_names, select(*map(func.unnest, arrays)))
 
 
+def build_array_insert(model: type[Base], column_names: Collection[str] = ()) -> Insert:
+    """Build one INSERT for any number of rows. Execute it with `transpose_rows(rows)`."""
+    columns = model.__table__.columns
+    names = list(column_names or columns.keys())
+    arrays = [
+        bindparam(f"{name}_values", type_=ARRAY(columns[name].type, dimensions=1)) for name in names
+    ]
+    return insert(model).from_select(names, select(*map(func.unnest, arrays)))
+
+
+def build_array_upsert(model: type[Base], column_names: Collection[str] = ()) -> Insert:
+    """Like `build_array_insert`, but a row with an existing id is updated."""
+    statement = build_array_insert(model, column_names)
+    updated_names = [name for name in column_names or model.__table__.c.keys() if name != "id"]
+    return statement.on_conflict_do_update(
+        index_elements=["id"], set_={name: statement.excluded[name] for name in updated_names}
+    )
+
+
+def transpose_rows(rows: Sequence[Mapping[str, Any]]) -> dict[str, list[Any]]:
+    return {f"{name}_values": [row[name] for row in rows] for name in rows[0]}
+
+
+def execute_prebuilt(
+    session: Session, statement: Executable, /, **parameters: Any
+) -> CursorResult[*tuple[Any, ...]]:
+    """Execute a statement that was built once with `bindparam`, and give plain rows.
+
+    Frequent routes use this, because building a statement takes longer than running it.
+    """
+    return session.connection().execute(statement, parameters)
+
+
 def is_any_of(column: QueryableAttribute[Any], values: Iterable[object]) -> ColumnElement[bool]:
     """Build `column = ANY(values)`, which unlike IN takes one parameter for all the values."""
     return column == any_(cast(list(values), ARRAY(column.type)))
+
+
+def is_in_parameter(column: QueryableAttribute[Any], parameter_name: str) -> ColumnElement[bool]:
+    """Build `is_any_of` for a prebuilt statement: the values are a list parameter."""
+    return column == any_(bindparam(parameter_name, type_=ARRAY(column.type)))
 
 
 def build_engine_url(database_url: str) -> URL:
@@ -90,9 +132,11 @@ class Database:
             pool_size=pool_size,
             max_overflow=0,
             pool_timeout=POOL_TIMEOUT_SECONDS,
-            connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+            # JIT compilation takes longer than a search, yet stale statistics trigger it.
+            connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c jit=off"},
             # Parameters include e-mail addresses, which must stay out of logged exceptions.
             hide_parameters=True,
+            json_deserializer=from_json,
         )
         self.engine = autocommit_engine.execution_options(isolation_level="READ COMMITTED")
         self._read_sessions = sessionmaker(autocommit_engine, autoflush=False)

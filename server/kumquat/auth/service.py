@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 from kumquat.auth.models import AuthSession, SignInCode
 from kumquat.auth.schemas import SignInResult
 from kumquat.auth.tokens import decode_token, encode_token
+from kumquat.database import execute_prebuilt
 from kumquat.errors import UnauthorizedError
 from kumquat.languages.language import Language
 from kumquat.profiles.models import Profile
@@ -18,8 +19,7 @@ from kumquat.profiles.service import get_or_create_profile
 
 SESSION_LIFETIME = timedelta(days=365)
 
-# Built once, because every request runs it.
-_LEARNER_QUERY = (
+_SELECT_LEARNER = (
     select(Profile.id, AuthSession.id, Profile.native_lang, Profile.target_lang, Profile.timezone)
     .join_from(AuthSession, Profile)
     .where(AuthSession.id == bindparam("id"), AuthSession.expires_at > bindparam("now"))
@@ -50,8 +50,9 @@ def start_session(
 def authenticate_token(
     session: Session, *, token: str, token_secret: SecretStr, now: datetime
 ) -> Learner:
-    parameters = {"id": decode_token(token, token_secret), "now": now}
-    row = session.connection().execute(_LEARNER_QUERY, parameters).first()
+    row = execute_prebuilt(
+        session, _SELECT_LEARNER, id=decode_token(token, token_secret), now=now
+    ).first()
     if row is None:
         raise UnauthorizedError
     return Learner(*row)

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import exists, select, tuple_
+from sqlalchemy import bindparam, exists, select, tuple_
 from sqlalchemy.orm import Session, aliased
 
 from kumquat.clock import clamp_client_time
@@ -15,6 +15,21 @@ from kumquat.lookups.models import Lookup
 from kumquat.profiles.service import allocate_sync_version
 
 RECENT_LOOKUP_COUNT = 20
+
+_newer_lookup = aliased(Lookup)
+_SELECT_RECENT_LOOKUPS = (
+    select(Lookup)
+    .where(
+        Lookup.user_id == bindparam("user_id"),
+        ~exists().where(
+            _newer_lookup.user_id == Lookup.user_id,
+            _newer_lookup.entry_id == Lookup.entry_id,
+            tuple_(_newer_lookup.at, _newer_lookup.version) > tuple_(Lookup.at, Lookup.version),
+        ),
+    )
+    .order_by(Lookup.at.desc(), Lookup.version.desc())
+    .limit(RECENT_LOOKUP_COUNT)
+)
 
 
 def create_lookup(
@@ -48,18 +63,7 @@ def list_lookups(session: Session, *, user_id: UUID) -> schemas.LookupList:
 
 def load_recent_lookups(session: Session, *, user_id: UUID) -> Sequence[Lookup]:
     """Return the latest lookup of each recently opened entry, newest first."""
-    newer = aliased(Lookup)
-    has_newer_lookup = exists().where(
-        newer.user_id == Lookup.user_id,
-        newer.entry_id == Lookup.entry_id,
-        tuple_(newer.at, newer.version) > tuple_(Lookup.at, Lookup.version),
-    )
-    return session.scalars(
-        select(Lookup)
-        .where(Lookup.user_id == user_id, ~has_newer_lookup)
-        .order_by(Lookup.at.desc(), Lookup.version.desc())
-        .limit(RECENT_LOOKUP_COUNT)
-    ).all()
+    return session.scalars(_SELECT_RECENT_LOOKUPS, {"user_id": user_id}).all()
 
 
 def _attach_entry(lookup: Lookup, entry: Entry) -> schemas.Lookup:

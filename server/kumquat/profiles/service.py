@@ -1,14 +1,22 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from kumquat.database import execute_prebuilt
 from kumquat.errors import UnauthorizedError
 from kumquat.languages.language import Language
 from kumquat.profiles import schemas
 from kumquat.profiles.models import Profile
+
+_INCREMENT_VERSION = (
+    update(Profile)
+    .where(Profile.id == bindparam("user_id"))
+    .values(latest_version=Profile.latest_version + 1)
+    .returning(Profile.latest_version)
+)
 
 
 def get_or_create_profile(
@@ -49,12 +57,7 @@ def allocate_sync_version(session: Session, *, user_id: UUID) -> int:
     It locks the profile until the commit. One learner's writes therefore run one at a time, and
     their versions become visible in order, so a sync cursor cannot skip a slow transaction.
     """
-    version = session.scalar(
-        update(Profile)
-        .where(Profile.id == user_id)
-        .values(latest_version=Profile.latest_version + 1)
-        .returning(Profile.latest_version)
-    )
+    version: int | None = execute_prebuilt(session, _INCREMENT_VERSION, user_id=user_id).scalar()
     if version is None:
         raise UnauthorizedError
     return version

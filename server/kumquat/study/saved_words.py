@@ -1,16 +1,20 @@
-"""Saving and deleting words. Between a save and a deletion, the later `changed_at` wins.
+"""Saving and deleting words. Between a save and a deletion, the later `changed_at` wins."""
 
-A change that loses still raises the word's version, so that its device syncs the winner again.
-"""
-
-from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
-from kumquat.database import build_bulk_insert, is_any_of
+from kumquat.database import (
+    build_array_insert,
+    build_array_upsert,
+    execute_prebuilt,
+    is_in_parameter,
+    transpose_rows,
+)
 from kumquat.dictionary.models import Entry, EntryStatus, Sense
 from kumquat.errors import NotFoundError
 from kumquat.profiles.service import allocate_sync_version
@@ -19,113 +23,115 @@ from kumquat.study.models import Card, SavedWord
 from kumquat.study.record_ids import derive_card_id, derive_saved_word_id
 from kumquat.study.scheduler import create_schedule
 
+_SELECT_SENSE_ID = select(Sense.id).where(
+    Sense.id == bindparam("sense_id"), Sense.entry_id == bindparam("entry_id")
+)
+_SELECT_WORD = select(SavedWord).where(SavedWord.id == bindparam("id"))
+_SELECT_READY_ENTRIES_WITH_WORDS = (
+    select(Entry.id.label("ready_entry_id"), SavedWord.__table__)
+    .outerjoin(
+        SavedWord, (SavedWord.entry_id == Entry.id) & (SavedWord.user_id == bindparam("user_id"))
+    )
+    .where(is_in_parameter(Entry.id, "entry_ids"), Entry.status == EntryStatus.READY)
+)
+_UPSERT_WORDS = build_array_upsert(SavedWord)
+_INSERT_CARDS = build_array_insert(Card)
+
+
+@dataclass(frozen=True)
+class WordChange:
+    changed_at: datetime
+    sense_id: UUID | None = None
+    is_deletion: bool = False
+
+
+@dataclass(frozen=True)
+class ChangeCounts:
+    ready_entry_count: int
+    newly_saved_count: int
+
 
 def save_word(
     session: Session, *, user_id: UUID, entry_id: UUID, sense_id: UUID | None, changed_at: datetime
 ) -> schemas.SavedWord:
-    version = allocate_sync_version(session, user_id=user_id)
-    # The sense may have been removed since the device cached the entry.
-    existing_sense_id = session.scalar(
-        select(Sense.id).where(Sense.id == sense_id, Sense.entry_id == entry_id)
-    )
-    _save_entries(session, user_id, [entry_id], existing_sense_id, changed_at, version)
-    saved_word = _get_saved_word(session, user_id, entry_id)
-    saved_word.version = version
-    return schemas.SavedWord.model_validate(saved_word)
+    if sense_id is not None:
+        # The sense may have been removed since the device cached the entry.
+        sense_id = execute_prebuilt(
+            session, _SELECT_SENSE_ID, sense_id=sense_id, entry_id=entry_id
+        ).scalar()
+    _change_word(session, user_id, entry_id, WordChange(changed_at, sense_id))
+    word = session.scalars(_SELECT_WORD, {"id": derive_saved_word_id(user_id, entry_id)}).one()
+    return schemas.SavedWord.model_validate(word)
 
 
 def save_words(
-    session: Session, *, user_id: UUID, entry_ids: Sequence[UUID], changed_at: datetime
+    session: Session, *, user_id: UUID, entry_ids: list[UUID], changed_at: datetime
 ) -> schemas.SaveBatchResult:
     """Save the ready entries among `entry_ids`, in a fixed number of statements."""
-    version = allocate_sync_version(session, user_id=user_id)
-    saved_count = _save_entries(session, user_id, entry_ids, None, changed_at, version)
-    return schemas.SaveBatchResult(saved_count=saved_count)
+    counts = _change_words(session, user_id, entry_ids, WordChange(changed_at))
+    return schemas.SaveBatchResult(saved_count=counts.newly_saved_count)
 
 
 def delete_saved_word(
     session: Session, *, user_id: UUID, entry_id: UUID, changed_at: datetime
 ) -> None:
-    version = allocate_sync_version(session, user_id=user_id)
-    # A deletion can arrive before the earlier save that it overrides, so it too leaves a row.
-    _insert_missing_words(session, user_id, [entry_id], None, changed_at, version)
-    saved_word = _get_saved_word(session, user_id, entry_id)
-    if saved_word.changed_at <= changed_at:
-        saved_word.deleted_at = changed_at
-        saved_word.changed_at = changed_at
-    saved_word.version = version
+    _change_word(session, user_id, entry_id, WordChange(changed_at, is_deletion=True))
 
 
-def _get_saved_word(session: Session, user_id: UUID, entry_id: UUID) -> SavedWord:
-    saved_word = session.get(SavedWord, derive_saved_word_id(user_id, entry_id))
-    if saved_word is None:
+def _change_word(session: Session, user_id: UUID, entry_id: UUID, change: WordChange) -> None:
+    if _change_words(session, user_id, [entry_id], change).ready_entry_count == 0:
         raise NotFoundError(f"Entry {entry_id} does not exist or is not ready.")
-    return saved_word
 
 
-def _save_entries(
-    session: Session,
-    user_id: UUID,
-    entry_ids: Sequence[UUID],
-    sense_id: UUID | None,
-    changed_at: datetime,
-    version: int,
-) -> int:
-    """Return the number of words that were restored or added."""
-    update_older_words = (
-        update(SavedWord)
-        .where(
-            SavedWord.user_id == user_id,
-            is_any_of(SavedWord.entry_id, entry_ids),
-            SavedWord.changed_at <= changed_at,
-        )
-        .values(changed_at=changed_at, version=version)
-        .execution_options(synchronize_session=False)
+def _change_words(
+    session: Session, user_id: UUID, entry_ids: list[UUID], change: WordChange
+) -> ChangeCounts:
+    version = allocate_sync_version(session, user_id=user_id)
+    rows = execute_prebuilt(
+        session, _SELECT_READY_ENTRIES_WITH_WORDS, user_id=user_id, entry_ids=entry_ids
     )
-    # A word that is already saved takes only the time, which overrides an earlier deletion.
-    session.execute(update_older_words.where(SavedWord.deleted_at.is_(None)))
-    restored_ids = session.scalars(
-        update_older_words.where(SavedWord.deleted_at.is_not(None))
-        .values(deleted_at=None, sense_id=sense_id, saved_version=version)
-        .returning(SavedWord.id)
-    ).all()
-    added_count = _insert_missing_words(session, user_id, entry_ids, sense_id, changed_at, version)
-    return len(restored_ids) + added_count
+    words, new_cards = [], []
+    for row in rows:
+        word = row._asdict()
+        entry_id = word.pop("ready_entry_id")
+        if word["id"] is None:
+            word = _build_unsaved_word(user_id, entry_id, change.changed_at)
+            card_ids = {"id": derive_card_id(user_id, entry_id), "saved_word_id": word["id"]}
+            new_cards.append(card_ids | dict(create_schedule(change.changed_at)))
+        # A change that loses raises the version too, so that its device syncs the winner again.
+        words.append(word | _get_changed_values(word, change, version) | {"version": version})
+
+    if words:
+        execute_prebuilt(session, _UPSERT_WORDS, **transpose_rows(words))
+    if new_cards:
+        execute_prebuilt(session, _INSERT_CARDS, **transpose_rows(new_cards))
+    return ChangeCounts(len(words), sum(word["saved_version"] == version for word in words))
 
 
-def _insert_missing_words(
-    session: Session,
-    user_id: UUID,
-    entry_ids: Sequence[UUID],
-    sense_id: UUID | None,
-    changed_at: datetime,
-    version: int,
-) -> int:
-    """Insert a saved word with a new card for each ready entry that has none; return the count."""
-    is_saved = select(SavedWord).filter_by(user_id=user_id, entry_id=Entry.id).exists()
-    missing_entry_ids = session.scalars(
-        select(Entry.id).where(
-            is_any_of(Entry.id, entry_ids), Entry.status == EntryStatus.READY, ~is_saved
-        )
-    ).all()
-    if not missing_entry_ids:
-        return 0
-
-    word_values = {
+def _build_unsaved_word(user_id: UUID, entry_id: UUID, changed_at: datetime) -> dict[str, Any]:
+    """Return a deleted word. A deletion needs a row too, to override a save that arrives later."""
+    return {
+        "id": derive_saved_word_id(user_id, entry_id),
         "user_id": user_id,
-        "sense_id": sense_id,
+        "entry_id": entry_id,
+        "sense_id": None,
         "added_at": changed_at,
+        "deleted_at": changed_at,
         "changed_at": changed_at,
-        "version": version,
+        "saved_version": 0,
+    }
+
+
+def _get_changed_values(word: dict[str, Any], change: WordChange, version: int) -> dict[str, Any]:
+    if change.changed_at < word["changed_at"]:
+        return {}
+    if change.is_deletion:
+        return {"changed_at": change.changed_at, "deleted_at": change.changed_at}
+    if word["deleted_at"] is None:
+        return {"changed_at": change.changed_at}
+    return {
+        "changed_at": change.changed_at,
+        "deleted_at": None,
+        "sense_id": change.sense_id,
         "saved_version": version,
     }
-    card_values = dict(create_schedule(changed_at))
-    word_rows, card_rows = [], []
-    for entry_id in missing_entry_ids:
-        saved_word_id = derive_saved_word_id(user_id, entry_id)
-        card_id = derive_card_id(user_id, entry_id)
-        word_rows.append({"id": saved_word_id, "entry_id": entry_id, **word_values})
-        card_rows.append({"id": card_id, "saved_word_id": saved_word_id, **card_values})
-    session.execute(build_bulk_insert(SavedWord, word_rows))
-    session.execute(build_bulk_insert(Card, card_rows))
-    return len(missing_entry_ids)

@@ -1,4 +1,4 @@
-"""Runs real server processes for the tests and the load test."""
+"""Runs real server processes for the tests, the benchmarks and the load test."""
 
 import os
 import subprocess
@@ -15,8 +15,16 @@ Value = TypeVar("Value")
 KUMQUAT_COMMAND = (sys.executable, "-m", "kumquat")
 
 
+def build_environment(variables: Mapping[str, str]) -> dict[str, str]:
+    """Return this process's environment without its KUMQUAT_* settings, plus `variables`."""
+    inherited = {
+        name: value for name, value in os.environ.items() if not name.startswith("KUMQUAT_")
+    }
+    return {**inherited, **variables}
+
+
 class ServerProcess:
-    """A child process that can be killed and started again. It inherits no KUMQUAT_* variable."""
+    """A child process that can be killed and started again."""
 
     def __init__(
         self,
@@ -25,11 +33,8 @@ class ServerProcess:
         log_path: Path,
         user: str | None = None,
     ) -> None:
-        inherited = {
-            name: value for name, value in os.environ.items() if not name.startswith("KUMQUAT_")
-        }
         self._command = command
-        self._environment = {**inherited, **variables}
+        self._environment = build_environment(variables)
         self._user = user
         self.log_path = log_path
 

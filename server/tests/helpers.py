@@ -6,6 +6,8 @@ from uuid import uuid4
 from pydantic_core import to_json
 from sqlalchemy import func, select
 
+from dev.openapi import OPENAPI_PATH
+
 CASES_DIRECTORY = Path(__file__).parents[2] / "test" / "cases"
 SCHEDULE_FIELDS = ("state", "ease", "intervalDays", "dueAt", "reps", "lapses")
 
@@ -85,3 +87,11 @@ def build_completion(output, finish_reason="stop"):
 
 def build_entry_completion(content):
     return build_completion({"result": {"kind": "headword", "entry": content}})
+
+
+def list_routes():
+    """Return each operation of openapi.json, as "GET /entries/{id}"."""
+    paths = json.loads(OPENAPI_PATH.read_bytes())["paths"]
+    return [
+        f"{method.upper()} {path}" for path, operations in paths.items() for method in operations
+    ]

@@ -30,7 +30,7 @@ from sqlalchemy.orm import QueryableAttribute, Session
 from kumquat.dictionary.models import INDEXED_PREFIX_LENGTHS, Entry, EntryStatus, SearchKey
 from kumquat.dictionary.summaries import SUMMARY_COLUMNS, EntrySummary
 from kumquat.languages.language import Language
-from kumquat.languages.query import Candidate, MatchKind
+from kumquat.languages.query import Candidate, MatchKind, detect_language, get_query_keys
 
 MAX_RESULT_COUNT = 20
 
@@ -87,9 +87,7 @@ def _select_matching_keys() -> Subquery:
     )
     scans = union_all(exact_scan, *short_prefix_scans, long_prefix_scan).lateral()
     return (
-        select(
-            scans, keys.c.position.label("key_position"), langs.c.position.label("lang_position")
-        )
+        select(scans, keys.c.position.label("key_position"), langs.c.value.label("lang"))
         .select_from(keys.join(langs, true()).join(scans, true()))
         .subquery()
     )
@@ -107,7 +105,8 @@ def _build_rank_order(matches: Subquery) -> list[ColumnElement[Any]]:
         matches.c.is_prefix,
         matches.c.key_position,
         matches.c.match == MatchKind.EQUIVALENT,
-        matches.c.lang_position,
+        matches.c.lang != bindparam("detected_lang"),
+        matches.c.lang.is_distinct_from(bindparam("target_lang")),
         matches.c.score.desc(),
     ]
 
@@ -137,12 +136,14 @@ _SELECT_CANDIDATES = _build_statement()
 
 
 def load_candidates(
-    session: Session, query_keys: Sequence[str], langs: Sequence[Language]
+    session: Session, *, query: str, langs: Sequence[Language], target_lang: Language | None
 ) -> dict[Candidate, EntrySummary]:
-    """Return the best key of each of the best entries. `langs` is in order of preference."""
+    """Return the best entries of `langs`, each under its best key, in no particular order."""
     parameters = {
-        **{f"key_{position}": key for position, key in enumerate(query_keys, start=1)},
+        **{f"key_{position}": key for position, key in enumerate(get_query_keys(query), start=1)},
         **{f"lang_{position}": lang for position, lang in enumerate(langs, start=1)},
+        "detected_lang": detect_language(query),
+        "target_lang": target_lang,
     }
     candidates = {}
     for row in session.connection().execute(_SELECT_CANDIDATES, parameters).all():

@@ -10,7 +10,6 @@ from kumquat.languages.query import (
     MatchKind,
     detect_language,
     get_pinyin_keys,
-    get_query_keys,
     normalize_text,
     rank_candidates,
 )
@@ -26,9 +25,8 @@ def search_entries(
     target_lang: Language | None,
 ) -> SearchResults:
     """Search the entries of `lang`, or of all languages if it is None."""
-    detected_lang = detect_language(query)
-    langs = [lang] if lang else _order_languages(detected_lang, target_lang)
-    candidates = load_candidates(session, get_query_keys(query), langs)
+    langs = [lang] if lang else list(Language)
+    candidates = load_candidates(session, query=query, langs=langs, target_lang=target_lang)
     items = []
     for candidate, match in rank_candidates(candidates, text=query, target_lang=target_lang):
         entry = candidates[candidate]
@@ -41,15 +39,11 @@ def search_entries(
             match=match,
         )
         items.append(item)
-    headword_lang = lang or detected_lang
+    headword_lang = lang or detect_language(query)
     can_be_headword = is_valid_headword(normalize_headword(query, headword_lang), headword_lang)
     return SearchResults(
         items=items, can_generate=can_be_headword and not _spells_any_headword(query, candidates)
     )
-
-
-def _order_languages(detected_lang: Language, target_lang: Language | None) -> list[Language]:
-    return sorted(Language, key=lambda lang: (lang is not detected_lang, lang is not target_lang))
 
 
 def _spells_any_headword(query: str, candidates: Iterable[Candidate]) -> bool:

@@ -90,8 +90,13 @@ def _build_vietnamese_groups(content: EntryContent) -> Iterator[_KeyGroup]:
 def _build_english_groups(content: EntryContent) -> Iterator[_KeyGroup]:
     headword_key = normalize_text(content.headword)
     forms = [
-        *english.get_inflections(headword_key, content.parts_of_speech),
-        *map(normalize_text, english.get_possessives(headword_key, content.parts_of_speech)),
+        normalize_text(form)
+        for get_forms in (
+            english.get_inflections,
+            english.get_possessives,
+            english.get_contractions,
+        )
+        for form in get_forms(headword_key, content.parts_of_speech)
     ]
     yield _KeyGroup(forms, MatchKind.SPELLING, is_written_form=True, is_primary=False)
     unpunctuated_key = normalize_text(re.sub("['-]", "", content.headword))

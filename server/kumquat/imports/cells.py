@@ -10,7 +10,8 @@ _MAX_CELL_LENGTH = 2000
 
 _HAN = HAN_CHARACTER.pattern
 _LATIN = "[A-Za-zÀ-ǜẠ-ỹ]"
-_ANKI_CLOZE = re.compile(r"\{\{c\d+::([^:{}]+)")
+# The hidden word of a cloze, in an export of notes or of cards.
+_ANKI_CLOZE = re.compile(r'(?:\{\{c\d+::|data-cloze=")([^:{}"]+)')
 _HTML_HIDDEN_TEXT = re.compile(r"<(?:rt|rp|style|script)\b[^<>]*>[^<]*", re.IGNORECASE)
 _HTML_LINE_BREAK = re.compile(r"</?(?:br|hr|div|p|li|h\d)\b[^<>]*>", re.IGNORECASE)
 _HTML_TAG = re.compile("</?[a-z!][^<>]*>", re.IGNORECASE)

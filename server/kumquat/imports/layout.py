@@ -78,7 +78,7 @@ def detect_layout(
 
 
 def _get_anki_column(table: Table, header_name: str) -> int | None:
-    match = re.fullmatch("[1-9][0-9]{0,2}", table.anki_headers.get(header_name, "").strip())
+    match = re.match("[1-9][0-9]{0,2}", table.anki_headers.get(header_name, "").strip())
     return int(match[0]) - 1 if match else None
 
 
@@ -124,10 +124,13 @@ def _can_be_title(row: Row, header: Row, known_words: Set[str]) -> bool:
 
 
 def _count_title_rows(sample: Sequence[Row], known_words: Set[str]) -> int:
-    """Count the titles of a list with no header, where only its wording tells a title."""
-    for index, row in enumerate(sample[:MAX_PREAMBLE_ROW_COUNT]):
-        cells = _get_filled_cells(row)
-        if len(cells) != 1 or cells[0] in known_words or not _TITLE_KEYWORD.search(cells[0]):
+    """Count the titles of a list with no header, told by their wording or by wider rows below."""
+    rows = [_get_filled_cells(row) for row in sample]
+    for index, cells in enumerate(rows[:MAX_PREAMBLE_ROW_COUNT]):
+        if len(cells) != 1 or cells[0] in known_words:
+            return index
+        is_above_wider_rows = min(map(len, rows[index + 1 :]), default=0) > 1
+        if not (_TITLE_KEYWORD.search(cells[0]) or (is_above_wider_rows and cells[0][0].isupper())):
             return index
     return 0
 

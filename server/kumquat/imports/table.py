@@ -26,7 +26,8 @@ _ANKI_SEPARATORS = {
     "colon": ":",
     "space": " ",
 }
-_EXCEL_SEPARATOR_LINE = re.compile(r'\A"?sep=."?\n')
+# Excel's separator hint, and the code fence around a list that was copied from Markdown.
+_WRAPPER_LINE = re.compile(r'^("?sep=."?|```\w*)$', re.MULTILINE)
 _FIRST_SEPARATOR_OF_LINE = re.compile(r'^(?!//|# )(?:"[^"]*")?+.*?([\t,;|，；、])', re.MULTILINE)
 
 # An Anki field can hold an inline image, which is longer than the default limit.
@@ -43,9 +44,12 @@ class Table:
 
 def read_table(text: str, *, max_row_count: int) -> Table:
     """Return the first `max_row_count` rows of `text` that are neither empty nor comments."""
-    text = _EXCEL_SEPARATOR_LINE.sub("", re.sub("\r\n?", "\n", text)).lstrip("\n")
+    text = _WRAPPER_LINE.sub("", re.sub("\r\n?", "\n", text)).lstrip("\n")
     anki_headers, body = _split_anki_headers(text)
-    separator = _get_declared_separator(anki_headers) or _detect_separator(body)
+    separator = _get_declared_separator(anki_headers)
+    # A spreadsheet keeps Anki's headers when it saves the file with another separator.
+    if separator is None or separator not in body:
+        separator = _detect_separator(body)
     try:
         rows = _read_rows(body, separator, max_row_count, is_quoted=True)
     except csv.Error:

@@ -31,7 +31,7 @@ _SEPARABLE_PARTICLE = re.compile(
     "about|along|apart|around|aside|away|back|down|in|off|on|out|over|through|together|up"
 )
 # Patterns over normalized text, where an apostrophe has become a space.
-_CONTRACTIONS = {
+_CONTRACTION_RULES = {
     r"\b(can t|cannot)\b": "can not",
     r"\bwon t\b": "will not",
     r"n t\b": " not",
@@ -42,6 +42,11 @@ _CONTRACTIONS = {
     r" ll\b": " will",
     r" d\b": " would",
 }
+_COMMON_CONTRACTIONS = (
+    "isn't aren't wasn't weren't don't doesn't didn't haven't hasn't hadn't can't cannot couldn't "
+    "won't wouldn't shouldn't mustn't I'm you're we're they're I've you've we've they've "
+    "I'll you'll he'll she'll it'll we'll they'll I'd you'd he'd she'd we'd they'd"
+)
 _IPA_TEXT = re.compile("[a-zæðŋɑɒɔəɚɛɜɝɡɪɹɾʃʊʌʒʔθˈˌː\u0329 ]+")
 _IPA_VOWEL = re.compile("[aeɔ]ɪ|[ao]ʊ|[aeiouæɑɒɔəɚɛɜɝɪʊʌ]")
 
@@ -82,6 +87,17 @@ def get_possessives(normalized_text: str, parts_of_speech: Collection[PartOfSpee
     return []
 
 
+def get_contractions(normalized_text: str, parts_of_speech: Collection[PartOfSpeech]) -> list[str]:
+    """Return the contractions of an auxiliary verb: didn't for do."""
+    if PartOfSpeech.AUXILIARY not in parts_of_speech:
+        return []
+    return [
+        contraction
+        for contraction in _COMMON_CONTRACTIONS.split()
+        if contains_word(contraction, normalized_text, parts_of_speech, is_separable=False)
+    ]
+
+
 def is_english_text(text: str) -> bool:
     """Tell `text` from Chinese and Vietnamese: most of its words have no diacritics."""
     words = [word for word in normalize_text(text).split() if word.isalpha()]
@@ -98,7 +114,7 @@ def is_ipa_with_stress(reading: str) -> bool:
 
 
 def _expand_contractions(normalized_text: str) -> str:
-    for pattern, replacement in _CONTRACTIONS.items():
+    for pattern, replacement in _CONTRACTION_RULES.items():
         normalized_text = re.sub(pattern, replacement, normalized_text)
     return normalized_text
 

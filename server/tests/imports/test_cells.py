@@ -14,6 +14,7 @@ from kumquat.imports.cells import extract_word
         ("[sound:bank.mp3] bank", "bank"),
         ("旅[lǚ] 行[xíng]", "旅 行"),
         ("We {{c1::went::verb}} home.", "went"),
+        ('We <span class="cloze" data-cloze="went">[...]</span> home.', "went"),
         ("头发[頭髮]", "头发"),
         ("run (verb)", "run"),
         ("银行（名）", "银行"),

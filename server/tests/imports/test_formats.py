@@ -32,6 +32,9 @@ FILES = {
     "title above a header of one column": "Week 3\n\nWord\n银行\n头发\n旅行\n",
     "title of plain words above a header of one column": "Chinese class\nWord\n银行\n头发\n旅行\n",
     "title without a header": f"My vocabulary list\n{CSV_TEXT}",
+    "title of plain words without a header": f"Chinese class,\n,\n{CSV_TEXT}",
+    "code fence": f"```csv\n{CSV_TEXT}```\n",
+    "Markdown table": "| Word | Meaning |\n|---|---|\n| 银行 | a |\n| 头发 | b |\n| 旅行 | c |\n",
     "comment": f"# lesson one, part two\n{CSV_TEXT}",
     "Anki cards": (
         "#separator:tab\n#html:true\n"
@@ -45,6 +48,7 @@ FILES = {
         "//R%.gIAQo\tBasic\tbook\t旅行\ttravel\t\n"
     ),
     "Anki column names": "#separator:Pipe\n#columns:Back|Front\nbank|银行\nhair|头发\ngo|旅行\n",
+    "Anki notes saved as CSV": "#separator:tab,\n#deck column:1,\nart,银行\nart,头发\nart,旅行\n",
     "Pleco": (
         "\ufeff// Course/Lesson 1, money\r\n"
         '银行[銀行]\tyin2hang2\t"silver shop; bank\r\n'

@@ -1,6 +1,11 @@
 import pytest
 
-from kumquat.languages.english import get_inflections, get_possessives, is_ipa_with_stress
+from kumquat.languages.english import (
+    get_contractions,
+    get_inflections,
+    get_possessives,
+    is_ipa_with_stress,
+)
 from kumquat.languages.part_of_speech import PartOfSpeech
 
 
@@ -24,6 +29,10 @@ def test_inflections_include_regular_and_irregular_forms(text, part_of_speech, e
 
 def test_word_is_inflected_only_as_its_own_parts_of_speech():
     assert get_inflections("book", [PartOfSpeech.NOUN]) == ["book", "books"]
+
+
+def test_contractions_are_those_of_any_form_of_the_auxiliary():
+    assert get_contractions("do", [PartOfSpeech.AUXILIARY]) == ["don't", "doesn't", "didn't"]
 
 
 def test_possessives_include_that_of_an_irregular_plural():

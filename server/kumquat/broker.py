@@ -15,6 +15,7 @@ def create_celery_app(settings: DatabaseSettings) -> Celery:
         broker_connection_max_retries=None,
         broker_connection_retry_on_startup=True,
         task_default_queue="kumquat",
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         worker_enable_remote_control=False,
         worker_hijack_root_logger=False,
     )

@@ -27,6 +27,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import array, distinct_on
 from sqlalchemy.orm import QueryableAttribute, Session
 
+from kumquat.database import execute_prebuilt
 from kumquat.dictionary.models import INDEXED_PREFIX_LENGTHS, Entry, EntryStatus, SearchKey
 from kumquat.dictionary.summaries import SUMMARY_COLUMNS, EntrySummary
 from kumquat.languages.language import Language
@@ -146,7 +147,7 @@ def load_candidates(
         "target_lang": target_lang,
     }
     candidates = {}
-    for row in session.connection().execute(_SELECT_CANDIDATES, parameters).all():
+    for row in execute_prebuilt(session, _SELECT_CANDIDATES, **parameters).all():
         entry = EntrySummary._make(row[3:])
         candidates[Candidate(entry.lang, entry.headword, *row[:3])] = entry
     return candidates

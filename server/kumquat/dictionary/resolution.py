@@ -3,10 +3,10 @@
 from collections import defaultdict
 from collections.abc import Collection
 
-from sqlalchemy import Text, any_, bindparam, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from kumquat.database import execute_prebuilt, is_in_parameter
 from kumquat.dictionary.models import Entry, EntryStatus, SearchKey
 from kumquat.dictionary.summaries import SUMMARY_COLUMNS, EntrySummary
 from kumquat.languages.language import Language
@@ -17,8 +17,8 @@ _SELECT_WRITTEN_FORMS = (
     select(SearchKey.key, *SUMMARY_COLUMNS)
     .join(Entry)
     .where(
-        SearchKey.lang == any_(bindparam("langs", type_=ARRAY(SearchKey.lang.type))),
-        SearchKey.key == any_(bindparam("keys", type_=ARRAY(Text))),
+        is_in_parameter(SearchKey.lang, "langs"),
+        is_in_parameter(SearchKey.key, "keys"),
         SearchKey.is_written_form,
         Entry.status == EntryStatus.READY,
     )
@@ -31,9 +31,11 @@ def resolve_texts(
 ) -> dict[str, list[EntrySummary]]:
     """Return, for each text, the ready entries of which it is a written form, best first."""
     keys_by_text = {text: normalize_text(text) for text in texts}
-    parameters = {"langs": list(langs), "keys": list(keys_by_text.values())}
+    rows = execute_prebuilt(
+        session, _SELECT_WRITTEN_FORMS, langs=list(langs), keys=list(keys_by_text.values())
+    )
     entries_by_key = defaultdict(list)
-    for row in session.connection().execute(_SELECT_WRITTEN_FORMS, parameters).all():
+    for row in rows.all():
         entries_by_key[row.key].append(EntrySummary._make(row[1:]))
     return {
         text: _put_exact_case_first(entries_by_key[key], text) for text, key in keys_by_text.items()

@@ -2,6 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
+from pydantic import BeforeValidator
 
 from kumquat.auth.dependencies import CurrentLearner
 from kumquat.dependencies import DatabaseDependency
@@ -12,6 +13,8 @@ from kumquat.languages.language import Language
 router = APIRouter(prefix="/entries", tags=["dictionary"])
 
 QueryText = Annotated[str, Query(max_length=MAX_QUERY_LENGTH)]
+# An empty `lang=` is the same as none.
+OptionalLanguage = Annotated[Language | None, BeforeValidator(lambda value: value or None)]
 
 
 @router.get("")
@@ -19,7 +22,7 @@ async def search_entries(
     database: DatabaseDependency,
     learner: CurrentLearner,
     q: QueryText,
-    lang: Language | None = None,
+    lang: OptionalLanguage = None,
 ) -> SearchResults:
     """List the best matches in all languages, or only the entries of `lang`."""
     return await database.run_query(

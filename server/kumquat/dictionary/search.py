@@ -8,12 +8,11 @@ from kumquat.languages.language import Language
 from kumquat.languages.query import (
     Candidate,
     MatchKind,
-    detect_language,
     get_pinyin_keys,
     normalize_text,
     rank_candidates,
 )
-from kumquat.languages.text import is_valid_headword, normalize_headword
+from kumquat.languages.text import can_be_headword
 
 
 def search_entries(
@@ -39,11 +38,8 @@ def search_entries(
             match=match,
         )
         items.append(item)
-    headword_lang = lang or detect_language(query)
-    can_be_headword = is_valid_headword(normalize_headword(query, headword_lang), headword_lang)
-    return SearchResults(
-        items=items, can_generate=can_be_headword and not _spells_any_headword(query, candidates)
-    )
+    can_generate = can_be_headword(query, lang) and not _spells_any_headword(query, candidates)
+    return SearchResults(items=items, can_generate=can_generate)
 
 
 def _spells_any_headword(query: str, candidates: Iterable[Candidate]) -> bool:

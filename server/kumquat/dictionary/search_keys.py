@@ -90,17 +90,18 @@ def _build_vietnamese_groups(content: EntryContent) -> Iterator[_KeyGroup]:
 def _build_english_groups(content: EntryContent) -> Iterator[_KeyGroup]:
     headword_key = normalize_text(content.headword)
     forms = [
-        normalize_text(form)
-        for get_forms in (
-            english.get_inflections,
-            english.get_possessives,
-            english.get_contractions,
-        )
-        for form in get_forms(headword_key, content.parts_of_speech)
+        *english.get_inflections(headword_key, content.parts_of_speech),
+        *english.get_split_forms(headword_key, content.parts_of_speech),
+        *english.get_possessives(headword_key, content.parts_of_speech),
+        *english.get_contractions(headword_key, content.parts_of_speech),
     ]
-    yield _KeyGroup(forms, MatchKind.SPELLING, is_written_form=True, is_primary=False)
-    unpunctuated_key = normalize_text(re.sub("['-]", "", content.headword))
-    yield _KeyGroup([unpunctuated_key, remove_diacritics(headword_key)], MatchKind.SPELLING)
+    keys = [normalize_text(form) for form in forms]
+    yield _KeyGroup(keys, MatchKind.SPELLING, is_written_form=True, is_primary=False)
+    plain_keys = [
+        *english.get_unpunctuated_forms(content.headword),
+        remove_diacritics(headword_key),
+    ]
+    yield _KeyGroup(plain_keys, MatchKind.SPELLING)
 
 
 _SPELLING_BUILDERS = {

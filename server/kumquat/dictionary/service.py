@@ -4,10 +4,10 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, Uuid, any_, bindparam, func, literal_column, null, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import ScalarSelect, any_, bindparam, func, literal_column, null, select
 from sqlalchemy.orm import QueryableAttribute, Session, aliased
 
+from kumquat.database import execute_prebuilt, is_in_parameter
 from kumquat.dictionary import schemas
 from kumquat.dictionary.models import Entry, EntrySource, EntryStatus, Relation, SearchKey, Sense
 from kumquat.dictionary.resolution import resolve_texts
@@ -49,7 +49,7 @@ _SELECT_ALL_ENTRIES = select(
     _aggregate_rows(SearchKey, SearchKey.key).label("search_keys"),
     _aggregate_character_ids().label("character_ids"),
 )
-_SELECT_ENTRIES = _SELECT_ALL_ENTRIES.where(Entry.id == any_(bindparam("ids", type_=ARRAY(Uuid))))
+_SELECT_ENTRIES = _SELECT_ALL_ENTRIES.where(is_in_parameter(Entry.id, "ids"))
 # PostgreSQL reuses the plan of this one, but plans each array of ids anew.
 _SELECT_ENTRY = _SELECT_ALL_ENTRIES.where(Entry.id == bindparam("id"))
 
@@ -108,24 +108,19 @@ def load_entries(session: Session, entry_ids: Collection[UUID]) -> list[schemas.
     """Return the entries that exist among `entry_ids`, in no particular order."""
     if not entry_ids:
         return []
-    rows = session.connection().execute(_SELECT_ENTRIES, {"ids": list(entry_ids)})
+    rows = execute_prebuilt(session, _SELECT_ENTRIES, ids=list(entry_ids))
     return [_build_entry(row._asdict()) for row in rows.all()]
 
 
 def get_entry(session: Session, *, entry_id: UUID) -> schemas.Entry:
-    row = session.connection().execute(_SELECT_ENTRY, {"id": entry_id}).first()
+    row = execute_prebuilt(session, _SELECT_ENTRY, id=entry_id).first()
     if row is None:
         raise NotFoundError(f"Entry {entry_id} does not exist.")
     return _build_entry(row._asdict())
 
 
-def find_entry_id(session: Session, *, text: str, lang: Language) -> UUID | None:
-    summaries = resolve_texts(session, [text], [lang])[text]
-    return summaries[0].id if summaries else None
-
-
 def resolve_entry(session: Session, *, text: str, lang: Language) -> schemas.Entry:
-    entry_id = find_entry_id(session, text=text, lang=lang)
-    if entry_id is None:
-        raise NotFoundError(f"text is not a written form of any {lang} entry.")
-    return get_entry(session, entry_id=entry_id)
+    summaries = resolve_texts(session, [text], [lang])[text]
+    if not summaries:
+        raise NotFoundError(f"text is not a written form of any entry in {lang}.")
+    return get_entry(session, entry_id=summaries[0].id)

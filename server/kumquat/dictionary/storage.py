@@ -8,7 +8,14 @@ from uuid import UUID
 from sqlalchemy import delete, func, select, update
 from sqlalchemy.orm import Session, aliased
 
-from kumquat.database import Base, build_bulk_insert, is_any_of
+from kumquat.database import (
+    Base,
+    build_array_insert,
+    build_array_upsert,
+    execute_prebuilt,
+    is_any_of,
+    transpose_rows,
+)
 from kumquat.dictionary.models import Entry, EntrySource, EntryStatus, Relation, SearchKey, Sense
 from kumquat.dictionary.rows import (
     Row,
@@ -87,10 +94,13 @@ def _find_changed_contents(
     }
 
 
+def insert_rows(session: Session, model: type[Base], rows: Sequence[Row]) -> None:
+    if rows:
+        execute_prebuilt(session, build_array_insert(model, rows[0]), **transpose_rows(rows))
+
+
 def _upsert_rows(session: Session, model: type[Base], rows: Sequence[Row]) -> None:
-    statement = build_bulk_insert(model, rows)
-    new_values = {name: statement.excluded[name] for name in rows[0] if name != "id"}
-    session.execute(statement.on_conflict_do_update(index_elements=["id"], set_=new_values))
+    execute_prebuilt(session, build_array_upsert(model, rows[0]), **transpose_rows(rows))
 
 
 def _replace_child_rows(
@@ -104,8 +114,8 @@ def _replace_child_rows(
     _upsert_rows(session, Sense, sense_rows)
     for model, build_rows in ((Relation, build_relation_rows), (SearchKey, build_search_key_rows)):
         session.execute(delete(model).where(is_any_of(model.entry_id, contents)))
-        if rows := [row for content in contents.values() for row in build_rows(content, lang)]:
-            session.execute(build_bulk_insert(model, rows))
+        rows = [row for content in contents.values() for row in build_rows(content, lang)]
+        insert_rows(session, model, rows)
 
 
 def _link_relations(

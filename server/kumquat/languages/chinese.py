@@ -1,10 +1,12 @@
 """Chinese characters: simplified and traditional forms, and words in sentences."""
 
 import re
+from collections.abc import Collection
 from functools import cache
 
 from opencc import OpenCC
 
+from kumquat.languages.part_of_speech import PartOfSpeech, is_separable
 from kumquat.languages.query import HAN_CHARACTER, normalize_text
 
 _MIN_HAN_RATIO = 0.6
@@ -66,11 +68,11 @@ def is_chinese_text(text: str) -> bool:
     return han_count > _MIN_HAN_RATIO * token_count and not _KANA.search(text)
 
 
-def contains_word(sentence: str, word: str, *, is_separable: bool) -> bool:
-    """Tell whether `sentence` has `word`, whole or, if `is_separable`, split (帮了他一个忙)."""
+def contains_word(sentence: str, word: str, parts_of_speech: Collection[PartOfSpeech]) -> bool:
+    """Tell whether `sentence` has `word`, whole or as a split verb (帮了他一个忙)."""
     if word in sentence:
         return True
-    return is_separable and any(
+    return is_separable(parts_of_speech) and any(
         re.search(re.escape(word[:index]) + _VERB_INFIX + re.escape(word[index:]), sentence)
         for index in range(1, len(word))
     )

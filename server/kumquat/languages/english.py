@@ -1,11 +1,12 @@
 """English word forms, and words in sentences."""
 
 import re
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
+from functools import lru_cache
 
 import lemminflect
 
-from kumquat.languages.part_of_speech import PartOfSpeech
+from kumquat.languages.part_of_speech import PartOfSpeech, is_separable
 from kumquat.languages.query import HAN_CHARACTER, normalize_text
 
 _MIN_ASCII_WORD_RATIO = 0.65
@@ -51,7 +52,9 @@ _IPA_TEXT = re.compile("[a-zæðŋɑɒɔəɚɛɜɝɡɪɹɾʃʊʌʒʔθˈˌː\u03
 _IPA_VOWEL = re.compile("[aeɔ]ɪ|[ao]ʊ|[aeiouæɑɒɔəɚɛɜɝɪʊʌ]")
 
 
-def _inflect_word(word: str, word_class: str, *, is_class_certain: bool) -> list[str]:
+@lru_cache(maxsize=4096)
+def _inflect_word(word: str, word_class: str, *, is_class_certain: bool) -> Sequence[str]:
+    """Return the forms in the lexicon, or if `is_class_certain`, those of the regular rules."""
     forms_by_tag = lemminflect.getAllInflections(word, word_class)
     if not forms_by_tag and is_class_certain and word_class in ("NOUN", "VERB"):
         forms_by_tag = lemminflect.getAllInflectionsOOV(word, word_class)
@@ -87,6 +90,15 @@ def get_possessives(normalized_text: str, parts_of_speech: Collection[PartOfSpee
     return []
 
 
+def get_split_forms(normalized_text: str, parts_of_speech: Collection[PartOfSpeech]) -> list[str]:
+    """Return the forms of a phrasal verb with a pronoun before its particle: gave it up."""
+    verb, _, particle = normalized_text.partition(" ")
+    if not (is_separable(parts_of_speech) and _SEPARABLE_PARTICLE.fullmatch(particle)):
+        return []
+    verb_forms = _inflect_word(verb, "VERB", is_class_certain=False)
+    return [f"{form} {pronoun} {particle}" for form in verb_forms for pronoun in ("it", "them")]
+
+
 def get_contractions(normalized_text: str, parts_of_speech: Collection[PartOfSpeech]) -> list[str]:
     """Return the contractions of an auxiliary verb: didn't for do."""
     if PartOfSpeech.AUXILIARY not in parts_of_speech:
@@ -94,8 +106,14 @@ def get_contractions(normalized_text: str, parts_of_speech: Collection[PartOfSpe
     return [
         contraction
         for contraction in _COMMON_CONTRACTIONS.split()
-        if contains_word(contraction, normalized_text, parts_of_speech, is_separable=False)
+        if contains_word(contraction, normalized_text, parts_of_speech)
     ]
+
+
+def get_unpunctuated_forms(headword: str) -> list[str]:
+    """Return `headword` without apostrophes and hyphens, unless that is a word (she'll, shell)."""
+    form = normalize_text(re.sub("['-]", "", headword))
+    return [] if lemminflect.getAllInflections(form) else [form]
 
 
 def is_english_text(text: str) -> bool:
@@ -119,22 +137,20 @@ def _expand_contractions(normalized_text: str) -> str:
     return normalized_text
 
 
-def _contains_form(normalized_sentence: str, form: str, *, is_separable: bool) -> bool:
+def _contains_form(normalized_sentence: str, form: str, *, may_split: bool) -> bool:
     verb, _, particle = form.partition(" ")
-    if is_separable and _SEPARABLE_PARTICLE.fullmatch(particle):
+    if may_split and _SEPARABLE_PARTICLE.fullmatch(particle):
         pattern = rf"\b{verb}( \w+){{0,{_MAX_OBJECT_WORDS}}} {particle}\b"
         return bool(re.search(pattern, normalized_sentence))
     return f" {form} " in f" {normalized_sentence} "
 
 
-def contains_word(
-    sentence: str, word: str, parts_of_speech: Collection[PartOfSpeech], *, is_separable: bool
-) -> bool:
-    """Tell whether `sentence` has a form of `word`, whole or, if `is_separable`, split."""
+def contains_word(sentence: str, word: str, parts_of_speech: Collection[PartOfSpeech]) -> bool:
+    """Tell whether `sentence` has a form of `word`, whole or as a split phrasal verb."""
     normalized_sentence = normalize_text(sentence)
     forms = get_inflections(normalize_text(word), parts_of_speech)
     return any(
-        _contains_form(variant, form, is_separable=is_separable)
+        _contains_form(variant, form, may_split=is_separable(parts_of_speech))
         for variant in (normalized_sentence, _expand_contractions(normalized_sentence))
         for form in forms
     )

@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from enum import StrEnum
 
 
@@ -17,3 +18,8 @@ class PartOfSpeech(StrEnum):
     PARTICLE = "particle"
     INTERJECTION = "interjection"
     PHRASE = "phrase"
+
+
+def is_separable(parts_of_speech: Collection[PartOfSpeech]) -> bool:
+    """Tell whether a sentence may put other words inside a headword with `parts_of_speech`."""
+    return PartOfSpeech.VERB in parts_of_speech or PartOfSpeech.PHRASE in parts_of_speech

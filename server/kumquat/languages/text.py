@@ -7,7 +7,7 @@ from collections.abc import Collection
 from kumquat.languages import chinese, english, vietnamese
 from kumquat.languages.language import Language
 from kumquat.languages.part_of_speech import PartOfSpeech
-from kumquat.languages.query import HAN_CHARACTER, clean_text
+from kumquat.languages.query import HAN_CHARACTER, clean_text, detect_language
 
 MAX_HEADWORD_LENGTH = 60
 MAX_HEADWORD_WORDS = 8
@@ -40,6 +40,12 @@ def is_valid_headword(headword: str, lang: Language) -> bool:
     )
 
 
+def can_be_headword(text: str, lang: Language | None = None) -> bool:
+    """Tell whether typed `text` makes a valid headword in `lang`, by default the detected one."""
+    lang = lang or detect_language(text)
+    return is_valid_headword(normalize_headword(text, lang), lang)
+
+
 def is_written_in(text: str, lang: Language) -> bool:
     match lang:
         case Language.ZH:
@@ -54,13 +60,10 @@ def contains_headword(
     sentence: str, *, headword: str, lang: Language, parts_of_speech: Collection[PartOfSpeech]
 ) -> bool:
     """Tell whether `sentence` has `headword` in a form that its parts of speech allow."""
-    is_separable = PartOfSpeech.VERB in parts_of_speech or PartOfSpeech.PHRASE in parts_of_speech
     match lang:
         case Language.ZH:
-            return chinese.contains_word(sentence, headword, is_separable=is_separable)
+            return chinese.contains_word(sentence, headword, parts_of_speech)
         case Language.VI:
             return vietnamese.contains_word(sentence, headword)
         case Language.EN:
-            return english.contains_word(
-                sentence, headword, parts_of_speech, is_separable=is_separable
-            )
+            return english.contains_word(sentence, headword, parts_of_speech)

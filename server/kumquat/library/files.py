@@ -1,6 +1,8 @@
 """Reading and writing library files: `<directory>/<lang>/<topic>.yaml`."""
 
-from collections.abc import Iterable
+import gc
+from collections.abc import Iterable, Iterator, Sequence
+from contextlib import contextmanager
 from dataclasses import dataclass, field
 from pathlib import Path
 
@@ -21,6 +23,9 @@ class Problem:
 
     def __str__(self) -> str:
         return ": ".join(filter(None, [self.file_name, self.headword, self.cause]))
+
+
+NO_FILES_PROBLEM = Problem(None, None, "no files found; expected zh/*.yaml, vi/*.yaml or en/*.yaml")
 
 
 @dataclass(frozen=True)
@@ -72,8 +77,19 @@ def _describe_schema_errors(file_name: str, item: object, error: ValidationError
     ]
 
 
-def load_library(files: Iterable[LibraryFile]) -> Library:
-    library = Library()
+@contextmanager
+def _pause_garbage_collection() -> Iterator[None]:
+    """The collector would rescan the growing library, for longer than parsing takes."""
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
+
+
+@_pause_garbage_collection()
+def load_library(files: Sequence[LibraryFile]) -> Library:
+    library = Library(load_problems=[] if files else [NO_FILES_PROBLEM])
     for file in files:
         try:
             items = _read_items(file.path)
@@ -87,9 +103,6 @@ def load_library(files: Iterable[LibraryFile]) -> Library:
                 library.load_problems += _describe_schema_errors(file.name, item, error)
             else:
                 library.entries.append(LibraryEntry(file.name, file.lang, content))
-    if not library.entries and not library.load_problems:
-        cause = "no entries found; expected zh/*.yaml, vi/*.yaml or en/*.yaml"
-        library.load_problems.append(Problem(None, None, cause))
     return library
 
 

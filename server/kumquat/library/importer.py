@@ -1,28 +1,36 @@
 """Import of a library directory into the database."""
 
 import hashlib
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from concurrent.futures import ProcessPoolExecutor
+from contextlib import contextmanager
 from datetime import datetime
-from itertools import groupby
 from pathlib import Path
 
-from rich.console import Console
-from rich.progress import Progress
 from sqlalchemy import delete, insert, text
 from sqlalchemy.orm import Session
 
+from kumquat.console import create_progress
 from kumquat.dictionary.models import EntrySource
 from kumquat.dictionary.rows import ROW_FORMAT_VERSION
 from kumquat.dictionary.storage import store_entries
 from kumquat.library.files import (
+    NO_FILES_PROBLEM,
     STARTER_LIBRARY_DIRECTORY,
+    LibraryEntry,
     LibraryFile,
     Problem,
     list_library_files,
     load_library,
 )
 from kumquat.library.models import LibraryImport
-from kumquat.library.validator import find_blocking_problems
+from kumquat.library.validator import find_blocking_problems, find_duplicate_headwords
+
+_FileResult = tuple[list[LibraryEntry], list[Problem]]
+
+_READER_PROCESS_COUNT = 2
+# With fewer files, starting the processes takes longer than it saves.
+_MIN_PARALLEL_FILE_COUNT = 20
 
 
 class InvalidLibraryError(Exception):
@@ -38,31 +46,55 @@ def _compute_library_checksum(files: Sequence[LibraryFile]) -> str:
     return digest.hexdigest()
 
 
+def _read_file(file: LibraryFile) -> _FileResult:
+    library = load_library([file])
+    return library.entries, find_blocking_problems(library)
+
+
+@contextmanager
+def _read_files(files: Sequence[LibraryFile]) -> Iterator[Iterator[_FileResult]]:
+    """Yield the results in order. Other processes read ahead while the caller stores."""
+    if len(files) < _MIN_PARALLEL_FILE_COUNT:
+        yield map(_read_file, files)
+    else:
+        with ProcessPoolExecutor(_READER_PROCESS_COUNT) as executor:
+            yield executor.map(_read_file, files)
+
+
+def _store_files(session: Session, files: Sequence[LibraryFile], now: datetime) -> int:
+    changed_count = 0
+    all_entries: list[LibraryEntry] = []
+    all_problems: list[Problem] = []
+    with _read_files(files) as results, create_progress() as progress:
+        for file in progress.track(files, description="Importing the library"):
+            entries, problems = next(results)
+            all_entries += entries
+            all_problems += problems
+            if not all_problems:
+                contents = [entry.content for entry in entries]
+                changed_count += store_entries(
+                    session, contents, lang=file.lang, source=EntrySource.DICTIONARY, now=now
+                )
+    if problems := all_problems or list(find_duplicate_headwords(all_entries)):
+        raise InvalidLibraryError(problems)
+    return changed_count
+
+
 def import_library(
     session: Session, directory: Path = STARTER_LIBRARY_DIRECTORY, *, now: datetime
 ) -> int:
     """Store the new and edited entries of `directory`, and return their count.
 
     An entry that is no longer in the files stays in the database, because cards may refer to it.
-    Raises InvalidLibraryError, before any write, if an entry cannot be stored.
+    After InvalidLibraryError, the transaction of `session` must be rolled back.
     """
     files = list_library_files(directory)
+    if not files:
+        raise InvalidLibraryError([NO_FILES_PROBLEM])
     checksum = _compute_library_checksum(files)
     if session.get(LibraryImport, checksum):
         return 0
-    with Progress(console=Console(stderr=True)) as progress:
-        library = load_library(progress.track(files, description="Reading the library"))
-        if problems := find_blocking_problems(library):
-            raise InvalidLibraryError(problems)
-        changed_count = 0
-        file_groups = groupby(library.entries, key=lambda entry: (entry.lang, entry.file_name))
-        for (lang, _), entries in progress.track(
-            file_groups, total=len(files), description="Storing entries"
-        ):
-            contents = [entry.content for entry in entries]
-            changed_count += store_entries(
-                session, contents, lang=lang, source=EntrySource.DICTIONARY, now=now
-            )
+    changed_count = _store_files(session, files, now)
     session.execute(delete(LibraryImport))
     session.execute(insert(LibraryImport).values(checksum=checksum, imported_at=now))
     # Without statistics, PostgreSQL would plan searches badly until autovacuum has run.

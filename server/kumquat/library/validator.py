@@ -29,7 +29,7 @@ def count_entries(library: Library) -> dict[Language, EntryCounts]:
 
 def find_blocking_problems(library: Library) -> list[Problem]:
     """Return the problems that prevent an import."""
-    problems = [*library.load_problems, *_find_duplicate_headwords(library.entries)]
+    problems = [*library.load_problems, *find_duplicate_headwords(library.entries)]
     for entry in library.entries:
         causes = find_entry_problems(entry.content, entry.lang)
         problems += [_build_problem(entry, cause) for cause in causes]
@@ -47,7 +47,7 @@ def find_library_problems(library: Library) -> list[Problem]:
     return sorted(problems, key=lambda problem: problem.file_name or "")
 
 
-def _find_duplicate_headwords(entries: Sequence[LibraryEntry]) -> Iterator[Problem]:
+def find_duplicate_headwords(entries: Sequence[LibraryEntry]) -> Iterator[Problem]:
     first_entries: dict[tuple[Language, str], LibraryEntry] = {}
     for entry in entries:
         headword = entry.content.headword

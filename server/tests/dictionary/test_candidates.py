@@ -4,10 +4,10 @@ from itertools import product
 import pytest
 from sqlalchemy import delete
 
-from kumquat.database import build_bulk_insert
 from kumquat.dictionary.candidates import MAX_RESULT_COUNT
 from kumquat.dictionary.models import Entry, SearchKey
 from kumquat.dictionary.search import search_entries
+from kumquat.dictionary.storage import insert_rows
 from kumquat.languages.language import Language
 from kumquat.languages.query import Candidate, MatchKind, rank_candidates
 from tests.helpers import load_rows
@@ -34,7 +34,7 @@ def store_random_keys(database, generator):
         rows.append({"entry_id": entry.id, "is_written_form": False, **fields})
     with database.open_transaction() as session:
         session.execute(delete(SearchKey))
-        session.execute(build_bulk_insert(SearchKey, rows))
+        insert_rows(session, SearchKey, rows)
     return candidates
 
 

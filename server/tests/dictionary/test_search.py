@@ -40,7 +40,7 @@ def search_headwords(client, query, **params):
         ("đường", ["duong", "\u00d0ường", "đương"]),
         ("go", ["went"]),
         ("mouse", ["mice", "mice's"]),
-        ("give up", ["gave up", "give\u00a0up"]),
+        ("give up", ["gave up", "gave it up", "give\u00a0up"]),
         ("study", ["studies"]),
         ("book", ["ｂｏｏｋ", "bo\u200bok", "book’s", "books'"]),
         ("hello", ["“Hello,”"]),
@@ -154,6 +154,10 @@ def test_gloss_is_in_the_other_language_of_the_pair(
 
 def test_language_override_filters_on_the_language_of_the_entry(client):
     assert search_headwords(client, "bank", lang="zh") == ["银行", "银行卡"]
+
+
+def test_empty_language_override_filters_nothing(client):
+    assert search_headwords(client, "bank", lang="") == search_headwords(client, "bank")
 
 
 @pytest.mark.parametrize("query", ["k", "ku", "kum", "kumq"])

@@ -4,6 +4,7 @@ from kumquat.languages.english import (
     get_contractions,
     get_inflections,
     get_possessives,
+    get_unpunctuated_forms,
     is_ipa_with_stress,
 )
 from kumquat.languages.part_of_speech import PartOfSpeech
@@ -33,6 +34,13 @@ def test_word_is_inflected_only_as_its_own_parts_of_speech():
 
 def test_contractions_are_those_of_any_form_of_the_auxiliary():
     assert get_contractions("do", [PartOfSpeech.AUXILIARY]) == ["don't", "doesn't", "didn't"]
+
+
+@pytest.mark.parametrize(
+    ("headword", "expected"), [("don't", ["dont"]), ("T-shirt", ["tshirt"]), ("she'll", [])]
+)
+def test_punctuation_may_be_left_out_unless_that_gives_another_word(headword, expected):
+    assert get_unpunctuated_forms(headword) == expected
 
 
 def test_possessives_include_that_of_an_irregular_plural():

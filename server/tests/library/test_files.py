@@ -57,4 +57,4 @@ def test_schema_error_names_the_file_headword_and_field(tmp_path, field, value):
 def test_directory_without_library_files_is_reported(tmp_path):
     [problem] = load_directory(tmp_path).load_problems
 
-    assert str(problem).startswith("no entries found")
+    assert str(problem).startswith("no files found")

@@ -1,8 +1,11 @@
+import string
+
 import pytest
 from sqlalchemy import update
 
 from kumquat.dictionary.models import Entry, Sense
-from kumquat.library.importer import import_library
+from kumquat.library.importer import InvalidLibraryError, import_library
+from tests.helpers import count_rows
 from tests.library.builders import (
     build_english_entry,
     build_example,
@@ -98,3 +101,31 @@ def test_entry_that_left_the_library_stays_readable(import_entries, client):
     import_entries(build_english_entry("soup"))
 
     assert get_tea(client)["status"] == "ready"
+
+
+def test_library_of_many_files_is_imported_whole(tmp_path, empty_database, clock):
+    for letter in string.ascii_lowercase:
+        write_library_file(tmp_path, f"en/{letter}.yaml", [build_english_entry(f"tea{letter}")])
+
+    with empty_database.open_transaction() as session:
+        import_library(session, tmp_path, now=clock.get_time())
+
+    assert count_rows(empty_database, Entry) == len(string.ascii_lowercase)
+
+
+def test_headword_in_two_files_fails_the_import(import_entries, tmp_path, database):
+    entry_count = count_rows(database, Entry)
+    write_library_file(tmp_path, "en/home.yaml", [build_english_entry()])
+
+    with pytest.raises(InvalidLibraryError, match="tea: headword is already in en/food"):
+        import_entries(build_english_entry())
+
+    assert count_rows(database, Entry) == entry_count
+
+
+def test_directory_without_library_files_fails_the_import(tmp_path, database, clock):
+    with (
+        database.open_transaction() as session,
+        pytest.raises(InvalidLibraryError, match="no files"),
+    ):
+        import_library(session, tmp_path, now=clock.get_time())

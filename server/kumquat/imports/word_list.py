@@ -10,19 +10,14 @@ from kumquat.dictionary.resolution import resolve_texts
 from kumquat.errors import ApiError, ErrorCode
 from kumquat.imports.cells import extract_word
 from kumquat.imports.labels import parse_language
-from kumquat.imports.layout import (
-    MAX_PREAMBLE_ROW_COUNT,
-    Layout,
-    detect_layout,
-    extract_sample,
-    is_header,
-)
+from kumquat.imports.layout import Layout, detect_layout, extract_sample
+from kumquat.imports.preamble import MAX_PREAMBLE_ROW_COUNT, is_header
 from kumquat.imports.schemas import MAX_ROW_COUNT
 from kumquat.imports.table import Row, Table, read_table
 from kumquat.languages.language import Language
 from kumquat.languages.query import detect_language
 
-_LANGUAGE_TAG = re.compile(r"\bkumquat::(\w+)", re.IGNORECASE)
+_LANGUAGE_TAG = re.compile(rf"\bkumquat::({'|'.join(Language)})\b", re.IGNORECASE)
 # Enough rows to tell that a list is over the limit, without reading all of it.
 _MAX_READ_ROW_COUNT = MAX_PREAMBLE_ROW_COUNT + MAX_ROW_COUNT + 1
 

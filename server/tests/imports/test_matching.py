@@ -1,3 +1,5 @@
+import html
+
 import pytest
 
 from tests.imports.helpers import preview_rows
@@ -50,7 +52,10 @@ def test_own_csv_export_gives_the_same_entries(client, header):
 
 def test_own_anki_export_gives_the_same_entries(client):
     header = "#separator:tab\n#html:true\n#notetype:Basic\n#deck:Kumquat\n#tags column:3"
-    rows = [f"{word}\t<b>a</b><br>b\tkumquat::{lang}" for word, lang in EXPORTED_WORDS]
+    rows = [
+        f"{html.escape(word)}\t<div>a</div>\tkumquat::state::new kumquat::{lang}"
+        for word, lang in EXPORTED_WORDS
+    ]
 
     assert preview_entries(client, "\n".join([header, *rows])) == EXPORTED_WORDS
 

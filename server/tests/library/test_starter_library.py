@@ -1,0 +1,46 @@
+from collections import defaultdict
+
+import pytest
+
+from kumquat.dictionary.candidates import MAX_RESULT_COUNT
+from kumquat.languages.query import get_query_keys, rank_candidates
+from kumquat.library.files import STARTER_LIBRARY_DIRECTORY, list_library_files, load_library
+from kumquat.library.validator import find_library_problems
+from tests.dictionary.spellings import build_candidates, list_spellings
+
+
+@pytest.fixture(scope="module")
+def library():
+    return load_library(list_library_files(STARTER_LIBRARY_DIRECTORY))
+
+
+def index_candidates(library):
+    candidates_by_key = defaultdict(list)
+    for entry in library.entries:
+        for candidate in build_candidates(entry.content, entry.lang):
+            candidates_by_key[candidate.key].append(candidate)
+    return candidates_by_key
+
+
+def search_exact_matches(candidates_by_key, text):
+    candidates = [item for key in get_query_keys(text) for item in candidates_by_key[key]]
+    matches = rank_candidates(candidates, text=text, target_lang=None)[:MAX_RESULT_COUNT]
+    return [(candidate.lang, candidate.headword) for candidate, _ in matches]
+
+
+def test_starter_library_has_no_problems(library):
+    assert list(map(str, find_library_problems(library))) == []
+
+
+def test_each_starter_entry_is_listed_under_each_of_its_spellings(library):
+    candidates_by_key = index_candidates(library)
+
+    missed_spellings = [
+        spelling
+        for entry in library.entries
+        for spelling in list_spellings(entry.content, entry.lang)
+        if (entry.lang, entry.content.headword)
+        not in search_exact_matches(candidates_by_key, spelling)
+    ]
+
+    assert missed_spellings == []

@@ -6,23 +6,18 @@ from typing import NamedTuple
 
 from sqlalchemy.orm import Session
 
-from kumquat.dictionary.service import resolve_texts
+from kumquat.dictionary.resolution import resolve_texts
 from kumquat.errors import ApiError, ErrorCode
 from kumquat.imports.cells import extract_word
 from kumquat.imports.labels import parse_language
-from kumquat.imports.layout import (
-    MAX_PREAMBLE_ROW_COUNT,
-    Layout,
-    detect_layout,
-    extract_sample,
-    is_header,
-)
+from kumquat.imports.layout import Layout, detect_layout, extract_sample
+from kumquat.imports.preamble import MAX_PREAMBLE_ROW_COUNT, is_header
 from kumquat.imports.schemas import MAX_ROW_COUNT
 from kumquat.imports.table import Row, Table, read_table
 from kumquat.languages.language import Language
 from kumquat.languages.query import detect_language
 
-_LANGUAGE_TAG = re.compile(r"\bkumquat::(\w+)", re.IGNORECASE)
+_LANGUAGE_TAG = re.compile(rf"\bkumquat::({'|'.join(Language)})\b", re.IGNORECASE)
 # Enough rows to tell that a list is over the limit, without reading all of it.
 _MAX_READ_ROW_COUNT = MAX_PREAMBLE_ROW_COUNT + MAX_ROW_COUNT + 1
 
@@ -37,9 +32,7 @@ def read_words(session: Session, text: str, target_lang: Language | None) -> lis
     if _is_list_on_one_line(table):
         table = replace(table, rows=[[cell] for cell in table.rows[0][:_MAX_READ_ROW_COUNT]])
     sample = extract_sample(table)
-    entries_by_cell = resolve_texts(
-        session, {cell for row in sample for cell in row}, list(Language)
-    )
+    entries_by_cell = resolve_texts(session, {cell for row in sample for cell in row})
     known_words = {cell for cell, entries in entries_by_cell.items() if entries}
     layout = detect_layout(table, sample, known_words=known_words, target_lang=target_lang)
     rows = table.rows[layout.first_row_index :]

@@ -1,11 +1,12 @@
 """English word forms, and words in sentences."""
 
 import re
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
+from functools import lru_cache
 
 import lemminflect
 
-from kumquat.languages.part_of_speech import PartOfSpeech
+from kumquat.languages.part_of_speech import PartOfSpeech, is_separable
 from kumquat.languages.query import HAN_CHARACTER, normalize_text
 
 _MIN_ASCII_WORD_RATIO = 0.65
@@ -31,7 +32,7 @@ _SEPARABLE_PARTICLE = re.compile(
     "about|along|apart|around|aside|away|back|down|in|off|on|out|over|through|together|up"
 )
 # Patterns over normalized text, where an apostrophe has become a space.
-_CONTRACTIONS = {
+_CONTRACTION_RULES = {
     r"\b(can t|cannot)\b": "can not",
     r"\bwon t\b": "will not",
     r"n t\b": " not",
@@ -42,11 +43,18 @@ _CONTRACTIONS = {
     r" ll\b": " will",
     r" d\b": " would",
 }
+_COMMON_CONTRACTIONS = (
+    "isn't aren't wasn't weren't don't doesn't didn't haven't hasn't hadn't can't cannot couldn't "
+    "won't wouldn't shouldn't mustn't I'm you're we're they're I've you've we've they've "
+    "I'll you'll he'll she'll it'll we'll they'll I'd you'd he'd she'd we'd they'd"
+)
 _IPA_TEXT = re.compile("[a-zæðŋɑɒɔəɚɛɜɝɡɪɹɾʃʊʌʒʔθˈˌː\u0329 ]+")
 _IPA_VOWEL = re.compile("[aeɔ]ɪ|[ao]ʊ|[aeiouæɑɒɔəɚɛɜɝɪʊʌ]")
 
 
-def _inflect_word(word: str, word_class: str, *, is_class_certain: bool) -> list[str]:
+@lru_cache(maxsize=4096)
+def _inflect_word(word: str, word_class: str, *, is_class_certain: bool) -> Sequence[str]:
+    """Return the forms in the lexicon, or if `is_class_certain`, those of the regular rules."""
     forms_by_tag = lemminflect.getAllInflections(word, word_class)
     if not forms_by_tag and is_class_certain and word_class in ("NOUN", "VERB"):
         forms_by_tag = lemminflect.getAllInflectionsOOV(word, word_class)
@@ -82,6 +90,32 @@ def get_possessives(normalized_text: str, parts_of_speech: Collection[PartOfSpee
     return []
 
 
+def get_split_forms(normalized_text: str, parts_of_speech: Collection[PartOfSpeech]) -> list[str]:
+    """Return the forms of a phrasal verb with a pronoun before its particle: gave it up."""
+    verb, _, particle = normalized_text.partition(" ")
+    if not (is_separable(parts_of_speech) and _SEPARABLE_PARTICLE.fullmatch(particle)):
+        return []
+    verb_forms = _inflect_word(verb, "VERB", is_class_certain=False)
+    return [f"{form} {pronoun} {particle}" for form in verb_forms for pronoun in ("it", "them")]
+
+
+def get_contractions(normalized_text: str, parts_of_speech: Collection[PartOfSpeech]) -> list[str]:
+    """Return the contractions of an auxiliary verb: didn't for do."""
+    if PartOfSpeech.AUXILIARY not in parts_of_speech:
+        return []
+    return [
+        contraction
+        for contraction in _COMMON_CONTRACTIONS.split()
+        if contains_word(contraction, normalized_text, parts_of_speech)
+    ]
+
+
+def get_unpunctuated_forms(headword: str) -> list[str]:
+    """Return `headword` without apostrophes and hyphens, unless that is a word (she'll, shell)."""
+    form = normalize_text(re.sub("['-]", "", headword))
+    return [] if lemminflect.getAllInflections(form) else [form]
+
+
 def is_english_text(text: str) -> bool:
     """Tell `text` from Chinese and Vietnamese: most of its words have no diacritics."""
     words = [word for word in normalize_text(text).split() if word.isalpha()]
@@ -98,28 +132,25 @@ def is_ipa_with_stress(reading: str) -> bool:
 
 
 def _expand_contractions(normalized_text: str) -> str:
-    for pattern, replacement in _CONTRACTIONS.items():
+    for pattern, replacement in _CONTRACTION_RULES.items():
         normalized_text = re.sub(pattern, replacement, normalized_text)
     return normalized_text
 
 
-def _build_form_pattern(form: str, *, is_separable: bool) -> str:
+def _contains_form(normalized_sentence: str, form: str, *, may_split: bool) -> bool:
     verb, _, particle = form.partition(" ")
-    if is_separable and _SEPARABLE_PARTICLE.fullmatch(particle):
-        return rf"\b{verb}( \w+){{0,{_MAX_OBJECT_WORDS}}} {particle}\b"
-    return rf"\b{form}\b"
+    if may_split and _SEPARABLE_PARTICLE.fullmatch(particle):
+        pattern = rf"\b{verb}( \w+){{0,{_MAX_OBJECT_WORDS}}} {particle}\b"
+        return bool(re.search(pattern, normalized_sentence))
+    return f" {form} " in f" {normalized_sentence} "
 
 
-def contains_word(
-    sentence: str, word: str, parts_of_speech: Collection[PartOfSpeech], *, is_separable: bool
-) -> bool:
-    """Tell whether `sentence` has a form of `word`, whole or, if `is_separable`, split."""
-    pattern = "|".join(
-        _build_form_pattern(form, is_separable=is_separable)
-        for form in get_inflections(normalize_text(word), parts_of_speech)
-    )
+def contains_word(sentence: str, word: str, parts_of_speech: Collection[PartOfSpeech]) -> bool:
+    """Tell whether `sentence` has a form of `word`, whole or as a split phrasal verb."""
     normalized_sentence = normalize_text(sentence)
-    return bool(
-        re.search(pattern, normalized_sentence)
-        or re.search(pattern, _expand_contractions(normalized_sentence))
+    forms = get_inflections(normalize_text(word), parts_of_speech)
+    return any(
+        _contains_form(variant, form, may_split=is_separable(parts_of_speech))
+        for variant in (normalized_sentence, _expand_contractions(normalized_sentence))
+        for form in forms
     )

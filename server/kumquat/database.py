@@ -1,7 +1,7 @@
 """The connection pool, transactions and the base class of the models."""
 
 import enum
-from collections.abc import Callable, Collection, Iterable, Mapping, Sequence
+from collections.abc import Callable, Iterable
 from contextlib import AbstractContextManager
 from datetime import datetime
 from typing import Any, Concatenate, ParamSpec, TypeVar
@@ -22,11 +22,9 @@ from sqlalchemy import (
     bindparam,
     cast,
     create_engine,
-    func,
     make_url,
-    select,
 )
-from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, QueryableAttribute, Session, registry, sessionmaker
 
 Params = ParamSpec("Params")
@@ -58,39 +56,6 @@ def build_enum_type(enum_class: type[enum.StrEnum]) -> Enum:
         name=to_snake(enum_class.__name__),
         values_callable=lambda members: [member.value for member in members],
     )
-
-
-def build_bulk_insert(model: type[Base], rows: Sequence[Mapping[str, Any]]) -> Insert:
-    """Build one INSERT for one or more `rows`, with an array parameter per column."""
-    column_names = list(rows[0])
-    arrays = [
-        cast([row[name] for row in rows], ARRAY(model.__table__.c[name].type, dimensions=1))
-        for name in column_names
-    ]
-    return insert(model).from_select(column_names, select(*map(func.unnest, arrays)))
-
-
-def build_array_insert(model: type[Base], column_names: Collection[str] = ()) -> Insert:
-    """Build one INSERT for any number of rows. Execute it with `transpose_rows(rows)`."""
-    columns = model.__table__.columns
-    names = list(column_names or columns.keys())
-    arrays = [
-        bindparam(f"{name}_values", type_=ARRAY(columns[name].type, dimensions=1)) for name in names
-    ]
-    return insert(model).from_select(names, select(*map(func.unnest, arrays)))
-
-
-def build_array_upsert(model: type[Base], column_names: Collection[str] = ()) -> Insert:
-    """Like `build_array_insert`, but a row with an existing id is updated."""
-    statement = build_array_insert(model, column_names)
-    updated_names = [name for name in column_names or model.__table__.c.keys() if name != "id"]
-    return statement.on_conflict_do_update(
-        index_elements=["id"], set_={name: statement.excluded[name] for name in updated_names}
-    )
-
-
-def transpose_rows(rows: Sequence[Mapping[str, Any]]) -> dict[str, list[Any]]:
-    return {f"{name}_values": [row[name] for row in rows] for name in rows[0]}
 
 
 def execute_prebuilt(

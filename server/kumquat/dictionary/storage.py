@@ -8,14 +8,8 @@ from uuid import UUID
 from sqlalchemy import delete, func, select, update
 from sqlalchemy.orm import Session, aliased
 
-from kumquat.database import (
-    Base,
-    build_array_insert,
-    build_array_upsert,
-    execute_prebuilt,
-    is_any_of,
-    transpose_rows,
-)
+from kumquat.bulk_insert import build_bulk_insert, build_bulk_upsert, write_rows
+from kumquat.database import Base, is_any_of
 from kumquat.dictionary.models import Entry, EntrySource, EntryStatus, Relation, SearchKey, Sense
 from kumquat.dictionary.rows import (
     Row,
@@ -96,11 +90,11 @@ def _find_changed_contents(
 
 def insert_rows(session: Session, model: type[Base], rows: Sequence[Row]) -> None:
     if rows:
-        execute_prebuilt(session, build_array_insert(model, rows[0]), **transpose_rows(rows))
+        write_rows(session, build_bulk_insert(model, rows[0]), rows)
 
 
 def _upsert_rows(session: Session, model: type[Base], rows: Sequence[Row]) -> None:
-    execute_prebuilt(session, build_array_upsert(model, rows[0]), **transpose_rows(rows))
+    write_rows(session, build_bulk_upsert(model, rows[0]), rows)
 
 
 def _replace_child_rows(

@@ -58,7 +58,6 @@ def submit_reviews(
                 ),
                 "prev_interval": previous_card.interval_days,
                 "new_interval": outcome.interval_days,
-                "deleted_at": None,
             }
         )
         if card.id in latest_keys and key < latest_keys[card.id]:
@@ -69,10 +68,8 @@ def submit_reviews(
             latest_keys[card.id] = key
             changed_card_ids.add(card.id)
 
-    if log_rows:
-        storage.store_logs(session, user_id, log_rows, version)
-    if changed_card_ids:
-        storage.store_cards(session, [cards[card_id] for card_id in changed_card_ids], version)
+    storage.store_logs(session, user_id, log_rows, version)
+    storage.store_cards(session, [cards[card_id] for card_id in changed_card_ids], version)
     return ReviewBatchResult(
         results=[
             ReviewResult(status=status, card=cards.get(review.card_id))

@@ -8,13 +8,8 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
-from kumquat.database import (
-    build_array_insert,
-    build_array_upsert,
-    execute_prebuilt,
-    is_in_parameter,
-    transpose_rows,
-)
+from kumquat.bulk_insert import build_bulk_insert, build_bulk_upsert, write_rows
+from kumquat.database import execute_prebuilt, is_in_parameter
 from kumquat.dictionary.models import Entry, EntryStatus, Sense
 from kumquat.errors import NotFoundError
 from kumquat.profiles.service import allocate_sync_version
@@ -34,8 +29,8 @@ _SELECT_READY_ENTRIES_WITH_WORDS = (
     )
     .where(is_in_parameter(Entry.id, "entry_ids"), Entry.status == EntryStatus.READY)
 )
-_UPSERT_WORDS = build_array_upsert(SavedWord)
-_INSERT_CARDS = build_array_insert(Card)
+_UPSERT_WORDS = build_bulk_upsert(SavedWord)
+_INSERT_CARDS = build_bulk_insert(Card)
 
 
 @dataclass(frozen=True)
@@ -101,10 +96,8 @@ def _change_words(
         # A change that loses raises the version too, so that its device syncs the winner again.
         words.append(word | _get_changed_values(word, change, version) | {"version": version})
 
-    if words:
-        execute_prebuilt(session, _UPSERT_WORDS, **transpose_rows(words))
-    if new_cards:
-        execute_prebuilt(session, _INSERT_CARDS, **transpose_rows(new_cards))
+    write_rows(session, _UPSERT_WORDS, words)
+    write_rows(session, _INSERT_CARDS, new_cards)
     return ChangeCounts(len(words), sum(word["saved_version"] == version for word in words))
 
 

@@ -10,13 +10,8 @@ from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
-from kumquat.database import (
-    build_array_insert,
-    build_array_upsert,
-    execute_prebuilt,
-    is_in_parameter,
-    transpose_rows,
-)
+from kumquat.bulk_insert import build_bulk_insert, build_bulk_upsert, write_rows
+from kumquat.database import execute_prebuilt, is_in_parameter
 from kumquat.study import schemas
 from kumquat.study.models import Card, ReviewDay, ReviewLog, SavedWord
 
@@ -45,10 +40,10 @@ _SELECT_LATEST_KEYS = (
 _SELECT_LOGS = select(ReviewLog).where(
     ReviewLog.user_id == bindparam("user_id"), is_in_parameter(ReviewLog.id, "review_ids")
 )
-_UPSERT_CARDS = build_array_upsert(Card)
+_UPSERT_CARDS = build_bulk_upsert(Card)
 _UPDATE_WORDS = update(SavedWord).where(is_in_parameter(SavedWord.id, "word_ids"))
-_INSERT_LOGS = build_array_insert(ReviewLog)
-_INSERT_DAYS = build_array_insert(ReviewDay)
+_INSERT_LOGS = build_bulk_insert(ReviewLog)
+_INSERT_DAYS = build_bulk_insert(ReviewDay)
 _ADD_TO_DAYS = _INSERT_DAYS.on_conflict_do_update(
     index_elements=[ReviewDay.user_id, ReviewDay.local_date],
     set_={
@@ -81,7 +76,7 @@ def load_logs(session: Session, user_id: UUID, review_ids: list[UUID]) -> dict[U
 
 
 def store_cards(session: Session, cards: Sequence[schemas.Card], version: int) -> None:
-    execute_prebuilt(session, _UPSERT_CARDS, **transpose_rows([dict(card) for card in cards]))
+    write_rows(session, _UPSERT_CARDS, [dict(card) for card in cards])
     word_ids = [card.saved_word_id for card in cards]
     execute_prebuilt(session, _UPDATE_WORDS, word_ids=word_ids, version=version)
 
@@ -89,12 +84,12 @@ def store_cards(session: Session, cards: Sequence[schemas.Card], version: int) -
 def store_logs(
     session: Session, user_id: UUID, log_rows: Sequence[Mapping[str, Any]], version: int
 ) -> None:
-    execute_prebuilt(session, _INSERT_LOGS, **transpose_rows(log_rows))
+    write_rows(session, _INSERT_LOGS, log_rows)
     day_rows = [
         {"user_id": user_id, "local_date": local_date, "review_count": count, "version": version}
         for local_date, count in Counter(row["local_date"] for row in log_rows).items()
     ]
-    execute_prebuilt(session, _ADD_TO_DAYS, **transpose_rows(day_rows))
+    write_rows(session, _ADD_TO_DAYS, day_rows)
 
 
 def mark_log_deleted(session: Session, log: ReviewLog, now: datetime, version: int) -> None:

@@ -55,7 +55,7 @@ def start_worker() -> None:
         worker = create_worker(
             settings, database, clock=SystemClock(), entry_generator=create_dev_generator()
         )
-        run_worker(worker)
+        run_worker(worker, database)
 
 
 @cli.command("drop-database")

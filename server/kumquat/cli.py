@@ -74,7 +74,7 @@ def start_worker(
             entry_generator=create_generator(load_settings(GeneratorSettings)),
         )
         configure_logging()
-        run_worker(worker, concurrency=concurrency)
+        run_worker(worker, database, concurrency=concurrency)
 
 
 @app.command("migrate")

@@ -10,7 +10,7 @@ from celery.beat import ScheduleEntry, Scheduler, Service
 from kombu import Producer
 
 from kumquat.auth.service import purge_expired_credentials
-from kumquat.broker import create_celery_app, purge_consumed_messages
+from kumquat.broker import create_broker_tables, create_celery_app, purge_consumed_messages
 from kumquat.clock import Clock
 from kumquat.database import Database
 from kumquat.generation import tasks as generation_tasks
@@ -71,8 +71,12 @@ def create_worker(
     return worker
 
 
-def run_worker(worker: Celery, *, concurrency: int = DEFAULT_CONCURRENCY) -> None:
+def run_worker(
+    worker: Celery, database: Database, *, concurrency: int = DEFAULT_CONCURRENCY
+) -> None:
     """Run tasks and beat in threads, so that a killed worker leaves no child process behind."""
+    if worker.conf.broker_url.startswith("sqla+"):
+        create_broker_tables(worker, database)
     beat = Service(worker, scheduler_cls=ReconnectingScheduler)
     Thread(target=beat.start, name="beat", daemon=True).start()
     worker.worker_main(["--quiet", "worker", "--pool=threads", f"--concurrency={concurrency}"])

@@ -1,6 +1,5 @@
 import subprocess
 import sys
-from pathlib import Path
 
 import pytest
 
@@ -16,7 +15,9 @@ def test_generated_requests_cause_no_server_error(deployment, token, entry_id, t
 
     result = subprocess.run(
         [
-            Path(sys.executable).with_name("schemathesis"),
+            sys.executable,
+            "-m",
+            "schemathesis.cli",
             "run",
             OPENAPI_PATH,
             f"--url={deployment.api_urls[0]}",

@@ -12,7 +12,7 @@ from kumquat.languages.query import HAN_CHARACTER, normalize_text
 _MIN_HAN_RATIO = 0.6
 _KANA = re.compile("[\u3041-\u30fa]")
 # In some words Taiwan writes a different character, which OpenCC does not count as a variant.
-_TAIWAN_SUBSTITUTES = str.maketrans("帳牠妳姊", "賬它你姐")
+_TAIWAN_SUBSTITUTES = {"账": "帳", "它": "牠", "你": "妳", "姐": "姊", "份": "分"}
 # What may stand inside a separable verb. It opens with an aspect particle, a complement, a
 # quantity or a pronoun, and stays within the clause.
 _VERB_INFIX = (
@@ -50,12 +50,14 @@ def is_traditional_form(traditional: str, simplified: str) -> bool:
     """Tell whether `traditional` is a way to write `simplified` in traditional characters."""
     if traditional == convert_to_traditional(simplified):
         return True
-    simplified_forms = (
-        convert_to_simplified(traditional),
-        _convert_text(traditional.translate(_TAIWAN_SUBSTITUTES), "tw2s"),
-    )
-    if simplified not in simplified_forms:
+    if len(traditional) != len(simplified):
         return False
+    conversions = zip(
+        convert_to_simplified(traditional), _convert_text(traditional, "tw2s"), strict=False
+    )
+    for expected, character, converted in zip(simplified, traditional, conversions, strict=False):
+        if expected not in converted and _TAIWAN_SUBSTITUTES.get(expected) != character:
+            return False
     # A character may have several traditional forms (发: 發, 髮), itself among them (只, 台).
     # Big5 holds those, and no character that exists only as a simplification.
     return traditional.encode("big5", errors="ignore").decode("big5") == traditional

@@ -26,6 +26,7 @@ _WORD_CLASSES = {
 _FORMS_MISSING_FROM_LEXICON = {
     ("person", "NOUN"): ["people"],
     ("lie", "VERB"): ["lain"],
+    ("text", "VERB"): ["texts", "texted", "texting"],
     ("little", "ADJ"): ["less", "least"],
 }
 _SEPARABLE_PARTICLE = re.compile(
@@ -43,6 +44,7 @@ _CONTRACTION_RULES = {
     r" ll\b": " will",
     r" d\b": " would",
 }
+_LEADING_CONTRACTION = re.compile(r"\w+ ((t|m|re|ve|ll|d)\b|s$)")
 _COMMON_CONTRACTIONS = (
     "isn't aren't wasn't weren't don't doesn't didn't haven't hasn't hadn't can't cannot couldn't "
     "won't wouldn't shouldn't mustn't I'm you're we're they're I've you've we've they've "
@@ -62,20 +64,26 @@ def _inflect_word(word: str, word_class: str, *, is_class_certain: bool) -> Sequ
     return forms + _FORMS_MISSING_FROM_LEXICON.get((word, word_class), [])
 
 
+def _find_head_index(words: Sequence[str], word_class: str) -> int:
+    """Return which word inflects: gave up, suddenly realized, post offices."""
+    if word_class != "VERB":
+        return len(words) - 1
+    starts_with_adverb = words[0].endswith("ly") and lemminflect.getAllInflections(words[0], "ADV")
+    return 1 if starts_with_adverb and len(words) > 1 else 0
+
+
 def get_inflections(normalized_text: str, parts_of_speech: Collection[PartOfSpeech]) -> list[str]:
-    """Return the text and its inflections: a verb's first word changes, or else the last word."""
+    """Return the text, and then its inflections."""
     words = normalized_text.split()
     inflections = [normalized_text]
+    if _LEADING_CONTRACTION.match(normalized_text):
+        return inflections  # The "don" of don't is not the verb don.
     for part_of_speech in sorted(parts_of_speech):
         is_class_certain = part_of_speech is not PartOfSpeech.PHRASE
         for word_class in _WORD_CLASSES.get(part_of_speech, []):
-            index = 0 if word_class == "VERB" else len(words) - 1
-            inflections += [
-                " ".join([*words[:index], form, *words[index + 1 :]])
-                for form in _inflect_word(
-                    words[index], word_class, is_class_certain=is_class_certain
-                )
-            ]
+            index = _find_head_index(words, word_class)
+            forms = _inflect_word(words[index], word_class, is_class_certain=is_class_certain)
+            inflections += [" ".join([*words[:index], form, *words[index + 1 :]]) for form in forms]
     return list(dict.fromkeys(inflections))
 
 

@@ -11,6 +11,8 @@ from kumquat.languages.chinese import get_traditional_variants, is_traditional_f
         ("台", "台", True),
         ("看著", "看着", True),
         ("帳戶", "账户", True),
+        ("身分證", "身份证", True),
+        ("銀", "银行", False),
         ("银行", "银行", False),
         ("很行", "银行", False),
     ],

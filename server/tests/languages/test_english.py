@@ -21,6 +21,8 @@ from kumquat.languages.part_of_speech import PartOfSpeech
         ("give up", "verb", "gave up"),
         ("post office", "noun", "post offices"),
         ("make a mistake", "phrase", "made a mistake"),
+        ("suddenly realize", "phrase", "suddenly realized"),
+        ("text back", "phrase", "texted back"),
         ("selfie", "noun", "selfies"),
     ],
 )
@@ -30,6 +32,10 @@ def test_inflections_include_regular_and_irregular_forms(text, part_of_speech, e
 
 def test_word_is_inflected_only_as_its_own_parts_of_speech():
     assert get_inflections("book", [PartOfSpeech.NOUN]) == ["book", "books"]
+
+
+def test_contraction_has_no_inflections():
+    assert get_inflections("don t", [PartOfSpeech.AUXILIARY]) == ["don t"]
 
 
 def test_contractions_are_those_of_any_form_of_the_auxiliary():

@@ -1,4 +1,4 @@
-"""Each test that needs a database gets its own copy of a template, on a real PostgreSQL server."""
+"""Tests go through HTTP to a real PostgreSQL, with a controlled clock and fake services."""
 
 import os
 from contextlib import ExitStack, closing, contextmanager
@@ -26,6 +26,7 @@ from kumquat.migrations import upgrade_database
 from kumquat.services import Services
 from kumquat.settings import Settings
 from kumquat.worker import create_worker
+from tests.databases import copy_database, restore_snapshot, save_snapshot
 from tests.fakes import START_TIME, ControlledClock, FakeGenerator, RecordingJobQueue
 from tests.helpers import save_word
 
@@ -54,18 +55,29 @@ def library_template_name(empty_template_name):
 @pytest.fixture
 def empty_database(empty_template_name):
     """A migrated database with no rows."""
-    with create_temporary_database(empty_template_name) as url, closing(Database(url)) as database:
+    with copy_database(empty_template_name) as database:
         yield database
 
 
 @pytest.fixture
-def database(library_template_name):
-    """A database that holds the fixture library."""
-    with (
-        create_temporary_database(library_template_name) as url,
-        closing(Database(url)) as database,
-    ):
+def disposable_database(library_template_name):
+    """Like `database`, for a test that changes the schema or the database itself."""
+    with copy_database(library_template_name) as database:
         yield database
+
+
+@pytest.fixture(scope="session")
+def shared_database(library_template_name):
+    with copy_database(library_template_name) as database:
+        save_snapshot(database)
+        yield database
+
+
+@pytest.fixture
+def database(shared_database):
+    """A database that holds the fixture library and nothing else."""
+    restore_snapshot(shared_database)
+    return shared_database
 
 
 @pytest.fixture

@@ -1,9 +1,9 @@
 import pytest
 from fastapi.testclient import TestClient
 
-from dev.databases import drop_database
 from dev.openapi import OPENAPI_PATH, render_openapi
-from kumquat.app import MAX_BODY_SIZE
+from dev.ports import find_free_port
+from kumquat.app import MAX_BODY_SIZE, create_app
 from tests.helpers import get_error
 
 
@@ -12,10 +12,11 @@ def test_health_takes_one_statement(anonymous_client, sql_statements):
     assert sql_statements == ["SELECT 1"]
 
 
-def test_health_reports_an_unavailable_database(anonymous_client, database):
-    drop_database(database.url)
+def test_health_reports_an_unavailable_database(settings, services):
+    settings.database_url = f"postgresql://127.0.0.1:{find_free_port()}/kumquat"
 
-    assert get_error(anonymous_client.get("/health")) == (503, "service_unavailable")
+    with TestClient(create_app(settings, services)) as client:
+        assert get_error(client.get("/health")) == (503, "service_unavailable")
 
 
 @pytest.mark.parametrize("path", ["/unknown", "/docs", "/dev/sign-in-codes?email=a@example.com"])

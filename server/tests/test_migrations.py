@@ -9,11 +9,11 @@ def test_migrations_match_the_models(empty_database):
         command.check(build_alembic_config(connection))
 
 
-def test_migrations_can_be_reverted_and_applied_again(database):
-    with database.engine.begin() as connection:
+def test_migrations_can_be_reverted_and_applied_again(disposable_database):
+    with disposable_database.engine.begin() as connection:
         command.downgrade(build_alembic_config(connection), "base")
-    assert not is_database_migrated(database)
+    assert not is_database_migrated(disposable_database)
 
-    upgrade_database(database)
+    upgrade_database(disposable_database)
 
-    assert is_database_migrated(database)
+    assert is_database_migrated(disposable_database)

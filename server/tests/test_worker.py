@@ -12,6 +12,12 @@ from kumquat.worker import ReconnectingScheduler, create_worker
 from tests.helpers import count_rows
 
 
+@pytest.fixture
+def database(disposable_database):
+    """The broker adds its own tables."""
+    return disposable_database
+
+
 @contextmanager
 def refuse_connections(database):
     name = get_database_name(database.url)

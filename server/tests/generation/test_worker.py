@@ -18,6 +18,12 @@ COMPLETIONS_PATH = "/v1/chat/completions"
 
 
 @pytest.fixture
+def database(disposable_database):
+    """The broker adds its own tables."""
+    return disposable_database
+
+
+@pytest.fixture
 def start_worker(start_process, model_server):
     completion = build_entry_completion(build_sample_entry("kumquat", Language.EN))
     model_server.expect_request(COMPLETIONS_PATH).respond_with_json(completion)

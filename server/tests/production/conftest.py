@@ -1,19 +1,14 @@
-from contextlib import closing
 from uuid import uuid4
 
 import pytest
 
-from dev.databases import create_temporary_database
 from dev.deployment import run_deployment
-from kumquat.database import Database
+from tests.databases import copy_database
 
 
 @pytest.fixture(scope="package")
 def deployment_database(library_template_name):
-    with (
-        create_temporary_database(library_template_name) as url,
-        closing(Database(url)) as database,
-    ):
+    with copy_database(library_template_name) as database:
         yield database
 
 

@@ -7,6 +7,7 @@ from collections.abc import Iterator
 from contextlib import closing, contextmanager, suppress
 from ipaddress import ip_address
 
+import email_validator
 import psutil
 import psycopg
 import typer
@@ -41,6 +42,8 @@ def serve_api(context: typer.Context) -> None:
     for address in list_network_addresses():
         typer.echo(f"API for a phone on this network: http://{address}:{settings.port}")
     typer.echo("Sign in with any e-mail address. No e-mail is sent: the code is printed here.")
+    # Accept addresses at the reserved domain .test.
+    email_validator.TEST_ENVIRONMENT = True
     configure_logging(logging.WARNING)
     serve_app(create_dev_app(settings))
 

@@ -221,10 +221,10 @@
         en: A piece of furniture with doors for storing clothes, dishes or papers.
       equivalents: {vi: [tủ], en: [cabinet, cupboard]}
       examples:
-        - zh: 妈妈把糖藏在最高的柜子里。
-          reading: Māma bǎ táng cáng zài zuì gāo de guìzi li.
-          vi: Mẹ giấu kẹo trong cái tủ cao nhất.
-          en: Mom hides the candy in the highest cupboard.
+        - zh: 这么高的柜子最好固定在墙上。
+          reading: Zhème gāo de guìzi zuìhǎo gùdìng zài qiáng shang.
+          vi: Tủ cao thế này thì nên bắt chặt vào tường.
+          en: A cabinet this tall should be anchored to the wall.
   relations:
     collocation: [整理柜子]
     related: [抽屉, 家具]
@@ -2034,7 +2034,7 @@
   relations: {related: [摆, 碗, 筷子]}
 - headword: 脱下来
   traditional: 脫下來
-  reading: tuō xià lái
+  reading: tuō xià lai
   sino_vietnamese: thoát hạ lai
   frequency_level: 4
   senses:

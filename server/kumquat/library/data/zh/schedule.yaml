@@ -12,10 +12,10 @@
         en: The first day after the weekend.
       equivalents: {vi: [thứ Hai], en: [Monday]}
       examples:
-        - zh: 别白跑一趟，那家理发店周一休息。
-          reading: Bié bái pǎo yī tàng, nà jiā lǐfàdiàn zhōuyī xiūxi.
-          vi: Đừng đi cho mất công, tiệm cắt tóc đó nghỉ thứ Hai.
-          en: Save yourself the trip. That barbershop is closed on Mondays.
+        - zh: 学校周一有升旗仪式，必须穿校服。
+          reading: Xuéxiào zhōuyī yǒu shēngqí yíshì, bìxū chuān xiàofú.
+          vi: Thứ Hai trường có lễ chào cờ nên phải mặc đồng phục.
+          en: There's a flag ceremony at school on Monday, so we have to wear our uniforms.
   relations:
     collocation: [周一到周五]
     synonym: [星期一]

@@ -1193,10 +1193,10 @@
         en: To find something too unpleasant to put up with.
       equivalents: {vi: [không chịu nổi, không chịu được], en: [can't stand, can't bear]}
       examples:
-        - zh: 榴莲的味道有人喜欢，有人受不了。
-          reading: Liúlián de wèidào yǒu rén xǐhuan, yǒu rén shòubuliǎo.
-          vi: Mùi sầu riêng có người mê, có người không chịu nổi.
-          en: Some people love the smell of durian, and others can't stand it.
+        - zh: 我最受不了别人吃饭出声。
+          reading: Wǒ zuì shòubuliǎo biéren chīfàn chūshēng.
+          vi: Tôi không tài nào chịu nổi người ăn mà cứ nhai chóp chép.
+          en: I really can't stand it when people chew noisily.
   relations:
     collocation: [热得受不了]
     related: [难受, 讨厌, 受]

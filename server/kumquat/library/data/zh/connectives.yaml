@@ -301,10 +301,10 @@
         en: In speech, introduces the result of not doing something.
       equivalents: {vi: [không thì, kẻo], en: [otherwise, or else]}
       examples:
-        - zh: 快把冰淇淋吃了，要不就化了。
-          reading: Kuài bǎ bīngqílín chī le, yàobù jiù huà le.
-          vi: Ăn kem nhanh lên kẻo chảy mất.
-          en: Eat your ice cream quickly, or else it'll melt.
+        - zh: 密码你得记下来，要不明天又忘了。
+          reading: Mìmǎ nǐ děi jì xiàlai, yàobù míngtiān yòu wàng le.
+          vi: Mật khẩu bố phải ghi lại, không thì mai lại quên.
+          en: You'd better write the password down, or else you'll forget it again tomorrow.
   relations:
     synonym: [不然, 否则, 要不然]
 - headword: 不然
@@ -398,7 +398,7 @@
         - zh: 你不能把小狗扔在家里不管。
           reading: Nǐ bù néng bǎ xiǎo gǒu rēng zài jiā li bùguǎn.
           vi: Cậu không thể bỏ mặc con cún ở nhà được.
-          en: You can't just leave the puppy at home and neglect it.
+          en: You can't just leave the puppy at home to fend for itself.
   relations:
     collocation: [不管怎么样]
     synonym: [无论]
@@ -967,6 +967,18 @@
           reading: Wǒmen duì lián yíngle sì chǎng.
           vi: Đội chúng tôi thắng liền bốn trận.
           en: Our team has won four games in a row.
+    - sense_key: including
+      pos: preposition
+      definitions:
+        zh: 表示把某样东西也算在里面。
+        vi: Cho biết một thứ nữa cũng được tính vào.
+        en: Shows that something is counted in with the rest.
+      equivalents: {vi: [cả, kể cả], en: [including]}
+      examples:
+        - zh: 连司机一共七个人。
+          reading: Lián sījī yīgòng qī ge rén.
+          vi: Tính cả tài xế là bảy người.
+          en: There are seven people, including the driver.
   relations:
     related: [甚至, 都, 接]
 - headword: 除非
@@ -1096,6 +1108,19 @@
           reading: Ó? Tā hái huì tán gāngqín?
           vi: Ủa? Anh ấy còn biết chơi piano nữa à?
           en: Oh? He plays the piano too?
+    - sense_key: friendly_reminder
+      pos: particle
+      reading: o
+      definitions:
+        zh: 用在句末，使提醒或嘱咐显得亲切。
+        vi: Đặt cuối câu để lời nhắc, lời dặn nghe thân mật.
+        en: Ends a sentence to make a reminder or warning sound friendly.
+      equivalents: {vi: [nhé, đấy], en: []}
+      examples:
+        - zh: 说好了，不许反悔哦！
+          reading: Shuōhǎo le, bù xǔ fǎnhuǐ o!
+          vi: Hứa rồi đấy, không được nuốt lời đâu nhé!
+          en: It's a deal, so no backing out, OK?
   relations:
     related: [嗯, 啊]
 - headword: 嗯
@@ -1642,7 +1667,7 @@
       pos: phrase
       definitions:
         zh: 照一般的道理来看，常暗示事实并不是这样。
-        vi: Xét theo lẽ thường, hay ngụ ý thực tế lại khác.
+        vi: Xét theo lẽ thường, nhiều khi ngụ ý thực tế lại khác.
         en: Going by what is normal, often hinting that the facts differ.
       equivalents: {vi: [lẽ ra, đáng lý], en: [by rights, normally]}
       examples:

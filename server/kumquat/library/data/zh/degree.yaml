@@ -56,10 +56,10 @@
         en: Used to point to a basic fact that explains things.
       equivalents: {vi: [dù sao, suy cho cùng], en: [after all]}
       examples:
-        - zh: 他到底还是个孩子，别怪他了。
-          reading: Tā dàodǐ hái shì ge háizi, bié guài tā le.
-          vi: Dù sao nó vẫn là trẻ con, đừng trách nó nữa.
-          en: He's only a child after all, so don't blame him.
+        - zh: 到底是年轻人，睡一觉就恢复了。
+          reading: Dàodǐ shì niánqīngrén, shuì yī jiào jiù huīfù le.
+          vi: Dù sao cũng là thanh niên, ngủ một giấc là lại sức ngay.
+          en: He's young, after all. One night's sleep and he was fine again.
     - sense_key: to_the_end
       pos: verb
       definitions:
@@ -460,7 +460,7 @@
 - headword: 尽量
   traditional: 儘量
   reading: jǐn liàng
-  sino_vietnamese: tận lượng
+  sino_vietnamese: tẫn lượng
   frequency_level: 3
   senses:
     - sense_key: as_far_as_possible
@@ -600,10 +600,10 @@
         en: At or by the time that has been set.
       equivalents: {vi: [đúng hạn, đúng giờ], en: [on time, on schedule]}
       examples:
-        - zh: 借的书要按时还，不然会被罚款。
-          reading: Jiè de shū yào ànshí huán, bùrán huì bèi fákuǎn.
-          vi: Không trả sách đúng hạn là bị phạt đấy.
-          en: There's a fine if you don't return books on time.
+        - zh: 公司虽然小，工资每个月都按时发。
+          reading: Gōngsī suīrán xiǎo, gōngzī měi ge yuè dōu ànshí fā.
+          vi: Công ty tuy nhỏ nhưng tháng nào cũng trả lương đúng hạn.
+          en: It's a small company, but it pays us on time every month.
   relations:
     collocation: [按时吃饭, 按时完成]
     synonym: [准时]
@@ -1038,7 +1038,7 @@
 - headword: 十分
   traditional: 十分
   reading: shí fēn
-  sino_vietnamese: thập phân
+  sino_vietnamese: thập phần
   frequency_level: 3
   senses:
     - sense_key: extremely
@@ -1172,6 +1172,18 @@
           reading: Wǒ quànle bàntiān, tā jiùshì bù tīng.
           vi: Tôi khuyên mãi mà nó nhất quyết không nghe.
           en: I reasoned with him for ages, but he simply wouldn't listen.
+    - sense_key: only_drawback
+      pos: adverb
+      definitions:
+        zh: 指出唯一的不足或例外。
+        vi: Nêu điểm chưa vừa ý hay ngoại lệ duy nhất.
+        en: Used to name the one drawback or exception.
+      equivalents: {vi: [chỉ có điều, mỗi tội], en: [only, just]}
+      examples:
+        - zh: 这双鞋哪儿都好，就是不防水。
+          reading: Zhè shuāng xié nǎr dōu hǎo, jiùshì bù fángshuǐ.
+          vi: Đôi giày này cái gì cũng được, mỗi tội không chống nước.
+          en: These shoes are great in every way. They're just not waterproof.
     - sense_key: even_if
       pos: conjunction
       definitions:
@@ -1180,10 +1192,10 @@
         en: Used with 也 to say that a supposed case would change nothing.
       equivalents: {vi: [cho dù, dù], en: [even if]}
       examples:
-        - zh: 就是现在打车去，也来不及了。
-          reading: Jiùshì xiànzài dǎchē qù, yě láibují le.
-          vi: Dù bây giờ có bắt taxi đi cũng không kịp nữa.
-          en: Even if we took a taxi now, we wouldn't make it.
+        - zh: 这只猫，就是给我一百万我也不卖。
+          reading: Zhè zhī māo, jiùshì gěi wǒ yībǎi wàn wǒ yě bù mài.
+          vi: Con mèo này, dù có trả một triệu tệ tôi cũng không bán.
+          en: I wouldn't sell this cat even if you gave me a million yuan.
     - sense_key: agreement
       pos: interjection
       definitions:
@@ -1213,10 +1225,10 @@
         en: Used before a classifier or a number unit when the amount feels large.
       equivalents: {vi: [mấy, khá nhiều], en: [several, quite a few]}
       examples:
-        - zh: 为了办这个证，我跑了好几趟。
-          reading: Wèile bàn zhège zhèng, wǒ pǎole hǎojǐ tàng.
-          vi: Để làm cái giấy này, tôi phải đi mấy lượt liền.
-          en: It took me several trips to get this permit.
+        - zh: 这件大衣花了我好几千块呢。
+          reading: Zhè jiàn dàyī huāle wǒ hǎojǐ qiān kuài ne.
+          vi: Cái áo khoác này tôi mua mất mấy nghìn tệ đấy.
+          en: This coat cost me several thousand yuan.
   relations:
     collocation: [好几个]
     related: [几, 许多]
@@ -1371,7 +1383,7 @@
 - headword: 尽量避免
   traditional: 儘量避免
   reading: jǐn liàng bì miǎn
-  sino_vietnamese: tận lượng tị miễn
+  sino_vietnamese: tẫn lượng tị miễn
   frequency_level: 4
   senses:
     - sense_key: try_to_avoid
@@ -1461,7 +1473,7 @@
         - zh: 少了两个人，工程还能按时完成吗？
           reading: Shǎole liǎng ge rén, gōngchéng hái néng ànshí wánchéng ma?
           vi: Thiếu mất hai người thì công trình có xong đúng hạn được không?
-          en: Can we still finish the job on time with two people fewer?
+          en: Can we still finish the job on time now that we're two people short?
   relations: {related: [按时, 完成]}
 - headword: 随时随地
   traditional: 隨時隨地
@@ -1612,7 +1624,7 @@
       examples:
         - zh: 这是个惊喜，千万别告诉她。
           reading: Zhè shì ge jīngxǐ, qiānwàn bié gàosu tā.
-          vi: Đây là bất ngờ đấy, tuyệt đối đừng nói cho cô ấy biết.
+          vi: Mình muốn làm cô ấy bất ngờ, cậu tuyệt đối đừng nói ra nhé.
           en: It's a surprise, so whatever you do, don't tell her.
   relations: {related: [千万, 别]}
 - headword: 早就知道

@@ -59,7 +59,7 @@
         - zh: 怎么才周三？我已经想放假了。
           reading: Zěnme cái zhōusān? Wǒ yǐjīng xiǎng fàngjià le.
           vi: Sao mới thứ Tư thôi nhỉ? Tôi đã muốn nghỉ rồi.
-          en: How is it only Wednesday? I'm already ready for a break.
+          en: How is it only Wednesday? I already need a break.
   relations:
     collocation: [每周三]
     synonym: [星期三]
@@ -224,7 +224,7 @@
       examples:
         - zh: 荔枝一般几月份上市？
           reading: Lìzhī yībān jǐ yuèfèn shàngshì?
-          vi: Thường thì tháng mấy bắt đầu có vải bán?
+          vi: Thường thì tháng mấy vào mùa vải?
           en: What month do lychees usually come into season?
   relations:
     collocation: [一月份]
@@ -454,10 +454,10 @@
         en: The period in which one is speaking.
       equivalents: {vi: [hiện nay, hiện tại], en: [at present, currently]}
       examples:
-        - zh: 这个颜色目前没有货。
-          reading: Zhège yánsè mùqián méiyǒu huò.
-          vi: Màu này hiện tại đang hết hàng.
-          en: This color is currently out of stock.
+        - zh: 起火的原因目前还不清楚。
+          reading: Qǐhuǒ de yuányīn mùqián hái bù qīngchu.
+          vi: Hiện tại vẫn chưa rõ nguyên nhân vụ cháy.
+          en: The cause of the fire is unclear at present.
   relations:
     collocation: [到目前为止]
     synonym: [现在]
@@ -744,6 +744,19 @@
           reading: Nǐ hǎo, wǒ xiǎng yùyuē míngtiān xiàwǔ xǐ yá.
           vi: Chào chị, tôi muốn đặt lịch lấy cao răng chiều mai.
           en: Hello, I'd like to book a teeth cleaning for tomorrow afternoon.
+    - sense_key: appointment
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 事先定好的服务或见面的时间。
+        vi: Giờ được phục vụ hay gặp mặt đã đăng ký từ trước.
+        en: A time fixed beforehand for a service or a meeting.
+      equivalents: {vi: [lịch hẹn], en: [appointment, reservation]}
+      examples:
+        - zh: 找陈律师？请问您有预约吗？
+          reading: Zhǎo Chén lǜshī? Qǐngwèn nín yǒu yùyuē ma?
+          vi: Anh tìm luật sư Trần ạ? Anh có lịch hẹn trước không?
+          en: You're here to see Mr. Chen, the lawyer? Do you have an appointment?
   relations:
     collocation: [提前预约, 预约看病]
     related: [订, 约]
@@ -1391,7 +1404,7 @@
       definitions:
         zh: 每一天刚开始的那段时间。
         vi: Vào lúc đầu ngày, hôm nào cũng thế.
-        en: In the early hours of each day.
+        en: At the start of each day.
       equivalents: {vi: [mỗi sáng, sáng nào cũng], en: [every morning]}
       examples:
         - zh: 每天早晨都有一只松鼠来我家阳台。

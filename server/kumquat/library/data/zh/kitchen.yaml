@@ -237,6 +237,19 @@
           reading: Zài wǎng hòu dào bàn mǐ, hǎo, tíng!
           vi: Lùi thêm nửa mét nữa, được rồi, dừng!
           en: Back up another half meter. OK, stop!
+    - sense_key: transfer
+      pos: verb
+      reading: dǎo
+      definitions:
+        zh: 从一种换到另一种，多指换车、换班。
+        vi: Chuyển từ cái này sang cái khác, thường nói về tàu xe hay ca làm.
+        en: To switch from one to another, especially buses, trains or shifts.
+      equivalents: {vi: [đổi, chuyển], en: [change, transfer]}
+      examples:
+        - zh: 去我姐家得倒两次地铁。
+          reading: Qù wǒ jiě jiā děi dǎo liǎng cì dìtiě.
+          vi: Đến nhà chị tôi phải đổi tàu điện ngầm hai lần.
+          en: You have to change subway lines twice to get to my sister's.
     - sense_key: on_the_contrary
       pos: adverb
       definitions:
@@ -700,7 +713,7 @@
       examples:
         - zh: 到了岘港，怎么能不吃海鲜呢？
           reading: Dàole Xiàngǎng, zěnme néng bù chī hǎixiān ne?
-          vi: Đã đến Đà Nẵng thì sao có thể không ăn hải sản?
+          vi: Đã đến Đà Nẵng mà không ăn hải sản thì sao được?
           en: How can you come to Da Nang and not eat seafood?
   relations:
     collocation: [海鲜市场]
@@ -758,6 +771,20 @@
           reading: Nǐ lái róu miàn, wǒ lái tiáo xiàn.
           vi: Anh nhào bột đi, em trộn nhân.
           en: You knead the dough and I'll mix the filling.
+    - sense_key: face
+      pos: noun
+      traditional: 面
+      sino_vietnamese: diện
+      definitions:
+        zh: 人的脸，多用在“见面”“当着……的面”等说法里。
+        vi: Phần trước của đầu người, thường gặp trong các cách nói như 见面, 当着……的面.
+        en: The front of a person's head, mostly in expressions such as 见面 and 当着……的面.
+      equivalents: {vi: [mặt], en: [face]}
+      examples:
+        - zh: 有意见就当着我的面说。
+          reading: Yǒu yìjiàn jiù dāngzhe wǒ de miàn shuō.
+          vi: Có gì không bằng lòng thì cứ nói trước mặt tôi.
+          en: If you have a complaint, say it to my face.
     - sense_key: side
       pos: noun
       traditional: 面
@@ -872,7 +899,7 @@
       examples:
         - zh: 她的抽屉里藏满了零食。
           reading: Tā de chōuti li cángmǎnle língshí.
-          vi: Ngăn kéo của cô ấy giấu đầy đồ ăn vặt.
+          vi: Cô ấy giấu đầy đồ ăn vặt trong ngăn kéo.
           en: She has a drawer stuffed with hidden snacks.
   relations:
     collocation: [吃零食]
@@ -911,7 +938,7 @@
       definitions:
         zh: 用可可和糖做的棕色甜食。
         vi: Đồ ngọt màu nâu làm từ ca cao và đường.
-        en: A brown sweet made from cocoa and sugar.
+        en: A sweet brown food made from cocoa and sugar.
       equivalents: {vi: [sô cô la], en: [chocolate]}
       examples:
         - zh: 巧克力不能给狗吃。
@@ -1253,6 +1280,18 @@
           reading: Wǒ gēn tā bù tài shú, zhǐ jiànguo liǎng cì.
           vi: Tôi không thân với anh ấy lắm, mới gặp có hai lần.
           en: I don't know him well. We've only met twice.
+    - sense_key: sound_asleep
+      pos: adjective
+      definitions:
+        zh: 睡得很深，不容易醒。
+        vi: Ngủ rất sâu, khó bị đánh thức.
+        en: Sleeping deeply and hard to wake.
+      equivalents: {vi: [say], en: [sound, fast asleep]}
+      examples:
+        - zh: 宝宝睡得正熟，打雷都没醒。
+          reading: Bǎobao shuì de zhèng shú, dǎléi dōu méi xǐng.
+          vi: Em bé đang ngủ say, sấm nổ cũng không thức.
+          en: The baby is so sound asleep that even the thunder didn't wake her.
   relations:
     collocation: [煮熟, 熟人]
     related: [熟悉, 陌生]
@@ -1672,7 +1711,7 @@
         - zh: 越南法棍里夹着酸甜的胡萝卜丝。
           reading: Yuènán fǎgùn li jiāzhe suāntián de húluóbo sī.
           vi: Bánh mì Việt Nam có kẹp cà rốt bào sợi chua ngọt.
-          en: A Vietnamese baguette comes with sweet and sour shredded carrot inside.
+          en: A Vietnamese banh mi comes with sweet and sour shredded carrot inside.
   relations: {related: [胡萝卜]}
 - headword: 摘草莓
   traditional: 摘草莓
@@ -1703,7 +1742,7 @@
       pos: phrase
       definitions:
         zh: 梨加冰糖煮成的甜汤。
-        vi: Nước ngọt nấu từ quả lê với đường phèn.
+        vi: Thức uống ngọt nấu từ quả lê với đường phèn.
         en: A sweet drink of pears simmered with rock sugar.
       equivalents: {vi: [nước lê đường phèn], en: [pear soup]}
       examples:
@@ -1914,11 +1953,11 @@
         zh: 没有加水果或其他口味的酸奶。
         vi: Sữa chua không thêm trái cây hay hương vị khác.
         en: Yogurt with no fruit or flavoring added.
-      equivalents: {vi: [sữa chua nguyên vị], en: [plain yogurt]}
+      equivalents: {vi: [sữa chua trắng, sữa chua nguyên vị], en: [plain yogurt]}
       examples:
         - zh: 蓝莓的卖完了，原味酸奶行吗？
           reading: Lánméi de màiwán le, yuánwèi suānnǎi xíng ma?
-          vi: Vị việt quất hết rồi, lấy sữa chua nguyên vị được không?
+          vi: Vị việt quất hết rồi, lấy sữa chua trắng được không?
           en: They're out of blueberry. Is plain yogurt OK?
   relations: {related: [酸奶]}
 - headword: 珍珠奶茶

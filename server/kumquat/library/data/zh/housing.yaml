@@ -577,7 +577,7 @@
         - zh: 工作五年了，我想报个班给自己充电。
           reading: Gōngzuò wǔ nián le, wǒ xiǎng bào ge bān gěi zìjǐ chōngdiàn.
           vi: Đi làm năm năm rồi, tôi muốn đăng ký một khóa học để trau dồi thêm.
-          en: After five years on the job, I want to take a class to brush up my skills.
+          en: After five years on the job, I want to take a class to brush up on my skills.
   relations:
     collocation: [充电器]
     related: [电池, 手机]
@@ -619,10 +619,10 @@
         en: To cut off small amounts to make something neat.
       equivalents: {vi: [tỉa], en: [trim]}
       examples:
-        - zh: 不用剪短，两边修一下就好。
-          reading: Bùyòng jiǎnduǎn, liǎngbiān xiū yīxià jiù hǎo.
-          vi: Không cần cắt ngắn, tỉa hai bên một chút là được.
-          en: Don't cut it short. Just trim the sides a little.
+        - zh: 树枝快碰到电线了，得修一下。
+          reading: Shùzhī kuài pèngdào diànxiàn le, děi xiū yīxià.
+          vi: Cành cây sắp chạm dây điện rồi, phải tỉa bớt thôi.
+          en: The branches are almost touching the power lines and need trimming.
   relations:
     collocation: [修好, 修电脑]
     related: [坏, 建]
@@ -849,9 +849,9 @@
     - sense_key: hold
       pos: verb
       definitions:
-        zh: 把东西放进袋子、箱子或车里。
-        vi: Cho đồ vào trong túi, thùng hay xe.
-        en: To put things into a bag, box or vehicle.
+        zh: 把东西放进袋子、箱子或车里，也指里面放着东西。
+        vi: Cho đồ vào túi, thùng hay xe, cũng chỉ việc có đồ ở bên trong.
+        en: To put things into a container or vehicle, or to have them inside.
       equivalents: {vi: [đựng, chứa, cho vào], en: [pack, hold, load]}
       examples:
         - zh: 这个瓶子不能装开水。
@@ -1630,7 +1630,7 @@
       examples:
         - zh: 难得出太阳，家家都在晒被子。
           reading: Nándé chū tàiyáng, jiājiā dōu zài shài bèizi.
-          vi: Hiếm khi có nắng nên nhà nào cũng đem chăn ra phơi.
+          vi: Mãi mới có hôm nắng, nhà nào cũng đem chăn ra phơi.
           en: The sun is out for once, and everyone is airing their quilts.
   relations: {related: [晒, 被子]}
 - headword: 叠被子
@@ -2010,7 +2010,7 @@
       examples:
         - zh: 西瓜太大，冰箱装不下。
           reading: Xīguā tài dà, bīngxiāng zhuāng bu xià.
-          vi: Quả dưa hấu to quá, tủ lạnh không đựng vừa.
+          vi: Quả dưa hấu to quá, không cho vừa tủ lạnh.
           en: The watermelon is too big to fit in the fridge.
   relations: {related: [装, 满]}
 - headword: 摆碗筷
@@ -2047,7 +2047,7 @@
       equivalents: {vi: [cởi ra], en: [take off]}
       examples:
         - zh: 他把外套脱下来，披在孩子身上。
-          reading: Tā bǎ wàitào tuō xiàlái, pī zài háizi shēnshang.
+          reading: Tā bǎ wàitào tuō xiàlai, pī zài háizi shēnshang.
           vi: Anh cởi áo khoác ra, choàng lên người đứa bé.
           en: He took off his coat and draped it over the child.
   relations: {related: [脱, 衣服]}
@@ -2193,7 +2193,7 @@
       examples:
         - zh: 所有家务活里，我最怕熨衣服。
           reading: Suǒyǒu jiāwùhuó li, wǒ zuì pà yùn yīfu.
-          vi: Trong mọi việc nhà, tôi ngại nhất khoản là quần áo.
+          vi: Trong mọi việc nhà, tôi ngại nhất là ủi quần áo.
           en: Of all the household chores, I dread ironing the most.
   relations: {related: [家务, 活]}
 - headword: 家里人

@@ -13,10 +13,10 @@
         en: A person or organization that a company does business for.
       equivalents: {vi: [khách hàng], en: [client, customer]}
       examples:
-        - zh: 客户又要改设计，这已经是第五次了。
-          reading: Kèhù yòu yào gǎi shèjì, zhè yǐjīng shì dì-wǔ cì le.
-          vi: Khách hàng lại đòi sửa thiết kế, đây là lần thứ năm rồi.
-          en: The client wants the design changed for the fifth time.
+        - zh: 我们最大的客户是一家日本汽车厂。
+          reading: Wǒmen zuì dà de kèhù shì yī jiā Rìběn qìchēchǎng.
+          vi: Khách hàng lớn nhất của chúng tôi là một hãng ô tô Nhật.
+          en: Our biggest client is a Japanese carmaker.
   relations:
     collocation: [见客户]
     synonym: [顾客]
@@ -910,7 +910,7 @@
         - zh: 你好，我想往这张卡里存五千块。
           reading: Nǐ hǎo, wǒ xiǎng wǎng zhè zhāng kǎ li cún wǔqiān kuài.
           vi: Chào chị, tôi muốn gửi năm nghìn tệ vào thẻ này.
-          en: Hello, I'd like to deposit five thousand yuan on this card.
+          en: Hello, I'd like to deposit five thousand yuan into this account.
     - sense_key: store_belongings
       pos: verb
       definitions:
@@ -987,10 +987,10 @@
         en: To go or bring something to a lower level.
       equivalents: {vi: [giảm, hạ], en: [drop, fall, lower]}
       examples:
-        - zh: 今天夜里气温会降到五度。
-          reading: Jīntiān yèli qìwēn huì jiàng dào wǔ dù.
-          vi: Đêm nay nhiệt độ sẽ giảm xuống còn năm độ.
-          en: The temperature will drop to five degrees tonight.
+        - zh: 少吃盐以后，他的血压降了不少。
+          reading: Shǎo chī yán yǐhòu, tā de xuèyā jiàngle bùshǎo.
+          vi: Từ khi ăn nhạt, huyết áp của ông ấy giảm hẳn.
+          en: His blood pressure has dropped quite a bit since he cut down on salt.
   relations:
     collocation: [降价]
     antonym: [涨, 提高]
@@ -1009,10 +1009,10 @@
         en: An official record of a sale, used for tax and expense claims.
       equivalents: {vi: [hóa đơn], en: [invoice, receipt]}
       examples:
-        - zh: 发票要留好，保修的时候用得上。
-          reading: Fāpiào yào liúhǎo, bǎoxiū de shíhou yòng de shàng.
-          vi: Nhớ giữ hóa đơn, lúc bảo hành sẽ cần đến.
-          en: Keep the receipt because you'll need it for the warranty.
+        - zh: 这张发票上的金额少了一个零。
+          reading: Zhè zhāng fāpiào shang de jīn'é shǎole yī ge líng.
+          vi: Số tiền trên hóa đơn này bị thiếu một số không.
+          en: The amount on this invoice is missing a zero.
   relations:
     collocation: [开发票]
     related: [票, 支付]
@@ -1692,10 +1692,10 @@
         en: Money paid regularly to someone who has retired.
       equivalents: {vi: [lương hưu], en: [pension]}
       examples:
-        - zh: 老两口靠退休金生活，从不向孩子要钱。
-          reading: Lǎoliǎngkǒu kào tuìxiūjīn shēnghuó, cóng bù xiàng háizi yào qián.
-          vi: Hai ông bà sống bằng lương hưu, chưa bao giờ xin tiền con cái.
-          en: The old couple live on their pensions and never ask their children for money.
+        - zh: 外公每月十号去银行领退休金。
+          reading: Wàigōng měi yuè shí hào qù yínháng lǐng tuìxiūjīn.
+          vi: Cứ mùng mười hằng tháng là ông ngoại ra ngân hàng lĩnh lương hưu.
+          en: Grandpa collects his pension at the bank on the tenth of every month.
   relations: {related: [退休]}
 - headword: 负责人
   traditional: 負責人
@@ -1804,11 +1804,11 @@
         zh: 谈成生意时祝双方共事顺利的话。
         vi: Lời chúc đôi bên làm việc suôn sẻ khi vừa đạt thỏa thuận.
         en: Said on closing a deal to wish both sides well.
-      equivalents: {vi: [hợp tác vui vẻ], en: [pleasure doing business]}
+      equivalents: {vi: [hợp tác tốt đẹp, hợp tác vui vẻ], en: [pleasure doing business]}
       examples:
         - zh: 那就这么定了，祝我们合作愉快！
           reading: Nà jiù zhème dìng le, zhù wǒmen hézuò yúkuài!
-          vi: Vậy chốt thế nhé, chúc đôi bên hợp tác vui vẻ!
+          vi: Vậy chốt thế nhé, chúc đôi bên hợp tác tốt đẹp!
           en: That's settled, then. Here's to a good partnership!
   relations: {related: [合作]}
 - headword: 填表

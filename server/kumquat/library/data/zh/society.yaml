@@ -369,8 +369,8 @@
       classifier: 个
       definitions:
         zh: 年轻的女子，多指还没结婚的。
-        vi: Người nữ trẻ tuổi, thường là chưa lấy chồng.
-        en: A female who is young and usually unmarried.
+        vi: Người phụ nữ trẻ tuổi, thường là chưa lấy chồng.
+        en: A woman who is still young and usually unmarried.
       equivalents: {vi: [cô gái], en: [girl, young woman]}
       examples:
         - zh: 哥哥爱上了一个四川姑娘。
@@ -576,7 +576,7 @@
       examples:
         - zh: 这么小的车位都能停进去，你技术真好。
           reading: Zhème xiǎo de chēwèi dōu néng tíng jìnqù, nǐ jìshù zhēn hǎo.
-          vi: Chỗ đỗ bé thế mà cũng vào được, tay nghề của chị khá thật.
+          vi: Chỗ đỗ bé thế mà cũng vào được, tay lái của chị khá thật.
           en: It takes real skill to get into a parking space that small.
   relations:
     collocation: [技术支持]
@@ -597,7 +597,7 @@
       examples:
         - zh: 他们家最大的开支是孩子的教育。
           reading: Tāmen jiā zuì dà de kāizhī shì háizi de jiàoyù.
-          vi: Khoản chi lớn nhất của nhà họ là cho việc giáo dục con cái.
+          vi: Nhà họ chi nhiều nhất cho việc giáo dục con cái.
           en: Their biggest household expense is their children's education.
     - sense_key: bring_up
       pos: verb
@@ -865,7 +865,7 @@
         - zh: 那儿风景很美，就是交通不方便。
           reading: Nàr fēngjǐng hěn měi, jiùshì jiāotōng bù fāngbiàn.
           vi: Ở đó cảnh rất đẹp, chỉ có điều giao thông không thuận tiện.
-          en: The scenery there is lovely, but the transportation is poor.
+          en: The scenery there is lovely, but transportation is inconvenient.
   relations:
     collocation: [交通事故, 公共交通]
     related: [车, 路, 堵车]
@@ -1309,7 +1309,7 @@
       examples:
         - zh: 刚谈恋爱时，她看不到他的任何缺点。
           reading: Gāng tán liàn'ài shí, tā kàn bu dào tā de rènhé quēdiǎn.
-          vi: Hồi mới yêu, cô ấy chẳng thấy anh có khuyết điểm nào.
+          vi: Hồi mới yêu, cô ấy chẳng thấy anh ấy có khuyết điểm nào.
           en: When they first started dating, she couldn't see any of his flaws.
   relations:
     collocation: [优点和缺点]

@@ -47,8 +47,8 @@
       examples:
         - zh: 那笔生意终于谈成了。
           reading: Nà bǐ shēngyi zhōngyú tánchéng le.
-          vi: Vụ làm ăn đó cuối cùng cũng đàm phán xong.
-          en: We've finally finished negotiating that deal.
+          vi: Vụ làm ăn đó cuối cùng cũng đàm phán thành công.
+          en: We've finally managed to negotiate that deal.
   relations:
     collocation: [谈恋爱]
     synonym: [聊]
@@ -394,6 +394,18 @@
           reading: Jīnwǎn de juésài nǐ zhīchí nǎge duì?
           vi: Trận chung kết tối nay cậu ủng hộ đội nào?
           en: Which team are you supporting in tonight's final?
+    - sense_key: backing
+      pos: noun
+      definitions:
+        zh: 别人给的赞成、鼓励或帮助。
+        vi: Sự tán thành, động viên hay giúp sức mà người khác dành cho.
+        en: The approval, encouragement or help that others give.
+      equivalents: {vi: [sự ủng hộ], en: [support, backing]}
+      examples:
+        - zh: 小店能开到今天，全靠邻居们的支持。
+          reading: Xiǎodiàn néng kāi dào jīntiān, quán kào línjūmen de zhīchí.
+          vi: Quán trụ được đến hôm nay là nhờ cả vào sự ủng hộ của bà con hàng xóm.
+          en: Our little shop has lasted this long only thanks to our neighbors' support.
     - sense_key: be_compatible
       pos: verb
       definitions:
@@ -556,7 +568,7 @@
         - zh: 看在这束花的份上，我就原谅你一次。
           reading: Kàn zài zhè shù huā de fèn shang, wǒ jiù yuánliàng nǐ yī cì.
           vi: Nể bó hoa này, em tha thứ cho anh một lần.
-          en: For the sake of these flowers, I'll forgive you this once.
+          en: Since you brought flowers, I'll forgive you this once.
   relations:
     collocation: [请原谅]
     related: [道歉, 没关系]
@@ -683,7 +695,7 @@
         zh: 事先简单地告诉有关的人。
         vi: Nói trước một câu cho người liên quan biết.
         en: To tell someone informally ahead of time.
-      equivalents: {vi: [báo trước], en: [give notice]}
+      equivalents: {vi: [báo trước], en: [give a heads-up, notify]}
       examples:
         - zh: 他不打招呼就把我的车骑走了。
           reading: Tā bù dǎ zhāohu jiù bǎ wǒ de chē qízǒu le.
@@ -804,7 +816,7 @@
       examples:
         - zh: 师傅估计修好屋顶要四五天。
           reading: Shīfu gūjì xiūhǎo wūdǐng yào sì-wǔ tiān.
-          vi: Bác thợ ước tính sửa xong mái nhà phải mất bốn năm ngày.
+          vi: Bác thợ ước tính sửa xong mái nhà phải mất bốn, năm ngày.
           en: The repairman estimates that the roof will take four or five days.
   relations:
     collocation: [初步估计]
@@ -965,7 +977,7 @@
       classifier: 份
       definitions:
         zh: 表明身份或情况属实的书面材料。
-        vi: Giấy tờ xác nhận thân phận hay một sự việc là có thật.
+        vi: Giấy tờ xác nhận danh tính hay một sự việc là có thật.
         en: A document confirming that something is so.
       equivalents: {vi: [giấy chứng nhận, giấy xác nhận], en: [certificate, proof]}
       examples:
@@ -1058,7 +1070,7 @@
 - headword: 回复
   traditional: 回覆
   reading: huí fù
-  sino_vietnamese: hồi phục
+  sino_vietnamese: hồi phúc
   frequency_level: 3
   senses:
     - sense_key: reply
@@ -1071,7 +1083,7 @@
       examples:
         - zh: 看到通知的家长请回复一下。
           reading: Kàndào tōngzhī de jiāzhǎng qǐng huífù yīxià.
-          vi: Phụ huynh nào đã đọc thông báo xin nhắn trả lời.
+          vi: Phụ huynh nào đã đọc thông báo vui lòng nhắn lại.
           en: Parents, please reply once you've seen this notice.
     - sense_key: response
       pos: noun
@@ -1158,7 +1170,7 @@
       classifier: 条
       definitions:
         zh: 用手机发送的文字或语音。
-        vi: Đoạn chữ hay lời thoại gửi qua điện thoại.
+        vi: Đoạn chữ hay đoạn ghi âm gửi qua điện thoại.
         en: A text or voice note sent by phone.
       equivalents: {vi: [tin nhắn], en: [message, text]}
       examples:
@@ -1392,10 +1404,10 @@
         en: Said to ask for a chance to clear up a misunderstanding.
       equivalents: {vi: [nghe tôi giải thích], en: [let me explain]}
       examples:
-        - zh: 你先别挂电话，听我解释。
-          reading: Nǐ xiān bié guà diànhuà, tīng wǒ jiěshì.
-          vi: Em khoan cúp máy, nghe anh giải thích đã.
-          en: Don't hang up yet. Let me explain.
+        - zh: 事情不是你想的那样，你听我解释。
+          reading: Shìqing bù shì nǐ xiǎng de nàyàng, nǐ tīng wǒ jiěshì.
+          vi: Chuyện không như em nghĩ đâu, nghe anh giải thích đã.
+          en: It's not what you think. Let me explain.
   relations: {related: [听, 解释]}
 - headword: 表示感谢
   traditional: 表示感謝
@@ -2046,14 +2058,14 @@
 - headword: 回复邮件
   traditional: 回覆郵件
   reading: huí fù yóu jiàn
-  sino_vietnamese: hồi phục bưu kiện
+  sino_vietnamese: hồi phúc bưu kiện
   frequency_level: 4
   senses:
     - sense_key: answer_email
       pos: phrase
       definitions:
         zh: 给发来电子邮件的人写回信。
-        vi: Viết lại cho người đã gửi thư điện tử đến.
+        vi: Viết thư đáp lại người đã gửi thư điện tử đến.
         en: To write back to someone who has sent an email.
       equivalents: {vi: [trả lời email], en: [answer email]}
       examples:
@@ -2064,7 +2076,7 @@
   relations: {related: [回复, 邮件]}
 - headword: 信不信由你
   traditional: 信不信由你
-  reading: xìn bù xìn yóu nǐ
+  reading: xìn bu xìn yóu nǐ
   sino_vietnamese: tín bất tín do nhĩ
   frequency_level: 4
   senses:
@@ -2077,7 +2089,7 @@
       equivalents: {vi: [tin hay không thì tùy], en: [believe it or not]}
       examples:
         - zh: 信不信由你，我家的狗会自己开冰箱。
-          reading: Xìn bù xìn yóu nǐ, wǒ jiā de gǒu huì zìjǐ kāi bīngxiāng.
+          reading: Xìn bu xìn yóu nǐ, wǒ jiā de gǒu huì zìjǐ kāi bīngxiāng.
           vi: Tin hay không thì tùy, con chó nhà tớ biết tự mở tủ lạnh đấy.
           en: Believe it or not, our dog can open the fridge by himself.
   relations: {related: [信, 相信]}

@@ -212,9 +212,9 @@
         en: To be away for a time doing a job for your employer.
       equivalents: {zh: [出差], en: [travel on business]}
       examples:
-        - vi: Anh ấy đang công tác ở Đà Nẵng, thứ Sáu mới về.
-          zh: 他正在岘港出差，周五才回来。
-          en: He's in Da Nang on business and won't be back until Friday.
+        - vi: Sang Thượng Hải công tác ba lần mà tôi chỉ biết mỗi phòng họp.
+          zh: 去上海出差了三次，我却只见过会议室。
+          en: I've been to Shanghai on business three times and seen nothing but meeting rooms.
     - sense_key: be_employed
       pos: verb
       definitions:
@@ -1068,9 +1068,9 @@
         en: A long desk or a small stand where customers are served.
       equivalents: {zh: [柜台, 摊位], en: [counter, stall]}
       examples:
-        - vi: Mời khách hàng số hai mươi ba đến quầy số bốn.
-          zh: 请二十三号顾客到四号柜台。
-          en: Customer number twenty-three, please come to counter four.
+        - vi: Cậu bé kiễng chân đặt mấy tờ tiền lên quầy.
+          zh: 小男孩踮起脚，把几张钱放在柜台上。
+          en: The boy stood on tiptoe to put his money on the counter.
   relations:
     collocation: [quầy lễ tân, quầy thanh toán]
     related: [bàn, cửa hàng]
@@ -1346,9 +1346,9 @@
         en: To travel somewhere for a few days for your job.
       equivalents: {zh: [出差], en: [go on a business trip]}
       examples:
-        - vi: Lần nào đi công tác bố cũng mua quà cho hai chị em.
-          zh: 爸爸每次出差都给我们姐妹俩买礼物。
-          en: Whenever Dad goes on a business trip, he brings back gifts for my sister and me.
+        - vi: Đi công tác thì tiền ăn ở do công ty lo.
+          zh: 出差的食宿费用由公司承担。
+          en: When you go on a business trip, the company covers meals and lodging.
   relations:
     related: [đi, công tác]
 - headword: buổi phỏng vấn
@@ -1987,9 +1987,9 @@
         en: The place where visitors are received at a hotel or an office.
       equivalents: {zh: [前台], en: [front desk, reception]}
       examples:
-        - vi: Anh có thể gửi hành lý ở quầy lễ tân đến chiều.
-          zh: 您可以把行李寄存在前台，下午再取。
-          en: You can leave your luggage at the front desk until the afternoon.
+        - vi: Cần thêm chăn thì anh bấm số không để gọi quầy lễ tân.
+          zh: 需要加被子的话，请按零呼叫前台。
+          en: If you need an extra blanket, dial zero for the front desk.
   relations:
     related: [quầy, khách sạn]
 - headword: tải ứng dụng

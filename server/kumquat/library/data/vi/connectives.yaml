@@ -9,9 +9,9 @@
         en: Used before a period or a distance to mean from its start to its end.
       equivalents: {zh: [整整, 整个], en: [throughout, all through]}
       examples:
-        - vi: Thằng bé ôm con gấu bông suốt chuyến đi.
-          zh: 小家伙一路上都抱着那只玩具熊。
-          en: The boy hugged his teddy bear throughout the trip.
+        - vi: Người ngồi sau đạp vào ghế tôi suốt buổi hòa nhạc.
+          zh: 整场音乐会，后面的人一直在踢我的椅子。
+          en: The person behind me kicked my seat throughout the concert.
     - sense_key: all_the_time
       pos: adverb
       definitions:
@@ -20,9 +20,9 @@
         en: Used after a verb for something that happens again and again.
       equivalents: {zh: [老是, 一直], en: [all the time, constantly]}
       examples:
-        - vi: Về chơi đi, bà nhắc cháu suốt đấy.
-          zh: 回来看看吧，奶奶老是念叨你。
-          en: Come home for a visit. Grandma talks about you all the time.
+        - vi: Cái kính này lỏng quá, cứ tuột xuống mũi suốt.
+          zh: 这副眼镜太松了，老是往鼻子下面滑。
+          en: These glasses are so loose that they slide down my nose all the time.
   relations:
     collocation: [suốt ngày, suốt đời]
     related: [cả, mãi, luôn]
@@ -127,9 +127,9 @@
         en: Introduces a result or a conclusion, mostly in writing.
       equivalents: {zh: [因此, 因而], en: [therefore, consequently]}
       examples:
-        - vi: Cầu đang được sửa chữa, do đó xe tải phải đi đường vòng.
-          zh: 大桥正在维修，因此货车必须绕行。
-          en: The bridge is under repair, and trucks must therefore take a detour.
+        - vi: Tranh lụa rất dễ phai màu, do đó phòng trưng bày luôn để đèn mờ.
+          zh: 绢画很容易褪色，因此展厅的灯光总是很暗。
+          en: Silk paintings fade easily, and the gallery is therefore kept dimly lit.
   relations:
     synonym: [vì thế, vì vậy]
     related: [do]
@@ -161,9 +161,9 @@
         en: Follows a piece of advice and names the bad result to be avoided.
       equivalents: {zh: [免得, 以免, 不然], en: [or else, lest]}
       examples:
-        - vi: Cả nhà ăn đi kẻo nguội.
-          zh: 大家快吃吧，不然就凉了。
-          en: Dig in, everyone, or else it'll get cold.
+        - vi: Lấy cái cốc chặn xấp giấy lại kẻo gió thổi bay.
+          zh: 拿杯子把那叠纸压住，免得被风吹跑。
+          en: Put a cup on those papers, or else the wind will blow them away.
   relations:
     related: [nếu không, tránh]
 - headword: miễn là
@@ -234,9 +234,9 @@
         en: Stresses that the person or thing named is counted too.
       equivalents: {zh: [包括], en: [including]}
       examples:
-        - vi: Xe chở được bảy người, kể cả tài xế.
-          zh: 包括司机在内，这辆车能坐七个人。
-          en: The car seats seven, including the driver.
+        - vi: Cá nhỏ chiên giòn thì ăn được hết, kể cả đầu.
+          zh: 小鱼炸酥了全都能吃，包括鱼头。
+          en: When small fish are fried crisp you can eat it all, including the head.
     - sense_key: even_when
       pos: conjunction
       definitions:
@@ -462,9 +462,9 @@
         en: A casual spoken negative that is stronger than "không".
       equivalents: {zh: [不, 没], en: [not]}
       examples:
-        - vi: Họ nói nhanh quá, tớ chả hiểu gì cả.
-          zh: 他们说得太快，我什么都没听懂。
-          en: They talked so fast that I didn't get a thing.
+        - vi: Câu từ sáng đến giờ mà chả được con nào.
+          zh: 从早上钓到现在，一条也没钓着。
+          en: I've been fishing since morning and haven't caught a thing.
     - sense_key: meat_patty
       pos: noun
       classifier: miếng
@@ -776,9 +776,9 @@
         en: Used before a noun to cover every part of it.
       equivalents: {zh: [全, 整个], en: [whole, entire]}
       examples:
-        - vi: Học sinh toàn tỉnh được nghỉ học để tránh bão.
-          zh: 全省学生因台风停课。
-          en: Schools across the whole province are closed for the storm.
+        - vi: Thư riêng mà tôi lại bấm gửi cho toàn công ty.
+          zh: 一封私人邮件，我却点成了发给全公司。
+          en: It was a private email, and I sent it to the whole company.
     - sense_key: always
       pos: adverb
       definitions:

@@ -40,9 +40,9 @@
         en: A multistory building divided into homes for many families.
       equivalents: {zh: [公寓楼, 公寓], en: [apartment building, condominium]}
       examples:
-        - vi: Chung cư này có cho nuôi chó không anh?
-          zh: 这栋公寓楼允许养狗吗？
-          en: Does this apartment building allow dogs?
+        - vi: Ở chung cư năm năm, tôi vẫn chưa biết tên nhà đối diện.
+          zh: 在公寓楼住了五年，我还不知道对门叫什么。
+          en: After five years in this apartment building, I still don't know the names of the people across the hall.
   relations:
     collocation: [căn hộ chung cư]
     related: [căn hộ, tòa nhà]
@@ -57,9 +57,9 @@
         en: The person that a thing or an animal belongs to.
       equivalents: {zh: [主人, 物主], en: [owner]}
       examples:
-        - vi: Chiều nào con chó cũng ra đầu ngõ đợi chủ.
-          zh: 那只狗每天傍晚都到巷口等主人。
-          en: Every afternoon the dog waits for its owner at the end of the lane.
+        - vi: Cây vĩ cầm này đã qua tay bốn đời chủ.
+          zh: 这把小提琴已经换过四个主人了。
+          en: This violin has had four owners.
     - sense_key: employer
       pos: noun
       definitions:
@@ -240,9 +240,9 @@
         en: To stop something from being used or from flowing.
       equivalents: {zh: [冻结, 关闭], en: [block, shut off]}
       examples:
-        - vi: Mất ví thì gọi ngân hàng khóa thẻ ngay đi.
-          zh: 钱包丢了就赶紧给银行打电话冻结银行卡。
-          en: If you've lost your wallet, call the bank and block your cards right away.
+        - vi: Bài viết gây tranh cãi nên tác giả đã khóa bình luận.
+          zh: 文章引起了争议，作者就关闭了评论。
+          en: The post stirred up an argument, so the author blocked comments.
     - sense_key: course
       pos: noun
       definitions:
@@ -340,9 +340,9 @@
         en: A soft support for the head when lying down.
       equivalents: {zh: [枕头], en: [pillow]}
       examples:
-        - vi: Gối khách sạn cao quá, sáng dậy tôi mỏi hết cổ.
-          zh: 酒店的枕头太高，早上起来我脖子都酸了。
-          en: The hotel pillow was so high that I woke up with a stiff neck.
+        - vi: Bé để chiếc răng sữa dưới gối, chờ cô tiên đến lấy.
+          zh: 孩子把乳牙放在枕头下，等仙女来拿。
+          en: She put her baby tooth under her pillow for the fairy to collect.
     - sense_key: rest_head
       pos: verb
       definitions:
@@ -474,9 +474,9 @@
         en: A large, deep container of cardboard, plastic, wood or metal.
       equivalents: {zh: [箱子, 桶], en: [box, bin, barrel]}
       examples:
-        - vi: Mẹ ở quê vừa gửi lên một thùng đầy rau và trứng.
-          zh: 妈妈刚从老家寄来满满一箱菜和鸡蛋。
-          en: Mom just sent a box full of vegetables and eggs from the village.
+        - vi: Bọn trẻ khoét cái thùng đựng tủ lạnh làm lâu đài.
+          zh: 孩子们把装冰箱的箱子挖了几个洞当城堡。
+          en: The kids cut holes in the refrigerator box to make a castle.
   relations:
     collocation: [thùng rác, thùng bia]
     related: [hộp, bao]
@@ -540,9 +540,9 @@
         en: A fitting with holes where appliances connect to the power supply.
       equivalents: {zh: [插座], en: [outlet, socket]}
       examples:
-        - vi: Quán còn bàn nào gần ổ cắm không em?
-          zh: 店里还有靠近插座的桌子吗？
-          en: Do you have a table near an outlet?
+        - vi: Phích ba chân của tôi không vừa ổ cắm ở đây.
+          zh: 我的三脚插头插不进这里的插座。
+          en: My three-prong plug doesn't fit the outlets here.
   relations:
     collocation: [ổ cắm điện]
     related: [cắm, điện, sạc]
@@ -649,9 +649,9 @@
         en: To put something out in the sun or the air to dry.
       equivalents: {zh: [晒, 晾], en: [dry, hang out, sun-dry]}
       examples:
-        - vi: Mùa gặt, người ta phơi thóc vàng cả đường làng.
-          zh: 收割时节，村路上晒满了金黄的稻谷。
-          en: At harvest time the village roads turn gold with rice spread out to dry.
+        - vi: Vỏ quýt phơi ba nắng là dùng làm thuốc được.
+          zh: 橘子皮晒上三天就能入药。
+          en: Dry tangerine peel in the sun for three days and it can be used as medicine.
   relations:
     collocation: [phơi quần áo]
     related: [giặt, khô, nắng]
@@ -801,9 +801,9 @@
         en: To separate something into its parts.
       equivalents: {zh: [拆, 拆卸], en: [take apart, dismantle]}
       examples:
-        - vi: Cái giường này phải tháo ra mới lọt qua cửa.
-          zh: 这张床得拆开才能过门。
-          en: We'll have to take this bed apart to get it through the door.
+        - vi: Nó tháo tung cái đài của ông để xem ai nói bên trong.
+          zh: 他把爷爷的收音机拆了，想看看是谁在里面说话。
+          en: He took Grandpa's radio apart to see who was talking inside.
   relations:
     collocation: [tháo rời]
     antonym: [lắp, đeo, buộc]
@@ -893,9 +893,9 @@
         en: Of cloth or paper, split open and no longer whole.
       equivalents: {zh: [破, 撕破], en: [torn, ripped]}
       examples:
-        - vi: Tờ này rách rồi, chị đổi cho em tờ khác nhé.
-          zh: 这张钱破了，麻烦您给我换一张。
-          en: This bill is torn. Could you give me another one?
+        - vi: Bà không hiểu sao cháu lại bỏ tiền mua quần bò rách.
+          zh: 奶奶不明白孙女为什么花钱买破的牛仔裤。
+          en: Grandma can't understand why her granddaughter would pay for ripped jeans.
   relations:
     collocation: [xé rách]
     related: [thủng, vá]
@@ -944,9 +944,9 @@
         en: To be held in one place and unable to move or get out.
       equivalents: {zh: [卡住, 困住], en: [get stuck, jam]}
       examples:
-        - vi: Chúng tôi bị kẹt trong thang máy gần nửa tiếng.
-          zh: 我们在电梯里被困了将近半个小时。
-          en: We were stuck in the elevator for almost half an hour.
+        - vi: Chiếc nhẫn kẹt ở ngón tay, bôi xà phòng mới tuột ra.
+          zh: 戒指卡在手指上，抹了肥皂才滑下来。
+          en: The ring got stuck on my finger and only came off with soap.
     - sense_key: tied_up
       pos: verb
       definitions:
@@ -983,9 +983,9 @@
         en: Blackened by too much heat.
       equivalents: {zh: [焦, 煳], en: [burnt, scorched]}
       examples:
-        - vi: Mải nghe điện thoại, tôi để nồi cá cháy đen.
-          zh: 光顾着接电话，我把一锅鱼烧煳了。
-          en: I was so busy on the phone that the fish got burnt black.
+        - vi: Lát bánh nào cháy thì để bố ăn cho.
+          zh: 哪片面包烤焦了就给爸爸吃吧。
+          en: Give any burnt slices of toast to me, kids.
     - sense_key: burn_out
       pos: verb
       definitions:
@@ -994,9 +994,9 @@
         en: Of an electrical item, to stop working because of current or heat.
       equivalents: {zh: [烧坏], en: [burn out, blow]}
       examples:
-        - vi: Bóng đèn cầu thang cháy cả tuần rồi mà chưa ai thay.
-          zh: 楼梯的灯泡烧坏一个星期了，还没人换。
-          en: The stairwell bulb burned out a week ago, and nobody has replaced it.
+        - vi: Xay đá liên tục như thế thì cháy mô tơ mất.
+          zh: 那样不停地打冰块，电机会烧坏的。
+          en: If you keep crushing ice like that, you'll burn out the motor.
   relations:
     collocation: [cháy rừng, cháy nắng, chữa cháy]
     related: [lửa, khói]
@@ -1028,9 +1028,9 @@
         en: Tiny specks that float in the air or settle on things.
       equivalents: {zh: [灰尘], en: [dust]}
       examples:
-        - vi: Cây đàn lâu không ai chơi, phủ đầy bụi.
-          zh: 那把琴很久没人弹，落满了灰尘。
-          en: Nobody has played the guitar in ages, and it's covered in dust.
+        - vi: Ai đó vẽ mặt cười lên lớp bụi trên kính xe tôi.
+          zh: 有人在我车窗的灰尘上画了个笑脸。
+          en: Someone drew a smiley face in the dust on my car window.
     - sense_key: bush
       pos: noun
       definitions:
@@ -1057,9 +1057,9 @@
         en: A small flying insect that sucks blood and can spread disease.
       equivalents: {zh: [蚊子], en: [mosquito]}
       examples:
-        - vi: Có một con muỗi lọt vào màn, vo ve bên tai cả đêm.
-          zh: 有只蚊子钻进了蚊帐，在耳边嗡嗡了一整夜。
-          en: A mosquito got inside the net and whined in my ear all night.
+        - vi: Úp hết xô chậu xuống để muỗi không có chỗ đẻ trứng.
+          zh: 把桶和盆都倒扣过来，让蚊子没地方产卵。
+          en: Turn all the buckets upside down so mosquitoes have nowhere to lay eggs.
   relations:
     collocation: [muỗi đốt]
     related: [kiến, ngứa]
@@ -1092,9 +1092,9 @@
         en: Full of loud, annoying sounds.
       equivalents: {zh: [吵, 吵闹], en: [noisy, loud]}
       examples:
-        - vi: Phòng mặt đường ồn quá, cho tôi đổi vào phía trong được không?
-          zh: 临街的房间太吵了，能给我换到里面吗？
-          en: The room facing the street is too noisy. Could I move to one at the back?
+        - vi: Nuôi vẹt vui thì vui, nhưng ồn không tả nổi.
+          zh: 养鹦鹉好玩是好玩，就是吵得没法形容。
+          en: Parrots are fun to keep, but they're unbelievably noisy.
   relations:
     collocation: [tiếng ồn, làm ồn]
     synonym: [ồn ào]
@@ -1217,9 +1217,9 @@
         en: Belonging to the mother's side of the family.
       equivalents: {zh: [母系, 娘家], en: [maternal]}
       examples:
-        - vi: Năm nay nhà mình ăn Tết bên ngoại nhé các con.
-          zh: 孩子们，今年我们去外婆家过年吧。
-          en: Kids, this year we're spending Tet with Mom's side of the family.
+        - vi: Tóc xoăn là tôi được hưởng từ bên ngoại.
+          zh: 我的卷发是从妈妈那边遗传的。
+          en: I get my curly hair from my mother's side.
     - sense_key: maternal_grandparent
       pos: noun
       definitions:
@@ -1385,9 +1385,9 @@
         en: All the hair on a person's head.
       equivalents: {zh: [头发], en: [hair]}
       examples:
-        - vi: Một năm không gặp, mái tóc của bố đã bạc đi nhiều.
-          zh: 一年没见，爸爸的头发白了不少。
-          en: In the year since I saw him, Dad's hair has turned much grayer.
+        - vi: Nhờ mái tóc nhuộm xanh mà đứng đâu nó cũng dễ tìm.
+          zh: 他染了一头蓝头发，站在哪儿都好找。
+          en: With his hair dyed blue, he's easy to spot anywhere.
   relations:
     related: [mái, tóc]
 - headword: cổng trường
@@ -1609,9 +1609,9 @@
         en: A container for displaying cut flowers.
       equivalents: {zh: [花瓶], en: [vase]}
       examples:
-        - vi: Cái bình hoa này tôi tự nặn ở Bát Tràng đấy.
-          zh: 这个花瓶是我在钵场亲手做的。
-          en: I made this vase myself in Bat Trang.
+        - vi: Dịch bình hoa sang bên đi, che hết mặt khách rồi.
+          zh: 把花瓶往旁边挪挪，都挡住客人的脸了。
+          en: Move the vase aside. It's hiding our guest's face.
   relations:
     related: [bình, hoa]
 - headword: bình nóng lạnh
@@ -1737,9 +1737,9 @@
         en: To load an electric rice cooker and switch it on.
       equivalents: {zh: [煮饭], en: [put the rice on]}
       examples:
-        - vi: Con cắm cơm rồi mà quên bấm nút nấu.
-          zh: 我把饭放进电饭锅了，可是忘了按煮饭键。
-          en: I put the rice on but forgot to press the cook button.
+        - vi: Tối có thêm hai bác sang ăn, con cắm cơm nhiều lên nhé.
+          zh: 晚上伯父伯母过来吃，你多煮点儿饭。
+          en: Your aunt and uncle are joining us tonight, so put extra rice on.
   relations:
     related: [cắm, cơm, nồi cơm điện]
 - headword: lau nhà
@@ -1881,9 +1881,9 @@
         en: To remove your footwear.
       equivalents: {zh: [脱鞋], en: [take off shoes]}
       examples:
-        - vi: Vào nhà có phải cởi giày không bác?
-          zh: 伯母，进屋要脱鞋吗？
-          en: Should I take off my shoes before coming in?
+        - vi: Cô dâu cởi giày cao gót, nhảy chân trần đến cuối tiệc.
+          zh: 新娘脱掉高跟鞋，光着脚一直跳到宴会结束。
+          en: The bride took off her high heels and danced barefoot until the party ended.
   relations:
     related: [cởi, giày]
 - headword: dầu gội
@@ -2235,8 +2235,8 @@
         en: A language of another country that someone learns.
       equivalents: {zh: [外语], en: [foreign language]}
       examples:
-        - vi: Ngoài tiếng Anh, bạn còn biết ngoại ngữ nào không?
-          zh: 除了英语，你还会别的外语吗？
-          en: Do you know any foreign languages besides English?
+        - vi: Bác xích lô học ngoại ngữ từ chính khách của mình.
+          zh: 三轮车夫的外语是跟自己的乘客学的。
+          en: The pedicab driver picked up foreign languages from his passengers.
   relations:
     related: [ngoại, ngôn ngữ]

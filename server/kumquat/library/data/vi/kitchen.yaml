@@ -215,9 +215,9 @@
         en: To take a little food or drink to check its flavor.
       equivalents: {zh: [尝, 品尝], en: [taste]}
       examples:
-        - vi: Mẹ nếm hộ con xem canh vừa chưa.
-          zh: 妈，帮我尝尝汤的咸淡合不合适。
-          en: Mom, taste the soup for me and see if it's seasoned right.
+        - vi: Chỉ nếm một ngụm, ông ấy đã biết trà trồng ở đâu.
+          zh: 只尝一口，他就知道茶是哪儿产的。
+          en: He can taste one sip and tell where the tea was grown.
   relations:
     collocation: [nếm thử]
     related: [vị, lưỡi, thử]
@@ -260,9 +260,9 @@
         en: To run out of a container by accident.
       equivalents: {zh: [洒, 打翻], en: [spill]}
       examples:
-        - vi: Ai làm đổ cà phê lên bàn phím của tôi thế?
-          zh: 谁把咖啡洒在我的键盘上了？
-          en: Who spilled coffee on my keyboard?
+        - vi: Đường xóc quá, cặp lồng canh đổ mất một nửa.
+          zh: 路太颠，饭盒里的汤洒了一半。
+          en: The road was so bumpy that half the soup spilled out of the container.
     - sense_key: topple
       pos: verb
       definitions:
@@ -365,9 +365,9 @@
         en: What the nose picks up from something.
       equivalents: {zh: [气味, 味儿], en: [smell, odor, scent]}
       examples:
-        - vi: Anh có ngửi thấy mùi ga không?
-          zh: 你闻到煤气味儿了吗？
-          en: Do you notice a smell of gas?
+        - vi: Tôi mê mùi giấy của những cuốn sách cũ.
+          zh: 我特别喜欢旧书纸张的气味。
+          en: I love the smell of the paper in old books.
     - sense_key: cilantro
       pos: noun
       definitions:
@@ -770,9 +770,9 @@
         en: A colored liquid used for writing, drawing or printing.
       equivalents: {zh: [墨水, 墨], en: [ink]}
       examples:
-        - vi: Anh vui lòng ký bằng mực xanh.
-          zh: 请您用蓝色墨水签字。
-          en: Please sign in blue ink.
+        - vi: Chữ thư pháp chưa khô mực, đừng cuộn lại vội.
+          zh: 这幅字的墨还没干，先别卷起来。
+          en: The ink on the calligraphy isn't dry, so don't roll it up yet.
   relations:
     collocation: [mực khô, hết mực]
     related: [hải sản, cua, bút]
@@ -883,9 +883,9 @@
         en: A meal at which diners cook meat and vegetables in a shared pot of simmering broth.
       equivalents: {zh: [火锅], en: [hot pot]}
       examples:
-        - vi: Một nồi lẩu gà lá é có đủ cho bốn người không em?
-          zh: 一锅罗勒鸡火锅够四个人吃吗？
-          en: Is one chicken and basil hot pot enough for four?
+        - vi: Nồi lẩu vừa sôi thì bếp hết ga.
+          zh: 火锅刚烧开，炉子就没气了。
+          en: The hot pot had just come to a boil when the burner ran out of gas.
   relations:
     collocation: [ăn lẩu]
     related: [nồi, canh, nấm]
@@ -931,9 +931,9 @@
         en: A small sweet treat made mostly of sugar.
       equivalents: {zh: [糖, 糖果], en: [candy, sweet]}
       examples:
-        - vi: Đánh răng rồi thì không được ăn kẹo nữa.
-          zh: 刷了牙就不能再吃糖了。
-          en: No more candy once you've brushed your teeth.
+        - vi: Hết tiền lẻ, cô thu ngân đưa tôi hai viên kẹo.
+          zh: 没有零钱了，收银员给了我两颗糖。
+          en: The cashier was out of small change, so she gave me two candies.
   relations:
     collocation: [kẹo cao su, bánh kẹo]
     related: [ngọt, đường, bánh]
@@ -984,9 +984,9 @@
         en: Having little taste, or too little salt or sugar.
       equivalents: {zh: [淡], en: [bland, tasteless]}
       examples:
-        - vi: Thấy nhạt thì anh chan thêm nước mắm nhé.
-          zh: 觉得淡的话，你再浇点儿鱼露。
-          en: If it's bland, spoon on some more fish sauce.
+        - vi: Dưa hái sau đợt mưa ăn nhạt như nước lã.
+          zh: 雨后摘的瓜吃起来淡得像白开水。
+          en: Melons picked after a rainy spell are as bland as water.
     - sense_key: pale
       pos: adjective
       definitions:
@@ -1054,9 +1054,9 @@
         en: To cover something all round with paper, leaves or cloth.
       equivalents: {zh: [包, 打包], en: [wrap, pack]}
       examples:
-        - vi: Chỗ còn lại em gói cho chị mang về nhé.
-          zh: 剩下的帮我打包带走吧。
-          en: Could you wrap up the rest for me to take home?
+        - vi: Cốm gói trong lá sen giữ được mùi thơm rất lâu.
+          zh: 扁米用荷叶包着，香味能保持很久。
+          en: Green rice flakes stay fragrant for a long time when wrapped in lotus leaves.
     - sense_key: packet
       pos: classifier
       definitions:
@@ -1065,9 +1065,9 @@
         en: Used to count things that come wrapped in separate portions.
       equivalents: {zh: [包, 袋], en: [packet, pack]}
       examples:
-        - vi: Thuốc này mỗi lần uống một gói sau bữa ăn.
-          zh: 这个药每次一包，饭后服用。
-          en: Take one packet of this medicine after each meal.
+        - vi: Gói bim bim to thế mà bên trong toàn không khí.
+          zh: 这么大一包薯片，里面却全是空气。
+          en: It's such a big packet of chips, but it's mostly air.
     - sense_key: service_plan
       pos: noun
       definitions:
@@ -1093,9 +1093,9 @@
         en: An egg cooked in its shell in hot water.
       equivalents: {zh: [水煮蛋], en: [boiled egg]}
       examples:
-        - vi: Trứng luộc ngâm nước lạnh sẽ dễ bóc vỏ.
-          zh: 水煮蛋用冷水泡一下就好剥了。
-          en: Boiled eggs peel easily after a soak in cold water.
+        - vi: Trên tàu, bà cụ giường bên dúi cho tôi hai quả trứng luộc.
+          zh: 火车上，邻铺的老奶奶塞给我两个水煮蛋。
+          en: On the train, the old lady in the next berth pressed two boiled eggs into my hand.
   relations:
     related: [trứng, luộc]
 - headword: gà luộc
@@ -1141,9 +1141,9 @@
         en: To cook quickly in a pan with crushed garlic.
       equivalents: {zh: [蒜炒], en: [stir-fry with garlic]}
       examples:
-        - vi: Rau muống anh chị muốn luộc hay xào tỏi ạ?
-          zh: 空心菜二位要水煮还是蒜炒？
-          en: Would you like the water spinach boiled or stir-fried with garlic?
+        - vi: Ngọn bí tước vỏ rồi xào tỏi, ăn vừa giòn vừa ngọt.
+          zh: 南瓜藤去皮后用蒜炒，又脆又甜。
+          en: Pumpkin shoots are crisp and sweet when peeled and stir-fried with garlic.
   relations:
     related: [xào, tỏi]
 - headword: cơm chiên
@@ -1253,9 +1253,9 @@
         en: Pork simmered with fish sauce and sugar until tender.
       equivalents: {zh: [红烧肉], en: [braised pork]}
       examples:
-        - vi: Chỉ cần nước thịt kho là tôi ăn được hai bát cơm.
-          zh: 光是红烧肉的汤汁，我就能下两碗饭。
-          en: The sauce from the braised pork alone gets me through two bowls of rice.
+        - vi: Thịt kho phải có chút mỡ, nạc quá thì khô.
+          zh: 红烧肉得带点儿肥的，太瘦了会柴。
+          en: Braised pork needs a little fat, or it turns out dry.
   relations:
     related: [thịt, kho]
 - headword: nhà kho
@@ -1365,9 +1365,9 @@
         en: To put the fault on other people or on circumstances.
       equivalents: {zh: [推卸责任, 归咎], en: [blame]}
       examples:
-        - vi: Bây giờ đổ lỗi cho nhau thì giải quyết được gì?
-          zh: 现在互相推卸责任能解决什么？
-          en: What will blaming each other solve now?
+        - vi: Cứ đánh cầu thua là anh ấy đổ lỗi cho cái vợt.
+          zh: 他打羽毛球一输就归咎于球拍。
+          en: Whenever he loses at badminton, he blames the racket.
   relations:
     related: [đổ, lỗi]
 - headword: đổ mồ hôi
@@ -1968,9 +1968,9 @@
         en: To keep salt and salty sauces low in your diet.
       equivalents: {zh: [吃得清淡, 少吃盐], en: [eat less salt]}
       examples:
-        - vi: Huyết áp của bác hơi cao, bác nên tập ăn nhạt.
-          zh: 您的血压有点儿高，要习惯少吃盐。
-          en: Your blood pressure is a bit high, so try to eat less salt.
+        - vi: Nhà tôi quen ăn nhạt, một gói muối dùng cả năm.
+          zh: 我家习惯吃得清淡，一包盐能用一年。
+          en: We eat so little salt that one bag lasts us a year.
   relations:
     related: [ăn, nhạt]
 - headword: tô phở

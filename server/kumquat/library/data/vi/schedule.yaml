@@ -199,9 +199,9 @@
         en: Said to ask someone to wait and not rush.
       equivalents: {zh: [等等, 别急], en: [hold on, wait]}
       examples:
-        - vi: Từ từ, để tớ buộc dây giày đã!
-          zh: 等等，让我先系好鞋带！
-          en: Hold on, let me tie my shoe first!
+        - vi: Từ từ, con ước xong rồi hãy thổi nến!
+          zh: 别急，许完愿再吹蜡烛！
+          en: Hold on! Make a wish before you blow out the candles.
   relations:
     synonym: [chậm, dần]
     antonym: [vội, lập tức]
@@ -312,9 +312,9 @@
         en: The set time by which something must be done or used.
       equivalents: {zh: [期限, 截止日期], en: [deadline, time limit]}
       examples:
-        - vi: Hạn đóng học phí là ngày bao nhiêu hả cô?
-          zh: 老师，交学费的截止日期是几号？
-          en: When is the deadline for paying tuition, ma'am?
+        - vi: Còn đúng một phút là tới hạn thì tôi mới gửi được bài dự thi.
+          zh: 离截止期限只剩一分钟，我才把参赛作品发出去。
+          en: I sent in my contest entry with just one minute left before the deadline.
     - sense_key: drought
       pos: noun
       definitions:
@@ -561,9 +561,9 @@
         en: To put in or hold a certain rank or group.
       equivalents: {zh: [排名, 分], en: [rank, place]}
       examples:
-        - vi: Đội trường mình xếp thứ ba toàn thành phố.
-          zh: 我们校队在全市排名第三。
-          en: Our school team ranked third in the city.
+        - vi: Nhiều người xếp cà chua vào nhóm rau chứ không phải trái cây.
+          zh: 很多人把西红柿分在蔬菜类，而不是水果类。
+          en: Many people place tomatoes with vegetables rather than fruit.
     - sense_key: fold
       pos: verb
       definitions:
@@ -674,9 +674,9 @@
         en: To be present at a ceremony, meeting or other organized event.
       equivalents: {zh: [参加, 出席], en: [attend]}
       examples:
-        - vi: Bố mẹ đi tàu cả đêm để dự lễ tốt nghiệp của tôi.
-          zh: 爸妈坐了一夜火车来参加我的毕业典礼。
-          en: My parents rode the train all night to attend my graduation.
+        - vi: Hơn ba trăm nha sĩ đã về Huế dự hội nghị.
+          zh: 三百多名牙医到顺化参加了会议。
+          en: Over three hundred dentists came to Hue to attend the conference.
   relations:
     collocation: [dự tiệc, dự thi]
     synonym: [tham gia]
@@ -692,9 +692,9 @@
         en: To work with numbers to find an amount.
       equivalents: {zh: [计算], en: [calculate]}
       examples:
-        - vi: Bà bán rau tính toán còn nhanh hơn tôi bấm máy.
-          zh: 卖菜的阿婆算得比我按计算器还快。
-          en: The vegetable seller calculates faster than I can on a calculator.
+        - vi: Tôi tính toán sai nên mua thiếu hai chục viên gạch.
+          zh: 我计算错了，少买了二十块砖。
+          en: I calculated wrong and bought twenty bricks too few.
     - sense_key: weigh_up
       pos: verb
       definitions:
@@ -858,9 +858,9 @@
         en: Used in telling the time for the minutes left before the hour.
       equivalents: {zh: [差], en: [to]}
       examples:
-        - vi: Tám giờ kém mười mình gặp nhau ở cổng nhé.
-          zh: 我们差十分八点在大门口见吧。
-          en: Let's meet at the gate at ten to eight.
+        - vi: Mười hai giờ kém năm rồi, sắp giao thừa rồi!
+          zh: 差五分十二点了，马上就到新年了！
+          en: It's five to twelve. The new year is almost here!
   relations:
     collocation: [học kém, kém chất lượng]
     synonym: [yếu, dở]
@@ -1123,9 +1123,9 @@
         en: To have an extra meal late in the night.
       equivalents: {zh: [吃夜宵], en: [have a late-night snack]}
       examples:
-        - vi: Xem bóng đá xong, cả hội kéo nhau đi ăn khuya.
-          zh: 看完球，大伙儿一起去吃夜宵。
-          en: After the match, the whole gang went out for a late-night snack.
+        - vi: Xe hủ tiếu này bán tới hai giờ sáng cho khách ăn khuya.
+          zh: 这个粿条摊为吃夜宵的人一直开到凌晨两点。
+          en: This noodle cart stays open until two for people who want a late-night snack.
   relations:
     related: [ăn, khuya]
 - headword: vào ban đêm
@@ -1155,9 +1155,9 @@
         en: In the distant time being talked about.
       equivalents: {zh: [那时候, 当时], en: [back then]}
       examples:
-        - vi: Hồi đó cả xóm xem chung một cái ti vi đen trắng.
-          zh: 那时候全村人一起看一台黑白电视。
-          en: Back then the whole neighborhood shared one black-and-white TV.
+        - vi: Hồi đó bố viết thư cho mẹ, cả tháng mới tới nơi.
+          zh: 那时候爸爸给妈妈写信，一个月才能寄到。
+          en: Back then, Dad's letters to Mom took a whole month to arrive.
   relations:
     related: [hồi, đó]
 - headword: hồi nãy
@@ -1796,9 +1796,9 @@
         en: A short time from now.
       equivalents: {zh: [待会儿], en: [in a bit, later]}
       examples:
-        - vi: Mẹ cứ để bát đấy, tí nữa con rửa.
-          zh: 妈，碗就放那儿吧，我待会儿洗。
-          en: Leave the dishes, Mom. I'll do them in a bit.
+        - vi: Giữ cuống vé nhé, tí nữa có bốc thăm đấy.
+          zh: 票根留好，待会儿有抽奖。
+          en: Hang on to your ticket stub. There's a raffle in a bit.
   relations:
     synonym: [lát nữa]
     related: [tí, nữa]

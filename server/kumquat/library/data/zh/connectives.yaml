@@ -12,10 +12,10 @@
         en: The time earlier than a stated moment or event.
       equivalents: {vi: [trước, trước khi], en: [before, prior to]}
       examples:
-        - zh: 下水之前先活动一下手脚。
-          reading: Xiàshuǐ zhīqián xiān huódòng yīxià shǒujiǎo.
-          vi: Trước khi xuống nước hãy khởi động tay chân đã.
-          en: Warm up your arms and legs before you get in the water.
+        - zh: 刷墙之前，先用报纸把地板盖好。
+          reading: Shuā qiáng zhīqián, xiān yòng bàozhǐ bǎ dìbǎn gàihǎo.
+          vi: Trước khi sơn tường, lấy báo phủ kín sàn đã.
+          en: Cover the floor with newspaper before you paint the walls.
     - sense_key: previously
       pos: noun
       definitions:
@@ -515,10 +515,10 @@
         en: Comes before a noun to give a cause, mostly in writing.
       equivalents: {vi: [do, vì], en: [due to, because of]}
       examples:
-        - zh: 由于大雾，高速公路暂时关闭。
-          reading: Yóuyú dà wù, gāosù gōnglù zànshí guānbì.
-          vi: Do sương mù dày đặc, đường cao tốc tạm thời bị đóng.
-          en: The highway is temporarily closed due to heavy fog.
+        - zh: 由于版权原因，这首歌暂时无法播放。
+          reading: Yóuyú bǎnquán yuányīn, zhè shǒu gē zànshí wúfǎ bōfàng.
+          vi: Vì lý do bản quyền, bài hát này tạm thời không phát được.
+          en: This song is currently unavailable due to copyright restrictions.
     - sense_key: because
       pos: conjunction
       definitions:
@@ -785,10 +785,10 @@
         en: To push on something with a hand or finger.
       equivalents: {vi: [ấn, bấm, nhấn], en: [press, push]}
       examples:
-        - zh: 麻烦帮我按一下八楼。
-          reading: Máfan bāng wǒ àn yīxià bā lóu.
-          vi: Làm ơn bấm giúp tôi tầng tám.
-          en: Could you press the button for the eighth floor?
+        - zh: 用棉球按住针眼，别揉。
+          reading: Yòng miánqiú ànzhù zhēnyǎn, bié róu.
+          vi: Lấy bông ấn vào chỗ tiêm, đừng day nhé.
+          en: Press the cotton ball where the needle went in, and don't rub.
     - sense_key: according_to
       pos: preposition
       definitions:
@@ -841,10 +841,10 @@
         en: Introduces what a conclusion or action rests on.
       equivalents: {vi: [dựa trên, căn cứ vào], en: [based on, according to]}
       examples:
-        - zh: 这部电影是根据真实故事拍的。
-          reading: Zhè bù diànyǐng shì gēnjù zhēnshí gùshi pāi de.
-          vi: Bộ phim này dựa trên một câu chuyện có thật.
-          en: This movie is based on a true story.
+        - zh: 我们会根据测试成绩给大家分班。
+          reading: Wǒmen huì gēnjù cèshì chéngjì gěi dàjiā fēn bān.
+          vi: Nhà trường sẽ căn cứ vào điểm kiểm tra để xếp lớp cho các em.
+          en: We'll place you in classes based on your test scores.
     - sense_key: grounds
       pos: noun
       definitions:
@@ -918,10 +918,10 @@
         en: Introduces the person or matter that a view or attitude concerns.
       equivalents: {vi: [đối với, về], en: [for, regarding]}
       examples:
-        - zh: 对于初学者来说，声调是最难的。
-          reading: Duìyú chūxuézhě lái shuō, shēngdiào shì zuì nán de.
-          vi: Đối với người mới học, thanh điệu là khó nhất.
-          en: For beginners, tones are the hardest part.
+        - zh: 对于退赛的原因，他一个字也不肯说。
+          reading: Duìyú tuìsài de yuányīn, tā yī ge zì yě bù kěn shuō.
+          vi: Về lý do bỏ giải, anh ấy không chịu nói nửa lời.
+          en: He won't say a word regarding his reasons for withdrawing.
   relations:
     synonym: [对]
     related: [关于]
@@ -975,10 +975,10 @@
         en: Shows that something is counted in with the rest.
       equivalents: {vi: [cả, kể cả], en: [including]}
       examples:
-        - zh: 连司机一共七个人。
-          reading: Lián sījī yīgòng qī ge rén.
-          vi: Tính cả tài xế là bảy người.
-          en: There are seven people, including the driver.
+        - zh: 这筐橙子连筐一共三十斤。
+          reading: Zhè kuāng chéngzi lián kuāng yīgòng sānshí jīn.
+          vi: Sọt cam này tính cả sọt là mười lăm cân.
+          en: These oranges weigh fifteen kilos, including the basket.
   relations:
     related: [甚至, 都, 接]
 - headword: 除非
@@ -1595,10 +1595,10 @@
         en: Signals that there is even more to add to what was said.
       equivalents: {vi: [không chỉ vậy, không những thế], en: [not only that]}
       examples:
-        - zh: 他帮我修好了车，不仅如此，还一分钱都没收。
-          reading: Tā bāng wǒ xiūhǎole chē, bùjǐn rúcǐ, hái yī fēn qián dōu méi shōu.
-          vi: Anh ấy sửa xe giúp tôi, không những thế còn chẳng lấy đồng nào.
-          en: He fixed my car. Not only that, but he didn't charge me a cent.
+        - zh: 章鱼会变色，不仅如此，它还会开瓶盖。
+          reading: Zhāngyú huì biànsè, bùjǐn rúcǐ, tā hái huì kāi pínggài.
+          vi: Bạch tuộc biết đổi màu, không những thế còn biết mở nắp lọ.
+          en: Octopuses can change color. Not only that, but they can open jars.
   relations: {related: [不仅]}
 - headword: 与众不同
   traditional: 與眾不同
@@ -1747,10 +1747,10 @@
         en: Introduces a second side of the same matter.
       equivalents: {vi: [mặt khác], en: [on the other hand]}
       examples:
-        - zh: 大城市机会多，但另一方面，压力也大。
-          reading: Dà chéngshì jīhuì duō, dàn lìng yī fāngmiàn, yālì yě dà.
-          vi: Thành phố lớn nhiều cơ hội, nhưng mặt khác áp lực cũng lớn.
-          en: Big cities offer more opportunities, but on the other hand they're stressful.
+        - zh: 我想让儿子自己闯，另一方面又不放心。
+          reading: Wǒ xiǎng ràng érzi zìjǐ chuǎng, lìng yī fāngmiàn yòu bù fàngxīn.
+          vi: Tôi muốn để con trai tự bươn chải, nhưng mặt khác lại không yên tâm.
+          en: I want my son to make his own way, but on the other hand I worry about him.
   relations: {related: [另, 方面]}
 - headword: 某些
   traditional: 某些

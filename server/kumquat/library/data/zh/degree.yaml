@@ -513,10 +513,10 @@
         en: Happening or decided just beforehand, without planning.
       equivalents: {vi: [đột xuất, vào phút chót], en: [at the last minute, on short notice]}
       examples:
-        - zh: 我们临时决定多住一晚。
-          reading: Wǒmen línshí juédìng duō zhù yī wǎn.
-          vi: Phút chót chúng tôi quyết định ở thêm một đêm.
-          en: We decided at the last minute to stay another night.
+        - zh: 主持人临时换了一个问题，把我问住了。
+          reading: Zhǔchírén línshí huànle yī ge wèntí, bǎ wǒ wènzhù le.
+          vi: Người dẫn chương trình đổi câu hỏi vào phút chót làm tôi bí luôn.
+          en: The host switched a question at the last minute and stumped me.
     - sense_key: temporary
       pos: adjective
       definitions:
@@ -962,10 +962,10 @@
         en: Used when something is done because there is no other way.
       equivalents: {vi: [đành, đành phải], en: [have to, have no choice]}
       examples:
-        - zh: 末班车开走了，我们只好走回去。
-          reading: Mòbānchē kāizǒu le, wǒmen zhǐhǎo zǒu huíqu.
-          vi: Chuyến xe cuối chạy mất rồi, chúng tôi đành đi bộ về.
-          en: The last bus had left, so we had to walk back.
+        - zh: 找不到开瓶器，他只好用勺子撬。
+          reading: Zhǎo bu dào kāipíngqì, tā zhǐhǎo yòng sháozi qiào.
+          vi: Không tìm thấy cái mở nắp chai, anh ấy đành lấy thìa cạy.
+          en: He couldn't find the bottle opener, so he had to pry the cap off with a spoon.
   relations:
     related: [没办法, 必须]
 - headword: 恐怕
@@ -1102,10 +1102,10 @@
         en: Used to stress that something happened well before now.
       equivalents: {vi: [từ lâu], en: [long ago, already]}
       examples:
-        - zh: 你说的那家书店早就搬走了。
-          reading: Nǐ shuō de nà jiā shūdiàn zǎojiù bānzǒu le.
-          vi: Hiệu sách cậu nói chuyển đi từ lâu rồi.
-          en: The bookstore you're talking about moved long ago.
+        - zh: 这种旧版纸币早就不能用了。
+          reading: Zhè zhǒng jiùbǎn zhǐbì zǎojiù bù néng yòng le.
+          vi: Loại tiền giấy cũ này ngừng lưu hành từ lâu rồi.
+          en: These old bills went out of use long ago.
   relations:
     collocation: [早就知道]
     related: [已经, 早]
@@ -1123,10 +1123,10 @@
         en: Used to say that there is nothing more to it.
       equivalents: {vi: [chỉ là, chỉ], en: [just, only]}
       examples:
-        - zh: 你别误会，我们只是同事。
-          reading: Nǐ bié wùhuì, wǒmen zhǐshì tóngshì.
-          vi: Em đừng hiểu lầm, bọn anh chỉ là đồng nghiệp thôi.
-          en: Don't get the wrong idea. We're just coworkers.
+        - zh: 不是着火，只是面包烤糊了。
+          reading: Bù shì zháohuǒ, zhǐshì miànbāo kǎohú le.
+          vi: Không phải cháy nhà đâu, chỉ là bánh mì nướng bị khét thôi.
+          en: There's no fire. It's just burnt toast.
     - sense_key: except_that
       pos: conjunction
       definitions:
@@ -1246,10 +1246,10 @@
         en: A large number or amount of; slightly more formal than 很多.
       equivalents: {vi: [nhiều, rất nhiều], en: [many, a lot of]}
       examples:
-        - zh: 越南语里有许多词来自汉语。
-          reading: Yuènányǔ li yǒu xǔduō cí láizì Hànyǔ.
-          vi: Trong tiếng Việt có rất nhiều từ gốc Hán.
-          en: Many Vietnamese words come from Chinese.
+        - zh: 退潮以后，沙滩上留下了许多贝壳。
+          reading: Tuìcháo yǐhòu, shātān shang liúxiàle xǔduō bèiké.
+          vi: Thủy triều rút, để lại rất nhiều vỏ sò trên bãi cát.
+          en: The tide went out and left a lot of shells on the beach.
   relations:
     synonym: [很多, 不少]
 - headword: 点儿
@@ -1318,10 +1318,10 @@
         en: Not alike in any way.
       equivalents: {vi: [khác hẳn, hoàn toàn khác], en: [completely different]}
       examples:
-        - zh: 声调一变，意思就完全不同了。
-          reading: Shēngdiào yī biàn, yìsi jiù wánquán bùtóng le.
-          vi: Chỉ cần đổi thanh điệu là nghĩa đã khác hẳn.
-          en: Change the tone and the meaning is completely different.
+        - zh: 同一件事，两个证人的说法完全不同。
+          reading: Tóng yī jiàn shì, liǎng ge zhèngrén de shuōfǎ wánquán bùtóng.
+          vi: Cùng một sự việc mà hai nhân chứng kể khác hẳn nhau.
+          en: The two witnesses gave completely different accounts of the same event.
   relations: {related: [完全, 不同]}
 - headword: 实在不行
   traditional: 實在不行

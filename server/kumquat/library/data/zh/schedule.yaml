@@ -454,10 +454,10 @@
         en: The period in which one is speaking.
       equivalents: {vi: [hiện nay, hiện tại], en: [at present, currently]}
       examples:
-        - zh: 起火的原因目前还不清楚。
-          reading: Qǐhuǒ de yuányīn mùqián hái bù qīngchu.
-          vi: Hiện tại vẫn chưa rõ nguyên nhân vụ cháy.
-          en: The cause of the fire is unclear at present.
+        - zh: 这种病目前还没有疫苗。
+          reading: Zhè zhǒng bìng mùqián hái méiyǒu yìmiáo.
+          vi: Bệnh này hiện nay vẫn chưa có vắc xin.
+          en: There is currently no vaccine for this disease.
   relations:
     collocation: [到目前为止]
     synonym: [现在]
@@ -628,10 +628,10 @@
         en: To settle beforehand the time, people or order for something.
       equivalents: {vi: [sắp xếp, bố trí], en: [arrange, schedule]}
       examples:
-        - zh: 能给我们安排一个安静点儿的房间吗？
-          reading: Néng gěi wǒmen ānpái yī ge ānjìng diǎnr de fángjiān ma?
-          vi: Chị sắp xếp cho chúng tôi một phòng yên tĩnh hơn được không?
-          en: Could you arrange a quieter room for us?
+        - zh: 公司安排了一位老员工带我。
+          reading: Gōngsī ānpáile yī wèi lǎo yuángōng dài wǒ.
+          vi: Công ty bố trí một nhân viên lâu năm kèm tôi.
+          en: The company arranged for a longtime employee to train me.
     - sense_key: plans
       pos: noun
       definitions:
@@ -787,10 +787,10 @@
         en: A text or message that announces something.
       equivalents: {vi: [thông báo], en: [notice, notification]}
       examples:
-        - zh: 电梯里贴着一个停水通知。
-          reading: Diàntī li tiēzhe yī ge tíng shuǐ tōngzhī.
-          vi: Trong thang máy có dán thông báo cắt nước.
-          en: There's a notice in the elevator about the water being shut off.
+        - zh: 通知上说，下个月起物业费要涨。
+          reading: Tōngzhī shang shuō, xià ge yuè qǐ wùyèfèi yào zhǎng.
+          vi: Thông báo ghi là từ tháng sau phí quản lý sẽ tăng.
+          en: The notice says the maintenance fee is going up next month.
   relations:
     collocation: [等通知, 放假通知]
     related: [告诉, 消息]
@@ -1388,10 +1388,10 @@
         en: Something from the previous evening that both people know about.
       equivalents: {vi: [chuyện tối qua], en: [what happened last night]}
       examples:
-        - zh: 昨晚的事是我不对，我不该发火。
-          reading: Zuówǎn de shì shì wǒ bù duì, wǒ bù gāi fāhuǒ.
-          vi: Chuyện tối qua là anh sai, anh không nên nổi nóng.
-          en: What happened last night was my fault. I shouldn't have lost my temper.
+        - zh: 他喝多了，昨晚的事一点儿也想不起来。
+          reading: Tā hēduō le, zuówǎn de shì yīdiǎnr yě xiǎng bu qǐlái.
+          vi: Anh ấy say quá, chuyện tối qua chẳng nhớ chút gì.
+          en: He drank so much that he has no memory of what happened last night.
   relations: {related: [昨晚, 事]}
 - headword: 每天早晨
   traditional: 每天早晨

@@ -12,10 +12,10 @@
         en: To cook food in hot water.
       equivalents: {vi: [luộc, nấu], en: [boil, cook]}
       examples:
-        - zh: 鸡蛋煮七分钟就可以捞出来了。
-          reading: Jīdàn zhǔ qī fēnzhōng jiù kěyǐ lāo chūlai le.
-          vi: Trứng luộc bảy phút là vớt ra được rồi.
-          en: Boil the eggs for seven minutes and then take them out.
+        - zh: 汤圆煮到浮起来就能吃了。
+          reading: Tāngyuán zhǔ dào fú qǐlai jiù néng chī le.
+          vi: Bánh trôi luộc đến khi nổi lên là ăn được.
+          en: Boil the rice balls until they float, and they're ready to eat.
   relations:
     collocation: [煮面条, 煮熟]
     related: [蒸, 炒, 锅]
@@ -196,10 +196,10 @@
         en: To tip a container so that what is inside comes out.
       equivalents: {vi: [rót, đổ], en: [pour, empty]}
       examples:
-        - zh: 牛奶过期了，倒了吧。
-          reading: Niúnǎi guòqī le, dào le ba.
-          vi: Sữa hết hạn rồi, đổ đi thôi.
-          en: The milk has expired, so pour it out.
+        - zh: 用过的油别往水池里倒。
+          reading: Yòngguo de yóu bié wǎng shuǐchí li dào.
+          vi: Dầu dùng rồi thì đừng đổ vào bồn rửa.
+          en: Don't pour used oil down the sink.
     - sense_key: fall_over
       pos: verb
       reading: dǎo
@@ -514,10 +514,10 @@
         en: A knobby yellow root with a hot taste, used in cooking.
       equivalents: {vi: [gừng], en: [ginger]}
       examples:
-        - zh: 做鱼的时候放几片姜，能去腥。
-          reading: Zuò yú de shíhou fàng jǐ piàn jiāng, néng qù xīng.
-          vi: Nấu cá cho vài lát gừng sẽ bớt tanh.
-          en: A few slices of ginger take the strong smell out of fish.
+        - zh: 我以为是土豆，咬下去才知道是姜。
+          reading: Wǒ yǐwéi shì tǔdòu, yǎo xiàqu cái zhīdào shì jiāng.
+          vi: Tôi cứ tưởng khoai tây, cắn rồi mới biết là gừng.
+          en: I thought it was potato until I bit into it and found it was ginger.
   relations:
     collocation: [姜茶]
     related: [葱, 蒜]
@@ -1007,10 +1007,10 @@
         en: A usually sweet drink of tea mixed with milk.
       equivalents: {vi: [trà sữa], en: [milk tea]}
       examples:
-        - zh: 我的奶茶要少糖、去冰。
-          reading: Wǒ de nǎichá yào shǎo táng, qù bīng.
-          vi: Trà sữa của mình ít đường, không đá nhé.
-          en: I'd like my milk tea with less sugar and no ice.
+        - zh: 没想到内蒙古的奶茶是咸的。
+          reading: Méi xiǎngdào Nèiměnggǔ de nǎichá shì xián de.
+          vi: Không ngờ trà sữa Nội Mông lại có vị mặn.
+          en: I had no idea that milk tea in Inner Mongolia is salty.
   relations:
     collocation: [珍珠奶茶]
     related: [茶, 饮料]
@@ -1822,10 +1822,10 @@
         en: To have rice porridge, which in Chinese is drunk rather than eaten.
       equivalents: {vi: [ăn cháo], en: [eat congee]}
       examples:
-        - zh: 刚拔了牙，这两天我只能喝粥。
-          reading: Gāng bále yá, zhè liǎng tiān wǒ zhǐ néng hē zhōu.
-          vi: Mới nhổ răng nên mấy hôm nay tôi chỉ ăn cháo được thôi.
-          en: I just had a tooth out, so I can only eat congee for a couple of days.
+        - zh: 爷爷喝粥总要配一个咸鸭蛋。
+          reading: Yéye hē zhōu zǒng yào pèi yī ge xián yādàn.
+          vi: Ông nội ăn cháo bao giờ cũng phải có quả trứng vịt muối.
+          en: Grandpa always eats his congee with a salted duck egg.
   relations: {related: [喝, 粥]}
 - headword: 麻辣火锅
   traditional: 麻辣火鍋
@@ -1841,10 +1841,10 @@
         en: Hot pot with a broth full of chilies and numbing Sichuan pepper.
       equivalents: {vi: [lẩu cay Tứ Xuyên], en: [spicy hot pot]}
       examples:
-        - zh: 重庆的麻辣火锅吃得我满头大汗。
-          reading: Chóngqìng de málà huǒguō chī de wǒ mǎn tóu dà hàn.
-          vi: Ăn lẩu cay ở Trùng Khánh mà tôi toát hết mồ hôi.
-          en: The spicy hot pot in Chongqing had me dripping with sweat.
+        - zh: 重庆人连夏天都要吃麻辣火锅。
+          reading: Chóngqìng rén lián xiàtiān dōu yào chī málà huǒguō.
+          vi: Người Trùng Khánh đến mùa hè cũng phải ăn lẩu cay.
+          en: People in Chongqing eat spicy hot pot even in summer.
   relations: {related: [辣, 火锅]}
 - headword: 小吃街
   traditional: 小吃街
@@ -2126,10 +2126,10 @@
         en: To have food packed instead of eating it where it is sold.
       equivalents: {vi: [mang về], en: [to go]}
       examples:
-        - zh: 您是在这儿吃，还是打包带走？
-          reading: Nín shì zài zhèr chī, háishi dǎbāo dàizǒu?
-          vi: Anh ăn ở đây hay mang về ạ?
-          en: Is that for here or to go?
+        - zh: 没位子了？那两碗馄饨就打包带走吧。
+          reading: Méi wèizi le? Nà liǎng wǎn húntun jiù dǎbāo dàizǒu ba.
+          vi: Hết chỗ rồi à? Thế thì cho tôi hai suất hoành thánh mang về.
+          en: No seats left? Then I'll take the two bowls of wontons to go.
   relations: {related: [打包, 带, 走]}
 - headword: 抢着买单
   traditional: 搶著買單

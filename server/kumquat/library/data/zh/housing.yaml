@@ -13,10 +13,10 @@
         en: A person who rents out their property to others.
       equivalents: {vi: [chủ nhà, chủ trọ], en: [landlord, landlady]}
       examples:
-        - zh: 我想养猫，可是房东不同意。
-          reading: Wǒ xiǎng yǎng māo, kěshì fángdōng bù tóngyì.
-          vi: Tôi muốn nuôi mèo nhưng chủ nhà không cho.
-          en: I want to get a cat, but my landlord won't allow it.
+        - zh: 搬走一个月了，房东还没退押金。
+          reading: Bānzǒu yī ge yuè le, fángdōng hái méi tuì yājīn.
+          vi: Chuyển đi cả tháng rồi mà chủ nhà vẫn chưa trả tiền cọc.
+          en: I moved out a month ago, and the landlord still hasn't returned my deposit.
   relations:
     collocation: [房东太太]
     related: [房租, 租]
@@ -110,10 +110,10 @@
         en: A lower floor, or the ground just outside a building.
       equivalents: {vi: [tầng dưới, dưới nhà], en: [downstairs]}
       examples:
-        - zh: 别在屋里拍球，楼下会有意见的。
-          reading: Bié zài wū li pāi qiú, lóuxià huì yǒu yìjiàn de.
-          vi: Đừng đập bóng trong nhà, tầng dưới người ta phàn nàn đấy.
-          en: Don't bounce the ball indoors. The people downstairs will complain.
+        - zh: 我家楼上住人，楼下开杂货店。
+          reading: Wǒ jiā lóushàng zhù rén, lóuxià kāi záhuòdiàn.
+          vi: Nhà tôi tầng trên để ở, tầng dưới bán tạp hóa.
+          en: We live upstairs and run a grocery store downstairs.
   relations:
     collocation: [楼下见]
     antonym: [楼上]
@@ -155,10 +155,10 @@
         en: A railed platform outside an upstairs room.
       equivalents: {vi: [ban công], en: [balcony]}
       examples:
-        - zh: 爸爸在阳台上种了几盆辣椒。
-          reading: Bàba zài yángtái shang zhòngle jǐ pén làjiāo.
-          vi: Bố tôi trồng mấy chậu ớt ngoài ban công.
-          en: Dad is growing a few pots of chilies on the balcony.
+        - zh: 一对燕子在我家阳台上做了窝。
+          reading: Yī duì yànzi zài wǒ jiā yángtái shang zuòle wō.
+          vi: Có đôi chim én làm tổ ngoài ban công nhà tôi.
+          en: A pair of swallows has built a nest on our balcony.
   relations:
     collocation: [海景阳台]
     related: [窗户, 院子]
@@ -243,10 +243,10 @@
         en: A box that slides in and out of a desk or cabinet.
       equivalents: {vi: [ngăn kéo], en: [drawer]}
       examples:
-        - zh: 抽屉塞得太满，关不上了。
-          reading: Chōuti sāi de tài mǎn, guān bu shàng le.
-          vi: Ngăn kéo nhét đầy quá, không đóng lại được.
-          en: The drawer is stuffed so full that it won't close.
+        - zh: 胶带在左边第二个抽屉里。
+          reading: Jiāodài zài zuǒbian dì-èr ge chōuti li.
+          vi: Băng dính ở trong ngăn kéo thứ hai bên trái.
+          en: The tape is in the second drawer on the left.
   relations:
     collocation: [拉开抽屉]
     related: [柜子, 桌子]
@@ -353,10 +353,10 @@
         en: A small brush with a handle for cleaning teeth.
       equivalents: {vi: [bàn chải đánh răng], en: [toothbrush]}
       examples:
-        - zh: 你拿错了，绿的那把牙刷是我的！
-          reading: Nǐ nácuò le, lǜ de nà bǎ yáshuā shì wǒ de!
-          vi: Anh lấy nhầm rồi, cái bàn chải xanh là của em!
-          en: You've got the wrong one. The green toothbrush is mine!
+        - zh: 旧牙刷留着吧，可以用来刷鞋。
+          reading: Jiù yáshuā liúzhe ba, kěyǐ yònglái shuā xié.
+          vi: Bàn chải đánh răng cũ cứ giữ lại, còn dùng cọ giày được.
+          en: Keep the old toothbrush. It's good for scrubbing shoes.
   relations:
     collocation: [电动牙刷]
     related: [牙膏, 刷牙]
@@ -674,10 +674,10 @@
         en: To put something up on a hook or nail.
       equivalents: {vi: [treo], en: [hang]}
       examples:
-        - zh: 这幅画挂歪了，往左一点儿。
-          reading: Zhè fú huà guàwāi le, wǎng zuǒ yīdiǎnr.
-          vi: Bức tranh treo lệch rồi, sang trái một chút.
-          en: That picture is hanging crooked. Move it a little to the left.
+        - zh: 屋檐下挂着一串串腊肠。
+          reading: Wūyán xià guàzhe yī chuànchuàn làcháng.
+          vi: Dưới mái hiên treo từng xâu lạp xưởng.
+          en: Strings of cured sausages were hanging under the eaves.
     - sense_key: hang_up
       pos: verb
       definitions:
@@ -686,10 +686,10 @@
         en: To end a phone call.
       equivalents: {vi: [cúp máy], en: [hang up]}
       examples:
-        - zh: 先别挂，爸爸还有话跟你说。
-          reading: Xiān bié guà, bàba hái yǒu huà gēn nǐ shuō.
-          vi: Khoan cúp máy, bố còn muốn nói chuyện với con.
-          en: Don't hang up yet. Dad wants a word with you.
+        - zh: 我还没问他是谁，对方就挂了。
+          reading: Wǒ hái méi wèn tā shì shéi, duìfāng jiù guà le.
+          vi: Tôi chưa kịp hỏi là ai thì bên kia đã cúp máy.
+          en: The caller hung up before I could ask who it was.
     - sense_key: register
       pos: verb
       definitions:
@@ -764,10 +764,10 @@
         en: To get rid of something you no longer want.
       equivalents: {vi: [vứt, bỏ], en: [throw away]}
       examples:
-        - zh: 小票别扔，退货的时候要用。
-          reading: Xiǎopiào bié rēng, tuìhuò de shíhou yào yòng.
-          vi: Đừng vứt hóa đơn, lúc trả hàng sẽ cần đấy.
-          en: Don't throw away the receipt. You'll need it for returns.
+        - zh: 妈，你怎么把我的漫画书扔了？
+          reading: Mā, nǐ zěnme bǎ wǒ de mànhuàshū rēng le?
+          vi: Mẹ ơi, sao mẹ lại vứt truyện tranh của con đi?
+          en: Mom, why did you throw away my comic books?
     - sense_key: throw
       pos: verb
       definitions:
@@ -978,10 +978,10 @@
         en: To remove clothes or shoes from the body.
       equivalents: {vi: [cởi], en: [take off]}
       examples:
-        - zh: 他累得袜子都没脱就睡着了。
-          reading: Tā lèi de wàzi dōu méi tuō jiù shuìzháo le.
-          vi: Anh ấy mệt đến nỗi chưa cởi tất đã ngủ mất.
-          en: He was so tired that he fell asleep without taking off his socks.
+        - zh: 过安检要把大衣脱了吗？
+          reading: Guò ānjiǎn yào bǎ dàyī tuō le ma?
+          vi: Qua cửa an ninh có phải cởi áo khoác không?
+          en: Do I have to take off my coat to go through security?
     - sense_key: shed
       pos: verb
       definitions:
@@ -1495,10 +1495,10 @@
         en: To walk up step by step instead of using an elevator.
       equivalents: {vi: [leo cầu thang], en: [climb stairs, take the stairs]}
       examples:
-        - zh: 奶奶膝盖不好，爬楼梯很吃力。
-          reading: Nǎinai xīgài bù hǎo, pá lóutī hěn chīlì.
-          vi: Bà bị đau đầu gối nên leo cầu thang rất vất vả.
-          en: Grandma has bad knees and finds it hard to climb stairs.
+        - zh: 才三层，爬楼梯比等电梯还快。
+          reading: Cái sān céng, pá lóutī bǐ děng diàntī hái kuài.
+          vi: Có ba tầng thôi, leo cầu thang còn nhanh hơn đợi thang máy.
+          en: It's only three floors, so taking the stairs is faster than waiting for the elevator.
   relations: {related: [楼梯]}
 - headword: 海景阳台
   traditional: 海景陽臺
@@ -1780,10 +1780,10 @@
         en: A reusable bag sewn from fabric.
       equivalents: {vi: [túi vải], en: [cloth bag, tote bag]}
       examples:
-        - zh: 姐姐用旧牛仔裤做了一个布袋子。
-          reading: Jiějie yòng jiù niúzǎikù zuòle yī ge bù dàizi.
-          vi: Chị tôi lấy quần jean cũ may thành một chiếc túi vải.
-          en: My sister made a tote bag out of an old pair of jeans.
+        - zh: 在这家书店买满一百块，就送一个布袋子。
+          reading: Zài zhè jiā shūdiàn mǎimǎn yībǎi kuài, jiù sòng yī ge bù dàizi.
+          vi: Mua đủ một trăm tệ ở hiệu sách này là được tặng một chiếc túi vải.
+          en: Spend a hundred yuan at this bookstore and you get a free tote bag.
   relations: {related: [袋子]}
 - headword: 纸箱子
   traditional: 紙箱子
@@ -1856,10 +1856,10 @@
         en: To take out an old battery and put in a new one.
       equivalents: {vi: [thay pin], en: [change the battery]}
       examples:
-        - zh: 墙上的钟越走越慢，该换电池了。
-          reading: Qiáng shang de zhōng yuè zǒu yuè màn, gāi huàn diànchí le.
-          vi: Đồng hồ treo tường càng chạy càng chậm, phải thay pin thôi.
-          en: The wall clock keeps getting slower, so it's time to change the battery.
+        - zh: 烟雾报警器老是叫，是在提醒你换电池。
+          reading: Yānwù bàojǐngqì lǎoshì jiào, shì zài tíxǐng nǐ huàn diànchí.
+          vi: Máy báo khói cứ kêu là để nhắc anh thay pin đấy.
+          en: The smoke alarm keeps beeping to tell you to change the battery.
   relations: {related: [换, 电池]}
 - headword: 充电器
   traditional: 充電器

@@ -218,10 +218,10 @@
         en: The papers needed for an application or for study.
       equivalents: {vi: [hồ sơ, tài liệu], en: [documents, paperwork]}
       examples:
-        - zh: 您的材料不全，还缺一张照片。
-          reading: Nín de cáiliào bù quán, hái quē yī zhāng zhàopiàn.
-          vi: Hồ sơ của anh chưa đủ, còn thiếu một tấm ảnh.
-          en: Your paperwork is incomplete. There's a photo missing.
+        - zh: 办结婚登记要带哪些材料？
+          reading: Bàn jiéhūn dēngjì yào dài nǎxiē cáiliào?
+          vi: Hồ sơ đăng ký kết hôn cần mang những gì?
+          en: What documents do we need to bring to register our marriage?
   relations:
     collocation: [申请材料]
     related: [文件]
@@ -317,10 +317,10 @@
         en: To work beyond one's normal hours.
       equivalents: {vi: [tăng ca, làm thêm giờ], en: [work overtime]}
       examples:
-        - zh: 我要加班，你们先吃，别等我。
-          reading: Wǒ yào jiābān, nǐmen xiān chī, bié děng wǒ.
-          vi: Anh phải tăng ca, cả nhà cứ ăn trước, đừng đợi.
-          en: I have to work late, so go ahead and eat without me.
+        - zh: 年底订单多，全厂都在加班。
+          reading: Niándǐ dìngdān duō, quán chǎng dōu zài jiābān.
+          vi: Cuối năm nhiều đơn hàng, cả nhà máy đều phải tăng ca.
+          en: With so many year-end orders, the whole factory is working overtime.
   relations:
     collocation: [加班费]
     related: [上班, 下班]
@@ -338,10 +338,10 @@
         en: To go to another place for a short time for one's job.
       equivalents: {vi: [đi công tác], en: [go on a business trip]}
       examples:
-        - zh: 我出差这几天，你能帮我喂猫吗？
-          reading: Wǒ chūchāi zhè jǐ tiān, nǐ néng bāng wǒ wèi māo ma?
-          vi: Mấy hôm tớ đi công tác, cậu cho mèo ăn giúp được không?
-          en: Could you feed my cat while I'm away on business?
+        - zh: 她常去西安出差，却从没看过兵马俑。
+          reading: Tā cháng qù Xī'ān chūchāi, què cóng méi kànguo Bīngmǎyǒng.
+          vi: Chị ấy hay đi công tác Tây An mà chưa lần nào xem đội quân đất nung.
+          en: She often goes to Xi'an on business but has never seen the Terracotta Army.
   relations:
     collocation: [出差费用]
     related: [工作, 旅行]
@@ -456,10 +456,10 @@
         en: To ask an institution formally for something.
       equivalents: {vi: [xin, nộp đơn], en: [apply for, apply]}
       examples:
-        - zh: 留学生也可以申请这项奖学金。
-          reading: Liúxuéshēng yě kěyǐ shēnqǐng zhè xiàng jiǎngxuéjīn.
-          vi: Du học sinh cũng có thể xin học bổng này.
-          en: International students can apply for this scholarship too.
+        - zh: 这个发明你申请专利了没有？
+          reading: Zhège fāmíng nǐ shēnqǐng zhuānlì le méiyǒu?
+          vi: Phát minh này anh đã nộp đơn xin cấp bằng sáng chế chưa?
+          en: Have you applied for a patent on this invention?
     - sense_key: application
       pos: noun
       classifier: 份
@@ -861,10 +861,10 @@
         en: To use less money, time or effort.
       equivalents: {vi: [tiết kiệm], en: [save]}
       examples:
-        - zh: 走高速能省四十分钟。
-          reading: Zǒu gāosù néng shěng sìshí fēnzhōng.
-          vi: Đi cao tốc thì tiết kiệm được bốn mươi phút.
-          en: Taking the expressway saves forty minutes.
+        - zh: 双面打印能省一半的纸。
+          reading: Shuāngmiàn dǎyìn néng shěng yībàn de zhǐ.
+          vi: In hai mặt thì tiết kiệm được một nửa số giấy.
+          en: Printing on both sides saves half the paper.
     - sense_key: province
       pos: noun
       classifier: 个
@@ -931,10 +931,10 @@
         en: To keep information on a phone or computer.
       equivalents: {vi: [lưu], en: [save]}
       examples:
-        - zh: 稿子还没存，电脑就死机了。
-          reading: Gǎozi hái méi cún, diànnǎo jiù sǐjī le.
-          vi: Bản thảo chưa kịp lưu thì máy tính đã treo.
-          en: The computer crashed before I had saved my draft.
+        - zh: 婚礼的视频都存在这个硬盘里。
+          reading: Hūnlǐ de shìpín dōu cún zài zhège yìngpán li.
+          vi: Video đám cưới đều lưu trong ổ cứng này.
+          en: All the wedding videos are saved on this hard drive.
   relations:
     collocation: [存钱]
     antonym: [取]
@@ -1009,10 +1009,10 @@
         en: An official record of a sale, used for tax and expense claims.
       equivalents: {vi: [hóa đơn], en: [invoice, receipt]}
       examples:
-        - zh: 这张发票上的金额少了一个零。
-          reading: Zhè zhāng fāpiào shang de jīn'é shǎole yī ge líng.
-          vi: Số tiền trên hóa đơn này bị thiếu một số không.
-          en: The amount on this invoice is missing a zero.
+        - zh: 打车的发票丢了，会计不给报销。
+          reading: Dǎchē de fāpiào diū le, kuàijì bù gěi bàoxiāo.
+          vi: Tôi làm mất hóa đơn taxi nên kế toán không thanh toán cho.
+          en: I lost the taxi receipt, so the accountant won't reimburse me.
   relations:
     collocation: [开发票]
     related: [票, 支付]
@@ -1844,10 +1844,10 @@
         en: A machine that puts computer documents on paper.
       equivalents: {vi: [máy in], en: [printer]}
       examples:
-        - zh: 三楼的打印机又没墨了。
-          reading: Sān lóu de dǎyìnjī yòu méi mò le.
-          vi: Máy in tầng ba lại hết mực rồi.
-          en: The printer on the third floor is out of ink again.
+        - zh: 这台打印机只能打黑白的。
+          reading: Zhè tái dǎyìnjī zhǐ néng dǎ hēibái de.
+          vi: Máy in này chỉ in được đen trắng.
+          en: This printer only does black and white.
   relations: {related: [打印]}
 - headword: 复印件
   traditional: 複印件

@@ -158,10 +158,10 @@
         en: A person who treats illness, a spoken word common in northern China.
       equivalents: {vi: [bác sĩ, thầy thuốc], en: [doctor]}
       examples:
-        - zh: 大夫，我妈什么时候能出院？
-          reading: Dàifu, wǒ mā shénme shíhou néng chūyuàn?
-          vi: Bác sĩ ơi, bao giờ mẹ tôi được ra viện?
-          en: Doctor, when can my mother go home?
+        - zh: 王大夫在我们村看了四十年病。
+          reading: Wáng dàifu zài wǒmen cūn kànle sìshí nián bìng.
+          vi: Bác sĩ Vương đã khám bệnh ở làng tôi bốn mươi năm.
+          en: Dr. Wang has treated patients in our village for forty years.
   relations:
     collocation: [中医大夫]
     synonym: [医生]
@@ -351,10 +351,10 @@
         en: An affectionate word for an infant or very young child.
       equivalents: {vi: [em bé, bé cưng], en: [baby]}
       examples:
-        - zh: 宝宝长出第一颗牙了！
-          reading: Bǎobao zhǎngchū dì-yī kē yá le!
-          vi: Em bé mọc chiếc răng đầu tiên rồi!
-          en: The baby has her first tooth!
+        - zh: 你家宝宝几个月了？会翻身了吗？
+          reading: Nǐ jiā bǎobao jǐ ge yuè le? Huì fānshēn le ma?
+          vi: Em bé nhà chị mấy tháng rồi? Biết lẫy chưa?
+          en: How many months old is your baby? Can she roll over yet?
   relations:
     collocation: [生宝宝]
     related: [孩子, 小孩, 出生]
@@ -938,10 +938,10 @@
         en: Keeping to old ways or ideas.
       equivalents: {vi: [truyền thống, cổ truyền], en: [traditional]}
       examples:
-        - zh: 这家的酱油还是用传统方法做的。
-          reading: Zhè jiā de jiàngyóu háishi yòng chuántǒng fāngfǎ zuò de.
-          vi: Nước tương nhà này vẫn được làm theo cách truyền thống.
-          en: This shop still makes its soy sauce the traditional way.
+        - zh: 我爷爷很传统，长辈不动筷子，谁也不能吃。
+          reading: Wǒ yéye hěn chuántǒng, zhǎngbèi bù dòng kuàizi, shéi yě bù néng chī.
+          vi: Ông nội tôi sống rất truyền thống, người lớn chưa động đũa thì không ai được ăn.
+          en: My grandfather is very traditional, so no one may eat until the elders have started.
   relations:
     collocation: [传统服装, 传统文化, 传统节日]
     antonym: [现代]
@@ -1731,10 +1731,10 @@
         en: The cheapest section of seats on a plane.
       equivalents: {vi: [hạng phổ thông], en: [economy class]}
       examples:
-        - zh: 他个子高，坐经济舱腿都伸不直。
-          reading: Tā gèzi gāo, zuò jīngjìcāng tuǐ dōu shēn bu zhí.
-          vi: Anh ấy cao nên ngồi hạng phổ thông không duỗi được chân.
-          en: He's so tall that he can't stretch his legs in economy class.
+        - zh: 经济舱满了，航空公司给我们免费升了舱。
+          reading: Jīngjìcāng mǎn le, hángkōng gōngsī gěi wǒmen miǎnfèi shēngle cāng.
+          vi: Hạng phổ thông hết chỗ nên hãng bay nâng hạng miễn phí cho chúng tôi.
+          en: Economy class was full, so the airline upgraded us for free.
   relations: {related: [经济, 飞机]}
 - headword: 市政府
   traditional: 市政府

@@ -190,10 +190,10 @@
         en: What someone thinks should be done about a matter.
       equivalents: {vi: [ý kiến], en: [opinion, view]}
       examples:
-        - zh: 转学的事，还是先问问孩子的意见吧。
-          reading: Zhuǎnxué de shì, háishi xiān wènwen háizi de yìjiàn ba.
-          vi: Chuyện chuyển trường thì cứ hỏi ý kiến con trước đã.
-          en: Let's ask our child's opinion before changing schools.
+        - zh: 要不要开刀，两位专家的意见不一样。
+          reading: Yào bu yào kāidāo, liǎng wèi zhuānjiā de yìjiàn bù yīyàng.
+          vi: Về việc có nên mổ hay không, hai chuyên gia có ý kiến khác nhau.
+          en: The two specialists have different opinions on whether to operate.
     - sense_key: complaint
       pos: noun
       definitions:
@@ -880,10 +880,10 @@
         en: To appreciate another person's feelings or difficulties.
       equivalents: {vi: [thông cảm, thấu hiểu], en: [understand, sympathize]}
       examples:
-        - zh: 有了孩子以后，我才开始理解父母。
-          reading: Yǒule háizi yǐhòu, wǒ cái kāishǐ lǐjiě fùmǔ.
-          vi: Có con rồi tôi mới bắt đầu thấu hiểu bố mẹ.
-          en: I only began to understand my parents after I had a child.
+        - zh: 我理解您的心情，可现在还不能进病房。
+          reading: Wǒ lǐjiě nín de xīnqíng, kě xiànzài hái bù néng jìn bìngfáng.
+          vi: Tôi rất thông cảm với chị, nhưng bây giờ chưa vào phòng bệnh được.
+          en: I understand how you feel, but you can't go into the ward yet.
   relations:
     collocation: [可以理解]
     synonym: [懂, 明白]
@@ -1048,10 +1048,10 @@
         en: To search for information in a book or online.
       equivalents: {vi: [tra, tra cứu], en: [look up]}
       examples:
-        - zh: 我查查博物馆周一开不开门。
-          reading: Wǒ chácha bówùguǎn zhōuyī kāi bu kāimén.
-          vi: Để tớ tra xem thứ Hai bảo tàng có mở cửa không.
-          en: Let me look up whether the museum is open on Mondays.
+        - zh: 输入考号就能查到分数。
+          reading: Shūrù kǎohào jiù néng chádào fēnshù.
+          vi: Nhập số báo danh là tra được điểm.
+          en: Enter your exam number to look up your score.
     - sense_key: inspect
       pos: verb
       definitions:
@@ -1197,10 +1197,10 @@
         en: A message sent over the internet to someone's inbox.
       equivalents: {vi: [email, thư điện tử], en: [email]}
       examples:
-        - zh: 休假回来，我有两百封邮件没看。
-          reading: Xiūjià huílai, wǒ yǒu liǎngbǎi fēng yóujiàn méi kàn.
-          vi: Nghỉ phép về, tôi có hai trăm email chưa đọc.
-          en: I came back from vacation to two hundred unread emails.
+        - zh: 你那封邮件忘了加附件。
+          reading: Nǐ nà fēng yóujiàn wàngle jiā fùjiàn.
+          vi: Email đó anh quên đính kèm tệp rồi.
+          en: You forgot the attachment on that email.
     - sense_key: postal_mail
       pos: noun
       classifier: 件

@@ -86,7 +86,7 @@
       pos: noun
       definitions:
         zh: 身体中间系皮带的那一圈，也指背的下部。
-        vi: Vùng giữa thân người nơi đeo dây nịt, gồm cả phần dưới của lưng.
+        vi: Vùng giữa thân người nơi đeo dây lưng, gồm cả phần dưới của lưng.
         en: The middle of the body where a belt goes, including the bottom of the back.
       equivalents: {vi: [eo, thắt lưng, lưng], en: [waist, lower back]}
       examples:
@@ -114,7 +114,7 @@
       examples:
         - zh: 一碗热汤下去，胃里暖暖的。
           reading: Yī wǎn rè tāng xiàqù, wèi li nuǎnnuǎn de.
-          vi: Húp xong bát canh nóng, thấy ấm cả dạ dày.
+          vi: Húp xong bát canh nóng, thấy ấm cả bụng.
           en: A bowl of hot soup left my stomach nice and warm.
   relations:
     collocation: [胃疼]
@@ -133,10 +133,10 @@
         en: Feeling bad in the body.
       equivalents: {vi: [khó chịu], en: [uncomfortable, unwell]}
       examples:
-        - zh: 船晃得厉害，我难受得想吐。
-          reading: Chuán huàng de lìhai, wǒ nánshòu de xiǎng tù.
-          vi: Tàu lắc dữ quá, tôi khó chịu đến buồn nôn.
-          en: The boat rocked so badly that I felt sick enough to throw up.
+        - zh: 鼻子不通气，躺着更难受。
+          reading: Bízi bù tōngqì, tǎngzhe gèng nánshòu.
+          vi: Mũi bị nghẹt, nằm xuống càng khó chịu.
+          en: My nose is blocked, and lying down is even more uncomfortable.
     - sense_key: upset
       pos: adjective
       definitions:
@@ -518,10 +518,10 @@
         en: To keep disturbing someone.
       equivalents: {vi: [làm phiền, quấy], en: [bother, pester]}
       examples:
-        - zh: 姐姐在复习，你别去烦她。
-          reading: Jiějie zài fùxí, nǐ bié qù fán tā.
-          vi: Chị đang ôn bài, con đừng vào làm phiền chị.
-          en: Your sister is studying, so don't go bothering her.
+        - zh: 给他买了吧，不然他会天天来烦你。
+          reading: Gěi tā mǎi le ba, bùrán tā huì tiāntiān lái fán nǐ.
+          vi: Mua cho nó đi, không thì ngày nào nó cũng quấy anh đấy.
+          en: Just buy it for him, or he'll pester you every day.
   relations:
     collocation: [烦死了]
     related: [讨厌, 麻烦, 打扰]
@@ -954,8 +954,8 @@
         en: The ability to wait or keep working without getting annoyed.
       equivalents: {vi: [sự kiên nhẫn, lòng kiên nhẫn], en: [patience]}
       examples:
-        - zh: 一千块的拼图？我可没那个耐心。
-          reading: Yīqiān kuài de pīntú? Wǒ kě méi nàge nàixīn.
+        - zh: 一千片的拼图？我可没那个耐心。
+          reading: Yīqiān piàn de pīntú? Wǒ kě méi nàge nàixīn.
           vi: Bộ xếp hình một nghìn mảnh á? Tớ không đủ kiên nhẫn đâu.
           en: A thousand-piece puzzle? I don't have the patience for that.
   relations:
@@ -1235,10 +1235,10 @@
         en: To support someone or something against your chest with your arms.
       equivalents: {vi: [bế, ôm], en: [hold, carry]}
       examples:
-        - zh: 爸爸，我走不动了，抱我！
-          reading: Bàba, wǒ zǒu bu dòng le, bào wǒ!
-          vi: Bố ơi, con không đi nổi nữa, bế con!
-          en: Daddy, I can't walk anymore. Carry me!
+        - zh: 她抱着一个大西瓜，没法开门。
+          reading: Tā bàozhe yī ge dà xīguā, méifǎ kāimén.
+          vi: Cô ấy đang ôm quả dưa hấu to nên không mở cửa được.
+          en: She was holding a huge watermelon and couldn't open the door.
     - sense_key: hug
       pos: verb
       definitions:
@@ -1491,7 +1491,7 @@
       examples:
         - zh: 减肥成功以后，他的裤子全得重新买。
           reading: Jiǎnféi chénggōng yǐhòu, tā de kùzi quán děi chóngxīn mǎi.
-          vi: Giảm cân thành công xong, anh ấy phải mua lại hết quần.
+          vi: Sau khi giảm cân thành công, anh ấy phải mua quần mới hết.
           en: After he managed to lose the weight, he had to buy all new pants.
   relations: {related: [减肥, 成功]}
 - headword: 健身房
@@ -1528,7 +1528,7 @@
       equivalents: {vi: [ra ngoài đi dạo], en: [go for a walk]}
       examples:
         - zh: 狗叼着绳子过来，想出去散步。
-          reading: Gǒu diāozhe shéngzi guòlái, xiǎng chūqù sànbù.
+          reading: Gǒu diāozhe shéngzi guòlái, xiǎng chūqu sànbù.
           vi: Con chó ngậm dây dắt chạy lại, đòi ra ngoài đi dạo.
           en: The dog came over with its leash in its mouth, wanting to go for a walk.
   relations: {related: [出去, 散步]}
@@ -1624,7 +1624,7 @@
       examples:
         - zh: 货都搬完了，大家辛苦了！
           reading: Huò dōu bānwán le, dàjiā xīnkǔ le!
-          vi: Chuyển xong hết hàng rồi, cảm ơn mọi người đã vất vả!
+          vi: Chuyển xong hết hàng rồi, mọi người vất vả quá, cảm ơn nhé!
           en: That's everything unloaded. Thanks for your hard work, everyone!
   relations: {related: [辛苦, 谢谢]}
 - headword: 烦死了
@@ -1696,11 +1696,11 @@
         zh: 想象中能让做错的事重来的药，多用来说做了就不能改。
         vi: Thứ thuốc tưởng tượng giúp làm lại việc đã sai, thường dùng để nói chuyện đã rồi.
         en: An imaginary remedy that undoes mistakes, mentioned to say that none exists.
-      equivalents: {vi: [thuốc hối hận], en: [cure for regret]}
+      equivalents: {vi: [thuốc chữa hối hận], en: [cure for regret]}
       examples:
         - zh: 想好了再卖房，世上可没有后悔药。
           reading: Xiǎnghǎole zài mài fáng, shìshàng kě méiyǒu hòuhuǐyào.
-          vi: Nghĩ kỹ rồi hãy bán nhà, trên đời không có thuốc hối hận đâu.
+          vi: Nghĩ kỹ rồi hãy bán nhà, sau này có hối cũng không kịp đâu.
           en: Think it through before you sell the house. There's no cure for regret.
   relations: {related: [后悔, 药]}
 - headword: 激动人心
@@ -2078,10 +2078,10 @@
         en: To take time to recall or consider something properly.
       equivalents: {vi: [nghĩ kỹ xem], en: [think carefully]}
       examples:
-        - zh: 你仔细想想，最后一次看见戒指是在哪儿？
-          reading: Nǐ zǐxì xiǎngxiang, zuìhòu yī cì kànjiàn jièzhi shì zài nǎr?
-          vi: Em nghĩ kỹ xem, lần cuối thấy chiếc nhẫn là ở đâu?
-          en: Think carefully. Where did you last see the ring?
+        - zh: 你仔细想想，哪有不花钱的好事？
+          reading: Nǐ zǐxì xiǎngxiang, nǎ yǒu bù huā qián de hǎoshì?
+          vi: Bác nghĩ kỹ xem, làm gì có chuyện người ta cho không?
+          en: Think carefully. Who gives away something that good for free?
   relations: {related: [仔细, 想]}
 - headword: 疼得厉害
   traditional: 疼得厲害

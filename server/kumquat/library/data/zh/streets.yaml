@@ -170,13 +170,13 @@
       examples:
         - zh: 拿旅游签证是不能打工的。
           reading: Ná lǚyóu qiānzhèng shì bù néng dǎgōng de.
-          vi: Đi bằng visa du lịch thì không được làm thêm.
+          vi: Dùng visa du lịch thì không được đi làm.
           en: You aren't allowed to work on a tourist visa.
   relations:
     collocation: [办签证]
     related: [护照, 申请]
 - headword: 身份证
-  traditional: 身分證
+  traditional: 身份證
   reading: shēn fèn zhèng
   sino_vietnamese: thân phận chứng
   frequency_level: 3
@@ -268,10 +268,10 @@
         en: The way into a building or area.
       equivalents: {vi: [lối vào, cửa vào], en: [entrance]}
       examples:
-        - zh: 山洞的入口很小，得弯着腰进去。
-          reading: Shāndòng de rùkǒu hěn xiǎo, děi wānzhe yāo jìnqu.
-          vi: Lối vào hang rất nhỏ, phải khom lưng mới vào được.
-          en: The entrance to the cave is so small that you have to stoop.
+        - zh: 这是体育馆的后门，观众入口在另一边。
+          reading: Zhè shì tǐyùguǎn de hòumén, guānzhòng rùkǒu zài lìng yī biān.
+          vi: Đây là cửa sau nhà thi đấu, lối vào cho khán giả ở phía bên kia.
+          en: This is the back of the arena. The entrance for spectators is on the other side.
   relations:
     collocation: [入口处]
     antonym: [出口]
@@ -617,7 +617,7 @@
       examples:
         - zh: 妈，当年是你追的爸爸吗？
           reading: Mā, dāngnián shì nǐ zhuī de bàba ma?
-          vi: Mẹ ơi, ngày xưa là mẹ theo đuổi bố ạ?
+          vi: Mẹ ơi, ngày xưa mẹ là người theo đuổi bố ạ?
           en: Mom, were you the one who pursued Dad back then?
     - sense_key: follow_series
       pos: verb
@@ -716,10 +716,10 @@
         en: The amount of space between two places or things.
       equivalents: {vi: [khoảng cách, quãng đường], en: [distance]}
       examples:
-        - zh: 这么短的距离，不用打车。
-          reading: Zhème duǎn de jùlí, bùyòng dǎchē.
-          vi: Quãng đường ngắn thế này thì không cần bắt taxi.
-          en: There's no need to take a taxi for such a short distance.
+        - zh: 两棵树苗之间的距离至少要三米。
+          reading: Liǎng kē shùmiáo zhījiān de jùlí zhìshǎo yào sān mǐ.
+          vi: Khoảng cách giữa hai cây con phải ít nhất ba mét.
+          en: The distance between two saplings should be at least three meters.
     - sense_key: be_away_from
       pos: verb
       definitions:
@@ -1335,7 +1335,7 @@
           en: Do I need to get a visa if I'm only staying three days?
   relations: {related: [办, 签证]}
 - headword: 出示身份证
-  traditional: 出示身分證
+  traditional: 出示身份證
   reading: chū shì shēn fèn zhèng
   sino_vietnamese: xuất thị thân phận chứng
   frequency_level: 4
@@ -1481,10 +1481,10 @@
         en: A shop where customers have their portraits taken.
       equivalents: {vi: [tiệm chụp ảnh, hiệu ảnh], en: [photo studio]}
       examples:
-        - zh: 我们每年都去照相馆拍一张全家福。
-          reading: Wǒmen měi nián dōu qù zhàoxiàngguǎn pāi yī zhāng quánjiāfú.
-          vi: Năm nào nhà tôi cũng ra hiệu ảnh chụp một tấm cả gia đình.
-          en: We go to a photo studio every year for a family portrait.
+        - zh: 附近哪家照相馆能拍护照照片？
+          reading: Fùjìn nǎ jiā zhàoxiàngguǎn néng pāi hùzhào zhàopiàn?
+          vi: Gần đây có hiệu ảnh nào chụp ảnh hộ chiếu không?
+          en: Is there a photo studio nearby that takes passport pictures?
   relations: {related: [照相]}
 - headword: 数码相机
   traditional: 數碼相機

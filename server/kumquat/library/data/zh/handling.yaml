@@ -123,10 +123,10 @@
         en: To close your fingers around something.
       equivalents: {vi: [nắm, bốc, túm], en: [grab, grasp]}
       examples:
-        - zh: 奶奶抓了一把花生塞给我。
-          reading: Nǎinai zhuāle yī bǎ huāshēng sāi gěi wǒ.
-          vi: Bà bốc một nắm lạc dúi cho tôi.
-          en: Grandma grabbed a handful of peanuts and pressed them on me.
+        - zh: 猴子抓起我的帽子就上了树。
+          reading: Hóuzi zhuāqǐ wǒ de màozi jiù shàngle shù.
+          vi: Con khỉ túm lấy cái mũ của tôi rồi leo tót lên cây.
+          en: A monkey grabbed my hat and shot up a tree.
     - sense_key: catch
       pos: verb
       definitions:
@@ -171,7 +171,7 @@
       examples:
         - zh: 我可以摸一下你的狗吗？
           reading: Wǒ kěyǐ mō yīxià nǐ de gǒu ma?
-          vi: Tôi vuốt con chó của bạn một chút được không?
+          vi: Tôi vuốt ve con chó của bạn một chút được không?
           en: May I pet your dog?
     - sense_key: grope_for
       pos: verb
@@ -268,10 +268,10 @@
         en: Of an object, to be damaged by hitting the ground.
       equivalents: {vi: [rơi, đánh rơi], en: [drop, break]}
       examples:
-        - zh: 这个手机摔过好几次，居然还能用。
-          reading: Zhège shǒujī shuāiguo hǎojǐ cì, jūrán hái néng yòng.
-          vi: Cái điện thoại này rơi mấy lần rồi mà vẫn dùng được.
-          en: I've dropped this phone several times, and amazingly it still works.
+        - zh: 我手一滑，盘子摔成了两半。
+          reading: Wǒ shǒu yī huá, pánzi shuāichéngle liǎng bàn.
+          vi: Tôi tuột tay, cái đĩa rơi vỡ làm đôi.
+          en: The plate slipped from my hand and broke in two.
     - sense_key: slam
       pos: verb
       definitions:
@@ -280,10 +280,10 @@
         en: To throw something down or shut it violently in anger.
       equivalents: {vi: [quăng, đóng sầm], en: [slam, hurl]}
       examples:
-        - zh: 有话好好说，别摔东西。
-          reading: Yǒu huà hǎohǎo shuō, bié shuāi dōngxi.
-          vi: Có gì thì từ từ nói, đừng quăng đồ.
-          en: Let's talk calmly. Don't go hurling things.
+        - zh: 输了比赛，他气得把球拍摔在地上。
+          reading: Shūle bǐsài, tā qì de bǎ qiúpāi shuāi zài dì shang.
+          vi: Thua trận, anh ta tức quá quăng cả vợt xuống đất.
+          en: He was so angry about losing that he slammed his racket to the ground.
   relations:
     collocation: [摔倒]
     related: [掉, 撞, 受伤]
@@ -448,10 +448,10 @@
         en: To divide paper, cloth or hair with scissors.
       equivalents: {vi: [cắt], en: [cut, clip]}
       examples:
-        - zh: 标签剪了就不能退了。
-          reading: Biāoqiān jiǎnle jiù bù néng tuì le.
-          vi: Cắt mác rồi thì không trả lại được đâu.
-          en: You can't return it once you've cut off the tag.
+        - zh: 外婆用红纸剪了一只蝴蝶。
+          reading: Wàipó yòng hóng zhǐ jiǎnle yī zhī húdié.
+          vi: Bà ngoại lấy giấy đỏ cắt thành một con bướm.
+          en: Grandma cut a butterfly out of red paper.
   relations:
     collocation: [剪头发]
     related: [切, 撕, 刀]
@@ -616,10 +616,10 @@
         en: To bring about a result or state; more formal than 让.
       equivalents: {vi: [khiến, làm cho], en: [make, cause]}
       examples:
-        - zh: 连日的大雨使河水涨了一米。
-          reading: Liánrì de dàyǔ shǐ héshuǐ zhǎngle yī mǐ.
-          vi: Mưa lớn nhiều ngày khiến nước sông dâng thêm một mét.
-          en: Days of heavy rain caused the river to rise by a meter.
+        - zh: 这次失败使他变得更加谨慎。
+          reading: Zhè cì shībài shǐ tā biàn de gèngjiā jǐnshèn.
+          vi: Thất bại lần này khiến anh ấy thận trọng hơn.
+          en: This failure has made him more cautious.
     - sense_key: use
       pos: verb
       definitions:
@@ -824,10 +824,10 @@
         en: To do something formal that takes a period of time.
       equivalents: {vi: [tiến hành, thực hiện], en: [carry out, conduct]}
       examples:
-        - zh: 警方将对起火的原因进行调查。
-          reading: Jǐngfāng jiāng duì qǐhuǒ de yuányīn jìnxíng diàochá.
-          vi: Cảnh sát sẽ tiến hành điều tra nguyên nhân vụ cháy.
-          en: The police will conduct an investigation into the cause of the fire.
+        - zh: 今晚银行将对系统进行升级。
+          reading: Jīnwǎn yínháng jiāng duì xìtǒng jìnxíng shēngjí.
+          vi: Tối nay ngân hàng sẽ tiến hành nâng cấp hệ thống.
+          en: The bank will carry out a system upgrade tonight.
     - sense_key: proceed
       pos: verb
       definitions:
@@ -1011,7 +1011,7 @@
       examples:
         - zh: 他五十岁那年获得了博士学位。
           reading: Tā wǔshí suì nà nián huòdéle bóshì xuéwèi.
-          vi: Ông ấy nhận được bằng tiến sĩ vào năm năm mươi tuổi.
+          vi: Ông ấy nhận được bằng tiến sĩ ở tuổi năm mươi.
           en: He obtained his doctorate at the age of fifty.
   relations:
     collocation: [获得冠军]
@@ -1129,10 +1129,10 @@
         en: To find yourself facing a situation or problem.
       equivalents: {vi: [gặp, gặp phải], en: [encounter, come across]}
       examples:
-        - zh: 遇到生词先猜一猜，别急着查。
-          reading: Yùdào shēngcí xiān cāi yi cāi, bié jízhe chá.
-          vi: Gặp từ mới thì cứ đoán trước đã, đừng vội tra.
-          en: When you come across a new word, try guessing before you look it up.
+        - zh: 飞机遇到了气流，请系好安全带。
+          reading: Fēijī yùdàole qìliú, qǐng jìhǎo ānquándài.
+          vi: Máy bay đang gặp nhiễu động, xin quý khách thắt dây an toàn.
+          en: We have encountered some turbulence, so please fasten your seat belts.
   relations:
     collocation: [遇到困难]
     synonym: [碰到]
@@ -1400,7 +1400,7 @@
       examples:
         - zh: 天天加班的日子我受够了。
           reading: Tiāntiān jiābān de rìzi wǒ shòugòu le.
-          vi: Tôi chịu đựng cảnh ngày nào cũng tăng ca đủ rồi.
+          vi: Tôi hết chịu nổi cảnh ngày nào cũng tăng ca rồi.
           en: I've had all I can take of working late every day.
   relations:
     collocation: [受凉, 受欢迎]
@@ -1440,10 +1440,10 @@
         en: To remain in a place for a time.
       equivalents: {vi: [ở, ở lại], en: [stay]}
       examples:
-        - zh: 好不容易回来一趟，多待几天吧。
-          reading: Hǎobù róngyì huílai yī tàng, duō dāi jǐ tiān ba.
-          vi: Mãi mới về được một chuyến, con ở thêm mấy hôm đi.
-          en: You hardly ever make it home, so stay a few more days.
+        - zh: 海龟能在水下待好几个小时。
+          reading: Hǎiguī néng zài shuǐ xià dāi hǎojǐ ge xiǎoshí.
+          vi: Rùa biển có thể ở dưới nước mấy tiếng liền.
+          en: Sea turtles can stay underwater for several hours.
     - sense_key: treat
       pos: verb
       reading: dài
@@ -1498,10 +1498,10 @@
         en: To pay attention to or get involved in something.
       equivalents: {vi: [bận tâm, can thiệp], en: [mind, care about]}
       examples:
-        - zh: 你们先吃，不用管我。
-          reading: Nǐmen xiān chī, bùyòng guǎn wǒ.
-          vi: Mọi người cứ ăn trước, đừng bận tâm đến tôi.
-          en: Go ahead and eat. Don't mind me.
+        - zh: 你喜欢就穿，管别人怎么看呢！
+          reading: Nǐ xǐhuan jiù chuān, guǎn biéren zěnme kàn ne!
+          vi: Cậu thích thì cứ mặc, bận tâm người ta nghĩ gì làm chi!
+          en: Wear it if you like it. Who cares what other people think?
     - sense_key: tube
       pos: noun
       classifier: 根
@@ -1798,10 +1798,10 @@
         en: To shorten or shape hair with scissors, or have this done.
       equivalents: {vi: [cắt tóc], en: [get a haircut, cut hair]}
       examples:
-        - zh: 为了省钱，我们室友之间互相剪头发。
-          reading: Wèile shěng qián, wǒmen shìyǒu zhījiān hùxiāng jiǎn tóufa.
-          vi: Để tiết kiệm, mấy đứa cùng phòng chúng tôi cắt tóc cho nhau.
-          en: To save money, my roommates and I cut each other's hair.
+        - zh: 你剪头发了？看起来真精神！
+          reading: Nǐ jiǎn tóufa le? Kàn qǐlai zhēn jīngshen!
+          vi: Cậu mới cắt tóc à? Trông sáng sủa hẳn!
+          en: Did you get a haircut? You look really sharp!
   relations: {related: [剪, 头发]}
 - headword: 撕开
   traditional: 撕開
@@ -1893,10 +1893,10 @@
         en: To put a lot of force into an action.
       equivalents: {vi: [ra sức, gắng sức], en: [exert yourself, hard]}
       examples:
-        - zh: 车陷在泥里了，大家一起使劲推！
-          reading: Chē xiàn zài ní li le, dàjiā yīqǐ shǐjìn tuī!
-          vi: Xe sa lầy rồi, mọi người cùng ra sức đẩy nào!
-          en: The car is stuck in the mud. Everybody push hard!
+        - zh: 写字别那么使劲，纸都划破了。
+          reading: Xiě zì bié nàme shǐjìn, zhǐ dōu huápò le.
+          vi: Viết đừng ấn mạnh thế, rách cả giấy rồi.
+          en: Don't press so hard when you write. You've torn the paper.
   relations: {related: [使, 力气]}
 - headword: 使用说明
   traditional: 使用說明
@@ -2008,7 +2008,7 @@
       equivalents: {vi: [vượt xa], en: [far exceed]}
       examples:
         - zh: 修屋顶的费用远远超过了我们的预算。
-          reading: Xiū wūdǐng de fèiyong yuǎnyuǎn chāoguòle wǒmen de yùsuàn.
+          reading: Xiū wūdǐng de fèiyòng yuǎnyuǎn chāoguòle wǒmen de yùsuàn.
           vi: Chi phí sửa mái nhà vượt xa dự trù của chúng tôi.
           en: The cost of fixing the roof far exceeded our budget.
   relations: {related: [远, 超过]}
@@ -2159,10 +2159,10 @@
         en: To begin to like something and want to know more.
       equivalents: {vi: [nảy sinh hứng thú, bắt đầu thích], en: [become interested]}
       examples:
-        - zh: 你是从什么时候开始对书法产生兴趣的？
-          reading: Nǐ shì cóng shénme shíhou kāishǐ duì shūfǎ chǎnshēng xìngqù de?
-          vi: Bạn bắt đầu thích thư pháp từ khi nào?
-          en: When did you first become interested in calligraphy?
+        - zh: 自己动手做实验，学生才容易产生兴趣。
+          reading: Zìjǐ dòngshǒu zuò shíyàn, xuésheng cái róngyì chǎnshēng xìngqù.
+          vi: Được tự tay làm thí nghiệm thì học sinh mới dễ thấy hứng thú.
+          en: Students become interested more easily when they do the experiments themselves.
   relations: {related: [产生, 兴趣]}
 - headword: 引起注意
   traditional: 引起注意
@@ -2387,10 +2387,10 @@
         en: Yours alone and not shared with anyone.
       equivalents: {vi: [của riêng mình], en: [of your own]}
       examples:
-        - zh: 十五岁那年，我终于有了属于自己的房间。
-          reading: Shíwǔ suì nà nián, wǒ zhōngyú yǒule shǔyú zìjǐ de fángjiān.
-          vi: Năm mười lăm tuổi, cuối cùng tôi cũng có căn phòng của riêng mình.
-          en: At fifteen, I finally got a room of my own.
+        - zh: 孩子睡了以后，才是属于自己的时间。
+          reading: Háizi shuìle yǐhòu, cái shì shǔyú zìjǐ de shíjiān.
+          vi: Con ngủ rồi mới có thời gian của riêng mình.
+          en: You only get time of your own once the kids are asleep.
   relations: {related: [属于, 自己]}
 - headword: 代表队
   traditional: 代表隊
@@ -2444,10 +2444,10 @@
         en: To become unwell from being exposed to cold.
       equivalents: {vi: [nhiễm lạnh, bị lạnh], en: [catch a chill]}
       examples:
-        - zh: 快把头发吹干，小心受凉。
-          reading: Kuài bǎ tóufa chuīgān, xiǎoxīn shòuliáng.
-          vi: Sấy khô tóc ngay đi kẻo nhiễm lạnh.
-          en: Dry your hair right away so you don't catch a chill.
+        - zh: 孩子夜里踢被子，有点儿受凉。
+          reading: Háizi yèli tī bèizi, yǒudiǎnr shòuliáng.
+          vi: Đêm con đạp chăn ra nên hơi bị nhiễm lạnh.
+          en: The child kicked off the covers in the night and caught a bit of a chill.
   relations: {related: [受, 凉, 感冒]}
 - headword: 受到表扬
   traditional: 受到表揚

@@ -214,7 +214,7 @@
         - zh: 老刘性子直，心里藏不住话。
           reading: Lǎo Liú xìngzi zhí, xīnli cáng bu zhù huà.
           vi: Anh Lưu thẳng tính, chẳng giấu được điều gì trong bụng.
-          en: Old Liu is a frank man who can't keep his thoughts to himself.
+          en: Lao Liu is a frank man who can't keep his thoughts to himself.
     - sense_key: continuously
       pos: adverb
       definitions:
@@ -516,10 +516,10 @@
         en: Of time or money, barely enough.
       equivalents: {vi: [gấp, eo hẹp], en: [tight, short]}
       examples:
-        - zh: 三天去四个城市，行程太紧了。
-          reading: Sān tiān qù sì ge chéngshì, xíngchéng tài jǐn le.
-          vi: Ba ngày đi bốn thành phố thì lịch trình gấp quá.
-          en: Four cities in three days is too tight a schedule.
+        - zh: 后天就要交稿，时间有点儿紧。
+          reading: Hòutiān jiù yào jiāo gǎo, shíjiān yǒudiǎnr jǐn.
+          vi: Ngày kia đã phải nộp bản thảo, thời gian hơi gấp.
+          en: The manuscript is due the day after tomorrow, so time is a little tight.
   relations:
     collocation: [手头紧]
     antonym: [松]
@@ -538,10 +538,10 @@
         en: Not firmly fixed or not closely fitting.
       equivalents: {vi: [lỏng, rộng], en: [loose]}
       examples:
-        - zh: 等等我，我的鞋带松了。
-          reading: Děngdeng wǒ, wǒ de xiédài sōng le.
-          vi: Đợi tớ với, dây giày tớ bị lỏng rồi.
-          en: Wait for me. My shoelace has come loose.
+        - zh: 椅子有点儿晃，可能是螺丝松了。
+          reading: Yǐzi yǒudiǎnr huàng, kěnéng shì luósī sōng le.
+          vi: Cái ghế hơi lung lay, chắc là lỏng ốc rồi.
+          en: The chair wobbles a little, so a screw may be loose.
     - sense_key: loosen
       pos: verb
       definitions:
@@ -792,10 +792,10 @@
         en: Of a liquid, smoke or smell, containing a lot of something.
       equivalents: {vi: [đặc, đậm, nồng], en: [strong, thick, dense]}
       examples:
-        - zh: 茶泡得太浓，都发苦了。
-          reading: Chá pào de tài nóng, dōu fā kǔ le.
-          vi: Trà pha đặc quá, đắng cả miệng.
-          en: The tea was brewed so strong that it's bitter.
+        - zh: 她身上的香水味太浓，我直打喷嚏。
+          reading: Tā shēnshang de xiāngshuǐwèi tài nóng, wǒ zhí dǎ pēntì.
+          vi: Mùi nước hoa của cô ấy nồng quá, tôi cứ hắt hơi mãi.
+          en: Her perfume was so strong that I kept sneezing.
     - sense_key: intense
       pos: adjective
       definitions:
@@ -825,10 +825,10 @@
         en: Having a lot of money and property.
       equivalents: {vi: [giàu, giàu có], en: [rich, wealthy]}
       examples:
-        - zh: 公路修通以后，村子渐渐富起来了。
-          reading: Gōnglù xiūtōng yǐhòu, cūnzi jiànjiàn fù qǐlai le.
-          vi: Từ khi có đường lớn, làng dần giàu lên.
-          en: The village gradually grew rich after the highway was built.
+        - zh: 我们家不算富，但也不缺吃穿。
+          reading: Wǒmen jiā bù suàn fù, dàn yě bù quē chī chuān.
+          vi: Nhà tôi không giàu nhưng cũng đủ ăn đủ mặc.
+          en: My family isn't rich, but we've never gone without.
   relations:
     collocation: [富人]
     synonym: [有钱]
@@ -859,10 +859,10 @@
         en: Not good in a particular skill or subject.
       equivalents: {vi: [kém, yếu], en: [weak, poor]}
       examples:
-        - zh: 听说读写里，我的听力最弱。
-          reading: Tīng shuō dú xiě li, wǒ de tīnglì zuì ruò.
-          vi: Trong bốn kỹ năng nghe nói đọc viết, tôi kém nhất là nghe.
-          en: Of the four language skills, listening is my weakest.
+        - zh: 这支球队进攻不错，防守比较弱。
+          reading: Zhè zhī qiúduì jìngōng bùcuò, fángshǒu bǐjiào ruò.
+          vi: Đội này tấn công khá nhưng phòng ngự hơi kém.
+          en: This team is good on offense but fairly weak on defense.
   relations:
     collocation: [弱点]
     antonym: [强]
@@ -1110,10 +1110,10 @@
         en: Covering everything, including the small points.
       equivalents: {vi: [chi tiết, cặn kẽ], en: [detailed, in detail]}
       examples:
-        - zh: 说明书写得很详细，照着装就行。
-          reading: Shuōmíngshū xiě de hěn xiángxì, zhàozhe zhuāng jiù xíng.
-          vi: Tờ hướng dẫn viết rất chi tiết, cứ theo đó mà lắp.
-          en: The instructions are very detailed, so just follow them to put it together.
+        - zh: 请把事情的经过详细地讲一遍。
+          reading: Qǐng bǎ shìqing de jīngguò xiángxì de jiǎng yī biàn.
+          vi: Anh hãy kể lại chi tiết đầu đuôi sự việc.
+          en: Please describe in detail what happened.
   relations:
     collocation: [详细地址]
     antonym: [简单]
@@ -1167,7 +1167,7 @@
       examples:
         - zh: 他们刚搬家，送锅比送花实际。
           reading: Tāmen gāng bānjiā, sòng guō bǐ sòng huā shíjì.
-          vi: Họ mới dọn nhà, tặng nồi thiết thực hơn tặng hoa.
+          vi: Họ mới chuyển nhà, tặng nồi thiết thực hơn tặng hoa.
           en: They've just moved, so a pan is a more practical gift than flowers.
     - sense_key: reality
       pos: noun
@@ -1274,10 +1274,10 @@
         en: Kind and welcoming, as a friend would be.
       equivalents: {vi: [thân thiện, hữu nghị], en: [friendly]}
       examples:
-        - zh: 别怕，这只狗对小孩很友好。
-          reading: Bié pà, zhè zhī gǒu duì xiǎohái hěn yǒuhǎo.
-          vi: Đừng sợ, con chó này rất thân thiện với trẻ con.
-          en: Don't be scared. This dog is very friendly with children.
+        - zh: 客队的球迷很友好，还为我们鼓掌。
+          reading: Kèduì de qiúmí hěn yǒuhǎo, hái wèi wǒmen gǔzhǎng.
+          vi: Cổ động viên đội khách rất thân thiện, còn vỗ tay cho chúng tôi.
+          en: The visiting fans were very friendly and even applauded us.
   relations:
     collocation: [友好相处]
     related: [热情, 朋友]
@@ -1495,7 +1495,7 @@
       examples:
         - zh: 在办公室讲黄色笑话很不合适。
           reading: Zài bàngōngshì jiǎng huángsè xiàohua hěn bù héshì.
-          vi: Kể chuyện cười tục ở văn phòng là rất không phù hợp.
+          vi: Kể chuyện cười tục ở văn phòng là rất thiếu đứng đắn.
           en: Telling dirty jokes at the office is highly inappropriate.
   relations:
     collocation: [淡黄色]
@@ -1669,8 +1669,8 @@
         en: To keep moving ahead without turning.
       equivalents: {vi: [đi thẳng], en: [go straight]}
       examples:
-        - zh: 直走两百米，你会看到一个喷泉。
-          reading: Zhí zǒu liǎngbǎi mǐ, nǐ huì kàndào yī ge pēnquán.
+        - zh: 直走两百米，就能看到一个喷泉。
+          reading: Zhí zǒu liǎngbǎi mǐ, jiù néng kàndào yī ge pēnquán.
           vi: Đi thẳng hai trăm mét, bạn sẽ thấy một đài phun nước.
           en: Go straight for two hundred meters and you'll see a fountain.
   relations: {related: [直, 走]}
@@ -1878,10 +1878,10 @@
         en: To become unwell from getting cold.
       equivalents: {vi: [cảm lạnh], en: [catch a chill, catch cold]}
       examples:
-        - zh: 把头发吹干再睡，小心着凉。
-          reading: Bǎ tóufa chuīgān zài shuì, xiǎoxīn zháoliáng.
-          vi: Sấy khô tóc rồi hãy ngủ, kẻo cảm lạnh.
-          en: Dry your hair before bed so you don't catch a chill.
+        - zh: 出了汗别对着空调吹，容易着凉。
+          reading: Chūle hàn bié duìzhe kōngtiáo chuī, róngyì zháoliáng.
+          vi: Đang ra mồ hôi thì đừng ngồi trước điều hòa, dễ cảm lạnh lắm.
+          en: Don't sit in front of the air conditioner when you're sweaty, or you'll catch a chill.
   relations: {related: [凉, 感冒]}
 - headword: 烫伤
   traditional: 燙傷
@@ -2032,7 +2032,7 @@
       examples:
         - zh: 船长经验丰富，看看云就知道要变天。
           reading: Chuánzhǎng jīngyàn fēngfù, kànkan yún jiù zhīdào yào biàntiān.
-          vi: Thuyền trưởng giàu kinh nghiệm, nhìn mây là biết trời sắp trở.
+          vi: Thuyền trưởng giàu kinh nghiệm, nhìn mây là biết sắp trở trời.
           en: The captain is so experienced that the clouds tell him when the weather will turn.
   relations: {related: [经验, 丰富]}
 - headword: 精彩表演
@@ -2220,10 +2220,10 @@
         en: The particular day and hour of something.
       equivalents: {vi: [thời gian cụ thể], en: [exact time]}
       examples:
-        - zh: 师傅明天来装空调，具体时间他会打电话说。
-          reading: Shīfu míngtiān lái zhuāng kōngtiáo, jùtǐ shíjiān tā huì dǎ diànhuà shuō.
-          vi: Mai thợ đến lắp điều hòa, thời gian cụ thể anh ấy sẽ gọi báo.
-          en: The technician is installing the air conditioner tomorrow and will call with the exact time.
+        - zh: 您还记得听到响声的具体时间吗？
+          reading: Nín hái jìde tīngdào xiǎngshēng de jùtǐ shíjiān ma?
+          vi: Bác còn nhớ thời gian cụ thể lúc nghe thấy tiếng động không?
+          en: Do you remember the exact time you heard the noise?
   relations: {related: [具体, 时间]}
 - headword: 实际上
   traditional: 實際上

@@ -31,6 +31,17 @@
         - en: I've read this page three times and still don't get it.
           zh: 这一页我已经看了三遍，还是没看懂。
           vi: Tôi đã đọc trang này ba lần mà vẫn chưa hiểu.
+    - sense_key: have_got
+      pos: auxiliary
+      definitions:
+        en: Short for "I have", used before "got" to say what you own or have with you.
+        zh: I have 的缩写，用在 got 前，表示自己拥有或带着某物。
+        vi: Dạng rút gọn của "I have", đứng trước "got" để nói thứ mình sở hữu hay đang mang theo.
+      equivalents: {zh: [我有], vi: [tôi có]}
+      examples:
+        - en: I've got a spare raincoat if you need one.
+          zh: 你要是需要，我还有一件备用的雨衣。
+          vi: Nếu cậu cần thì tớ có dư một cái áo mưa đây.
   relations:
     collocation: [I've got to go]
     related: [I, have, haven't]
@@ -73,7 +84,7 @@
         en: Short for "I had", used before a past participle or "better".
         zh: I had 的缩写，用在过去分词或 better 前。
         vi: Dạng rút gọn của "I had", đứng trước quá khứ phân từ hoặc "better".
-      equivalents: {zh: [我已经], vi: [tôi đã]}
+      equivalents: {zh: [我已经, 我最好], vi: [tôi đã, tôi nên]}
       examples:
         - en: At the checkout, I realized I'd brought the wrong card.
           zh: 到了收银台，我才发现带错了卡。
@@ -114,6 +125,17 @@
         - en: Wow, you've grown so much since last summer!
           zh: 哇，你比去年夏天长高了好多！
           vi: Chà, cháu lớn hơn hè năm ngoái nhiều quá!
+    - sense_key: have_got
+      pos: auxiliary
+      definitions:
+        en: Short for "you have", used before "got" to say what the listener has.
+        zh: you have 的缩写，用在 got 前，表示对方拥有某物或身上有某物。
+        vi: Dạng rút gọn của "you have", đứng trước "got" để nói thứ người nghe đang có.
+      equivalents: {zh: [你有, 你们有], vi: [bạn có]}
+      examples:
+        - en: You've got a lovely garden!
+          zh: 你家的花园真漂亮！
+          vi: Nhà bác có khu vườn đẹp quá!
   relations:
     related: [you, have]
 - headword: you'll
@@ -154,7 +176,7 @@
         en: Short for "you had", used before a past participle or "better".
         zh: you had 的缩写，用在过去分词或 better 前。
         vi: Dạng rút gọn của "you had", đứng trước quá khứ phân từ hoặc "better".
-      equivalents: {zh: [你已经], vi: [bạn đã]}
+      equivalents: {zh: [你已经, 你最好], vi: [bạn đã, bạn nên]}
       examples:
         - en: Oh, I thought you'd gone home!
           zh: 咦，我还以为你已经回家了呢！
@@ -187,6 +209,17 @@
         - en: He's sold noodles on this corner for twenty years.
           zh: 他已经在这个街角卖了二十年面了。
           vi: Bác ấy đã bán mì ở góc phố này hai mươi năm rồi.
+    - sense_key: has_got
+      pos: auxiliary
+      definitions:
+        en: Short for "he has", used before "got" to say what a man or boy has.
+        zh: he has 的缩写，用在 got 前，表示某位男性拥有某物或有某种情况。
+        vi: Dạng rút gọn của "he has", đứng trước "got" để nói thứ một người nam đang có.
+      equivalents: {zh: [他有], vi: [anh ấy có]}
+      examples:
+        - en: Long can't join us because he's got an exam tomorrow.
+          zh: 阿龙明天有考试，不能跟我们一起去。
+          vi: Long không đi cùng được vì mai cậu ấy có bài thi.
   relations:
     related: [he, be, have, she's]
 - headword: he'll
@@ -227,7 +260,7 @@
         en: Short for "he had", used before a past participle or "better".
         zh: he had 的缩写，用在过去分词或 better 前。
         vi: Dạng rút gọn của "he had", đứng trước quá khứ phân từ hoặc "better".
-      equivalents: {zh: [他已经], vi: [anh ấy đã]}
+      equivalents: {zh: [他已经, 他最好], vi: [anh ấy đã, anh ấy nên]}
       examples:
         - en: Nam only ordered tea because he'd already eaten.
           zh: 阿南已经吃过了，所以只点了杯茶。
@@ -260,6 +293,17 @@
         - en: Mom says she's saved you some soup.
           zh: 妈妈说她给你留了点儿汤。
           vi: Mẹ bảo đã để phần canh cho anh rồi.
+    - sense_key: has_got
+      pos: auxiliary
+      definitions:
+        en: Short for "she has", used before "got" to say what a woman or girl has.
+        zh: she has 的缩写，用在 got 前，表示某位女性拥有某物或有某种情况。
+        vi: Dạng rút gọn của "she has", đứng trước "got" để nói thứ một người nữ đang có.
+      equivalents: {zh: [她有], vi: [cô ấy có]}
+      examples:
+        - en: She's got dimples, just like her dad.
+          zh: 她有酒窝，跟她爸爸一样。
+          vi: Con bé có lúm đồng tiền giống hệt bố.
   relations:
     related: [she, be, have, he's]
 - headword: she'll
@@ -300,7 +344,7 @@
         en: Short for "she had", used before a past participle or "better".
         zh: she had 的缩写，用在过去分词或 better 前。
         vi: Dạng rút gọn của "she had", đứng trước quá khứ phân từ hoặc "better".
-      equivalents: {zh: [她已经], vi: [cô ấy đã]}
+      equivalents: {zh: [她已经, 她最好], vi: [cô ấy đã, cô ấy nên]}
       examples:
         - en: By the age of thirty, she'd written four novels.
           zh: 到三十岁时，她已经写了四部小说。
@@ -331,8 +375,19 @@
       equivalents: {zh: [它已经, 已经], vi: [nó đã, đã]}
       examples:
         - en: It's been ages since we sang karaoke together.
-          zh: 我们已经好久没一起唱歌了。
+          zh: 我们已经好久没一起唱卡拉OK了。
           vi: Đã lâu lắm rồi bọn mình không đi hát karaoke với nhau.
+    - sense_key: has_got
+      pos: auxiliary
+      definitions:
+        en: Short for "it has", used before "got" to name a part or feature of a thing or animal.
+        zh: it has 的缩写，用在 got 前，表示事物或动物带有某个部分或特点。
+        vi: Dạng rút gọn của "it has", đứng trước "got" để nêu một bộ phận hay đặc điểm của đồ vật, con vật.
+      equivalents: {zh: [它有], vi: [nó có]}
+      examples:
+        - en: Don't use that bucket. It's got a hole in it.
+          zh: 别用那个桶，它有个洞。
+          vi: Đừng dùng cái xô đó. Nó có lỗ thủng đấy.
   relations:
     collocation: [it's up to you]
     related: [it, be, its]
@@ -383,8 +438,19 @@
       equivalents: {zh: [我们已经], vi: [chúng tôi đã, chúng ta đã]}
       examples:
         - en: I think we've passed this fountain twice already.
-          zh: 我觉得我们已经两次路过这个喷泉了。
+          zh: 这个喷泉我们好像已经路过两次了。
           vi: Hình như mình đã đi qua đài phun nước này hai lần rồi.
+    - sense_key: have_got
+      pos: auxiliary
+      definitions:
+        en: Short for "we have", used before "got" to say what your group has.
+        zh: we have 的缩写，用在 got 前，表示自己一方拥有某物。
+        vi: Dạng rút gọn của "we have", đứng trước "got" để nói thứ nhóm mình đang có.
+      equivalents: {zh: [我们有], vi: [chúng tôi có, chúng ta có]}
+      examples:
+        - en: We've got enough players for two teams now.
+          zh: 现在我们的人够分成两队了。
+          vi: Giờ mình có đủ người để chia hai đội rồi.
   relations:
     related: [we, have]
 - headword: we'll
@@ -426,7 +492,7 @@
         en: Short for "we had", used before a past participle or "better".
         zh: we had 的缩写，用在过去分词或 better 前。
         vi: Dạng rút gọn của "we had", đứng trước quá khứ phân từ hoặc "better".
-      equivalents: {zh: [我们已经], vi: [chúng tôi đã]}
+      equivalents: {zh: [我们已经, 我们最好], vi: [chúng tôi đã, chúng ta nên]}
       examples:
         - en: We'd just put up the tent when the storm hit.
           zh: 我们刚搭好帐篷，暴风雨就来了。
@@ -465,6 +531,17 @@
         - en: They've changed our boarding gate again.
           zh: 他们又把我们的登机口改了。
           vi: Họ lại đổi cửa lên máy bay của mình rồi.
+    - sense_key: have_got
+      pos: auxiliary
+      definitions:
+        en: Short for "they have", used before "got" to say what other people have.
+        zh: they have 的缩写，用在 got 前，表示另一些人拥有某物。
+        vi: Dạng rút gọn của "they have", đứng trước "got" để nói thứ những người khác đang có.
+      equivalents: {zh: [他们有], vi: [họ có]}
+      examples:
+        - en: Let's watch the game at their place, since they've got a projector.
+          zh: 去他们家看比赛吧，他们有投影仪。
+          vi: Sang nhà họ xem trận đấu đi, họ có máy chiếu mà.
   relations:
     related: [they, have]
 - headword: they'll
@@ -505,7 +582,7 @@
         en: Short for "they had", used before a past participle or "better".
         zh: they had 的缩写，用在过去分词或 better 前。
         vi: Dạng rút gọn của "they had", đứng trước quá khứ phân từ hoặc "better".
-      equivalents: {zh: [他们已经], vi: [họ đã]}
+      equivalents: {zh: [他们已经, 他们最好], vi: [họ đã, họ nên]}
       examples:
         - en: The boys admitted they'd hidden my slippers.
           zh: 那几个男孩承认是他们把我的拖鞋藏起来了。
@@ -742,6 +819,17 @@
         - en: These boots aren't waterproof after all.
           zh: 这双靴子原来并不防水。
           vi: Hóa ra đôi bốt này không chống nước.
+    - sense_key: question_tag
+      pos: auxiliary
+      definitions:
+        en: Short for "are not" in a question added to a statement to check that it is true.
+        zh: are not 的缩写，用在句末的附加问句中，向对方确认所说的情况。
+        vi: Dạng rút gọn của "are not" trong câu hỏi đuôi, dùng để xác nhận điều vừa nói.
+      equivalents: {zh: [是不是, 对吧], vi: [phải không, đúng không]}
+      examples:
+        - en: You're Hoa's brother, aren't you?
+          zh: 你是阿花的哥哥，对吧？
+          vi: Anh là anh trai của Hoa, phải không?
     - sense_key: am_not
       pos: auxiliary
       definitions:
@@ -786,14 +874,14 @@
       examples:
         - en: Why weren't you at choir practice last night?
           zh: 昨晚合唱排练你怎么没来？
-          vi: Sao tối qua cậu không đến tập hợp xướng?
+          vi: Sao tối qua cậu không đến buổi tập của dàn hợp xướng?
     - sense_key: unreal_condition
       pos: auxiliary
       definitions:
         en: Short for "were not", used with any subject after "if" or "wish" to imagine things being different.
-        zh: were not 的缩写，用在 if 或 wish 后，可接任何主语，表示与事实相反的假设。
+        zh: were not 的缩写，用在 if 或 wish 后，可与任何主语连用，表示与事实相反的假设。
         vi: Dạng rút gọn của "were not", đi với mọi chủ ngữ sau "if" hoặc "wish" để giả định điều trái thực tế.
-      equivalents: {zh: [要不是, 不是], vi: [nếu không, không]}
+      equivalents: {zh: [不是, 没], vi: [không, không phải]}
       examples:
         - en: I wish the airport weren't so far away.
           zh: 机场要是没这么远就好了。
@@ -826,6 +914,17 @@
         - en: Don't lean out over the railing!
           zh: 别把身子探到栏杆外面！
           vi: Đừng nhoài người ra ngoài lan can!
+    - sense_key: question_tag
+      pos: auxiliary
+      definitions:
+        en: Short for "do not" in a question added to a present statement to check that it is true.
+        zh: do not 的缩写，用在一般现在时句子末尾的附加问句中，向对方求证。
+        vi: Dạng rút gọn của "do not" trong câu hỏi đuôi ở thì hiện tại, dùng để xác nhận điều vừa nói.
+      equivalents: {zh: [是不是, 对吧], vi: [phải không, đúng không]}
+      examples:
+        - en: You play the guitar, don't you?
+          zh: 你会弹吉他，对吧？
+          vi: Cậu biết chơi ghi ta, đúng không?
   relations:
     collocation: [don't worry, I don't know]
     related: [do, not, doesn't]
@@ -844,6 +943,17 @@
         - en: The ferry doesn't run in thick fog.
           zh: 大雾天渡轮不开。
           vi: Sương mù dày thì phà không chạy.
+    - sense_key: question_tag
+      pos: auxiliary
+      definitions:
+        en: Short for "does not" in a question with he, she or it, added to a statement to invite agreement.
+        zh: does not 的缩写，与 he、she、it 一起构成句末的附加问句，希望对方认同。
+        vi: Dạng rút gọn của "does not" trong câu hỏi đuôi với he, she, it, dùng để tìm sự đồng tình.
+      equivalents: {zh: [是不是, 对吧], vi: [phải không, nhỉ]}
+      examples:
+        - en: That cloud looks like a rabbit, doesn't it?
+          zh: 那朵云像只兔子，对吧？
+          vi: Đám mây kia trông giống con thỏ nhỉ?
   relations:
     collocation: [it doesn't matter]
     related: [do, not, don't]
@@ -862,6 +972,17 @@
         - en: The seeds I planted in April didn't come up.
           zh: 我四月种下的种子没发芽。
           vi: Chỗ hạt tôi gieo hồi tháng Tư không nảy mầm.
+    - sense_key: question_tag
+      pos: auxiliary
+      definitions:
+        en: Short for "did not" in a question added to a statement to check that something happened.
+        zh: did not 的缩写，用在句末的附加问句中，确认某事是否发生过。
+        vi: Dạng rút gọn của "did not" trong câu hỏi đuôi, dùng để xác nhận một việc đã xảy ra.
+      equivalents: {zh: [是不是, 对吧], vi: [phải không, đúng không]}
+      examples:
+        - en: You ate my pudding, didn't you?
+          zh: 你把我的布丁吃了，是不是？
+          vi: Em ăn mất bánh pudding của chị rồi, đúng không?
   relations:
     related: [do, not, don't]
 - headword: haven't
@@ -919,7 +1040,7 @@
         en: Short for "had not", used after "if" or "wish" to imagine a different past.
         zh: had not 的缩写，用在 if 或 wish 后，假设过去的某事没有发生。
         vi: Dạng rút gọn của "had not", dùng sau "if" hoặc "wish" để giả định một việc đã không xảy ra.
-      equivalents: {zh: [要不是, 没有], vi: [đã không]}
+      equivalents: {zh: [没有, 当初没], vi: [đã không]}
       examples:
         - en: I wish I hadn't cut my hair so short.
           zh: 要是当初没把头发剪这么短就好了。
@@ -1279,7 +1400,7 @@
       equivalents: {zh: [再说吧, 再看吧], vi: [để xem đã]}
       examples:
         - en: You might get a skateboard for your birthday, but we'll see.
-          zh: 你过生日也许能有个滑板，不过到时候再说吧。
+          zh: 你过生日也许会收到一块滑板，不过到时候再说吧。
           vi: Sinh nhật có thể con sẽ được tặng ván trượt, nhưng để xem đã.
   relations:
     related: [we'll, see]
@@ -1393,7 +1514,7 @@
       examples:
         - en: Dr. Lin is with a patient. May I ask who's calling?
           zh: 林医生正在看病人。请问您是哪位？
-          vi: Bác sĩ Lâm đang khám bệnh. Xin hỏi ai gọi đấy ạ?
+          vi: Bác sĩ Lâm đang khám bệnh. Cho hỏi ai gọi đấy ạ?
   relations:
     related: [who's, call]
 - headword: how's it going
@@ -1443,7 +1564,7 @@
         vi: Câu nói trong lúc đang nghĩ, tính hay kiểm tra điều gì.
       equivalents: {zh: [我想想, 看看], vi: [để xem nào]}
       examples:
-        - en: Let's see, with the twins we'll need eight chairs.
+        - en: Let's see. With the twins, we'll need eight chairs.
           zh: 我想想，算上那对双胞胎，得要八把椅子。
           vi: Để xem nào, tính cả hai bé sinh đôi thì cần tám cái ghế.
   relations:

@@ -12,7 +12,7 @@
       examples:
         - en: Dad cut himself while shaving.
           zh: 爸爸刮胡子时把自己刮伤了。
-          vi: Bố làm mình đứt da lúc cạo râu.
+          vi: Lúc cạo râu, bố lỡ tay tự làm mình chảy máu.
     - sense_key: emphatic
       pos: pronoun
       definitions:
@@ -24,6 +24,17 @@
         - en: The chef himself brought the fish to our table.
           zh: 主厨亲自把鱼端到了我们桌上。
           vi: Đích thân bếp trưởng mang món cá ra bàn chúng tôi.
+    - sense_key: alone
+      pos: pronoun
+      definitions:
+        en: Used after "by" to say that a man or boy is alone or has no help.
+        zh: 用在 by 后，表示某位男性没有人陪伴或帮忙。
+        vi: Đứng sau "by" để nói một người nam không có ai ở cùng hay giúp đỡ.
+      equivalents: {zh: [独自, 他一个人], vi: [một mình]}
+      examples:
+        - en: My uncle lives by himself on a houseboat.
+          zh: 我叔叔一个人住在船上。
+          vi: Chú tôi sống một mình trên nhà thuyền.
   relations:
     related: [he, him, herself]
 - headword: herself
@@ -52,6 +63,17 @@
         - en: Did the bride really sew that gown herself?
           zh: 那件礼服真是新娘亲手缝的吗？
           vi: Có thật là cô dâu tự tay may chiếc váy đó không?
+    - sense_key: alone
+      pos: pronoun
+      definitions:
+        en: Used after "by" to say that a woman or girl is alone or has no help.
+        zh: 用在 by 后，表示某位女性没有人陪伴或帮忙。
+        vi: Đứng sau "by" để nói một người nữ không có ai ở cùng hay giúp đỡ.
+      equivalents: {zh: [独自, 她一个人], vi: [một mình]}
+      examples:
+        - en: She's too young to cross that road by herself.
+          zh: 她还太小，不能一个人过那条马路。
+          vi: Con bé còn nhỏ quá, chưa qua con đường đó một mình được.
   relations:
     related: [she, her, himself]
 - headword: itself
@@ -109,6 +131,17 @@
         - en: We tiled the bathroom ourselves to save money.
           zh: 为了省钱，浴室的瓷砖是我们自己贴的。
           vi: Chúng tôi tự lát gạch phòng tắm cho đỡ tốn tiền.
+    - sense_key: alone
+      pos: pronoun
+      definitions:
+        en: Used after "by" to say that the speaker's group has no company or help.
+        zh: 用在 by 后，表示说话人一方没有别人陪伴或帮忙。
+        vi: Đứng sau "by" để nói nhóm của người nói không có ai khác ở cùng hay giúp đỡ.
+      equivalents: {zh: [我们自己, 单独], vi: [tự mình, riêng chúng tôi]}
+      examples:
+        - en: We left the tour group and explored the old town by ourselves.
+          zh: 我们离开旅行团，自己去逛了老城。
+          vi: Chúng tôi tách đoàn rồi tự mình đi khám phá phố cổ.
   relations:
     related: [we, us, themselves]
 - headword: themselves
@@ -137,6 +170,17 @@
         - en: The villagers dug this well themselves.
           zh: 这口井是村民们自己挖的。
           vi: Cái giếng này do chính dân làng tự đào.
+    - sense_key: alone
+      pos: pronoun
+      definitions:
+        en: Used after "by" to say that other people have no company or help.
+        zh: 用在 by 后，表示另一些人没有别人陪伴或帮忙。
+        vi: Đứng sau "by" để nói những người đó không có ai khác ở cùng hay giúp đỡ.
+      equivalents: {zh: [独自, 单独], vi: [một mình, tự mình]}
+      examples:
+        - en: Never leave small children by themselves near a pond.
+          zh: 千万别让小孩独自待在池塘边。
+          vi: Đừng bao giờ để trẻ nhỏ chơi một mình gần ao.
   relations:
     related: [they, them, ourselves]
 - headword: hers
@@ -504,6 +548,17 @@
         - en: The bike has a rusty bell but is otherwise like new.
           zh: 这辆自行车铃铛生了锈，除此以外跟新的一样。
           vi: Chiếc xe đạp chỉ gỉ cái chuông, còn lại thì như mới.
+    - sense_key: differently
+      pos: adverb
+      definitions:
+        en: In a way that is different from what was just mentioned.
+        zh: 表示与刚提到的情况不同或相反。
+        vi: Theo cách không giống hoặc trái với điều vừa nêu.
+      equivalents: {zh: [不是这样, 另外], vi: [khác, khác đi]}
+      examples:
+        - en: I thought the trip was a bargain, but my wife thought otherwise.
+          zh: 我觉得这趟旅行很划算，可我太太不这么想。
+          vi: Tôi thấy chuyến đi quá hời, nhưng vợ tôi lại nghĩ khác.
   relations:
     collocation: [or otherwise]
     related: [unless, or]
@@ -785,7 +840,7 @@
       examples:
         - en: Your aunt certainly knows how to bargain.
           zh: 你阿姨确实很会砍价。
-          vi: Dì cậu quả thật là biết mặc cả.
+          vi: Dì cậu quả thật rất khéo mặc cả.
     - sense_key: polite_yes
       pos: adverb
       definitions:
@@ -817,7 +872,7 @@
           vi: Chắc chắn là em đã rút điện bàn là trước khi đi rồi.
   relations:
     synonym: [certainly, for sure]
-    antonym: [maybe]
+    related: [maybe]
 - headword: completely
   reading: kəmˈplitli
   frequency_level: 2
@@ -1004,7 +1059,7 @@
       examples:
         - en: We were six points ahead at halftime.
           zh: 半场结束时我们领先六分。
-          vi: Hết nửa trận, đội tôi dẫn trước sáu điểm.
+          vi: Đến giờ nghỉ giữa trận, đội tôi dẫn trước sáu điểm.
   relations:
     collocation: [go ahead, ahead of time, straight ahead]
     antonym: [behind]
@@ -1053,6 +1108,17 @@
         - en: Run upstairs and tell your brother dinner's ready.
           zh: 快上楼叫你哥哥吃饭。
           vi: Con chạy lên lầu gọi anh xuống ăn cơm đi.
+    - sense_key: on_higher_floor
+      pos: adjective
+      definitions:
+        en: Used before a noun for a room or person on a higher floor.
+        zh: 用在名词前，表示位于或住在较高楼层的。
+        vi: Đứng trước danh từ để chỉ căn phòng hay người ở tầng cao hơn.
+      equivalents: {zh: [楼上的], vi: [tầng trên, trên lầu]}
+      examples:
+        - en: You can see the river from the upstairs windows.
+          zh: 从楼上的窗户能看到那条河。
+          vi: Từ cửa sổ tầng trên có thể nhìn thấy sông.
   relations:
     antonym: [downstairs]
     related: [stairs, floor]
@@ -1071,6 +1137,17 @@
         - en: Stop jumping, or the people downstairs will complain.
           zh: 别蹦了，不然楼下的人该有意见了。
           vi: Đừng nhảy nữa kẻo nhà tầng dưới lại phàn nàn.
+    - sense_key: on_lower_floor
+      pos: adjective
+      definitions:
+        en: Used before a noun for a room or person on a lower floor.
+        zh: 用在名词前，表示位于或住在较低楼层的。
+        vi: Đứng trước danh từ để chỉ căn phòng hay người ở tầng thấp hơn.
+      equivalents: {zh: [楼下的], vi: [tầng dưới, dưới nhà]}
+      examples:
+        - en: We gave Grandpa the downstairs bedroom because of his knees.
+          zh: 爷爷膝盖不好，我们就让他住楼下的卧室。
+          vi: Ông đau đầu gối nên chúng tôi dành cho ông phòng ngủ tầng dưới.
   relations:
     antonym: [upstairs]
     related: [stairs, ground floor]
@@ -1216,7 +1293,7 @@
       examples:
         - en: An elderly couple runs the guesthouse.
           zh: 这家民宿是一对老夫妻开的。
-          vi: Nhà nghỉ này do một cặp vợ chồng già trông coi.
+          vi: Nhà nghỉ này do một cặp vợ chồng già quản lý.
   relations:
     collocation: [a couple of, married couple]
     related: [pair, few]
@@ -1450,7 +1527,7 @@
     - sense_key: far_from
       pos: phrase
       definitions:
-        en: Much less than what is needed or compared.
+        en: Used to say that something falls far short of an amount or degree.
         zh: 表示与所需的或所比较的相差很多。
         vi: Còn kém nhiều so với mức cần có hay cái được so sánh.
       equivalents: {zh: [远远不], vi: [còn lâu mới, kém xa]}
@@ -1536,7 +1613,7 @@
       equivalents: {zh: [照常进行], vi: [tiến hành, vẫn diễn ra]}
       examples:
         - en: The boat race went ahead despite the drizzle.
-          zh: 虽然下着小雨，赛船还是照常进行了。
+          zh: 虽然下着小雨，划船比赛还是照常进行了。
           vi: Dù mưa phùn, cuộc đua thuyền vẫn diễn ra.
   relations:
     related: [go, ahead]
@@ -1572,6 +1649,17 @@
         - en: Apart from one fisherman, the beach was deserted.
           zh: 除了一个渔夫，海滩上空无一人。
           vi: Ngoài một ngư dân ra, bãi biển chẳng có ai.
+    - sense_key: in_addition_to
+      pos: phrase
+      definitions:
+        en: As well as the person or thing named.
+        zh: 表示在所说的人或物之外还有别的。
+        vi: Không chỉ có người hay vật được nêu mà còn có thêm nữa.
+      equivalents: {zh: [除了], vi: [ngoài, bên cạnh]}
+      examples:
+        - en: Apart from English, what languages do you speak?
+          zh: 除了英语，你还会说什么语言？
+          vi: Ngoài tiếng Anh, bạn còn nói được tiếng gì nữa?
   relations:
     synonym: [except]
     related: [apart, from]

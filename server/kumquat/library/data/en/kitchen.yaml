@@ -7,7 +7,7 @@
       definitions:
         en: To become, or make a liquid become, so hot that it bubbles and turns to steam.
         zh: 液体受热到翻滚冒汽，或把液体加热到这种程度。
-        vi: Chất lỏng nóng đến mức sủi bọt và bốc hơi, hoặc đun cho đến mức đó.
+        vi: Nóng đến mức sủi bọt và bốc hơi, hoặc đun chất lỏng đến mức đó.
       equivalents: {zh: [烧开, 沸腾], vi: [sôi, đun sôi]}
       examples:
         - en: We always boil the well water before drinking it.
@@ -45,14 +45,14 @@
     - sense_key: potato_strip
       pos: noun
       definitions:
-        en: A thin strip of potato cooked in oil, usually spoken of in the plural.
+        en: A thin strip of potato cooked in oil, usually used in the plural.
         zh: 油炸的细长土豆条，常用复数。
         vi: Miếng khoai tây cắt dài rán trong dầu, thường dùng ở số nhiều.
       equivalents: {zh: [薯条], vi: [khoai tây chiên]}
       examples:
         - en: Can I have a salad instead of the fries?
           zh: 薯条可以换成沙拉吗？
-          vi: Tôi đổi khoai tây chiên lấy xa lát được không?
+          vi: Cho tôi đổi khoai tây chiên thành xa lát được không?
   relations:
     collocation: [stir-fry, fried rice]
     related: [oil, pan, boil]
@@ -196,7 +196,7 @@
       equivalents: {zh: [热, 高温], vi: [sức nóng, cái nóng]}
       examples:
         - en: The chocolate melted in the heat.
-          zh: 巧克力热化了。
+          zh: 天太热，巧克力都化了。
           vi: Trời nóng làm sô cô la chảy hết.
     - sense_key: make_hot
       pos: verb
@@ -449,9 +449,9 @@
     - sense_key: heat_food
       pos: verb
       definitions:
-        en: To heat or cook food in this kind of oven.
+        en: To heat or cook food in a microwave oven.
         zh: 把食物放进微波炉里弄热或做熟。
-        vi: Làm nóng hay nấu thức ăn bằng loại lò này.
+        vi: Làm nóng hay nấu thức ăn bằng lò vi sóng.
       equivalents: {zh: [用微波炉加热], vi: [quay lò vi sóng]}
       examples:
         - en: Just microwave the buns for thirty seconds.
@@ -649,9 +649,9 @@
         vi: Loại hạt ăn được nằm trong quả dài, có loại ăn cả quả.
       equivalents: {zh: [豆, 豆子], vi: [đậu, đỗ]}
       examples:
-        - en: The mooncakes are filled with sweet red beans.
-          zh: 这些月饼是甜红豆馅儿的。
-          vi: Bánh trung thu này nhân đậu đỏ ngọt.
+        - en: The mooncakes are filled with red bean paste.
+          zh: 这些月饼是红豆沙馅儿的。
+          vi: Bánh trung thu này nhân đậu đỏ.
     - sense_key: coffee_seed
       pos: noun
       definitions:
@@ -846,7 +846,18 @@
       examples:
         - en: This cream should stop the itching.
           zh: 这种药膏应该能止痒。
-          vi: Bôi kem này vào sẽ hết ngứa.
+          vi: Bôi kem này vào chắc sẽ hết ngứa.
+    - sense_key: color
+      pos: adjective
+      definitions:
+        en: Of a white color with a little yellow in it.
+        zh: 颜色白中略带黄的。
+        vi: Có màu trắng hơi ngả vàng.
+      equivalents: {zh: [米色, 奶油色], vi: [màu kem]}
+      examples:
+        - en: The cream walls make the room feel warmer.
+          zh: 米色的墙让房间显得更温馨。
+          vi: Tường màu kem làm căn phòng trông ấm cúng hơn.
   relations:
     collocation: [whipped cream, ice cream]
     related: [milk, butter]
@@ -892,7 +903,7 @@
       equivalents: {zh: [网站数据], vi: [cookie]}
       examples:
         - en: Clear your cookies and try logging in again.
-          zh: 清除网站数据后再登录试试。
+          zh: 清除 Cookie 后再登录试试。
           vi: Bạn xóa cookie rồi thử đăng nhập lại xem.
   relations:
     collocation: [bake cookies]
@@ -1224,7 +1235,7 @@
       equivalents: {zh: [饮食], vi: [chế độ ăn]}
       examples:
         - en: The doctor says I need more iron in my diet.
-          zh: 医生说我的饮食里需要多补点儿铁。
+          zh: 医生说我需要从饮食中多补点儿铁。
           vi: Bác sĩ bảo chế độ ăn của tôi cần thêm chất sắt.
     - sense_key: restricted_eating
       pos: noun
@@ -1235,7 +1246,7 @@
       equivalents: {zh: [节食], vi: [ăn kiêng, chế độ ăn kiêng]}
       examples:
         - en: My diet lasted exactly two days.
-          zh: 我节食只坚持了整整两天。
+          zh: 我节食总共就坚持了两天。
           vi: Tôi ăn kiêng được đúng hai ngày.
   relations:
     collocation: [on a diet]
@@ -1296,6 +1307,17 @@
         - en: The ground-floor windows have iron bars.
           zh: 一楼的窗户装了铁栏杆。
           vi: Cửa sổ tầng trệt có chấn song sắt.
+    - sense_key: screen_strip
+      pos: noun
+      definitions:
+        en: A long, narrow area on a screen where you type or see information.
+        zh: 屏幕上用来输入或显示信息的长条形区域。
+        vi: Vùng dài và hẹp trên màn hình để gõ hoặc xem thông tin.
+      equivalents: {zh: [栏, 条], vi: [thanh]}
+      examples:
+        - en: Type the name of the song in the search bar.
+          zh: 在搜索栏里输入歌名。
+          vi: Gõ tên bài hát vào thanh tìm kiếm.
   relations:
     collocation: [bar of soap]
     related: [beer, cafe]
@@ -1322,9 +1344,9 @@
         vi: Lời khuyên nhỏ mà hữu ích.
       equivalents: {zh: [窍门, 小建议], vi: [mẹo]}
       examples:
-        - en: Any tips for keeping herbs fresh?
-          zh: 有什么给香草保鲜的窍门吗？
-          vi: Có mẹo nào giữ rau thơm tươi lâu không?
+        - en: Any tips for keeping lettuce fresh?
+          zh: 有什么给生菜保鲜的窍门吗？
+          vi: Có mẹo nào giữ xà lách tươi lâu không?
     - sense_key: pointed_end
       pos: noun
       definitions:
@@ -1737,7 +1759,7 @@
       equivalents: {zh: [豆芽], vi: [giá, giá đỗ]}
       examples:
         - en: In Saigon, pho comes with a plate of bean sprouts.
-          zh: 在西贡，越南粉会配一盘豆芽。
+          zh: 在西贡，越南河粉会配一盘豆芽。
           vi: Ở Sài Gòn, phở được dọn kèm một đĩa giá.
   relations:
     related: [bean, vegetable]
@@ -2010,7 +2032,7 @@
       examples:
         - en: It took me a year in Hanoi to learn to love shrimp paste.
           zh: 我在河内住了一年才爱上虾酱。
-          vi: Ở Hà Nội một năm tôi mới biết mê mắm tôm.
+          vi: Ở Hà Nội một năm tôi mới bắt đầu mê mắm tôm.
   relations:
     related: [shrimp, sauce]
 - headword: spicy food

@@ -30,7 +30,7 @@
       examples:
         - en: Hold the elevator, please!
           zh: 麻烦等一下，别关电梯！
-          vi: Giữ thang máy giúp tôi với!
+          vi: Giữ cửa thang máy giúp tôi với!
   relations:
     collocation: [take the elevator]
     related: [stairs, floor, lift]
@@ -319,7 +319,7 @@
       equivalents: {zh: [肥皂, 香皂], vi: [xà phòng, xà bông]}
       examples:
         - en: Ow, I got soap in my eyes!
-          zh: 哎呀，肥皂进我眼睛里了！
+          zh: 哎呀，肥皂水进我眼睛里了！
           vi: Ối, xà phòng vào mắt con rồi!
   relations:
     collocation: [dish soap, bar of soap]
@@ -342,7 +342,7 @@
     - sense_key: use_brush
       pos: verb
       definitions:
-        en: To clean something or make it neat with this tool.
+        en: To clean or smooth something using a tool with stiff hairs.
         zh: 用带毛的用具把东西弄干净或理顺。
         vi: Dùng bàn chải hay lược làm cho sạch hoặc cho mượt.
       equivalents: {zh: [刷, 梳], vi: [chải, đánh]}
@@ -681,6 +681,17 @@
         - en: The wet glass left a ring on the table.
           zh: 湿杯子在桌上留下了一圈印子。
           vi: Cái cốc ướt để lại một vòng nước trên bàn.
+    - sense_key: phone
+      pos: verb
+      definitions:
+        en: (British) To make a phone call to someone.
+        zh: （英式）通过电话联系某人。
+        vi: (Anh) Liên lạc với ai bằng điện thoại.
+      equivalents: {zh: [打电话], vi: [gọi điện]}
+      examples:
+        - en: I'll ring the restaurant and tell them we're running late.
+          zh: 我给餐厅打个电话，说我们会晚点儿到。
+          vi: Để anh gọi điện báo nhà hàng là mình đến muộn.
   relations:
     collocation: [ring the bell, ring finger]
     related: [bell, phone]
@@ -812,8 +823,8 @@
       pos: verb
       definitions:
         en: To say officially that someone has committed a crime.
-        zh: 正式提出某人犯了罪。
-        vi: Chính thức cho rằng ai đó đã phạm tội.
+        zh: 正式指称某人犯了罪。
+        vi: Chính thức cáo buộc rằng ai đó đã phạm pháp.
       equivalents: {zh: [指控], vi: [buộc tội]}
       examples:
         - en: Two men were charged with stealing the statue.
@@ -859,7 +870,7 @@
     - sense_key: cooking_fuel
       pos: noun
       definitions:
-        en: A fuel like air that is burned for cooking and heating.
+        en: An invisible fuel, supplied in pipes or tanks, that is burned for cooking and heating.
         zh: 做饭、取暖用的气体燃料。
         vi: Chất đốt ở thể khí dùng để đun nấu và sưởi ấm.
       equivalents: {zh: [燃气, 煤气], vi: [ga, khí đốt]}
@@ -1013,7 +1024,7 @@
         en: A hole or crack that liquid or gas escapes through.
         zh: 液体或气体跑出来的孔洞或缝隙。
         vi: Lỗ thủng hay khe nứt làm chất lỏng, khí thoát ra.
-      equivalents: {zh: [漏洞, 漏水处], vi: [chỗ rò, chỗ dột]}
+      equivalents: {zh: [漏水处, 漏气处], vi: [chỗ rò, chỗ dột]}
       examples:
         - en: The plumber found a leak behind the toilet.
           zh: 水管工发现马桶后面有一处漏水。
@@ -1130,6 +1141,17 @@
         - en: Leave your muddy boots on the porch.
           zh: 把沾满泥的靴子放在门廊上。
           vi: Để đôi ủng dính bùn ở ngoài hiên nhé.
+    - sense_key: car_trunk
+      pos: noun
+      definitions:
+        en: (British) The covered space at the back of a car for carrying bags.
+        zh: （英式）汽车后部用来放行李的带盖空间。
+        vi: (Anh) Khoang có nắp ở phía sau ô tô, dùng để chở hành lý.
+      equivalents: {zh: [后备箱], vi: [cốp xe]}
+      examples:
+        - en: The tent is still in the boot of the car.
+          zh: 帐篷还在汽车后备箱里。
+          vi: Cái lều vẫn còn ở trong cốp xe.
   relations:
     collocation: [hiking boots]
     related: [shoe, sock]
@@ -1253,6 +1275,17 @@
         - en: I watered that plant for a month before I saw it was made of plastic.
           zh: 那盆植物我浇了一个月，才发现是塑料做的。
           vi: Tôi tưới cái cây đó cả tháng mới biết nó làm bằng nhựa.
+    - sense_key: made_of_plastic
+      pos: adjective
+      definitions:
+        en: Made of a light material that is produced from chemicals.
+        zh: 用化学合成的轻质材料做成的。
+        vi: Được làm từ loại vật liệu nhẹ tổng hợp bằng hóa chất.
+      equivalents: {zh: [塑料的], vi: [bằng nhựa, nhựa]}
+      examples:
+        - en: We ate our noodles sitting on little plastic stools.
+          zh: 我们坐在小塑料凳上吃面。
+          vi: Chúng tôi ngồi ăn mì trên mấy chiếc ghế nhựa con.
   relations:
     collocation: [plastic bag, plastic wrap]
     related: [metal, wood, glass]
@@ -1274,7 +1307,7 @@
     - sense_key: small_forest
       pos: noun
       definitions:
-        en: An area covered with trees, usually spoken of in the plural.
+        en: An area covered with trees, usually used in the plural.
         zh: 长满树木的一片地方，常用复数。
         vi: Vùng đất có nhiều cây mọc, thường dùng ở số nhiều.
       equivalents: {zh: [树林], vi: [khu rừng, rừng]}
@@ -1317,7 +1350,7 @@
       examples:
         - en: My first pet was a turtle named Rocket.
           zh: 我的第一只宠物是一只叫“火箭”的乌龟。
-          vi: Thú cưng đầu tiên của tôi là một con rùa tên Tên Lửa.
+          vi: Thú cưng đầu tiên của tôi là một chú rùa tên là Hỏa Tiễn.
     - sense_key: stroke
       pos: verb
       definitions:
@@ -1550,7 +1583,7 @@
       examples:
         - en: There were feathers everywhere after the pillow fight.
           zh: 枕头大战过后，到处都是羽毛。
-          vi: Sau trận đánh gối, lông bay khắp nơi.
+          vi: Sau trận đánh gối, lông vũ vương vãi khắp nơi.
   relations:
     related: [pillow, fight]
 - headword: change the sheets
@@ -1699,7 +1732,7 @@
       definitions:
         en: An informal way to say that you spoil something or do it badly.
         zh: 口语中指把事情做坏或做错。
-        vi: Cách nói thân mật khi làm sai hoặc làm việc gì không ra sao.
+        vi: Dùng trong khẩu ngữ, chỉ việc làm sai hoặc làm không ra sao.
       equivalents: {zh: [搞砸], vi: [làm hỏng]}
       examples:
         - en: I was so nervous that I messed up the first song.
@@ -1801,7 +1834,7 @@
       examples:
         - en: The door blew shut, and I was locked out in my pajamas.
           zh: 门被风吹上了，我穿着睡衣被锁在了外面。
-          vi: Gió sập cửa, thế là tôi mặc nguyên đồ ngủ mà bị nhốt ở ngoài.
+          vi: Gió thổi sập cửa, thế là tôi mặc nguyên đồ ngủ mà bị nhốt ở ngoài.
   relations:
     related: [lock, key]
 - headword: knock over
@@ -2015,7 +2048,7 @@
     - sense_key: one_tool
       pos: phrase
       definitions:
-        en: The way to count one two-bladed cutting tool.
+        en: A single cutting tool with two blades; scissors are counted in pairs.
         zh: 给剪刀计数时的说法，指一把而不是两把。
         vi: Cách đếm kéo, chỉ một cái chứ không phải hai.
       equivalents: {zh: [一把剪刀], vi: [cái kéo]}
@@ -2123,7 +2156,7 @@
       equivalents: {zh: [按按钮], vi: [bấm nút, nhấn nút]}
       examples:
         - en: The walk light won't change unless you press the button.
-          zh: 不按按钮，人行道的灯是不会变的。
+          zh: 不按按钮，人行横道的信号灯是不会变的。
           vi: Không bấm nút thì đèn qua đường không đổi đâu.
   relations:
     related: [press, button]

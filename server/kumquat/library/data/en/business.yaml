@@ -30,7 +30,7 @@
       examples:
         - en: My colleagues chipped in to buy me a crib.
           zh: 同事们凑钱给我买了一张婴儿床。
-          vi: Các đồng nghiệp góp tiền mua tặng tôi một cái cũi em bé.
+          vi: Các đồng nghiệp góp tiền mua tặng tôi một cái cũi cho em bé.
   relations:
     collocation: [former colleague]
     related: [staff, team, boss]
@@ -123,7 +123,7 @@
       equivalents: {zh: [事业, 职业生涯], vi: [sự nghiệp]}
       examples:
         - en: She began her career as a radio announcer.
-          zh: 她的职业生涯是从电台播音员开始的。
+          zh: 她的职业生涯是从当电台播音员开始的。
           vi: Bà khởi đầu sự nghiệp bằng nghề phát thanh viên.
   relations:
     collocation: [change careers]
@@ -192,6 +192,17 @@
         - en: The farm hires fifty extra workers at harvest time.
           zh: 收获时节，农场会多雇五十名工人。
           vi: Vào vụ thu hoạch, nông trại thuê thêm năm mươi nhân công.
+    - sense_key: rent
+      pos: verb
+      definitions:
+        en: (British) To pay to use something for a short time.
+        zh: （英式）付钱短期使用某物。
+        vi: (Anh) Trả tiền để dùng thứ gì trong thời gian ngắn.
+      equivalents: {zh: [租, 租用], vi: [thuê]}
+      examples:
+        - en: You can hire a rowing boat by the hour.
+          zh: 小船可以按小时租。
+          vi: Bạn có thể thuê thuyền chèo theo giờ.
   relations:
     collocation: [hire a lawyer]
     related: [job, interview, staff]
@@ -417,7 +428,7 @@
       examples:
         - en: The professor moved the essay deadline to Monday.
           zh: 教授把论文的截止日期改到了星期一。
-          vi: Giáo sư lùi hạn chót nộp bài luận sang thứ Hai.
+          vi: Giáo sư dời hạn chót nộp bài luận sang thứ Hai.
   relations:
     collocation: [meet the deadline]
     related: [schedule, finish]
@@ -482,7 +493,7 @@
       examples:
         - en: After a short delay, the ceremony began.
           zh: 耽搁了一小会儿之后，典礼开始了。
-          vi: Sau một chút chậm trễ, buổi lễ bắt đầu.
+          vi: Buổi lễ bị trễ một lúc rồi mới bắt đầu.
   relations:
     collocation: [without delay]
     synonym: [put off]
@@ -543,6 +554,17 @@
         - en: Water puppetry is a very old form of theater.
           zh: 水上木偶戏是一种非常古老的戏剧形式。
           vi: Múa rối nước là một hình thức sân khấu rất lâu đời.
+    - sense_key: word_form
+      pos: noun
+      definitions:
+        en: One of the ways a word is written or said to show tense, number or other grammar.
+        zh: 一个词为表示时态、单复数等而变成的某种写法或读法。
+        vi: Một trong những cách viết hay đọc của một từ để thể hiện thì, số hoặc ý nghĩa ngữ pháp khác.
+      equivalents: {zh: [形式, 词形], vi: [dạng]}
+      examples:
+        - en: What's the plural form of "mouse"?
+          zh: mouse 的复数形式是什么？
+          vi: Dạng số nhiều của "mouse" là gì?
     - sense_key: create
       pos: verb
       definitions:
@@ -621,7 +643,7 @@
       equivalents: {zh: [提交, 申报], vi: [nộp, đệ đơn]}
       examples:
         - en: The tenants filed a complaint with the city.
-          zh: 租户们向市政府提交了投诉。
+          zh: 租户们向市政府提交了投诉信。
           vi: Những người thuê nhà đã nộp đơn khiếu nại lên thành phố.
   relations:
     collocation: [attach a file]
@@ -806,7 +828,7 @@
       equivalents: {zh: [文字, 文本, 课文], vi: [văn bản, bài đọc]}
       examples:
         - en: Underline all the verbs in the text.
-          zh: 把课文里所有的动词画出来。
+          zh: 在课文里所有的动词下面画线。
           vi: Gạch chân tất cả các động từ trong bài đọc.
   relations:
     collocation: [text message, text back]
@@ -821,7 +843,7 @@
       definitions:
         en: An arrangement with a bank to keep your money there.
         zh: 在银行开立的、用来存取钱款的户头。
-        vi: Chỗ đăng ký ở ngân hàng để gửi và rút tiền.
+        vi: Hồ sơ mở tại ngân hàng để gửi, rút và chuyển tiền.
       equivalents: {zh: [账户], vi: [tài khoản]}
       examples:
         - en: The money should reach your account by Friday.
@@ -941,9 +963,9 @@
         vi: Việc đổi hàng hóa lấy tiền.
       equivalents: {zh: [出售, 销售], vi: [việc bán]}
       examples:
-        - en: The sale of alcohol to children is illegal.
+        - en: The sale of alcohol to minors is illegal.
           zh: 向未成年人出售酒类是违法的。
-          vi: Việc bán rượu bia cho trẻ em là phạm pháp.
+          vi: Việc bán rượu bia cho người chưa thành niên là phạm pháp.
     - sense_key: amount_sold
       pos: noun
       definitions:
@@ -989,8 +1011,8 @@
       equivalents: {zh: [费, 费用], vi: [phí, lệ phí]}
       examples:
         - en: My bank charges a fee for transfers abroad.
-          zh: 我的银行办理境外转账要收手续费。
-          vi: Ngân hàng của tôi thu phí khi chuyển tiền ra nước ngoài.
+          zh: 我开户的那家银行办理境外转账要收手续费。
+          vi: Ngân hàng tôi dùng có thu phí khi chuyển tiền ra nước ngoài.
   relations:
     collocation: [entrance fee]
     synonym: [charge]
@@ -1034,7 +1056,7 @@
         en: To be able to let something happen without serious harm.
         zh: 能承受某事发生而不至于有严重后果。
         vi: Có thể để việc gì xảy ra mà không bị thiệt hại nặng.
-      equivalents: {zh: [承受得起, 经得起], vi: [chịu nổi, được phép để]}
+      equivalents: {zh: [承受得起, 经得起], vi: [chịu nổi, kham nổi]}
       examples:
         - en: The team can't afford to lose another match.
           zh: 这支球队再也输不起了。
@@ -1207,6 +1229,17 @@
         - en: Does the hotel have an airport pickup service?
           zh: 酒店有接机服务吗？
           vi: Khách sạn có dịch vụ đón ở sân bay không?
+    - sense_key: transport
+      pos: noun
+      definitions:
+        en: Buses, trains or boats that run regularly on a route.
+        zh: 在固定线路上定时运行的车或船。
+        vi: Các chuyến xe, tàu chạy đều đặn trên một tuyến đường.
+      equivalents: {zh: [班次, 客运服务], vi: [tuyến, chuyến]}
+      examples:
+        - en: There's no bus service to the village on Sundays.
+          zh: 星期天没有去那个村子的班车。
+          vi: Chủ nhật không có chuyến xe buýt nào về làng.
     - sense_key: phone_signal
       pos: noun
       definitions:
@@ -1280,9 +1313,9 @@
         vi: Gặp người dùng dịch vụ của mình để bàn công việc.
       equivalents: {zh: [见客户], vi: [gặp khách hàng]}
       examples:
-        - en: Ms. Tran has gone out to meet a client and will be back at four.
-          zh: 陈女士出去见客户了，四点回来。
-          vi: Chị Trần đi gặp khách hàng rồi, bốn giờ mới về.
+        - en: Huong has gone out to meet a client and will be back at four.
+          zh: 阿香出去见客户了，四点回来。
+          vi: Chị Hương đi gặp khách hàng rồi, bốn giờ mới về.
   relations:
     related: [meet, client]
 - headword: former colleague
@@ -1654,7 +1687,7 @@
       definitions:
         en: A printer that can print in many colors, not only black.
         zh: 不只能印黑色、还能印多种颜色的打印机。
-        vi: Loại máy in được nhiều màu chứ không chỉ màu đen.
+        vi: Loại máy in có thể in nhiều màu chứ không chỉ màu đen.
       equivalents: {zh: [彩色打印机], vi: [máy in màu]}
       examples:
         - en: Use the color printer for the pages with charts.
@@ -1874,7 +1907,7 @@
       examples:
         - en: Does your travel insurance cover scuba diving?
           zh: 你的旅行保险保潜水吗？
-          vi: Bảo hiểm du lịch của cậu có bao gồm lặn biển không?
+          vi: Bảo hiểm du lịch của cậu có chi trả cho tai nạn khi lặn biển không?
   relations:
     related: [travel, insurance]
 - headword: can't afford
@@ -1954,7 +1987,7 @@
       definitions:
         en: A hotel service that brings food and drinks to your room.
         zh: 酒店把餐食和饮料送到客人房间的服务。
-        vi: Dịch vụ của khách sạn mang đồ ăn, thức uống đến tận phòng khách.
+        vi: Dịch vụ của khách sạn mang đồ ăn, thức uống đến tận phòng cho khách.
       equivalents: {zh: [客房送餐], vi: [dịch vụ ăn tại phòng]}
       examples:
         - en: We were too tired to go out, so we ordered room service.

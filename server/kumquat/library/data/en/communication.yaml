@@ -26,7 +26,7 @@
       definitions:
         en: To say what someone or something is like.
         zh: 用语言说出人或事物是什么样子。
-        vi: Dùng lời nói lên đặc điểm của người hay sự vật.
+        vi: Dùng lời để nêu đặc điểm của người hay sự vật.
       equivalents: {zh: [描述, 形容], vi: [miêu tả, tả]}
       examples:
         - en: Can you describe the bag you left on the bus?
@@ -150,7 +150,7 @@
       examples:
         - en: Two hundred dollars is my final offer.
           zh: 两百美元是我最后的出价。
-          vi: Hai trăm đô là giá cuối cùng tôi trả.
+          vi: Tôi trả hai trăm đô, đó là giá cuối cùng.
     - sense_key: promotion
       pos: noun
       definitions:
@@ -178,7 +178,7 @@
       equivalents: {zh: [接受, 收下], vi: [nhận, chấp nhận]}
       examples:
         - en: Please accept this tea as a small thank-you.
-          zh: 这点儿茶叶是我的一点心意，请收下。
+          zh: 这些茶叶是我的一点儿心意，请收下。
           vi: Xin bác nhận cho chút trà này, gọi là lời cảm ơn.
     - sense_key: admit_true
       pos: verb
@@ -191,6 +191,17 @@
         - en: Dad has finally accepted that he needs reading glasses.
           zh: 爸爸终于承认自己需要戴老花镜了。
           vi: Cuối cùng bố cũng chấp nhận là mình phải đeo kính lão.
+    - sense_key: take_payment
+      pos: verb
+      definitions:
+        en: To let customers pay in a particular way.
+        zh: 允许顾客用某种方式付款。
+        vi: Cho phép khách trả tiền bằng một hình thức nào đó.
+      equivalents: {zh: [接受, 收], vi: [nhận, chấp nhận]}
+      examples:
+        - en: The ticket machine only accepts coins.
+          zh: 这台售票机只收硬币。
+          vi: Máy bán vé này chỉ nhận tiền xu.
     - sense_key: let_join
       pos: verb
       definitions:
@@ -591,10 +602,10 @@
         en: The real facts about something.
         zh: 事情的真实情况。
         vi: Điều có thật, đúng như đã xảy ra.
-      equivalents: {zh: [真相, 事实], vi: [sự thật]}
+      equivalents: {zh: [真相, 事实, 实话], vi: [sự thật]}
       examples:
         - en: The truth is, I've never liked my job.
-          zh: 事实是，我从来就没喜欢过这份工作。
+          zh: 说实话，我从来就没喜欢过这份工作。
           vi: Sự thật là tôi chưa bao giờ thích công việc của mình.
   relations:
     collocation: [tell the truth, find out the truth]
@@ -625,7 +636,7 @@
       examples:
         - en: That's the doorbell. Are you expecting someone?
           zh: 门铃响了。你在等人吗？
-          vi: Có chuông cửa kìa. Em đang đợi ai à?
+          vi: Có người bấm chuông kìa. Em đang đợi ai à?
     - sense_key: require
       pos: verb
       definitions:
@@ -637,6 +648,17 @@
         - en: Our coach expects us to train even in the rain.
           zh: 教练要求我们下雨天也照常训练。
           vi: Huấn luyện viên đòi hỏi chúng tôi phải tập cả khi trời mưa.
+    - sense_key: be_pregnant
+      pos: verb
+      definitions:
+        en: To be going to have a baby, used in the form "be expecting".
+        zh: 腹中有胎儿，用 be expecting 的形式。
+        vi: Đang có em bé trong bụng, dùng ở dạng "be expecting".
+      equivalents: {zh: [怀孕], vi: [mang thai, có bầu]}
+      examples:
+        - en: My sister-in-law is expecting her second child.
+          zh: 我嫂子怀上二胎了。
+          vi: Chị dâu tôi đang mang thai đứa thứ hai.
   relations:
     collocation: [as expected]
     related: [hope, wait for]
@@ -762,7 +784,7 @@
       equivalents: {zh: [承认, 认可], vi: [công nhận]}
       examples:
         - en: Is my nursing degree recognized in Australia?
-          zh: 我的护理学位在澳大利亚被认可吗？
+          zh: 澳大利亚承认我的护理学位吗？
           vi: Bằng điều dưỡng của tôi có được công nhận ở Úc không?
   relations:
     collocation: [hardly recognize]
@@ -782,6 +804,17 @@
         - en: Their lights are off, so I suppose they've gone to bed.
           zh: 他们家灯关了，估计已经睡了。
           vi: Nhà họ tắt đèn rồi, chắc là đã đi ngủ.
+    - sense_key: reluctant_agreement
+      pos: verb
+      definitions:
+        en: Used with "I" to agree to something without really wanting to.
+        zh: 与 I 连用，表示不太情愿地同意。
+        vi: Đi với "I" để tỏ ý đồng ý một cách miễn cưỡng.
+      equivalents: {zh: [好吧, 也行], vi: [thôi cũng được, thôi thì]}
+      examples:
+        - en: I suppose you can stay up, since it's your birthday.
+          zh: 好吧，既然是你的生日，就让你晚点儿睡。
+          vi: Thôi thì hôm nay sinh nhật con, cho con thức khuya một bữa.
     - sense_key: what_if
       pos: verb
       definitions:
@@ -947,7 +980,7 @@
       examples:
         - en: Your tones have improved a lot since the spring.
           zh: 你的声调比春天时进步了很多。
-          vi: Thanh điệu của em tiến bộ nhiều so với hồi mùa xuân.
+          vi: So với hồi mùa xuân, em phát âm thanh điệu đã tiến bộ nhiều.
   relations:
     collocation: [improve your skills]
     synonym: [get better]
@@ -1141,14 +1174,14 @@
       examples:
         - en: Are you still in contact with your host family?
           zh: 你跟寄宿家庭还有联系吗？
-          vi: Cậu còn giữ liên lạc với gia đình từng ở trọ không?
+          vi: Cậu còn giữ liên lạc với gia đình chủ nhà cậu từng ở cùng không?
     - sense_key: known_person
       pos: noun
       definitions:
         en: A person you know, or whose number is saved in your phone.
         zh: 认识的人，或号码存在自己手机里的人。
         vi: Người mình quen biết, hoặc có số lưu trong điện thoại.
-      equivalents: {zh: [联系人, 熟人], vi: [số liên lạc, mối quen biết]}
+      equivalents: {zh: [联系人, 熟人], vi: [người liên hệ, mối quen biết]}
       examples:
         - en: I have four contacts named Linh in my phone.
           zh: 我手机里有四个叫阿玲的联系人。
@@ -1279,7 +1312,7 @@
     - sense_key: field_of_study
       pos: noun
       definitions:
-        en: These rules as a subject of study or a profession.
+        en: The official rules of a country as a subject of study or a profession.
         zh: 以法律为研究对象的学科或以此为业的行业。
         vi: Ngành học hay nghề nghiệp về pháp luật.
       equivalents: {zh: [法学], vi: [ngành luật]}
@@ -1359,8 +1392,7 @@
           vi: Nếu phân vân thì cứ ăn ở chỗ người địa phương hay ăn.
   relations:
     collocation: [local government, local people, local newspaper]
-    antonym: [foreign]
-    related: [area]
+    related: [area, foreign]
 - headword: skill
   reading: skɪl
   frequency_level: 2
@@ -1440,11 +1472,11 @@
         en: To say strongly that something is worth trying.
         zh: 非常肯定地告诉别人某事物值得一试。
         vi: Hết lời khuyên người khác nên thử thứ gì.
-      equivalents: {zh: [强烈推荐], vi: [rất khuyến khích, nhiệt tình giới thiệu]}
+      equivalents: {zh: [强烈推荐], vi: [nhiệt tình giới thiệu, thật lòng khuyên]}
       examples:
         - en: I highly recommend the sunset boat ride.
           zh: 我强烈推荐坐船看日落。
-          vi: Tôi rất khuyến khích mọi người đi thuyền ngắm hoàng hôn.
+          vi: Tôi thật lòng khuyên mọi người nên thử đi thuyền ngắm hoàng hôn.
   relations:
     related: [recommend]
 - headword: piece of advice
@@ -1461,7 +1493,7 @@
       examples:
         - en: "Here's a piece of advice: never shop for food when you're hungry."
           zh: 给你一句忠告：千万别饿着肚子去买吃的。
-          vi: "Cho cậu một lời khuyên: đừng bao giờ đi mua đồ ăn lúc đang đói."
+          vi: "Tớ có một lời khuyên cho cậu: đừng bao giờ đi mua đồ ăn lúc đang đói."
   relations:
     related: [piece, advice]
 - headword: job offer
@@ -1597,7 +1629,7 @@
       equivalents: {zh: [对了, 这倒提醒我了], vi: [nhắc mới nhớ]}
       examples:
         - en: You're going to the library? That reminds me, my books are overdue.
-          zh: 你要去图书馆？这倒提醒我了，我的书过期了。
+          zh: 你要去图书馆？这倒提醒我了，我借的书已经逾期了。
           vi: Cậu đi thư viện à? Nhắc mới nhớ, sách tớ mượn quá hạn rồi.
   relations:
     related: [remind, by the way]
@@ -1614,7 +1646,7 @@
       equivalents: {zh: [不客气, 不用谢], vi: [có gì đâu, không có gì]}
       examples:
         - en: Don't mention it. That's what neighbors are for.
-          zh: 不用谢，邻居之间应该的。
+          zh: 不用谢，都是邻居，应该的。
           vi: Có gì đâu. Hàng xóm với nhau cả mà.
   relations:
     synonym: [you're welcome]
@@ -1849,7 +1881,7 @@
       examples:
         - en: Ginger is supposed to help with seasickness.
           zh: 据说姜能缓解晕船。
-          vi: Nghe nói gừng giúp đỡ say sóng.
+          vi: Nghe nói gừng giúp giảm say sóng.
   relations:
     related: [suppose, should]
 - headword: no wonder

@@ -99,7 +99,7 @@
     - sense_key: intelligence
       pos: noun
       definitions:
-        en: The ability to think and learn well, often spoken of in the plural.
+        en: The ability to think and learn well, often used in the plural.
         zh: 善于思考和学习的能力，常用复数。
         vi: Khả năng suy nghĩ và học hỏi tốt, thường dùng ở số nhiều.
       equivalents: {zh: [头脑, 智力], vi: [đầu óc, trí thông minh]}
@@ -348,7 +348,7 @@
       examples:
         - en: The island gets most of its energy from the wind.
           zh: 这座岛的能源大部分来自风力。
-          vi: Phần lớn năng lượng của hòn đảo đến từ gió.
+          vi: Hòn đảo này chủ yếu dùng năng lượng gió.
   relations:
     collocation: [save energy]
     synonym: [power]
@@ -635,8 +635,7 @@
           vi: Đang họp mà bụng sôi ùng ục làm tôi ngượng chín mặt.
   relations:
     collocation: [feel embarrassed]
-    antonym: [proud]
-    related: [shy]
+    related: [shy, proud]
 - headword: confused
   reading: kənˈfjuzd
   frequency_level: 3
@@ -745,7 +744,7 @@
       examples:
         - en: Are you serious about biking across Vietnam?
           zh: 你说要骑车穿越越南，是认真的吗？
-          vi: Cậu nói chuyện đạp xe xuyên Việt là nghiêm túc đấy à?
+          vi: Chuyện đạp xe xuyên Việt, cậu nói nghiêm túc đấy à?
     - sense_key: unsmiling
       pos: adjective
       definitions:
@@ -790,7 +789,7 @@
     - sense_key: very_fond
       pos: adjective
       definitions:
-        en: Liking someone or something extremely much.
+        en: Extremely fond of someone or something.
         zh: 对某人或某事物喜欢到了极点。
         vi: Thích ai hay thứ gì vô cùng.
       equivalents: {zh: [着迷], vi: [mê, mê mẩn]}
@@ -949,11 +948,11 @@
         en: Describing a situation that is full of anger or violence.
         zh: 形容场面充满敌意或暴力。
         vi: Nói về tình huống đầy giận dữ hay bạo lực.
-      equivalents: {zh: [难堪, 激烈], vi: [căng thẳng, tồi tệ]}
+      equivalents: {zh: [难看, 充满敌意], vi: [căng thẳng, tồi tệ]}
       examples:
         - en: There was an ugly fight over the family land.
           zh: 为了家里那块地，大家闹得很难看。
-          vi: Đã có một cuộc tranh giành rất căng vì mảnh đất của gia đình.
+          vi: Người trong nhà tranh giành nhau mảnh đất, căng thẳng lắm.
   relations:
     collocation: [turn ugly]
     antonym: [beautiful, handsome, pretty]
@@ -970,7 +969,7 @@
       equivalents: {zh: [太棒了, 了不起], vi: [tuyệt vời]}
       examples:
         - en: The acrobats we saw in Shanghai were amazing.
-          zh: 我们在上海看的杂技太棒了。
+          zh: 我们在上海看到的那些杂技演员太棒了。
           vi: Các nghệ sĩ xiếc chúng tôi xem ở Thượng Hải thật tuyệt vời.
     - sense_key: surprising
       pos: adjective
@@ -982,7 +981,7 @@
       examples:
         - en: It's amazing that the phone still works after a night in the pond.
           zh: 手机在池塘里泡了一夜还能用，真不可思议。
-          vi: Thật đáng kinh ngạc là điện thoại nằm dưới ao cả đêm mà vẫn chạy.
+          vi: Điện thoại nằm dưới ao cả đêm mà vẫn chạy, thật đáng kinh ngạc.
   relations:
     collocation: [amazing view]
     synonym: [wonderful, great]
@@ -1031,7 +1030,7 @@
       examples:
         - en: Your grammar doesn't have to be perfect for people to understand you.
           zh: 语法不必完美，别人也能听懂你的话。
-          vi: Ngữ pháp không cần hoàn hảo thì người ta vẫn hiểu bạn.
+          vi: Ngữ pháp của bạn không cần hoàn hảo, người ta vẫn hiểu được.
     - sense_key: just_right
       pos: adjective
       definitions:
@@ -1096,7 +1095,7 @@
       equivalents: {zh: [不可能], vi: [không thể, bất khả thi]}
       examples:
         - en: It's impossible to eat a crab politely.
-          zh: 吃螃蟹是不可能斯文的。
+          zh: 吃螃蟹不可能吃得斯文。
           vi: Ăn cua thì không thể nào giữ ý được.
   relations:
     collocation: [almost impossible]
@@ -1204,7 +1203,7 @@
       examples:
         - en: She blew us a kiss from the train window.
           zh: 她从火车车窗里给了我们一个飞吻。
-          vi: Cô ấy gửi chúng tôi một nụ hôn gió qua cửa sổ tàu.
+          vi: Cô ấy gửi cho chúng tôi một nụ hôn gió qua cửa sổ tàu.
   relations:
     collocation: [goodnight kiss]
     related: [hug, love]
@@ -1318,7 +1317,7 @@
       equivalents: {zh: [脑损伤], vi: [tổn thương não]}
       examples:
         - en: Doctors say the helmet saved him from brain damage.
-          zh: 医生说，多亏了头盔，他才没有造成脑损伤。
+          zh: 医生说，多亏了头盔，他的大脑才没有受到损伤。
           vi: Bác sĩ nói nhờ mũ bảo hiểm mà anh ấy không bị tổn thương não.
   relations:
     related: [brain, head injury]
@@ -1370,7 +1369,7 @@
       examples:
         - en: The village doctor once crossed a river at night to treat a patient.
           zh: 那位村医曾经连夜过河去给病人看病。
-          vi: Bác sĩ của làng từng vượt sông trong đêm để chữa cho một bệnh nhân.
+          vi: Vị bác sĩ trong làng từng vượt sông trong đêm để chữa cho một bệnh nhân.
   relations:
     related: [patient, doctor]
 - headword: hospital pharmacy
@@ -1539,8 +1538,8 @@
       equivalents: {zh: [保持清醒], vi: [giữ tỉnh táo, thức]}
       examples:
         - en: I chew gum to stay awake during long lectures.
-          zh: 上大课时我靠嚼口香糖保持清醒。
-          vi: Tôi nhai kẹo cao su để giữ tỉnh táo trong những tiết giảng dài.
+          zh: 遇到很长的课，我就靠嚼口香糖保持清醒。
+          vi: Tôi nhai kẹo cao su để giữ tỉnh táo trong những buổi học dài.
   relations:
     antonym: [fall asleep]
     related: [stay, awake]
@@ -1627,7 +1626,7 @@
       examples:
         - en: I'm annoyed with myself for believing that ad.
           zh: 我气自己竟然信了那个广告。
-          vi: Tôi bực với chính mình vì đã tin cái quảng cáo đó.
+          vi: Tôi tự thấy bực mình vì đã đi tin cái quảng cáo đó.
   relations:
     synonym: [angry with]
     related: [annoyed]
@@ -1713,7 +1712,7 @@
       equivalents: {zh: [说实话, 老实说], vi: [nói thật là, thú thật]}
       examples:
         - en: To be honest, I only came for the free food.
-          zh: 说实话，我就是冲着免费的吃的来的。
+          zh: 说实话，我就是因为有免费的东西吃才来的。
           vi: Thú thật, tôi đến chỉ vì có đồ ăn miễn phí.
   relations:
     related: [honest, actually]
@@ -1844,7 +1843,7 @@
     - sense_key: attractive_man
       pos: phrase
       definitions:
-        en: A common way to describe a man with a good height and an attractive face.
+        en: A common way to describe a good-looking man of above-average height.
         zh: 形容男子个子高、相貌好的常用说法。
         vi: Cách thường dùng để tả người đàn ông có chiều cao và gương mặt ưa nhìn.
       equivalents: {zh: [又高又帅], vi: [cao ráo đẹp trai]}
@@ -1947,7 +1946,7 @@
     - sense_key: if_needed
       pos: phrase
       definitions:
-        en: Only if the situation makes it needed.
+        en: Only if the situation requires it.
         zh: 表示只在情况需要时才这样做。
         vi: Chỉ khi hoàn cảnh đòi hỏi.
       equivalents: {zh: [必要的话, 如有必要], vi: [nếu cần]}
@@ -2035,7 +2034,7 @@
       definitions:
         en: A kiss given at bedtime or when parting in the evening.
         zh: 睡前或晚上分别时的亲吻。
-        vi: Cái hôn trước khi đi ngủ hoặc khi chia tay buổi tối.
+        vi: Cái hôn trước khi đi ngủ hoặc khi tạm biệt nhau vào buổi tối.
       equivalents: {zh: [晚安吻], vi: [nụ hôn chúc ngủ ngon]}
       examples:
         - en: My daughter says her teddy bear needs a goodnight kiss too.

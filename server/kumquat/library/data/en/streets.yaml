@@ -46,6 +46,17 @@
         - en: If that number calls again, just block it.
           zh: 那个号码要是再打来，直接拉黑就行。
           vi: Số đó mà gọi nữa thì cứ chặn luôn.
+    - sense_key: large_building
+      pos: noun
+      definitions:
+        en: (British) A large building divided into apartments or offices.
+        zh: （英式）分成许多套住房或办公室的大型建筑。
+        vi: (Anh) Công trình lớn được chia thành nhiều căn hộ hay văn phòng.
+      equivalents: {zh: [大楼], vi: [tòa nhà, chung cư]}
+      examples:
+        - en: They're building a block of flats where the cinema used to be.
+          zh: 原来电影院的地方正在盖一栋公寓大楼。
+          vi: Người ta đang xây một tòa chung cư ở chỗ rạp chiếu phim cũ.
   relations:
     collocation: [around the block]
     related: [street, neighborhood, stop]
@@ -70,7 +81,7 @@
         en: The right to go into a place or join a school.
         zh: 进入某个场所或学校的资格。
         vi: Quyền được vào một nơi hay vào học một trường.
-      equivalents: {zh: [入场, 入学], vi: [việc vào cửa, đầu vào]}
+      equivalents: {zh: [入场, 入学], vi: [quyền vào cửa, đầu vào]}
       examples:
         - en: He was refused entrance because he was wearing shorts.
           zh: 他因为穿着短裤被拒绝入场。
@@ -239,7 +250,7 @@
       examples:
         - en: Keep both hands on the wheel, please!
           zh: 请用两只手握住方向盘！
-          vi: Làm ơn giữ cả hai tay trên vô lăng!
+          vi: Anh làm ơn cầm vô lăng bằng cả hai tay đi!
   relations:
     collocation: [steering wheel]
     related: [tire, car, round]
@@ -274,8 +285,8 @@
       equivalents: {zh: [速度], vi: [tốc độ]}
       examples:
         - en: I listen to Chinese podcasts at half speed.
-          zh: 我用半速听中文播客。
-          vi: Tôi nghe podcast tiếng Trung ở tốc độ chậm một nửa.
+          zh: 我用零点五倍速听中文播客。
+          vi: Tôi nghe podcast tiếng Trung với tốc độ bằng một nửa bình thường.
     - sense_key: go_fast
       pos: verb
       definitions:
@@ -491,7 +502,7 @@
       examples:
         - en: The only view from my window is a brick wall.
           zh: 从我的窗户望出去，只能看到一堵砖墙。
-          vi: Quang cảnh duy nhất ngoài cửa sổ phòng tôi là một bức tường gạch.
+          vi: Từ cửa sổ phòng tôi nhìn ra chỉ thấy một bức tường gạch.
     - sense_key: opinion
       pos: noun
       definitions:
@@ -631,7 +642,7 @@
       equivalents: {zh: [够到, 伸手], vi: [với, với tới]}
       examples:
         - en: She's finally tall enough to reach the light switch.
-          zh: 她终于长到能够着电灯开关了。
+          zh: 她长高了，终于够得着电灯开关了。
           vi: Cuối cùng con bé cũng đủ cao để với tới công tắc đèn.
     - sense_key: get_to_level
       pos: verb
@@ -693,9 +704,20 @@
         vi: Là người chỉ huy một nhóm hay một hoạt động.
       equivalents: {zh: [领导, 主持], vi: [lãnh đạo, dẫn dắt]}
       examples:
-        - en: Dr. Pham leads a team of twelve researchers.
-          zh: 范博士领导着一个十二人的研究团队。
-          vi: Tiến sĩ Phạm dẫn dắt một nhóm mười hai nhà nghiên cứu.
+        - en: My former classmate now leads a team of twelve researchers.
+          zh: 我的老同学现在领导着一个十二人的研究团队。
+          vi: Bạn học cũ của tôi giờ dẫn dắt một nhóm mười hai nhà nghiên cứu.
+    - sense_key: be_winning
+      pos: verb
+      definitions:
+        en: To be ahead of the others in a game or race.
+        zh: 在比赛中成绩暂时排在对手前面。
+        vi: Đang hơn các đối thủ trong trận đấu hay cuộc đua.
+      equivalents: {zh: [领先], vi: [dẫn trước, dẫn đầu]}
+      examples:
+        - en: Japan is leading by one goal with ten minutes left.
+          zh: 比赛还剩十分钟，日本队领先一球。
+          vi: Còn mười phút nữa, Nhật Bản đang dẫn trước một bàn.
     - sense_key: first_position
       pos: noun
       definitions:
@@ -760,6 +782,17 @@
         - en: You should enter the photo contest with this picture.
           zh: 你应该拿这张照片去参加摄影比赛。
           vi: Cậu nên gửi tấm này đi dự thi ảnh.
+    - sense_key: start_stage
+      pos: verb
+      definitions:
+        en: To start at a school, or begin a new kind of work or a new period.
+        zh: 开始在某所学校学习，或开始从事某个行业、处于某个新阶段。
+        vi: Bắt đầu học ở một trường, theo một nghề hay sang một giai đoạn mới.
+      equivalents: {zh: [进入, 步入], vi: [vào, bước vào]}
+      examples:
+        - en: Our youngest enters high school this fall.
+          zh: 我们家老幺今年秋天就要上高中了。
+          vi: Mùa thu này đứa út nhà tôi vào cấp ba.
   relations:
     collocation: [do not enter]
     synonym: [come in]
@@ -837,7 +870,7 @@
       definitions:
         en: (British) A machine that carries people between the floors of a building.
         zh: （英式）在楼层之间运送人的设备。
-        vi: (Tiếng Anh Anh) Thiết bị đưa người lên xuống giữa các tầng nhà.
+        vi: (Anh) Thiết bị đưa người lên xuống giữa các tầng nhà.
       equivalents: {zh: [电梯], vi: [thang máy]}
       examples:
         - en: Our London hotel had a tiny lift for two people.
@@ -902,7 +935,7 @@
       equivalents: {zh: [摇, 摇晃], vi: [lắc, rung]}
       examples:
         - en: The boys shook the branch until the plums fell.
-          zh: 男孩们摇着树枝，直到李子掉下来。
+          zh: 男孩们不停地摇树枝，把李子摇了下来。
           vi: Bọn con trai rung cành cây cho đến khi mận rụng.
     - sense_key: tremble
       pos: verb
@@ -1235,7 +1268,7 @@
       equivalents: {zh: [隐瞒, 掩饰], vi: [che giấu, giấu]}
       examples:
         - en: He hid his illness from his family for a year.
-          zh: 他对家人隐瞒了一年的病情。
+          zh: 他向家人隐瞒病情，一瞒就是一年。
           vi: Ông ấy giấu gia đình chuyện mình bị bệnh suốt một năm.
   relations:
     collocation: [hide-and-seek]
@@ -1313,7 +1346,7 @@
       examples:
         - en: You sounded tired on the phone last night.
           zh: 昨晚在电话里你听起来很累。
-          vi: Tối qua trong điện thoại nghe giọng con có vẻ mệt.
+          vi: Tối qua nói chuyện điện thoại, nghe giọng con có vẻ mệt.
     - sense_key: speech_unit
       pos: noun
       definitions:
@@ -1354,7 +1387,7 @@
       examples:
         - en: My grandmother dances in the square every evening.
           zh: 我奶奶每天傍晚都在广场上跳舞。
-          vi: Tối nào bà tôi cũng ra quảng trường nhảy.
+          vi: Tối nào bà tôi cũng ra quảng trường khiêu vũ.
     - sense_key: square_shaped
       pos: adjective
       definitions:
@@ -1428,7 +1461,7 @@
       examples:
         - en: Drivers are asked not to honk during the entrance exam.
           zh: 入学考试期间，请司机不要鸣笛。
-          vi: Các tài xế được đề nghị không bấm còi trong giờ thi tuyển sinh.
+          vi: Đề nghị các tài xế không bấm còi trong giờ thi tuyển sinh.
   relations:
     related: [entrance, exam]
 - headword: emergency exit
@@ -1547,7 +1580,7 @@
       examples:
         - en: Keep your foot on the brake while you start the engine.
           zh: 发动车子时要踩住刹车。
-          vi: Khi nổ máy, hãy giữ chân trên phanh.
+          vi: Khi nổ máy, nhớ đạp giữ chân phanh.
   relations:
     related: [start, engine]
 - headword: search engine
@@ -1699,9 +1732,9 @@
         vi: Cảnh biển nhìn thấy từ một căn phòng hay tòa nhà.
       equivalents: {zh: [海景], vi: [hướng biển, cảnh biển]}
       examples:
-        - en: Only the rooms above the fifth floor have an ocean view.
+        - en: Only the rooms from the fifth floor up have an ocean view.
           zh: 只有五楼以上的房间才有海景。
-          vi: Chỉ các phòng trên tầng năm mới nhìn ra biển.
+          vi: Chỉ các phòng từ tầng năm trở lên mới nhìn ra biển.
   relations:
     related: [view, sea]
 - headword: get crowded
@@ -1868,10 +1901,10 @@
         en: To raise heavy objects again and again to build muscle.
         zh: 反复举起重物来锻炼肌肉。
         vi: Nâng vật nặng nhiều lần để luyện cơ bắp.
-      equivalents: {zh: [举重, 练力量], vi: [tập tạ, nâng tạ]}
+      equivalents: {zh: [举铁, 练力量, 举重], vi: [tập tạ, nâng tạ]}
       examples:
         - en: My mother started to lift weights at sixty.
-          zh: 我妈妈六十岁开始练举重。
+          zh: 我妈妈六十岁开始举铁练力量。
           vi: Mẹ tôi bắt đầu tập tạ ở tuổi sáu mươi.
   relations:
     related: [lift, weight, gym]
@@ -1958,7 +1991,7 @@
       examples:
         - en: I lost the file and had to rewrite my essay from scratch.
           zh: 文件丢了，我只好把作文从头重写。
-          vi: Tôi mất tệp nên phải viết lại bài luận từ đầu.
+          vi: Tôi làm mất tệp nên phải viết lại bài luận từ đầu.
   relations:
     related: [scratch, start over]
 - headword: swear word

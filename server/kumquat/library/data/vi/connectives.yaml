@@ -21,7 +21,7 @@
       equivalents: {zh: [老是, 一直], en: [all the time, constantly]}
       examples:
         - vi: Cái kính này lỏng quá, cứ tuột xuống mũi suốt.
-          zh: 这副眼镜太松了，老是往鼻子下面滑。
+          zh: 这副眼镜太松了，老是顺着鼻梁往下滑。
           en: These glasses are so loose that they slide down my nose all the time.
   relations:
     collocation: [suốt ngày, suốt đời]
@@ -236,7 +236,7 @@
       examples:
         - vi: Cá nhỏ chiên giòn thì ăn được hết, kể cả đầu.
           zh: 小鱼炸酥了全都能吃，包括鱼头。
-          en: When small fish are fried crisp you can eat it all, including the head.
+          en: When small fish are fried crisp, you can eat every part, including the head.
     - sense_key: even_when
       pos: conjunction
       definitions:
@@ -317,14 +317,25 @@
     - sense_key: while_at_it
       pos: adverb
       definitions:
-        vi: Chỉ việc làm thêm hay nói thêm vì đang có dịp thuận lợi.
-        zh: 表示趁着做某事的方便，再做或再说一件事。
-        en: Marks something extra that is done or said because the moment is convenient.
-      equivalents: {zh: [顺便], en: [by the way, in passing]}
+        vi: Chỉ việc làm luôn một việc khác vì đang có dịp thuận lợi.
+        zh: 表示趁着做某事的方便，再做另一件事。
+        en: Marks something extra that is done because the moment is convenient.
+      equivalents: {zh: [顺便], en: [while at it, in passing]}
       examples:
         - vi: Cháu sang trả cái thang, nhân tiện biếu bác mấy quả xoài.
           zh: 我来还梯子，顺便给您带几个芒果。
           en: I came to return the ladder, and while I was at it I brought you some mangoes.
+    - sense_key: by_the_way
+      pos: adverb
+      definitions:
+        vi: Mở đầu một ý nói thêm, không thuộc chuyện chính đang bàn.
+        zh: 用来引出正题以外附带要说的话。
+        en: Introduces a remark that is apart from the main topic.
+      equivalents: {zh: [对了, 顺便说一下], en: [by the way]}
+      examples:
+        - vi: Bữa tối ngon lắm. Nhân tiện, chị mua bộ đĩa này ở đâu thế?
+          zh: 晚饭真好吃。对了，你这套盘子是在哪儿买的？
+          en: Dinner was delicious. By the way, where did you get these plates?
   relations:
     related: [tiện, tiện đường, dịp]
 - headword: tóm lại
@@ -435,7 +446,7 @@
       examples:
         - vi: Tôi chưa hề nghe đến cái tên này.
           zh: 我根本没听说过这个名字。
-          en: I haven't ever heard that name.
+          en: I've never even heard that name.
     - sense_key: clown
       pos: noun
       classifier: chú
@@ -462,7 +473,7 @@
         en: A casual spoken negative that is stronger than "không".
       equivalents: {zh: [不, 没], en: [not]}
       examples:
-        - vi: Câu từ sáng đến giờ mà chả được con nào.
+        - vi: Ngồi câu từ sáng đến giờ mà chả được con nào.
           zh: 从早上钓到现在，一条也没钓着。
           en: I've been fishing since morning and haven't caught a thing.
     - sense_key: meat_patty
@@ -647,9 +658,9 @@
     - sense_key: how
       pos: pronoun
       definitions:
-        vi: Đứng trước một số tính từ để hỏi về mức độ.
-        zh: 用在某些形容词前，询问程度。
-        en: Used before certain adjectives to ask about degree.
+        vi: Đứng trước "lâu", "xa" để hỏi về mức độ, ở miền Nam còn đi với các tính từ khác.
+        zh: 用在“lâu”“xa”前询问程度，在南方也用在别的形容词前。
+        en: Used before "lâu" or "xa", and in the South before other adjectives too, to ask about degree.
       equivalents: {zh: [多], en: [how]}
       examples:
         - vi: Cái bàn chị cần bao lớn?
@@ -747,7 +758,7 @@
         en: Used for a guess that the speaker is confident about.
       equivalents: {zh: [想必, 一定], en: [surely, must]}
       examples:
-        - vi: Nuôi năm đứa con một mình, hẳn bà đã cực lắm.
+        - vi: Nuôi năm đứa con một mình, hẳn bà đã vất vả lắm.
           zh: 一个人养大五个孩子，她想必吃了很多苦。
           en: Raising five children alone must have been very hard on her.
   relations:
@@ -777,7 +788,7 @@
       equivalents: {zh: [全, 整个], en: [whole, entire]}
       examples:
         - vi: Thư riêng mà tôi lại bấm gửi cho toàn công ty.
-          zh: 一封私人邮件，我却点成了发给全公司。
+          zh: 明明是私人邮件，我却发给了全公司。
           en: It was a private email, and I sent it to the whole company.
     - sense_key: always
       pos: adverb
@@ -880,6 +891,17 @@
         - vi: Chị ngồi đi, em bưng ra liền.
           zh: 您先坐，我马上端过来。
           en: Have a seat and I'll bring it out right away.
+    - sense_key: thereupon
+      pos: adverb
+      definitions:
+        vi: Đứng trước động từ khi kể chuyện, chỉ việc xảy ra ngay sau một việc khác.
+        zh: 叙述时用在动词前，表示一件事紧接着另一件事发生。
+        en: Used before a verb in a story for an action that directly follows another.
+      equivalents: {zh: [就, 便, 随即], en: [promptly, immediately]}
+      examples:
+        - vi: Nghe tiếng xe của chủ, con chó liền chạy ra cổng.
+          zh: 一听到主人的车声，狗就跑到了大门口。
+          en: Hearing its owner's bike, the dog promptly ran to the gate.
     - sense_key: in_a_row
       pos: adverb
       definitions:

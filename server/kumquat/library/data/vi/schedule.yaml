@@ -102,9 +102,9 @@
     - sense_key: day_after_tomorrow
       pos: noun
       definitions:
-        vi: Ngày tiếp ngay sau ngày mai.
-        zh: 明天的下一天。
-        en: The day that comes two days from today.
+        vi: (Miền Bắc) Ngày tiếp ngay sau ngày mai.
+        zh: （北方）明天的下一天。
+        en: (Northern) The day that comes two days from today.
       equivalents: {zh: [后天], en: [the day after tomorrow]}
       examples:
         - vi: Mai thợ nghỉ, ngày kia anh qua lấy xe nhé.
@@ -395,6 +395,17 @@
         - vi: Bác thợ uống một hơi hết cả ca trà đá.
           zh: 师傅一口气喝完了一大缸子冰茶。
           en: The workman downed a whole mug of iced tea in one go.
+    - sense_key: sing
+      pos: verb
+      definitions:
+        vi: (Miền Nam) Cất giọng theo giai điệu, nhất là các điệu cổ truyền.
+        zh: （南方）按曲调发出歌声，尤指传统曲调。
+        en: (Southern) To perform a tune with the voice, especially a traditional one.
+      equivalents: {zh: [唱], en: [sing]}
+      examples:
+        - vi: Dì Sáu vừa chèo xuồng vừa ca vọng cổ.
+          zh: 六姨一边划着小船，一边唱望古调。
+          en: Aunt Sau sings vong co ballads as she rows her boat.
   relations:
     collocation: [ca đêm, tăng ca, đổi ca]
     related: [giờ làm việc, trường hợp, cốc]
@@ -590,7 +601,7 @@
       equivalents: {zh: [报名, 登记, 注册], en: [register, sign up]}
       examples:
         - vi: Hè này tôi đăng ký cho con một lớp học bơi.
-          zh: 今年暑假我给孩子报名上游泳班。
+          zh: 今年暑假我给孩子报了个游泳班。
           en: I signed my son up for swimming lessons this summer.
     - sense_key: subscribe
       pos: verb
@@ -693,8 +704,8 @@
       equivalents: {zh: [计算], en: [calculate]}
       examples:
         - vi: Tôi tính toán sai nên mua thiếu hai chục viên gạch.
-          zh: 我计算错了，少买了二十块砖。
-          en: I calculated wrong and bought twenty bricks too few.
+          zh: 我算错了，少买了二十块砖。
+          en: I miscalculated and bought twenty bricks too few.
     - sense_key: weigh_up
       pos: verb
       definitions:
@@ -1070,6 +1081,17 @@
         - vi: Tháng sau ông bà kỷ niệm năm mươi năm ngày cưới.
           zh: 下个月爷爷奶奶庆祝结婚五十周年。
           en: My grandparents celebrate their fiftieth wedding anniversary next month.
+    - sense_key: anniversary
+      pos: noun
+      definitions:
+        vi: Ngày vừa tròn một hay nhiều năm kể từ một sự kiện đáng nhớ.
+        zh: 一件值得记住的事满一年或若干年的日子。
+        en: The day that falls one or more whole years after a memorable event.
+      equivalents: {zh: [纪念日, 周年], en: [anniversary]}
+      examples:
+        - vi: Mai là kỷ niệm một năm mình yêu nhau, anh quên rồi à?
+          zh: 明天是我们恋爱一周年纪念日，你忘了吗？
+          en: Tomorrow is our first anniversary as a couple. Did you forget?
     - sense_key: keepsake
       pos: noun
       definitions:
@@ -1173,7 +1195,7 @@
       examples:
         - vi: Hồi nãy còn nắng chang chang mà giờ mưa rồi.
           zh: 刚才还是大太阳，现在就下雨了。
-          en: It was blazing sun a while ago, and now it's raining.
+          en: The sun was blazing a while ago, and now it's raining.
   relations:
     synonym: [lúc nãy]
     related: [hồi, nãy]
@@ -1199,9 +1221,9 @@
     - sense_key: morning_after_next
       pos: phrase
       definitions:
-        vi: Buổi sáng của ngày tiếp sau ngày mai.
-        zh: 明天的下一天的上午。
-        en: The morning two days from today.
+        vi: (Miền Bắc) Buổi sáng của ngày tiếp sau ngày mai.
+        zh: （北方）明天的下一天的上午。
+        en: (Northern) The morning two days from today.
       equivalents: {zh: [后天早上], en: [the morning after next]}
       examples:
         - vi: Tối nay tàu chạy thì sáng ngày kia mới vào đến Sài Gòn.
@@ -1220,9 +1242,9 @@
         en: The work that someone does for a living now.
       equivalents: {zh: [目前的工作], en: [current job]}
       examples:
-        - vi: Điều gì khiến bạn muốn rời công việc hiện tại?
-          zh: 是什么让你想离开目前的工作？
-          en: What makes you want to leave your current job?
+        - vi: Vì sao bạn muốn nghỉ công việc hiện tại?
+          zh: 你为什么想辞掉目前的工作？
+          en: Why do you want to leave your current job?
   relations:
     related: [công việc, hiện tại]
 - headword: việc gấp
@@ -1444,7 +1466,7 @@
         en: In order, each following the last.
       equivalents: {zh: [依次, 陆续], en: [one by one, in turn]}
       examples:
-        - vi: Bạn thân của tôi lần lượt lấy chồng hết cả.
+        - vi: Mấy đứa bạn thân của tôi lần lượt lấy chồng hết cả.
           zh: 我的好朋友陆续都嫁人了。
           en: One by one, my close friends have all gotten married.
   relations:
@@ -1525,7 +1547,7 @@
       equivalents: {zh: [失约], en: [miss an appointment]}
       examples:
         - vi: Cuộc họp kéo dài làm tôi lỡ hẹn với nha sĩ.
-          zh: 会议拖得太久，害我跟牙医失约了。
+          zh: 会议拖得太久，害我错过了跟牙医约好的时间。
           en: The meeting ran long and made me miss my dentist appointment.
   relations:
     related: [lỡ, hẹn]
@@ -1652,7 +1674,7 @@
         en: To go to a celebration as an invited guest.
       equivalents: {zh: [赴宴, 参加宴会], en: [attend a party]}
       examples:
-        - vi: Anh định đi dép lê đi dự tiệc thật đấy à?
+        - vi: Anh định đi dép lê đến dự tiệc thật đấy à?
           zh: 你真打算穿着拖鞋去赴宴吗？
           en: Are you really going to the party in flip-flops?
   relations:
@@ -1761,7 +1783,7 @@
       definitions:
         vi: Có kết quả thấp ở trường.
         zh: 在学校的成绩不好。
-        en: To get low marks in school.
+        en: To get low grades in school.
       equivalents: {zh: [学习差], en: [do poorly in school]}
       examples:
         - vi: Thằng bé học kém chỉ vì không nhìn rõ bảng.
@@ -1799,6 +1821,17 @@
         - vi: Giữ cuống vé nhé, tí nữa có bốc thăm đấy.
           zh: 票根留好，待会儿有抽奖。
           en: Hang on to your ticket stub. There's a raffle in a bit.
+    - sense_key: almost
+      pos: phrase
+      definitions:
+        vi: Thường đi với "thì", nói về việc suýt xảy ra.
+        zh: 常与“thì”连用，表示某事眼看要发生却没有发生。
+        en: Often followed by "thì" for something that came close to happening.
+      equivalents: {zh: [差点儿], en: [almost, nearly]}
+      examples:
+        - vi: Ai để cái xô giữa lối thế, tí nữa thì tôi ngã.
+          zh: 谁把桶放在过道中间的？我差点儿摔倒。
+          en: Who left a bucket in the middle of the hall? I almost fell.
   relations:
     synonym: [lát nữa]
     related: [tí, nữa]
@@ -1877,7 +1910,7 @@
         en: A period when a seller cuts prices or gives gifts.
       equivalents: {zh: [促销活动], en: [sale, promotion]}
       examples:
-        - vi: Cái nồi này tôi mua trong đợt khuyến mãi, có nửa giá.
+        - vi: Cái nồi này tôi mua trong đợt khuyến mãi, chỉ có nửa giá.
           zh: 这口锅是我趁促销活动买的，才半价。
           en: I got this pot for half price during a sale.
   relations:

@@ -114,7 +114,7 @@
       equivalents: {zh: [红烧, 卤], en: [braise]}
       examples:
         - vi: Tết nào má cũng kho một nồi thịt với trứng thật to.
-          zh: 每年春节妈妈都要做一大锅红烧肉加蛋。
+          zh: 每年春节妈妈都要卤一大锅猪肉和鸡蛋。
           en: Every Tet, Mom braises a huge pot of pork and eggs.
     - sense_key: warehouse
       pos: noun
@@ -183,6 +183,17 @@
         - vi: Em có khóc đâu, em đang thái hành mà.
           zh: 我哪儿哭了，我在切洋葱呢。
           en: I'm not crying. I'm slicing onions.
+    - sense_key: thai
+      pos: proper_noun
+      definitions:
+        vi: Khi viết hoa, là cách gọi tắt nước Thái Lan, cũng là tên một dân tộc ở miền núi phía Bắc Việt Nam.
+        zh: 大写时是“Thái Lan”的简称，也指越南北部山区的一个民族。
+        en: When capitalized, short for "Thái Lan", and also the name of an ethnic group in the mountains of northern Vietnam.
+      equivalents: {zh: [泰国, 泰族], en: [Thailand, Thai]}
+      examples:
+        - vi: Chị tôi sang Thái chơi đúng dịp lễ té nước.
+          zh: 我姐去泰国玩，正好赶上泼水节。
+          en: My sister went to Thailand just in time for the water festival.
   relations:
     collocation: [thái mỏng, thái nhỏ]
     synonym: [cắt]
@@ -324,9 +335,9 @@
       pos: noun
       classifier: cái
       definitions:
-        vi: Đồ dùng có cán và vài răng nhọn để xiên thức ăn.
-        zh: 有柄和几个尖齿、用来扎取食物的餐具。
-        en: A utensil with a handle and prongs for spearing food.
+        vi: Đồ dùng có cán và vài răng nhọn để xiên thức ăn, miền Bắc thường gọi là "dĩa".
+        zh: 有柄和几个尖齿、用来扎取食物的餐具，北方多叫“dĩa”。
+        en: A utensil with a handle and prongs for spearing food, usually called "dĩa" in the North.
       equivalents: {zh: [叉子], en: [fork]}
       examples:
         - vi: Bạn tôi chưa quen dùng đũa, cho xin cái nĩa nhé.
@@ -376,9 +387,9 @@
         en: (Northern) A small-leaved herb often scattered over dishes.
       equivalents: {zh: [香菜], en: [cilantro, coriander]}
       examples:
-        - vi: Bánh mì của cháu đừng cho rau mùi nhé.
-          zh: 我的法棍不要放香菜。
-          en: No cilantro in my banh mi, please.
+        - vi: Bánh mì của cháu đừng cho hành với mùi nhé.
+          zh: 我的法棍不要放葱和香菜。
+          en: No scallions or cilantro in my banh mi, please.
   relations:
     collocation: [mùi thơm, mùi khó chịu, mùi vị]
     related: [vị, mũi, thơm]
@@ -552,8 +563,20 @@
       equivalents: {zh: [豆, 豆子], en: [bean, pea]}
       examples:
         - vi: Ngâm đậu qua đêm thì nấu nhanh mềm hơn.
-          zh: 豆子泡一夜，煮起来烂得更快。
+          zh: 豆子泡一夜，更容易煮烂。
           en: Beans soften faster if you soak them overnight.
+    - sense_key: tofu
+      pos: noun
+      classifier: miếng
+      definitions:
+        vi: (Miền Bắc) Cách nói gọn của "đậu phụ", món trắng, mềm làm từ đậu nành.
+        zh: （北方）“đậu phụ”的简称，指用黄豆做的白色软食品。
+        en: (Northern) Short for "đậu phụ", the soft white food made from soybeans.
+      equivalents: {zh: [豆腐], en: [tofu]}
+      examples:
+        - vi: Trưa nay nhà mình ăn đậu sốt cà chua nhé.
+          zh: 今天中午咱们吃茄汁豆腐吧。
+          en: Let's have tofu in tomato sauce for lunch today.
     - sense_key: park
       pos: verb
       definitions:
@@ -670,8 +693,8 @@
       pos: noun
       classifier: quả
       definitions:
-        vi: Cây cao vùng nhiệt đới, quả vỏ cứng, bên trong có nước ngọt và cùi trắng.
-        zh: 热带高大树木的果实，壳硬，里面有甜汁和白肉。
+        vi: Cây cao vùng nhiệt đới, cũng chỉ quả của cây ấy, có vỏ cứng, nước ngọt mát và cùi trắng.
+        zh: 一种高大的热带树木，也指它的果实，壳硬，里面有甜汁和白肉。
         en: A tall tropical palm, or its hard fruit with sweet water and white flesh inside.
       equivalents: {zh: [椰子], en: [coconut]}
       examples:
@@ -760,7 +783,7 @@
       equivalents: {zh: [鱿鱼, 墨鱼], en: [squid, cuttlefish]}
       examples:
         - vi: Những đốm sáng ngoài khơi là thuyền đi câu mực.
-          zh: 海上那些亮点是钓鱿鱼的船。
+          zh: 海上那些光点是钓鱿鱼的船。
           en: Those lights out at sea are boats fishing for squid.
     - sense_key: ink
       pos: noun
@@ -1303,7 +1326,7 @@
       examples:
         - vi: Bé mới mọc răng nên rau phải thái nhỏ.
           zh: 宝宝刚长牙，菜得切碎。
-          en: The baby has only just cut teeth, so the vegetables must be chopped finely.
+          en: The baby's teeth are just coming in, so the vegetables have to be chopped finely.
   relations:
     related: [thái, nhỏ]
 - headword: trộn đều
@@ -1363,10 +1386,10 @@
         vi: Quy cái sai cho người khác hay cho hoàn cảnh.
         zh: 把过错推给别人或客观条件。
         en: To put the fault on other people or on circumstances.
-      equivalents: {zh: [推卸责任, 归咎], en: [blame]}
+      equivalents: {zh: [怪, 推卸责任, 归咎], en: [blame]}
       examples:
         - vi: Cứ đánh cầu thua là anh ấy đổ lỗi cho cái vợt.
-          zh: 他打羽毛球一输就归咎于球拍。
+          zh: 他打羽毛球一输就怪球拍。
           en: Whenever he loses at badminton, he blames the racket.
   relations:
     related: [đổ, lỗi]
@@ -1616,9 +1639,9 @@
     - sense_key: fried_tofu
       pos: phrase
       definitions:
-        vi: Miếng đậu phụ làm vàng trong dầu, ngoài giòn, trong mềm.
-        zh: 用油煎炸得外脆里嫩的豆腐。
-        en: Tofu cooked in oil until crisp outside and soft inside.
+        vi: (Miền Bắc) Miếng đậu phụ làm vàng trong dầu, ngoài giòn, trong mềm.
+        zh: （北方）用油煎炸得外脆里嫩的豆腐。
+        en: (Northern) Tofu cooked in oil until crisp outside and soft inside.
       equivalents: {zh: [炸豆腐, 煎豆腐], en: [fried tofu]}
       examples:
         - vi: Cậu dám chấm đậu phụ rán với mắm tôm không?
@@ -1733,9 +1756,9 @@
         en: One of the sections that a pomelo divides into.
       equivalents: {zh: [柚子瓣], en: [pomelo segment]}
       examples:
-        - vi: Chị bóc sẵn từng múi bưởi rồi xếp ra đĩa.
+        - vi: Chị ấy bóc sẵn từng múi bưởi rồi xếp ra đĩa.
           zh: 她把柚子一瓣一瓣剥好，摆在盘子里。
-          en: She peeled each pomelo segment and laid them out on a plate.
+          en: She peeled the pomelo segments one by one and laid them out on a plate.
   relations:
     related: [bưởi]
 - headword: canh cua
@@ -1794,7 +1817,7 @@
       examples:
         - vi: Là cháu út, nó được ông bà hết mực cưng chiều.
           zh: 他是最小的孙子，爷爷奶奶对他万分疼爱。
-          en: As the youngest grandchild, he is dearly loved and pampered.
+          en: As the youngest grandchild, he is dearly loved and pampered by his grandparents.
   relations:
     related: [hết, mực]
 - headword: quán ốc
@@ -1806,11 +1829,11 @@
         vi: Hàng ăn bình dân chuyên bán các món ốc, sò.
         zh: 专卖螺和贝类的小吃店。
         en: A casual place that serves snails and shellfish.
-      equivalents: {zh: [螺店], en: [snail restaurant]}
+      equivalents: {zh: [螺蛳店], en: [snail restaurant]}
       examples:
         - vi: Lần đầu hẹn hò, anh ấy dẫn tôi ra quán ốc đầu hẻm.
-          zh: 第一次约会，他带我去了巷口的螺店。
-          en: For our first date, he took me to the snail place at the end of the alley.
+          zh: 第一次约会，他带我去了巷口的螺蛳店。
+          en: For our first date, he took me to the snail place at the entrance to the alley.
   relations:
     related: [quán, ốc]
 - headword: ốc vít
@@ -1953,7 +1976,7 @@
       equivalents: {zh: [点外卖, 订餐], en: [order food, order in]}
       examples:
         - vi: Em sắp đặt đồ ăn trưa, có ai đặt chung không?
-          zh: 我要点中午的外卖了，有人一起吗？
+          zh: 午饭我准备点外卖，有人一起吗？
           en: I'm about to order in for lunch. Does anyone want to join?
   relations:
     related: [đặt, đồ ăn]
@@ -2002,7 +2025,7 @@
       examples:
         - vi: Con bé ngồi tô màu cả tiếng mà không chán.
           zh: 小姑娘坐着涂色，涂了一个小时也不腻。
-          en: She can sit and color for an hour without getting bored.
+          en: The little girl can sit and color for an hour without getting bored.
   relations:
     related: [tô, màu]
 - headword: gói quà
@@ -2019,6 +2042,17 @@
         - vi: Em bóc tem giá ra rồi hãy gói quà nhé.
           zh: 先把价签撕掉再包装礼物吧。
           en: Please take the price tag off before you gift-wrap it.
+    - sense_key: wrapped_gift
+      pos: phrase
+      definitions:
+        vi: Món đồ đã được bọc lại để đem tặng.
+        zh: 包好了准备送人的东西。
+        en: Something that has been wrapped up to give to someone.
+      equivalents: {zh: [礼包, 礼物], en: [present, gift package]}
+      examples:
+        - vi: Gói quà buộc nơ đỏ kia là của ai thế?
+          zh: 那个系着红蝴蝶结的礼物是谁的？
+          en: Whose is that present with the red bow?
   relations:
     related: [gói, quà]
 - headword: trọn gói

@@ -40,7 +40,7 @@
         en: A multistory building divided into homes for many families.
       equivalents: {zh: [公寓楼, 公寓], en: [apartment building, condominium]}
       examples:
-        - vi: Ở chung cư năm năm, tôi vẫn chưa biết tên nhà đối diện.
+        - vi: Ở chung cư năm năm, tôi vẫn chưa biết tên người ở căn đối diện.
           zh: 在公寓楼住了五年，我还不知道对门叫什么。
           en: After five years in this apartment building, I still don't know the names of the people across the hall.
   relations:
@@ -135,6 +135,17 @@
         - vi: Sàn còn ướt, bà đi cẩn thận kẻo trượt.
           zh: 地板还湿着，奶奶小心别滑倒。
           en: The floor is still wet, Grandma, so be careful not to slip.
+    - sense_key: marketplace
+      pos: noun
+      definitions:
+        vi: Nơi hoặc trang mạng để nhiều người mua bán hàng hóa, cổ phiếu.
+        zh: 供许多人买卖商品或股票的场所或网站。
+        en: A place or a website where many people trade goods or shares.
+      equivalents: {zh: [交易平台, 交易所], en: [marketplace, exchange]}
+      examples:
+        - vi: Sàn tăng phí nên nhiều người bán hàng trên mạng phải nâng giá.
+          zh: 平台提高了手续费，不少网店卖家只好涨价。
+          en: The marketplace raised its fees, so many online sellers had to raise their prices.
   relations:
     collocation: [sàn gỗ, nhà sàn]
     related: [tường, mái]
@@ -218,7 +229,7 @@
       equivalents: {zh: [锁, 锁上], en: [lock]}
       examples:
         - vi: Vào mua có một phút cũng phải khóa xe.
-          zh: 哪怕只进去买一分钟东西，也得锁车。
+          zh: 进去买东西，哪怕只要一分钟，也得把车锁上。
           en: Lock your bike even if you're only going in for a minute.
     - sense_key: lock_device
       pos: noun
@@ -306,9 +317,9 @@
       pos: noun
       classifier: cái
       definitions:
-        vi: Tấm vải dày, len hay bông dùng để đắp cho ấm khi ngủ.
-        zh: 睡觉时盖在身上保暖的东西。
-        en: A thick cover that keeps you warm in bed.
+        vi: (Miền Bắc) Tấm vải dày, len hay bông dùng để đắp cho ấm khi ngủ.
+        zh: （北方）睡觉时盖在身上保暖的东西。
+        en: (Northern) A thick cover that keeps you warm in bed.
       equivalents: {zh: [被子, 毯子], en: [blanket, quilt]}
       examples:
         - vi: Đêm qua anh lại kéo hết chăn của em.
@@ -323,7 +334,7 @@
       equivalents: {zh: [放, 放牧], en: [herd, tend]}
       examples:
         - vi: Chú tôi chăn hơn trăm con dê trên núi.
-          zh: 我叔叔在山上放一百多只羊。
+          zh: 我叔叔在山上放一百多只山羊。
           en: My uncle herds over a hundred goats in the hills.
   relations:
     collocation: [đắp chăn, chăn trâu]
@@ -342,7 +353,7 @@
       examples:
         - vi: Bé để chiếc răng sữa dưới gối, chờ cô tiên đến lấy.
           zh: 孩子把乳牙放在枕头下，等仙女来拿。
-          en: She put her baby tooth under her pillow for the fairy to collect.
+          en: She put her baby tooth under her pillow for the tooth fairy.
     - sense_key: rest_head
       pos: verb
       definitions:
@@ -357,7 +368,7 @@
     - sense_key: knee
       pos: noun
       definitions:
-        vi: Cách nói gọn của "đầu gối".
+        vi: Cách nói gọn của "đầu gối", chỗ khớp nối đùi với cẳng chân.
         zh: “đầu gối”的简称，指大腿和小腿相连的关节。
         en: Short for "đầu gối", the joint in the middle of the leg.
       equivalents: {zh: [膝盖], en: [knee]}
@@ -493,7 +504,7 @@
       equivalents: {zh: [瓶, 壶, 罐], en: [bottle, jug, tank]}
       examples:
         - vi: Cái bình này giữ nóng được từ sáng đến tối.
-          zh: 这个壶能从早到晚保温。
+          zh: 这个壶能从早上一直保温到晚上。
           en: This bottle keeps drinks hot from morning to night.
   relations:
     collocation: [bình hoa, bình nóng lạnh]
@@ -525,6 +536,17 @@
         - vi: Voi con lấy vòi quấn chặt đuôi mẹ.
           zh: 小象用鼻子紧紧卷着妈妈的尾巴。
           en: The baby elephant curled its trunk around its mother's tail.
+    - sense_key: pester
+      pos: verb
+      definitions:
+        vi: Nài nỉ đòi cho bằng được, thường nói về trẻ con.
+        zh: 缠着别人要东西，多指小孩。
+        en: To keep begging for something, as children do.
+      equivalents: {zh: [缠着要], en: [pester, beg]}
+      examples:
+        - vi: Cứ vào siêu thị là thằng bé lại vòi mẹ mua đồ chơi.
+          zh: 一进超市，小家伙就缠着妈妈要买玩具。
+          en: The boy pesters his mom for a toy every time they go to the supermarket.
   relations:
     collocation: [vòi sen]
     related: [nước, voi]
@@ -561,6 +583,17 @@
         - vi: Đồng hồ chạy chậm, chắc phải thay pin rồi.
           zh: 钟走慢了，大概该换电池了。
           en: The clock is running slow, so it probably needs a new battery.
+    - sense_key: charge_level
+      pos: noun
+      definitions:
+        vi: Lượng điện còn lại trong một thiết bị.
+        zh: 设备里还剩下的电。
+        en: The amount of power left in a device.
+      equivalents: {zh: [电量, 电], en: [charge, battery life]}
+      examples:
+        - vi: Nói nhanh nhé, máy tớ chỉ còn hai phần trăm pin.
+          zh: 快点儿说，我手机只剩百分之二的电了。
+          en: Make it quick. My phone has only two percent charge left.
   relations:
     collocation: [hết pin, sạc pin, đèn pin]
     related: [điện, sạc]
@@ -728,6 +761,17 @@
         - vi: Cô bé vừa cất tiếng hát, ban giám khảo đã ngẩng lên.
           zh: 小姑娘一开口唱，评委们就抬起了头。
           en: The moment the girl lifted her voice in song, the judges looked up.
+    - sense_key: build
+      pos: verb
+      definitions:
+        vi: (Miền Nam) Dựng lên một ngôi nhà.
+        zh: （南方）把房子建起来。
+        en: (Southern) To put up a house.
+      equivalents: {zh: [盖, 建], en: [build]}
+      examples:
+        - vi: Ba má tính cất căn nhà nhỏ sát mé sông.
+          zh: 爸妈打算在河边盖一座小房子。
+          en: Mom and Dad plan to build a little house right by the river.
   relations:
     collocation: [cất đồ, cất cánh]
     antonym: [lấy ra]
@@ -815,7 +859,7 @@
       pos: verb
       definitions:
         vi: Bỏ quần áo hay giày đang mang ra khỏi người.
-        zh: 把穿在身上的衣服或鞋去掉。
+        zh: 把穿着的衣服或鞋从身上取下来。
         en: To remove clothes or shoes from the body.
       equivalents: {zh: [脱], en: [take off]}
       examples:
@@ -925,7 +969,7 @@
         vi: Bị một lỗ xuyên qua.
         zh: 被穿出了洞。
         en: Having a hole right through.
-      equivalents: {zh: [破洞, 穿孔], en: [punctured, holed]}
+      equivalents: {zh: [破洞, 穿孔], en: [punctured, have a hole]}
       examples:
         - vi: Cởi giày ra tôi mới biết tất mình bị thủng.
           zh: 脱了鞋我才发现袜子破了个洞。
@@ -997,6 +1041,17 @@
         - vi: Xay đá liên tục như thế thì cháy mô tơ mất.
           zh: 那样不停地打冰块，电机会烧坏的。
           en: If you keep crushing ice like that, you'll burn out the motor.
+    - sense_key: sell_out
+      pos: verb
+      definitions:
+        vi: Đi với "hàng", "vé" hay "phòng", chỉ việc hết sạch vì có quá nhiều người mua.
+        zh: 与“hàng”“vé”或“phòng”连用，表示因为买的人太多而一点儿不剩。
+        en: Used with "hàng", "vé" or "phòng" when demand is so high that none are left.
+      equivalents: {zh: [脱销, 售罄], en: [sell out]}
+      examples:
+        - vi: Đêm nhạc mở bán mười phút đã cháy vé.
+          zh: 演唱会开售十分钟，票就被抢光了。
+          en: The concert sold out ten minutes after tickets went on sale.
   relations:
     collocation: [cháy rừng, cháy nắng, chữa cháy]
     related: [lửa, khói]
@@ -1031,6 +1086,17 @@
         - vi: Ai đó vẽ mặt cười lên lớp bụi trên kính xe tôi.
           zh: 有人在我车窗的灰尘上画了个笑脸。
           en: Someone drew a smiley face in the dust on my car window.
+    - sense_key: dusty
+      pos: adjective
+      definitions:
+        vi: Có nhiều hạt bẩn nhỏ bay trong không khí hoặc bám trên bề mặt.
+        zh: 空气中或表面上有很多尘土。
+        en: Full of or covered with fine dirt.
+      equivalents: {zh: [灰尘多, 灰大], en: [dusty]}
+      examples:
+        - vi: Đường đang sửa nên bụi lắm, em đeo khẩu trang vào.
+          zh: 路在施工，灰尘很多，你把口罩戴上。
+          en: The road is under repair and very dusty, so put your mask on.
     - sense_key: bush
       pos: noun
       definitions:
@@ -1217,7 +1283,7 @@
         en: Belonging to the mother's side of the family.
       equivalents: {zh: [母系, 娘家], en: [maternal]}
       examples:
-        - vi: Tóc xoăn là tôi được hưởng từ bên ngoại.
+        - vi: Mái tóc xoăn này tôi thừa hưởng từ bên ngoại.
           zh: 我的卷发是从妈妈那边遗传的。
           en: I get my curly hair from my mother's side.
     - sense_key: maternal_grandparent
@@ -1252,9 +1318,9 @@
     - sense_key: install_air_conditioner
       pos: phrase
       definitions:
-        vi: Gắn và nối máy làm mát cho một căn phòng.
-        zh: 给房间装上调节温度的机器。
-        en: To fit a room with a cooling unit.
+        vi: (Miền Bắc) Gắn và nối máy làm mát cho một căn phòng.
+        zh: （北方）给房间装上调节温度的机器。
+        en: (Northern) To fit a room with a cooling unit.
       equivalents: {zh: [装空调], en: [install air conditioning]}
       examples:
         - vi: Phụ huynh góp tiền lắp điều hòa cho lớp.
@@ -1322,7 +1388,7 @@
       equivalents: {zh: [去阳台], en: [go out on the balcony]}
       examples:
         - vi: Ra ban công mà xem, pháo hoa bắt đầu rồi!
-          zh: 快去阳台看，烟花开始了！
+          zh: 快到阳台上来看，烟花开始了！
           en: Come out on the balcony! The fireworks have started!
   relations:
     related: [ra, ban công]
@@ -1355,7 +1421,7 @@
       examples:
         - vi: Lên Mai Châu, chúng tôi ngủ trong nhà sàn của người Thái.
           zh: 在枚州，我们住在泰族人的高脚屋里。
-          en: In Mai Chau we slept in a Thai family's stilt house.
+          en: In Mai Chau we slept in an ethnic Thai family's stilt house.
   relations:
     related: [nhà, sàn]
 - headword: mái ngói
@@ -1476,9 +1542,9 @@
     - sense_key: cover_with_blanket
       pos: phrase
       definitions:
-        vi: Phủ chăn lên người cho ấm.
-        zh: 把被子铺在身上保暖。
-        en: To spread bedding over someone for warmth.
+        vi: (Miền Bắc) Phủ chăn lên người cho ấm.
+        zh: （北方）把被子铺在身上保暖。
+        en: (Northern) To spread bedding over someone for warmth.
       equivalents: {zh: [盖被子], en: [cover with a blanket, tuck in]}
       examples:
         - vi: Trước khi ngủ, bé còn đắp chăn cho cả búp bê.
@@ -1818,7 +1884,7 @@
       equivalents: {zh: [放东西, 收东西], en: [put things away]}
       examples:
         - vi: Mình lên phòng cất đồ rồi xuống đi ăn nhé.
-          zh: 我们先上房间放东西，再下来去吃饭吧。
+          zh: 我们先上楼把东西放到房间里，再下来去吃饭吧。
           en: Let's put our things away in the room and then come down to eat.
   relations:
     related: [cất, đồ]
@@ -1877,7 +1943,7 @@
       pos: phrase
       definitions:
         vi: Bỏ giày ra khỏi chân.
-        zh: 把鞋从脚上去掉。
+        zh: 把穿着的鞋从脚上取下来。
         en: To remove your footwear.
       equivalents: {zh: [脱鞋], en: [take off shoes]}
       examples:
@@ -2201,9 +2267,9 @@
         en: The built-up central part of a city.
       equivalents: {zh: [市区], en: [city proper, urban area]}
       examples:
-        - vi: Đơn trong nội thành bên em giao sau hai tiếng.
+        - vi: Đơn trong nội thành bên em giao trong vòng hai tiếng.
           zh: 市区的订单我们两小时送到。
-          en: We deliver orders within the city proper in two hours.
+          en: We deliver orders in the city proper within two hours.
   relations:
     antonym: [ngoại thành]
     related: [nội, thành phố]

@@ -27,7 +27,7 @@
       equivalents: {zh: [顾客, 客户], en: [customer, client]}
       examples:
         - vi: Khách hàng muốn sửa bản thiết kế lần thứ năm.
-          zh: 客户要求第五次修改设计稿。
+          zh: 客户第五次要求修改设计稿。
           en: The client wants the design revised for the fifth time.
   relations:
     collocation: [chăm sóc khách hàng]
@@ -129,6 +129,17 @@
         - vi: Hồ sơ của chị còn thiếu bản sao giấy khai sinh.
           zh: 您的材料还缺出生证明的复印件。
           en: Your file is still missing a copy of your birth certificate.
+    - sense_key: profile
+      pos: noun
+      definitions:
+        vi: Trang ghi tên, ảnh và thông tin của một người dùng trên mạng.
+        zh: 网上显示用户名字、照片等信息的页面。
+        en: The page that shows a user's name, photo and details online.
+      equivalents: {zh: [个人资料], en: [profile]}
+      examples:
+        - vi: Ngoài đời anh ấy trông khác hẳn ảnh trên hồ sơ.
+          zh: 他本人跟个人资料里的照片完全不一样。
+          en: In person he looks nothing like the photo on his profile.
   relations:
     collocation: [nộp hồ sơ]
     related: [giấy tờ, đơn, thủ tục]
@@ -282,6 +293,17 @@
         - vi: Quán mình còn tuyển người làm buổi tối không chị?
           zh: 请问你们店还招晚班的人吗？
           en: Are you still hiring for the evening shift?
+    - sense_key: national_team
+      pos: noun
+      definitions:
+        vi: Cách nói gọn của "đội tuyển", đội được chọn để thi đấu cho một nước.
+        zh: “đội tuyển”的简称，指选出来代表一个国家比赛的队伍。
+        en: Short for "đội tuyển", the players picked to compete for a country.
+      equivalents: {zh: [国家队], en: [national team]}
+      examples:
+        - vi: Mới mười chín tuổi, cậu ấy đã được gọi lên tuyển.
+          zh: 才十九岁，他就入选了国家队。
+          en: He was called up to the national team at just nineteen.
   relations:
     collocation: [tuyển nhân viên, đội tuyển]
     related: [chọn, phỏng vấn, thuê]
@@ -389,7 +411,7 @@
       equivalents: {zh: [服务], en: [service]}
       examples:
         - vi: Khách sạn có dịch vụ giặt là trong ngày không?
-          zh: 酒店有当天取的洗衣服务吗？
+          zh: 酒店有当天可取的洗衣服务吗？
           en: Does the hotel have a same-day laundry service?
   relations:
     collocation: [phí dịch vụ]
@@ -408,6 +430,17 @@
         - vi: Giá thì tăng mà chất lượng lại đi xuống.
           zh: 价格涨了，质量反而下降了。
           en: The price has gone up while the quality has gone down.
+    - sense_key: high_quality
+      pos: adjective
+      definitions:
+        vi: Trong lời nói, chỉ thứ được làm tốt, đáng đồng tiền.
+        zh: 口语中形容东西做得好、物有所值。
+        en: In speech, well made and worth the money.
+      equivalents: {zh: [质量好, 优质], en: [high-quality, good]}
+      examples:
+        - vi: Cái tai nghe này rẻ mà chất lượng thật.
+          zh: 这副耳机便宜，质量还真好。
+          en: These headphones are cheap, but they're really good.
   relations:
     collocation: [chất lượng cao, kém chất lượng]
     related: [số lượng, sản phẩm]
@@ -714,7 +747,7 @@
         en: The name and details with which someone uses an online service.
       equivalents: {zh: [账号], en: [account]}
       examples:
-        - vi: Tài khoản của tớ bị chiếm rồi, ai nhắn vay tiền thì đừng tin.
+        - vi: Tài khoản của tớ bị hack rồi, ai nhắn vay tiền thì đừng tin.
           zh: 我的账号被盗了，有人发消息借钱千万别信。
           en: My account has been hacked, so don't believe any messages asking for money.
   relations:
@@ -791,6 +824,17 @@
         - vi: Tay vợt số một rút khỏi giải vì chấn thương.
           zh: 头号选手因伤退出了比赛。
           en: The top player pulled out of the tournament with an injury.
+    - sense_key: draw_conclusion
+      pos: verb
+      definitions:
+        vi: Tìm ra bài học hay kết luận từ điều đã biết, đã trải qua.
+        zh: 从已知的或经历过的事情中总结出道理或结论。
+        en: To reach a lesson or a conclusion from what you know or have been through.
+      equivalents: {zh: [得出, 吸取], en: [draw, derive]}
+      examples:
+        - vi: Qua câu chuyện này, các em rút ra được bài học gì?
+          zh: 从这个故事里，你们能得出什么道理？
+          en: What lesson can you draw from this story?
     - sense_key: recede
       pos: verb
       definitions:
@@ -828,8 +872,8 @@
         en: To set money aside for later.
       equivalents: {zh: [存钱, 储蓄, 攒], en: [save, save up]}
       examples:
-        - vi: Nó tiết kiệm suốt hai năm mới mua nổi cây đàn.
-          zh: 他攒了整整两年钱才买得起那架琴。
+        - vi: Nó tiết kiệm suốt hai năm mới mua nổi cây đàn piano.
+          zh: 他攒了整整两年钱才买得起那架钢琴。
           en: He saved up for two whole years to afford the piano.
     - sense_key: thrifty
       pos: adjective
@@ -881,9 +925,9 @@
     - sense_key: look_for
       pos: verb
       definitions:
-        vi: Cố tìm cho ra người hay vật mình cần, hay dùng ở miền Nam.
-        zh: 设法寻到需要的人或东西，南方常用。
-        en: To try to find someone or something, used especially in the South.
+        vi: (Miền Nam) Cố tìm cho ra người hay vật mình cần.
+        zh: （南方）设法寻到需要的人或东西。
+        en: (Southern) To try to find someone or something.
       equivalents: {zh: [找], en: [look for, find]}
       examples:
         - vi: Tụi mình kiếm chỗ nào mát mát ngồi đi.
@@ -991,11 +1035,22 @@
         vi: Giảm giá hay tặng thêm để khách mua nhiều hơn.
         zh: 用降价或赠送的办法吸引顾客多买。
         en: To cut prices or give extras so that customers buy more.
-      equivalents: {zh: [促销, 优惠], en: [promotion, special offer]}
+      equivalents: {zh: [促销], en: [run a promotion, be on sale]}
       examples:
         - vi: Sữa chua đang khuyến mãi mua bốn tặng một.
           zh: 酸奶正在促销，买四送一。
-          en: Yogurt is on special offer at five for the price of four.
+          en: Yogurt is on sale. Buy four and get one free.
+    - sense_key: special_offer
+      pos: noun
+      definitions:
+        vi: Phần giảm giá hay quà tặng mà người bán dành cho khách.
+        zh: 商家给顾客的折扣或赠品。
+        en: A discount or a gift that a seller gives to customers.
+      equivalents: {zh: [优惠], en: [promotion, special offer]}
+      examples:
+        - vi: Khách mua lần đầu có khuyến mãi gì không em?
+          zh: 第一次买有什么优惠吗？
+          en: Are there any special offers for first-time customers?
   relations:
     collocation: [chương trình khuyến mãi, đợt khuyến mãi]
     related: [giảm giá, quảng cáo]
@@ -1045,14 +1100,14 @@
     - sense_key: shop
       pos: noun
       definitions:
-        vi: Nơi bán hàng hay làm dịch vụ cỡ nhỏ, từ này hay dùng ở miền Nam.
-        zh: 卖东西或提供服务的小铺子，南方常用。
-        en: A small place that sells goods or services, a word used especially in the South.
+        vi: (Miền Nam) Nơi bán hàng hay làm dịch vụ cỡ nhỏ.
+        zh: （南方）卖东西或提供服务的小铺子。
+        en: (Southern) A small place that sells goods or services.
       equivalents: {zh: [店, 店铺], en: [shop, store]}
       examples:
         - vi: Tiệm bánh đó mới chín giờ sáng đã bán hết sạch.
           zh: 那家面包店早上九点就卖光了。
-          en: That bake shop sells out by nine in the morning.
+          en: That bakery sells out by nine in the morning.
   relations:
     collocation: [tiệm tạp hóa, tiệm cắt tóc]
     synonym: [cửa hàng]
@@ -1069,7 +1124,7 @@
       equivalents: {zh: [柜台, 摊位], en: [counter, stall]}
       examples:
         - vi: Cậu bé kiễng chân đặt mấy tờ tiền lên quầy.
-          zh: 小男孩踮起脚，把几张钱放在柜台上。
+          zh: 小男孩踮起脚，把几张钞票放在柜台上。
           en: The boy stood on tiptoe to put his money on the counter.
   relations:
     collocation: [quầy lễ tân, quầy thanh toán]
@@ -1634,7 +1689,7 @@
         en: Money, an object or an honor given to a winner.
       equivalents: {zh: [奖, 奖项, 奖品], en: [prize, award]}
       examples:
-        - vi: Cuốn tiểu thuyết đầu tay của chị đã giành hai giải thưởng lớn.
+        - vi: Cuốn tiểu thuyết đầu tay của chị ấy đã giành hai giải thưởng lớn.
           zh: 她的第一部小说就拿了两个大奖。
           en: Her first novel won two major awards.
   relations:
@@ -1859,7 +1914,7 @@
         en: To get an income from work or trade.
       equivalents: {zh: [赚钱, 挣钱], en: [make money]}
       examples:
-        - vi: Mải kiếm tiền, anh không để ý con đã lớn từ lúc nào.
+        - vi: Mải kiếm tiền, anh ấy không để ý con đã lớn từ lúc nào.
           zh: 只顾着赚钱，他都没注意孩子是什么时候长大的。
           en: He was so busy making money that he didn't notice his children growing up.
   relations:
@@ -1950,9 +2005,9 @@
     - sense_key: corner_store
       pos: phrase
       definitions:
-        vi: Cửa hàng nhỏ bán đủ thứ đồ dùng hằng ngày.
-        zh: 卖各种日用品的小店。
-        en: A small shop selling all kinds of everyday goods.
+        vi: (Miền Nam) Cửa hàng nhỏ bán đủ thứ đồ dùng hằng ngày.
+        zh: （南方）卖各种日用品的小店。
+        en: (Southern) A small shop selling all kinds of everyday goods.
       equivalents: {zh: [杂货店, 小卖部], en: [corner store, grocery store]}
       examples:
         - vi: Con chạy ra tiệm tạp hóa mua cho má chai nước tương.
@@ -1966,9 +2021,9 @@
     - sense_key: barbershop
       pos: phrase
       definitions:
-        vi: Nơi khách đến để được cắt và tạo kiểu tóc.
-        zh: 给顾客剪发、做发型的店。
-        en: A place where people go to have their hair done.
+        vi: (Miền Nam) Nơi khách đến để được cắt và tạo kiểu tóc.
+        zh: （南方）给顾客剪发、做发型的店。
+        en: (Southern) A place where people go to have their hair done.
       equivalents: {zh: [理发店], en: [barbershop, hair salon]}
       examples:
         - vi: Muốn biết chuyện trong xóm thì cứ ra tiệm cắt tóc.

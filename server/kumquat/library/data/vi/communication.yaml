@@ -26,9 +26,9 @@
     - sense_key: profit
       pos: noun
       definitions:
-        vi: Số tiền thu được nhiều hơn vốn bỏ ra, hay dùng ở miền Nam.
-        zh: 收入超过本钱的部分，南方常用。
-        en: Money gained beyond what was spent, a word used especially in the South.
+        vi: (Miền Nam) Số tiền thu được nhiều hơn vốn bỏ ra.
+        zh: （南方）收入超过本钱的部分。
+        en: (Southern) Money gained beyond what was spent.
       equivalents: {zh: [利润, 赚头], en: [profit]}
       examples:
         - vi: Bán giá đó là chị không có lời đâu em.
@@ -55,9 +55,9 @@
       pos: noun
       classifier: chiếc
       definitions:
-        vi: Đồ trang sức nhỏ đeo xuyên qua tai hoặc mũi.
-        zh: 穿过耳朵或鼻子佩戴的小饰物。
-        en: A small piece of jewelry worn through the ear or the nose.
+        vi: (Miền Bắc) Đồ trang sức nhỏ đeo xuyên qua tai hoặc mũi.
+        zh: （北方）穿过耳朵或鼻子佩戴的小饰物。
+        en: (Northern) A small piece of jewelry worn through the ear or the nose.
       equivalents: {zh: [耳环], en: [earring, ring]}
       examples:
         - vi: Đôi khuyên bạc này là của bà để lại cho tôi.
@@ -344,9 +344,9 @@
         en: To show someone how to do something or where to go.
       equivalents: {zh: [指导, 引导], en: [guide, instruct, show]}
       examples:
-        - vi: Tôi đang hướng dẫn bà gọi video cho cháu.
-          zh: 我正在教奶奶怎么跟孙子视频通话。
-          en: I'm showing Grandma how to video-call her grandson.
+        - vi: Tôi đang hướng dẫn bà cách gọi video.
+          zh: 我正在教奶奶怎么打视频电话。
+          en: I'm showing Grandma how to make a video call.
     - sense_key: instructions
       pos: noun
       definitions:
@@ -398,7 +398,7 @@
           zh: 您的提议很有吸引力，请让我考虑几天。
           en: Your offer is very tempting. Give me a few days to think it over.
   relations:
-    collocation: [đề nghị giúp đỡ]
+    collocation: [lời đề nghị]
     related: [yêu cầu, khuyên, ý kiến]
 - headword: từ chối
   frequency_level: 3
@@ -533,7 +533,7 @@
       equivalents: {zh: [怀疑, 起疑], en: [suspect]}
       examples:
         - vi: Chúng tôi chuẩn bị tiệc cả tuần mà mẹ không nghi ngờ gì.
-          zh: 我们筹备了一个星期的聚会，妈妈一点儿也没起疑。
+          zh: 我们为聚会准备了整整一个星期，妈妈一点儿也没起疑。
           en: We spent a week planning the party, and Mom didn't suspect a thing.
     - sense_key: doubt
       pos: verb
@@ -611,6 +611,17 @@
         - vi: Tôi hay nhầm tờ hai mươi nghìn với tờ năm trăm nghìn.
           zh: 我常把两万盾和五十万盾的钞票搞混。
           en: I often mix up the twenty thousand and five hundred thousand dong bills.
+    - sense_key: be_mistaken
+      pos: verb
+      definitions:
+        vi: Nghĩ hay nhớ không đúng với sự thật.
+        zh: 想的或记的跟事实不符。
+        en: To think or remember something that is not so.
+      equivalents: {zh: [搞错, 记错], en: [be mistaken, be wrong]}
+      examples:
+        - vi: Nếu tôi không nhầm thì chỗ này trước là rạp hát.
+          zh: 如果我没记错的话，这里以前是个剧院。
+          en: If I'm not mistaken, this used to be a theater.
     - sense_key: by_mistake
       pos: adverb
       definitions:
@@ -776,6 +787,17 @@
         - vi: Thắng nhờ gian lận thì còn ý nghĩa gì nữa?
           zh: 靠作弊赢了，还有什么意义？
           en: What's the point of winning if you cheat?
+    - sense_key: meaningful
+      pos: adjective
+      definitions:
+        vi: Đáng quý vì chứa nhiều tình cảm hay mang lại điều tốt đẹp.
+        zh: 因为饱含感情或带来好处而值得珍惜。
+        en: Worth treasuring for the feeling behind it or the good it does.
+      equivalents: {zh: [有意义], en: [meaningful]}
+      examples:
+        - vi: Cuốn album tự làm này là món quà ý nghĩa nhất tôi nhận được năm nay.
+          zh: 这本手工相册是我今年收到的最有意义的礼物。
+          en: This handmade album is the most meaningful gift I've received this year.
   relations:
     collocation: [đầy ý nghĩa]
     synonym: [nghĩa]
@@ -1227,7 +1249,7 @@
       examples:
         - vi: Buổi trưa quán này toàn dân văn phòng.
           zh: 中午这家店里全是上班族。
-          en: At lunchtime this place is full of office folks.
+          en: At lunchtime this place is full of office workers.
   relations:
     collocation: [người dân, dân số]
     related: [người, chính phủ, xã hội]
@@ -1337,7 +1359,7 @@
       examples:
         - vi: Năm ngoái tôi chê đắt không mua, giờ giá đã gấp rưỡi.
           zh: 去年我嫌贵没买，现在涨了一半。
-          en: Last year I found it too expensive, and now it costs half as much again.
+          en: Last year I found it too expensive, and now it costs fifty percent more.
   relations:
     related: [chê, đắt]
 - headword: bị mắng
@@ -1500,29 +1522,29 @@
           en: The user manual for this cooker is only in Japanese.
   relations:
     related: [hướng dẫn, sử dụng]
-- headword: đề nghị giúp đỡ
+- headword: lời đề nghị
   frequency_level: 4
   senses:
-    - sense_key: offer_help
+    - sense_key: offer
       pos: phrase
       definitions:
-        vi: Ngỏ ý sẵn lòng làm gì đó cho người khác.
-        zh: 表示愿意为别人出力。
-        en: To say that you are willing to do something for someone.
-      equivalents: {zh: [提出帮忙], en: [offer to help]}
+        vi: Điều một người ngỏ ra để người khác cân nhắc có nhận hay không.
+        zh: 向别人提出、请对方考虑是否接受的事。
+        en: Something put to a person for them to take up or turn down.
+      equivalents: {zh: [提议], en: [offer, proposal]}
       examples:
-        - vi: Thấy tôi loay hoay với tấm bản đồ, một bạn sinh viên đề nghị giúp đỡ.
-          zh: 看我对着地图发愁，一个大学生主动提出帮忙。
-          en: Seeing me struggle with the map, a student offered to help.
+        - vi: Vì con còn nhỏ, chị ấy đã từ chối lời đề nghị sang Nhật làm việc.
+          zh: 因为孩子还小，她拒绝了去日本工作的提议。
+          en: She turned down an offer to work in Japan because her child was still small.
   relations:
-    related: [đề nghị, giúp đỡ]
+    related: [lời, đề nghị]
 - headword: từ chối khéo
   frequency_level: 4
   senses:
     - sense_key: decline_tactfully
       pos: phrase
       definitions:
-        vi: Nói không theo cách không làm người ta mất lòng.
+        vi: Không nhận lời nhưng lựa cách nói để người ta khỏi mất lòng.
         zh: 用不伤人的方式表示不接受。
         en: To say no in a way that does not give offense.
       equivalents: {zh: [婉拒], en: [decline politely]}
@@ -1640,7 +1662,7 @@
       equivalents: {zh: [及早发现], en: [detect early, catch early]}
       examples:
         - vi: May mà khối u được phát hiện sớm trong lần khám định kỳ.
-          zh: 幸好肿瘤在例行体检中被及早发现了。
+          zh: 幸好例行体检时及早发现了肿瘤。
           en: Luckily, the tumor was caught early during a routine checkup.
   relations:
     related: [phát hiện, sớm]
@@ -1768,7 +1790,7 @@
         en: A new thought about something that could be made or done.
       equivalents: {zh: [想法, 创意, 点子], en: [idea]}
       examples:
-        - vi: Những ý tưởng hay nhất của tôi thường đến lúc đang tắm.
+        - vi: Tôi thường nảy ra những ý tưởng hay nhất trong lúc tắm.
           zh: 我最好的点子往往是洗澡时想出来的。
           en: My best ideas usually come to me in the shower.
   relations:
@@ -1784,7 +1806,7 @@
         en: Rich in emotional or moral value.
       equivalents: {zh: [很有意义], en: [meaningful]}
       examples:
-        - vi: Dạy học ở bản đã cho tôi một mùa hè đầy ý nghĩa.
+        - vi: Lên bản dạy học, tôi đã có một mùa hè đầy ý nghĩa.
           zh: 在山村支教让我度过了一个很有意义的夏天。
           en: Teaching in a mountain village gave me a truly meaningful summer.
   relations:
@@ -2056,8 +2078,8 @@
         en: Money that a state awards to someone for their studies.
       equivalents: {zh: [政府奖学金], en: [government scholarship]}
       examples:
-        - vi: Chị ấy sang Bắc Kinh học bằng học bổng chính phủ.
-          zh: 她靠政府奖学金去北京留学。
+        - vi: Chị ấy được học bổng chính phủ sang Bắc Kinh du học.
+          zh: 她拿到政府奖学金去北京留学。
           en: She went to study in Beijing on a government scholarship.
   relations:
     related: [học, chính phủ]

@@ -71,7 +71,7 @@
         vi: Phần cứng làm thành bộ khung của cơ thể người và động vật.
         zh: 构成人和动物身体支架的坚硬部分。
         en: One of the hard parts that form the frame of a body.
-      equivalents: {zh: [骨头], en: [bone]}
+      equivalents: {zh: [骨头, 鱼刺], en: [bone]}
       examples:
         - vi: Nước phở ngọt là nhờ ninh xương suốt đêm.
           zh: 河粉汤鲜，是因为骨头熬了一整夜。
@@ -145,6 +145,17 @@
         - vi: Dừng đu quay lại đi bố, con chóng mặt rồi!
           zh: 爸爸，让转盘停下吧，我头晕了！
           en: Stop the merry-go-round, Dad! I'm dizzy!
+    - sense_key: dizzying
+      pos: adjective
+      definitions:
+        vi: Nhanh đến mức làm người ta choáng, không theo kịp.
+        zh: 快得让人吃惊、跟不上。
+        en: So fast that it is hard to keep up.
+      equivalents: {zh: [惊人, 飞快], en: [dizzying]}
+      examples:
+        - vi: Tin đồn lan trên mạng với tốc độ chóng mặt.
+          zh: 谣言在网上以惊人的速度传开了。
+          en: The rumor spread online at a dizzying speed.
   relations:
     collocation: [tăng chóng mặt]
     related: [đau đầu, say, mệt]
@@ -188,10 +199,10 @@
     - sense_key: inject
       pos: verb
       definitions:
-        vi: Dùng kim đưa thuốc vào cơ thể.
-        zh: 用针把药液送进身体。
-        en: To put medicine into the body with a needle.
-      equivalents: {zh: [打针, 注射], en: [inject, give a shot]}
+        vi: Dùng kim đưa thuốc vào cơ thể, hoặc được đưa thuốc vào theo cách ấy.
+        zh: 用针把药液送进身体，也指接受这种处理。
+        en: To put medicine into the body with a needle, or to receive it in this way.
+      equivalents: {zh: [打针, 注射], en: [inject, give a shot, get a shot]}
       examples:
         - vi: Cô tiêm nhẹ lắm, chỉ như kiến cắn thôi.
           zh: 阿姨打针很轻的，就像蚂蚁咬一下。
@@ -557,7 +568,7 @@
       equivalents: {zh: [恼火, 烦], en: [annoyed, frustrated]}
       examples:
         - vi: Bực thật, vừa rửa xe xong thì bị bắn đầy bùn.
-          zh: 真恼火，刚洗完车就被溅了一身泥。
+          zh: 真恼火，车刚洗完就被溅得全是泥。
           en: I'm so annoyed. I'd just washed my bike when it got splashed with mud.
   relations:
     collocation: [bực mình]
@@ -789,8 +800,7 @@
           en: Even when I asked a fourth time, the teacher was patient and explained again.
   relations:
     collocation: [hết kiên nhẫn]
-    antonym: [vội vàng]
-    related: [bình tĩnh, chờ đợi]
+    related: [bình tĩnh, chờ đợi, vội vàng]
 - headword: nhiệt tình
   frequency_level: 3
   senses:
@@ -860,7 +870,7 @@
     - sense_key: terrible
       pos: adjective
       definitions:
-        vi: Tệ hoặc đáng sợ đến mức khó chịu nổi.
+        vi: Tệ hoặc đáng sợ đến mức khó mà chịu nổi.
         zh: 糟糕或吓人到难以忍受。
         en: So bad or frightening that it is hard to bear.
       equivalents: {zh: [可怕, 恐怖], en: [terrible, horrible, awful]}
@@ -1132,7 +1142,7 @@
         en: To have pain in the upper belly from a gastric problem.
       equivalents: {zh: [胃疼, 胃病], en: [stomachache, stomach trouble]}
       examples:
-        - vi: Lái xe đường dài ăn uống thất thường nên hay đau dạ dày.
+        - vi: Tài xế đường dài ăn uống thất thường nên hay đau dạ dày.
           zh: 长途司机吃饭不规律，所以常常胃疼。
           en: Long-haul drivers eat at odd hours, so they often have stomach trouble.
   relations:
@@ -1557,8 +1567,8 @@
         en: A feeling of honor, or the person or thing that inspires it.
       equivalents: {zh: [骄傲, 自豪感], en: [pride]}
       examples:
-        - vi: Ngôi đình ba trăm tuổi là niềm tự hào của cả làng.
-          zh: 这座三百年的村亭是全村的骄傲。
+        - vi: Ngôi đình ba trăm năm tuổi là niềm tự hào của cả làng.
+          zh: 这座有三百年历史的村亭是全村的骄傲。
           en: The three-hundred-year-old communal house is the pride of the village.
   relations:
     related: [tự hào]
@@ -1605,9 +1615,9 @@
         en: The peace of mind that comes from feeling free of danger.
       equivalents: {zh: [安全感], en: [sense of security]}
       examples:
-        - vi: Có một khoản để dành cho tôi cảm giác an toàn.
-          zh: 有一笔存款让我有安全感。
-          en: Having some savings gives me a sense of security.
+        - vi: Phải có một khoản để dành thì tôi mới có cảm giác an toàn.
+          zh: 手里有笔存款，我才有安全感。
+          en: I only have a sense of security when I have some savings.
   relations:
     related: [cảm giác, an toàn]
 - headword: tính cách trái ngược
@@ -1809,14 +1819,14 @@
     - sense_key: cousins
       pos: phrase
       definitions:
-        vi: Những người có cha hoặc mẹ là anh chị em của nhau.
-        zh: 父母互为兄弟姐妹的同辈人。
-        en: People whose parents are brothers or sisters.
+        vi: Những người cùng thế hệ trong họ, như con của cô, dì, chú, bác.
+        zh: 同辈的亲戚，如叔伯、姑姑、舅舅或姨妈的孩子。
+        en: Relatives of your own generation, such as the children of your aunts and uncles.
       equivalents: {zh: [堂兄弟, 表兄弟], en: [cousins]}
       examples:
         - vi: Hè nào mấy anh em họ chúng tôi cũng tụ tập ở nhà bà.
           zh: 每年暑假我们几个表兄弟都聚在外婆家。
-          en: Every summer my cousins and I gathered at Grandma's house.
+          en: Every summer my cousins and I get together at Grandma's house.
   relations:
     related: [anh em, họ hàng]
 - headword: anh em ruột

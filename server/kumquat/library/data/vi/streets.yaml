@@ -117,7 +117,7 @@
       examples:
         - vi: Tàu hỏa nặng lắm, phanh rồi vẫn còn trôi cả trăm mét.
           zh: 火车很重，刹车以后还会滑行上百米。
-          en: A train is so heavy that it rolls on for hundreds of meters after it brakes.
+          en: A train is so heavy that it rolls on for a good hundred meters after it brakes.
   relations:
     collocation: [phanh gấp]
     related: [dừng, xe, bánh xe]
@@ -429,8 +429,8 @@
       equivalents: {zh: [送, 送行], en: [see off]}
       examples:
         - vi: Tôi đi du học, cả họ thuê xe ra sân bay tiễn.
-          zh: 我出国留学时，全家族包车去机场送行。
-          en: When I left to study abroad, the whole clan hired a van to see me off at the airport.
+          zh: 我出国留学时，一大家子人包车去机场送行。
+          en: When I left to study abroad, my whole extended family hired a van to see me off at the airport.
   relations:
     collocation: [tiễn khách]
     antonym: [đón]
@@ -512,6 +512,17 @@
         - vi: Trồng sả quanh nhà có đuổi được muỗi thật không?
           zh: 在房子周围种香茅真的能赶走蚊子吗？
           en: Does planting lemongrass around the house really drive mosquitoes away?
+    - sense_key: expel
+      pos: verb
+      definitions:
+        vi: Không cho ai tiếp tục làm việc hay học nữa vì họ có lỗi.
+        zh: 因为某人有过错而不让他继续工作或上学。
+        en: To make someone leave a job or a school for doing wrong.
+      equivalents: {zh: [开除], en: [fire, expel]}
+      examples:
+        - vi: Còn ngủ gật trong ca trực nữa là cậu bị đuổi đấy.
+          zh: 再在值班时打瞌睡，你就要被开除了。
+          en: Doze off on duty one more time and you'll be fired.
   relations:
     collocation: [đuổi theo, đuổi việc]
     related: [chạy, bắt, trốn]
@@ -540,6 +551,17 @@
         - vi: Nước sôi đây, mọi người tránh ra nào!
           zh: 开水来了，大家让开！
           en: Hot water coming through! Move aside, everyone!
+    - sense_key: shelter
+      pos: verb
+      definitions:
+        vi: Tìm chỗ an toàn để khỏi bị mưa, nắng hay bão.
+        zh: 找安全的地方，使自己不受雨淋、日晒或风暴侵袭。
+        en: To go somewhere safe from rain, sun or a storm.
+      equivalents: {zh: [躲, 避], en: [take shelter]}
+      examples:
+        - vi: Hàng trăm tàu cá đã vào cảng tránh bão.
+          zh: 几百艘渔船已经进港躲避台风。
+          en: Hundreds of fishing boats have come into port to take shelter from the storm.
   relations:
     collocation: [tránh xa, tránh mặt, tránh tắc đường]
     related: [trốn, cẩn thận]
@@ -568,6 +590,17 @@
         - vi: Đàn chim vượt biển bay về phương nam tránh rét.
           zh: 鸟群越过大海，飞到南方过冬。
           en: The birds cross the sea to spend the winter in the south.
+    - sense_key: overcome
+      pos: verb
+      definitions:
+        vi: Thường đi với "qua", chỉ việc thắng được khó khăn hay nỗi sợ.
+        zh: 常与“qua”连用，表示战胜困难或恐惧。
+        en: Usually followed by "qua" for getting the better of a hardship or a fear.
+      equivalents: {zh: [克服, 战胜], en: [overcome]}
+      examples:
+        - vi: Tập mãi tôi mới vượt qua được nỗi sợ nói trước đám đông.
+          zh: 练了很久，我才克服了当众讲话的恐惧。
+          en: It took a lot of practice to overcome my fear of public speaking.
     - sense_key: exceed
       pos: verb
       definitions:
@@ -787,7 +820,7 @@
       equivalents: {zh: [处境, 境况], en: [situation, plight]}
       examples:
         - vi: Cùng cảnh xa quê nên chúng tôi rất thương nhau.
-          zh: 我们处境相同，都远离家乡，所以特别互相体贴。
+          zh: 我们都远离家乡，处境相同，所以格外心疼彼此。
           en: We're in the same situation, all far from home, so we look out for each other.
   relations:
     collocation: [ngắm cảnh, cảnh đẹp, cây cảnh]
@@ -835,11 +868,22 @@
         vi: Một vùng cụ thể, xét trong quan hệ với cả nước.
         zh: 相对于全国而言的某个具体地区。
         en: A particular area, as opposed to the whole country.
-      equivalents: {zh: [地方, 当地], en: [locality, local]}
+      equivalents: {zh: [地方, 地区], en: [locality, region]}
       examples:
         - vi: Hội chợ có gian hàng của hơn hai mươi địa phương.
           zh: 展销会上有二十多个地方的摊位。
           en: More than twenty localities have stalls at the fair.
+    - sense_key: local
+      pos: adjective
+      definitions:
+        vi: Thuộc về chính vùng đang được nói tới.
+        zh: 属于所说的那个地区的。
+        en: Belonging to the area in question.
+      equivalents: {zh: [当地, 本地], en: [local]}
+      examples:
+        - vi: Chúng ta sẽ hạ cánh lúc tám giờ tối theo giờ địa phương.
+          zh: 我们将于当地时间晚上八点降落。
+          en: We will be landing at eight in the evening, local time.
   relations:
     collocation: [người địa phương, tiếng địa phương]
     related: [khu vực, tỉnh, quê]
@@ -871,8 +915,19 @@
         en: The basic administrative unit in a Vietnamese city.
       equivalents: {zh: [坊, 街道], en: [ward]}
       examples:
+        - vi: Hai nhà chỉ cách nhau con đường mà thuộc hai phường khác nhau.
+          zh: 两家只隔一条马路，却分属两个不同的坊。
+          en: The two houses are just across the street from each other but are in different wards.
+    - sense_key: ward_office
+      pos: noun
+      definitions:
+        vi: Trong lời nói, chỉ trụ sở hay chính quyền cấp cơ sở ở thành thị.
+        zh: 口语中指城市基层政府或它的办公地点。
+        en: In speech, the lowest level of city government or its office.
+      equivalents: {zh: [街道办], en: [ward office]}
+      examples:
         - vi: Giấy này anh phải ra phường xin xác nhận.
-          zh: 这份材料您得去街道办开证明。
+          zh: 这份材料您得去街道办盖章确认。
           en: You'll need to get this paper certified at the ward office.
   relations:
     collocation: [công an phường]
@@ -903,11 +958,22 @@
         vi: Bị chất bẩn hay chất độc làm hại, nói về nước, không khí, đất.
         zh: 水、空气或土壤受到脏东西、有毒物质的损害。
         en: Of water, air or soil, spoiled by dirty or poisonous substances.
-      equivalents: {zh: [污染], en: [polluted, pollution]}
+      equivalents: {zh: [受污染, 污染], en: [polluted]}
       examples:
         - vi: Con kênh này từng ô nhiễm đến mức cá không sống nổi.
           zh: 这条水渠曾经污染得连鱼都活不了。
           en: This canal was once so polluted that fish couldn't survive in it.
+    - sense_key: pollution
+      pos: noun
+      definitions:
+        vi: Tình trạng môi trường bị chất bẩn hay chất độc làm hại.
+        zh: 环境被脏东西或有毒物质损害的状况。
+        en: Harm done to the environment by dirty or poisonous substances.
+      equivalents: {zh: [污染], en: [pollution]}
+      examples:
+        - vi: Thành phố chuyển sang xe buýt điện để giảm ô nhiễm.
+          zh: 为了减少污染，市里改用了电动公交车。
+          en: The city has switched to electric buses to cut pollution.
   relations:
     collocation: [ô nhiễm không khí]
     antonym: [sạch]
@@ -1027,8 +1093,8 @@
       equivalents: {zh: [拍, 撞], en: [hit, bang, slam]}
       examples:
         - vi: Cánh cửa sổ quên cài cứ đập vào tường suốt đêm.
-          zh: 忘了插好的窗户整夜撞着墙。
-          en: The unlatched shutter banged against the wall all night.
+          zh: 窗户忘了插上插销，整夜不停地撞墙。
+          en: The unlatched window banged against the wall all night.
     - sense_key: smash
       pos: verb
       definitions:
@@ -1287,9 +1353,9 @@
     - sense_key: park_vehicle
       pos: phrase
       definitions:
-        vi: Dừng xe và để nó ở một chỗ.
-        zh: 把车停下并留在某处。
-        en: To stop a vehicle and leave it somewhere.
+        vi: (Miền Bắc) Dừng xe và để nó ở một chỗ.
+        zh: （北方）把车停下并留在某处。
+        en: (Northern) To stop a vehicle and leave it somewhere.
       equivalents: {zh: [停车], en: [park]}
       examples:
         - vi: Đỗ xe dưới gốc cây một đêm, sáng ra kính đầy phân chim.
@@ -1321,11 +1387,11 @@
       definitions:
         vi: (Miền Bắc) Dự một kỳ thi và đạt kết quả cần có.
         zh: （北方）参加考试并取得所需的成绩。
-        en: (Northern) To sit an exam and get the result required.
+        en: (Northern) To take an exam and get the result required.
       equivalents: {zh: [考上, 考过], en: [pass an exam]}
       examples:
         - vi: Nhiều học sinh đến Văn Miếu cầu thi đỗ.
-          zh: 很多学生到文庙祈求考上。
+          zh: 很多学生到文庙祈求自己能考上。
           en: Many students visit the Temple of Literature to pray that they'll pass their exams.
   relations:
     related: [thi, đỗ]
@@ -1518,7 +1584,7 @@
       examples:
         - vi: Có bạn đi cùng, đoạn đường về nhà như ngắn lại.
           zh: 有朋友同行，回家的那段路好像变短了。
-          en: With a friend along, the stretch of road home seems shorter.
+          en: With a friend along, the road home seems shorter.
   relations:
     related: [đoạn, đường]
 - headword: đoạn văn
@@ -1580,7 +1646,7 @@
         en: To go first so that others know where to go.
       equivalents: {zh: [带路], en: [lead the way]}
       examples:
-        - vi: Cậu thuộc khu này thì dẫn đường đi, bọn tớ theo sau.
+        - vi: Cậu rành khu này thì dẫn đường đi, bọn tớ theo sau.
           zh: 你熟悉这一带，你带路吧，我们跟着。
           en: You know this area, so lead the way and we'll follow.
   relations:
@@ -1678,7 +1744,7 @@
         en: To drive a vehicle backward.
       equivalents: {zh: [倒车], en: [back up, reverse]}
       examples:
-        - vi: Em xuống nhìn phía sau giúp để anh lùi xe.
+        - vi: Em xuống xem giúp phía sau để anh lùi xe nhé.
           zh: 你下去帮我看着后面，我来倒车。
           en: Get out and watch behind me while I back up.
   relations:
@@ -2146,6 +2212,17 @@
         - vi: Môn này là bắt buộc hay tự chọn ạ?
           zh: 这门课是必修还是选修？
           en: Is this course required or optional?
+    - sense_key: compel
+      pos: phrase
+      definitions:
+        vi: Khiến ai phải làm một việc dù họ có muốn hay không.
+        zh: 不管某人愿不愿意，都要他做某事。
+        en: To make someone do something whether they want to or not.
+      equivalents: {zh: [强迫, 逼], en: [force, compel]}
+      examples:
+        - vi: Không ai bắt buộc em phải uống, không thích thì cứ nói.
+          zh: 没有人强迫你喝，不想喝就直说。
+          en: Nobody is forcing you to drink. Just say so if you'd rather not.
   relations:
     related: [bắt, buộc, phải]
 - headword: keo dán

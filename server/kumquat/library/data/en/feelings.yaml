@@ -915,10 +915,10 @@
         en: A very strong feeling of anger and dislike.
         zh: 极其强烈的敌意和反感。
         vi: Cảm giác thù địch và ác cảm rất mạnh.
-      equivalents: {zh: [仇恨, 恶意], vi: [sự căm ghét]}
+      equivalents: {zh: [仇恨, 憎恨], vi: [sự căm ghét]}
       examples:
         - en: She stopped reading the comments because they were full of hate.
-          zh: 评论里满是恶意，她就不再看了。
+          zh: 评论里充满了仇恨，她就不再看了。
           vi: Cô ấy thôi đọc bình luận vì toàn những lời thù ghét.
   relations:
     collocation: [hate to say it]

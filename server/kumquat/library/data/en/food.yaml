@@ -829,7 +829,7 @@
       pos: noun
       definitions:
         en: A person who prepares food, at home or as a job.
-        zh: 做饭菜的人，多指以此为职业的人。
+        zh: 做饭菜的人，可以是在家里做，也可以是以此为职业。
         vi: Người làm ra các món ăn, ở nhà hoặc như một nghề.
       equivalents: {zh: [厨师], vi: [đầu bếp]}
       examples:

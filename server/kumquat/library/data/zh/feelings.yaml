@@ -977,7 +977,7 @@
 - headword: 担心
   traditional: 擔心
   reading: dān xīn
-  sino_vietnamese: đảm tâm
+  sino_vietnamese: đam tâm
   frequency_level: 2
   senses:
     - sense_key: worry
@@ -2295,7 +2295,7 @@
 - headword: 别担心
   traditional: 別擔心
   reading: bié dān xīn
-  sino_vietnamese: biệt đảm tâm
+  sino_vietnamese: biệt đam tâm
   frequency_level: 3
   senses:
     - sense_key: do_not_worry

@@ -1985,7 +1985,7 @@
       definitions:
         zh: 让白白用掉或扔掉的东西变少。
         vi: Làm cho số thứ bị tiêu tốn hay vứt đi vô ích ít lại.
-        en: To use up or throw out less for no good reason.
+        en: To cut down on what is needlessly used up or thrown out.
       equivalents: {vi: [giảm lãng phí], en: [reduce waste]}
       examples:
         - zh: 为了减少浪费，食堂开始卖半份菜。

@@ -586,7 +586,7 @@
     - sense_key: go_in
       pos: verb
       definitions:
-        zh: 从说话人所在的外面到里面，也可以用在动词后。
+        zh: 从外面到里面去（说话人在外面），也可以用在动词后。
         vi: Vào bên trong khi người nói đang ở ngoài; cũng dùng sau động từ.
         en: To enter a place while the speaker is outside it; also used after a verb.
       equivalents: {vi: [vào, vào trong], en: [go in]}

@@ -754,6 +754,30 @@
           reading: Xīn shìyǒu rén tǐng hǎo de.
           vi: Bạn cùng phòng mới khá dễ mến.
           en: My new roommate is pretty nice.
+    - sense_key: straighten
+      pos: verb
+      definitions:
+        zh: 把身体或身体的一部分伸直或向前凸出。
+        vi: Vươn thẳng người hoặc đưa ngực, bụng ra phía trước.
+        en: To hold the body upright or push part of it forward.
+      equivalents: {vi: [ưỡn, vươn thẳng], en: [straighten, stick out]}
+      examples:
+        - zh: 一听到教练点名，他马上挺直了腰。
+          reading: Yī tīngdào jiàoliàn diǎnmíng, tā mǎshàng tǐngzhíle yāo.
+          vi: Vừa nghe huấn luyện viên gọi tên, cậu ấy liền ưỡn thẳng lưng.
+          en: He straightened his back the moment the coach called his name.
+    - sense_key: endure
+      pos: verb
+      definitions:
+        zh: 在困难或病痛中尽力坚持。
+        vi: Gắng sức chịu đựng khi gặp khó khăn hay đau ốm.
+        en: To keep going through hardship or pain.
+      equivalents: {vi: [gắng chịu, cầm cự], en: [endure, hold out]}
+      examples:
+        - zh: 那年小店差点儿关门，好在我们挺过来了。
+          reading: Nà nián xiǎodiàn chàdiǎnr guānmén, hǎozài wǒmen tǐng guòlai le.
+          vi: Năm ấy quán suýt phải đóng cửa, may mà chúng tôi cầm cự được.
+          en: Our little shop almost closed that year, but luckily we held out.
   relations:
     synonym: [很, 比较]
 - headword: 已经

@@ -550,6 +550,18 @@
           reading: Fángzi hái méi zhǎohǎo, wǒ zànshí zhù zài jiějie jiā.
           vi: Chưa tìm được nhà nên tôi ở tạm nhà chị gái.
           en: I haven't found a place yet, so I'm staying at my sister's for now.
+    - sense_key: temporary
+      pos: adjective
+      definitions:
+        zh: 只持续较短的时间，不会一直这样。
+        vi: Chỉ kéo dài một thời gian ngắn, không phải mãi mãi.
+        en: Lasting only a short time, not forever.
+      equivalents: {vi: [tạm thời, nhất thời], en: [temporary]}
+      examples:
+        - zh: 止痛药的效果是暂时的，你还得去看牙医。
+          reading: Zhǐtòngyào de xiàoguǒ shì zànshí de, nǐ hái děi qù kàn yáyī.
+          vi: Thuốc giảm đau chỉ có tác dụng tạm thời, anh vẫn phải đi khám răng.
+          en: The painkiller's effect is temporary, so you still need to see a dentist.
   relations:
     antonym: [永远]
     related: [临时, 目前]

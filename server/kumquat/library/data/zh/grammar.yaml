@@ -1837,6 +1837,18 @@
           reading: Zhè jiàn shì wǒ yuè xiǎng yuè bù míngbai.
           vi: Chuyện này tôi càng nghĩ càng không hiểu.
           en: The more I think about it, the less I understand.
+    - sense_key: cross
+      pos: verb
+      definitions:
+        zh: 从障碍或界线的一边到另一边，常跟“过”连用。
+        vi: Đi sang bên kia một vật cản hay ranh giới, thường đi với 过.
+        en: To go over an obstacle or boundary, often followed by 过.
+      equivalents: {vi: [vượt, vượt qua], en: [cross, go over]}
+      examples:
+        - zh: 球没有完全越过门线，不能算进球。
+          reading: Qiú méiyǒu wánquán yuèguò ménxiàn, bù néng suàn jìnqiú.
+          vi: Bóng chưa vượt hẳn qua vạch vôi nên không được tính là bàn thắng.
+          en: The ball didn't fully cross the line, so it isn't a goal.
   relations:
     collocation: [越快越好]
     related: [越来越, 更]

@@ -509,6 +509,19 @@
           reading: Zhè liǎng ge shù jiā qǐlai zhènghǎo shì yībǎi.
           vi: Hai số này cộng lại vừa đúng một trăm.
           en: These two numbers add up to exactly one hundred.
+    - sense_key: several
+      pos: numeral
+      reading: shù
+      definitions:
+        zh: 表示不确定的几个，多用于书面语。
+        vi: Chỉ một số lượng không lớn và không xác định, hay dùng trong văn viết.
+        en: More than two but not many, used mostly in writing.
+      equivalents: {vi: [vài, mấy], en: [several, a few]}
+      examples:
+        - zh: 受大雪影响，高速公路关闭了数小时。
+          reading: Shòu dàxuě yǐngxiǎng, gāosù gōnglù guānbìle shù xiǎoshí.
+          vi: Do tuyết rơi dày, đường cao tốc phải tạm đóng vài giờ.
+          en: The highway was closed for several hours because of heavy snow.
     - sense_key: rank_first
       pos: verb
       definitions:

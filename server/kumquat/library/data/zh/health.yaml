@@ -983,7 +983,7 @@
           en: I'm not feeling very well today and would like half a day off.
   relations:
     collocation: [不舒服]
-    antonym: [疼]
+    antonym: [难受]
     related: [健康]
 - headword: 累
   traditional: 累

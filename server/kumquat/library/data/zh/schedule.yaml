@@ -516,7 +516,19 @@
         zh: 时间比其他的都靠前。
         vi: Có thời điểm trước tất cả những cái còn lại.
         en: Coming before all the others in time.
-      equivalents: {vi: [sớm nhất], en: [earliest, at the earliest]}
+      equivalents: {vi: [sớm nhất], en: [earliest]}
+      examples:
+        - zh: 我最早的记忆是跟爷爷去河边钓鱼。
+          reading: Wǒ zuì zǎo de jìyì shì gēn yéye qù hébiān diàoyú.
+          vi: Ký ức sớm nhất của tôi là lần theo ông nội ra sông câu cá.
+          en: My earliest memory is of going fishing at the river with my grandpa.
+    - sense_key: at_the_earliest
+      pos: adverb
+      definitions:
+        zh: 表示事情不会在所说的时间以前发生。
+        vi: Cho biết sự việc không thể xảy ra trước thời điểm được nêu.
+        en: Shows that something will not happen before the time mentioned.
+      equivalents: {vi: [sớm nhất], en: [at the earliest]}
       examples:
         - zh: 检查结果最早也要后天才出来。
           reading: Jiǎnchá jiéguǒ zuì zǎo yě yào hòutiān cái chūlái.
@@ -1421,9 +1433,9 @@
     - sense_key: toward_evening
       pos: phrase
       definitions:
-        zh: 天快黑的那个时候，多用于书面语。
-        vi: Lúc ngày sắp tàn, hay dùng trong văn viết.
-        en: The hour when daylight fades, mostly in writing.
+        zh: 太阳落山、天快黑的时候，多用于书面语。
+        vi: Lúc mặt trời lặn và trời sắp tối, hay dùng trong văn viết.
+        en: The time of day when it starts to get dark; used mostly in writing.
       equivalents: {vi: [lúc chiều tà, lúc hoàng hôn], en: [toward evening, at dusk]}
       examples:
         - zh: 傍晚时分，古城的灯笼都亮了起来。

@@ -1912,8 +1912,8 @@
     - sense_key: get_dressed
       pos: phrase
       definitions:
-        zh: 把衣服套到身上。
-        vi: Xỏ quần áo vào người.
+        zh: 把上衣、裤子等穿在身上。
+        vi: Mặc áo, quần hay váy lên người.
         en: To put clothes on.
       equivalents: {vi: [mặc quần áo], en: [get dressed]}
       examples:

@@ -1791,7 +1791,7 @@
         zh: 今天前后的一小段日子。
         vi: Vài ngày quanh thời điểm hiện tại.
         en: The few days around today.
-      equivalents: {vi: [mấy hôm nay], en: [these past few days]}
+      equivalents: {vi: [mấy hôm nay, mấy ngày này], en: [these days, these past few days, the next few days]}
       examples:
         - zh: 这几天早晚有点儿凉。
           reading: Zhè jǐ tiān zǎowǎn yǒudiǎnr liáng.

@@ -498,6 +498,18 @@
           reading: Wénjiàn méi bǎocún, tā zhèng fánzhe ne.
           vi: Quên lưu tệp nên anh ấy đang bực lắm.
           en: He's annoyed right now because he didn't save his file.
+    - sense_key: annoying
+      pos: adjective
+      definitions:
+        zh: 形容人或事让人讨厌、不耐烦。
+        vi: Nói về người hay việc gây khó chịu, làm người ta mất kiên nhẫn.
+        en: Making you feel impatient or a little angry.
+      equivalents: {vi: [phiền, phiền phức], en: [annoying, irritating]}
+      examples:
+        - zh: 这个网站真烦，动不动就让我重新登录。
+          reading: Zhège wǎngzhàn zhēn fán, dòngbudòng jiù ràng wǒ chóngxīn dēnglù.
+          vi: Trang web này phiền thật, hơi tí lại bắt đăng nhập lại.
+          en: This website is so annoying. It keeps making me log back in.
     - sense_key: fed_up
       pos: adjective
       definitions:

@@ -1157,11 +1157,11 @@
         vi: Chỉ đúng một phần chứ không đúng hoàn toàn.
         zh: 表示只对一部分，并非完全如此。
         en: Says that something is only partly true.
-      equivalents: {zh: [不完全是, 未必], en: [not exactly, not necessarily]}
+      equivalents: {zh: [不完全是, 未必], en: [not entirely, not exactly, not necessarily]}
       examples:
         - vi: Tôi đổi việc không hẳn vì lương.
           zh: 我换工作不完全是为了工资。
-          en: It wasn't exactly the pay that made me change jobs.
+          en: My decision to change jobs wasn't entirely about the pay.
   relations:
     related: [không, hẳn]
 - headword: toàn bộ

@@ -72,9 +72,20 @@
         en: An even spread of material on or between other things.
       equivalents: {zh: [层], en: [layer]}
       examples:
-        - vi: Cây đàn phủ một lớp bụi dày.
-          zh: 琴上落了厚厚的一层灰。
+        - vi: Cây đàn piano phủ một lớp bụi dày.
+          zh: 钢琴上落了厚厚的一层灰。
           en: The piano is covered in a thick layer of dust.
+    - sense_key: generation
+      pos: noun
+      definitions:
+        vi: Những người cùng lứa tuổi hoặc cùng một thời.
+        zh: 年龄相近或属于同一时期的一批人。
+        en: People of about the same age or from the same period.
+      equivalents: {zh: [代, 辈], en: [generation]}
+      examples:
+        - vi: Lớp trẻ trong làng giờ ít ai theo nghề gốm.
+          zh: 村里的年轻一代现在很少有人做陶器了。
+          en: Few of the younger generation in the village go into pottery now.
   relations:
     collocation: [lớp học, bạn cùng lớp, lớp trưởng]
     related: [trường, học sinh]
@@ -271,6 +282,17 @@
         - vi: Điểm đón khách nằm ngay trước nhà hát.
           zh: 上车地点就在剧院前面。
           en: The pickup point is right in front of the theater.
+    - sense_key: dot
+      pos: noun
+      definitions:
+        vi: Chấm rất nhỏ mà mắt nhìn thấy, hoặc chấm đánh dấu vị trí trên hình vẽ.
+        zh: 很小的圆形痕迹，也指图形上标出的位置。
+        en: A tiny round spot, or a position marked on a diagram.
+      equivalents: {zh: [点, 圆点], en: [dot, point]}
+      examples:
+        - vi: Con nối các điểm này lại xem ra hình gì nào.
+          zh: 你把这些点连起来，看看是什么图案。
+          en: Connect these dots and see what picture you get.
   relations:
     collocation: [chấm điểm, điểm yếu]
     related: [thi, kết quả]

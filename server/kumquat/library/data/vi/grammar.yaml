@@ -1610,6 +1610,17 @@
         - vi: Vì sao em chọn ngành y?
           zh: 你为什么选择学医？
           en: Why did you choose to study medicine?
+    - sense_key: star
+      pos: phrase
+      definitions:
+        vi: Thiên thể trông như chấm sáng trên trời đêm, hay dùng trong văn thơ.
+        zh: 夜空中看起来像小光点的天体，多用于文学作品。
+        en: A point of light in the night sky; used mostly in literary writing.
+      equivalents: {zh: [星星, 星辰], en: [star]}
+      examples:
+        - vi: Trời gần sáng, những vì sao mờ dần.
+          zh: 天快亮了，星星渐渐暗了下去。
+          en: The stars faded as dawn drew near.
   relations:
     related: [vì, sao]
 - headword: cho nên

@@ -171,7 +171,7 @@
         en: Of a chicken or other bird, belonging to the sex that lays eggs.
       equivalents: {zh: [母, 雌], en: [female]}
       examples:
-        - vi: Con gà mái đang ấp, đừng lại gần nó mổ đấy.
+        - vi: Con gà mái đang ấp, đừng lại gần, nó mổ đấy.
           zh: 母鸡正在孵蛋，别靠近，它会啄人。
           en: The hen is sitting on her eggs, so stay back or she'll peck you.
     - sense_key: bangs
@@ -1502,6 +1502,17 @@
         - vi: Khóa học làm bánh gồm mười hai buổi tối.
           zh: 烘焙课程一共十二节，都在晚上。
           en: The baking course consists of twelve evening classes.
+    - sense_key: cohort
+      pos: phrase
+      definitions:
+        vi: Lứa học sinh, sinh viên cùng vào trường và ra trường một đợt.
+        zh: 同一年入学、同一年毕业的一批学生。
+        en: The students who enter a school and graduate at the same time.
+      equivalents: {zh: [届], en: [cohort, class]}
+      examples:
+        - vi: Khóa học của chúng tôi ra trường đúng năm có dịch.
+          zh: 我们这一届毕业那年正赶上疫情。
+          en: Our class graduated the very year the pandemic hit.
   relations:
     related: [khóa, học]
 - headword: kệ sách
@@ -2279,9 +2290,9 @@
     - sense_key: outskirts
       pos: phrase
       definitions:
-        vi: Vùng bao quanh phần trung tâm của một thành phố.
-        zh: 城市中心区域周围的地带。
-        en: The area that surrounds the center of a city.
+        vi: Vùng thuộc một thành phố nhưng nằm ngoài khu nội thành.
+        zh: 市区以外、仍归这座城市管辖的地区。
+        en: The districts that belong to a city but lie outside its main built-up area.
       equivalents: {zh: [郊区], en: [outskirts, suburbs]}
       examples:
         - vi: Với số tiền này, ra ngoại thành mua được nhà có vườn.

@@ -1256,7 +1256,7 @@
       pos: phrase
       definitions:
         vi: Món cá làm chín bằng hơi nước, thường có gừng và hành.
-        zh: 用水汽做熟的鱼，常配姜和葱。
+        zh: 用蒸汽做熟的鱼，常配姜和葱。
         en: Fish cooked over boiling water, usually with ginger and scallions.
       equivalents: {zh: [蒸鱼, 清蒸鱼], en: [steamed fish]}
       examples:

@@ -809,6 +809,17 @@
         - vi: Họ tên trong tờ khai, anh viết bằng chữ hoa nhé.
           zh: 表格上的姓名请用大写字母填写。
           en: Please write your name on the form in capital letters.
+    - sense_key: dazzled
+      pos: adjective
+      definitions:
+        vi: Nói về mắt nhìn mọi vật nhòe đi, chao đảo vì mệt, đói hay bị chói.
+        zh: 因疲劳、饥饿或强光而看东西模糊不清。
+        en: Unable to see clearly because of tiredness, hunger or bright light.
+      equivalents: {zh: [花, 眼花], en: [dazzled, blurry]}
+      examples:
+        - vi: Đèn sân khấu nhấp nháy liên tục làm tôi hoa cả mắt.
+          zh: 舞台上的灯闪个不停，晃得我眼睛都花了。
+          en: I was dazzled by the constant flashing of the stage lights.
     - sense_key: chinese
       pos: proper_noun
       definitions:

@@ -731,6 +731,28 @@
         - vi: Con chó nhà anh là giống gì mà lông xù thế?
           zh: 你家的狗是什么品种？毛这么蓬松。
           en: What breed is your dog? It's so fluffy.
+    - sense_key: seed_stock
+      pos: noun
+      definitions:
+        vi: Hạt, cây non hay con vật dùng để gieo trồng hoặc gây nuôi lứa mới.
+        zh: 用来播种或繁殖的种子、幼苗或动物。
+        en: Seeds, young plants or animals used to start a new crop or herd.
+      equivalents: {zh: [种子, 种苗, 种畜], en: [seed, breeding stock]}
+      examples:
+        - vi: Bà chọn mấy bắp ngô to nhất để làm giống cho vụ sau.
+          zh: 奶奶挑了几个最大的玉米，留作下一季的种子。
+          en: Grandma picked out the biggest ears of corn to keep as seed for next season.
+    - sense_key: gender
+      pos: noun
+      definitions:
+        vi: Loại đực hay cái của động vật, hoặc của từ trong một số ngôn ngữ.
+        zh: 动物的雌雄之分，也指某些语言里词的阴性、阳性等类别。
+        en: The sex of an animal, or a class such as masculine or feminine in grammar.
+      equivalents: {zh: [性别, 性], en: [gender, sex]}
+      examples:
+        - vi: Học tiếng Pháp, tôi cứ nhầm danh từ giống đực với giống cái.
+          zh: 学法语时，我总把阳性名词和阴性名词弄混。
+          en: I keep mixing up masculine and feminine nouns in French.
   relations:
     collocation: [giống nhau]
     antonym: [khác]

@@ -58,6 +58,17 @@
         - vi: Nói chuyện một hồi mới biết hai đứa cùng quê.
           zh: 聊了一会儿才知道我们俩是老乡。
           en: After talking for a while, we found out we were from the same town.
+    - sense_key: act_or_chapter
+      pos: noun
+      definitions:
+        vi: Một trong các phần chính của vở kịch, hoặc một chương của tiểu thuyết cổ.
+        zh: 戏剧中的一个大段落，或古典小说中的一章。
+        en: One of the main parts of a play or a classical novel.
+      equivalents: {zh: [幕, 回], en: [act, chapter]}
+      examples:
+        - vi: Vở kịch có ba hồi, hồi cuối cảm động nhất.
+          zh: 这部话剧共有三幕，最后一幕最感人。
+          en: The play has three acts, and the last is the most moving.
   relations:
     collocation: [hồi nhỏ, hồi đó, hồi nãy]
     synonym: [lúc, khi]

@@ -1716,7 +1716,7 @@
       equivalents: {zh: [半夜, 午夜], en: [midnight, middle of the night]}
       examples:
         - vi: Hàng xóm hát karaoke đến tận nửa đêm.
-          zh: 邻居唱歌一直唱到半夜。
+          zh: 邻居唱卡拉OK一直唱到半夜。
           en: The neighbors sang karaoke until midnight.
   relations:
     related: [nửa, đêm]
@@ -1806,8 +1806,8 @@
     - sense_key: tomorrow_morning
       pos: phrase
       definitions:
-        vi: Buổi sáng của ngày liền sau hôm nay.
-        zh: 明天中午以前的时间。
+        vi: Khoảng từ lúc trời sáng đến trước buổi trưa của ngày mai.
+        zh: 明天从天亮到中午的那段时间。
         en: The morning of the day after today.
       equivalents: {zh: [明天早上, 明早], en: [tomorrow morning]}
       examples:

@@ -645,8 +645,8 @@
       pos: verb
       definitions:
         en: To try to find someone or something.
-        zh: 设法见到或得到某人、某物。
-        vi: Cố để thấy hay có được ai, cái gì.
+        zh: 想办法找到需要的或不见了的人或东西。
+        vi: Cố gắng tìm ra người hay vật mình đang cần hoặc bị thất lạc.
       equivalents: {zh: [找, 寻找], vi: [tìm, tìm kiếm]}
       examples:
         - en: There you are! I've been looking for you everywhere!
@@ -1353,6 +1353,39 @@
         - en: Her letter moved me to tears.
           zh: 她的信把我感动哭了。
           vi: Lá thư của cô ấy làm tôi xúc động rơi nước mắt.
+    - sense_key: movement
+      pos: noun
+      definitions:
+        en: A change in the position of the body.
+        zh: 身体姿势或位置的变化。
+        vi: Sự thay đổi tư thế hay vị trí của cơ thể.
+      equivalents: {zh: [动作], vi: [động tác, cử động]}
+      examples:
+        - en: Who taught you that dance move?
+          zh: 那个舞蹈动作是谁教你的？
+          vi: Ai dạy cậu động tác nhảy đó thế?
+    - sense_key: action_taken
+      pos: noun
+      definitions:
+        en: Something you do to reach a goal, or on your turn in a board game.
+        zh: 为达到目的而采取的行动，也指下棋时走的一步。
+        vi: Việc làm nhằm đạt một mục đích, hoặc một lần đi quân khi chơi cờ.
+      equivalents: {zh: [举动, 一步棋], vi: [bước đi, nước đi]}
+      examples:
+        - en: Opening a café next to the college was a smart move.
+          zh: 把咖啡馆开在大学旁边，这一步棋走对了。
+          vi: Mở quán cà phê cạnh trường đại học đúng là một nước đi khôn ngoan.
+    - sense_key: relocation
+      pos: noun
+      definitions:
+        en: A change of the place where you live or work.
+        zh: 住处或办公地点的变更。
+        vi: Việc đổi sang chỗ ở hay nơi làm việc khác.
+      equivalents: {zh: [搬家, 搬迁], vi: [chuyển nhà, di dời]}
+      examples:
+        - en: A box of books got lost during the move.
+          zh: 搬家的时候丢了一箱书。
+          vi: Một thùng sách bị thất lạc trong lúc chuyển nhà.
   relations:
     collocation: [move in]
     antonym: [stay]
@@ -2911,8 +2944,19 @@
       equivalents: {zh: [赶上, 追上], vi: [đuổi kịp, theo kịp]}
       examples:
         - en: You go ahead. I'll catch up.
-          zh: 你们先走，我会追上来的。
-          vi: Mọi người đi trước đi, lát nữa tôi đuổi theo.
+          zh: 你们先走，我一会儿就赶上你们。
+          vi: Mọi người cứ đi trước, tôi sẽ theo kịp ngay.
+    - sense_key: exchange_news
+      pos: phrase
+      definitions:
+        en: To share news with someone you have not seen for a while.
+        zh: 跟一段时间没见的人聊各自最近的情况。
+        vi: Kể cho nhau nghe chuyện gần đây sau một thời gian không gặp.
+      equivalents: {zh: [叙旧, 聊近况], vi: [hàn huyên, hỏi thăm nhau]}
+      examples:
+        - en: It's been ages! Let's catch up over coffee.
+          zh: 好久不见！咱们喝杯咖啡，聊聊近况吧。
+          vi: Lâu quá không gặp! Mình đi cà phê hàn huyên đi.
   relations: {related: [catch]}
 - headword: throw away
   reading: θroʊ əˈweɪ

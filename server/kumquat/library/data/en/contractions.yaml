@@ -146,12 +146,12 @@
       pos: auxiliary
       definitions:
         en: Short for "you will", used to tell the listener what to expect.
-        zh: you will 的缩写，用来告诉对方将会怎样。
-        vi: Dạng rút gọn của "you will", dùng để nói điều sắp đến với người nghe.
+        zh: you will 的缩写，用来告诉对方将会发生什么。
+        vi: Dạng rút gọn của "you will", dùng để cho người nghe biết điều gì sẽ xảy ra.
       equivalents: {zh: [你会, 你们会], vi: [bạn sẽ]}
       examples:
         - en: Walk past the temple and you'll see a blue gate.
-          zh: 走过那座庙，你就会看到一扇蓝色的大门。
+          zh: 过了那座庙，你就会看到一扇蓝色的大门。
           vi: Đi qua ngôi chùa là bạn sẽ thấy một cái cổng màu xanh.
   relations:
     related: [you, will]

@@ -1409,6 +1409,17 @@
         - en: The repair could take a week.
           zh: 修理可能要一个星期。
           vi: Việc sửa chữa có thể mất một tuần.
+    - sense_key: conditional
+      pos: auxiliary
+      definitions:
+        en: Shows what someone would be able to do if things were different.
+        zh: 表示在假设的情况下能够做某事。
+        vi: Cho biết điều sẽ làm được trong một tình huống giả định.
+      equivalents: {zh: [就能, 就可以], vi: [có thể]}
+      examples:
+        - en: If we had a yard, we could get a dog.
+          zh: 要是有个院子，我们就能养狗了。
+          vi: Giá mà nhà có sân thì mình có thể nuôi một con chó.
   relations:
     related: [can, might, would]
 - headword: will

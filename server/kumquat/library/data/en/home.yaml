@@ -968,6 +968,17 @@
         - en: Did you wash these grapes?
           zh: 这些葡萄你洗了吗？
           vi: Con rửa chỗ nho này chưa?
+    - sense_key: wash_oneself
+      pos: verb
+      definitions:
+        en: To clean your own body, or your hands and face, with water.
+        zh: 用水把自己的身体或手、脸弄干净。
+        vi: Tự làm sạch thân mình hoặc mặt mũi, tay chân bằng nước.
+      equivalents: {zh: [洗漱, 洗澡], vi: [tắm rửa, rửa ráy]}
+      examples:
+        - en: He washed and changed as soon as he got back from the fields.
+          zh: 他一从地里回来就洗了澡，换了衣服。
+          vi: Vừa ở ngoài đồng về là anh ấy tắm rửa, thay quần áo ngay.
   relations:
     collocation: [wash clothes]
     related: [clean, water]

@@ -1912,9 +1912,9 @@
     - sense_key: refill_power
       pos: phrase
       definitions:
-        en: To connect a battery to electricity until it is full.
-        zh: 把电池接上电源，补足电量。
-        vi: Cắm pin vào nguồn điện cho đầy lại.
+        en: To store power in a battery by connecting it to an electricity supply.
+        zh: 接上电源，给电池补充电量。
+        vi: Nạp thêm điện vào pin để dùng tiếp.
       equivalents: {zh: [给电池充电], vi: [sạc pin]}
       examples:
         - en: It takes six hours to charge the battery on this scooter.

@@ -299,6 +299,17 @@
         - en: The boys climbed the tree to pick guavas.
           zh: 男孩们爬上树去摘番石榴。
           vi: Mấy cậu bé trèo lên cây hái ổi.
+    - sense_key: rise
+      pos: verb
+      definitions:
+        en: To increase steadily in number, amount or level.
+        zh: 数量或水平逐渐变高。
+        vi: Cao dần lên về số lượng hay mức độ.
+      equivalents: {zh: [上升, 攀升], vi: [tăng, tăng lên]}
+      examples:
+        - en: Airfares start to climb about two months before Lunar New Year.
+          zh: 春节前两个月左右，机票价格就开始攀升。
+          vi: Khoảng hai tháng trước Tết, giá vé máy bay bắt đầu tăng dần.
   relations:
     collocation: [climb a mountain]
     related: [stairs, up]
@@ -1170,6 +1181,17 @@
         - en: The clubs downtown don't fill up until midnight.
           zh: 市中心的夜店到半夜人才多起来。
           vi: Các vũ trường ở trung tâm đến nửa đêm mới đông.
+    - sense_key: stick
+      pos: noun
+      definitions:
+        en: A long stick for hitting a golf ball, or a heavy stick used as a weapon.
+        zh: 打高尔夫球用的长杆，或当武器用的粗棍子。
+        vi: Cây gậy dài để đánh golf, hoặc khúc gỗ nặng dùng làm vũ khí.
+      equivalents: {zh: [球杆, 棍棒], vi: [gậy, dùi cui]}
+      examples:
+        - en: Will your golf clubs fit in the trunk?
+          zh: 你的高尔夫球杆放得进后备箱吗？
+          vi: Bộ gậy golf của anh có để vừa cốp xe không?
   relations:
     collocation: [join a club]
     related: [group, team]
@@ -1874,6 +1896,17 @@
         - en: We waited all morning, but the plumber didn't show up.
           zh: 我们等了一上午，水管工也没来。
           vi: Chúng tôi đợi cả buổi sáng mà thợ sửa ống nước không đến.
+    - sense_key: be_visible
+      pos: phrase
+      definitions:
+        en: To be or become easy to see.
+        zh: 显露出来，让人看得见。
+        vi: Lộ ra để người ta dễ nhìn thấy.
+      equivalents: {zh: [显现, 看得出来], vi: [hiện rõ, lộ rõ]}
+      examples:
+        - en: Cat hair really shows up on black pants.
+          zh: 猫毛粘在黑裤子上，一眼就看得出来。
+          vi: Lông mèo dính trên quần đen thì lộ rõ lắm.
   relations: {related: [show, arrive]}
 - headword: show off
   reading: ʃoʊ ˈɔf

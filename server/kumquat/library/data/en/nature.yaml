@@ -2182,12 +2182,12 @@
       pos: phrase
       definitions:
         en: A group of sheep that live and move together.
-        zh: 一起生活、一起走动的许多只羊。
+        zh: 聚在一起生活、活动的一群羊。
         vi: Nhiều con cừu sống và di chuyển cùng nhau.
       equivalents: {zh: [羊群], vi: [đàn cừu]}
       examples:
         - en: One clever dog can move a whole flock of sheep.
-          zh: 一条聪明的狗就能赶动整个羊群。
+          zh: 一条聪明的狗就能赶一整群羊。
           vi: Một con chó khôn có thể lùa cả đàn cừu.
   relations:
     related: [sheep, group]

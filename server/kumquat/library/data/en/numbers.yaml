@@ -212,11 +212,11 @@
       equivalents: {zh: [九], vi: [chín]}
       examples:
         - en: Your flight is boarding at gate nine.
-          zh: 您的航班正在九号登机口登机。
-          vi: Chuyến bay của quý khách đang cho khách lên máy bay ở cửa số chín.
+          zh: 您乘坐的航班已开始登机，请前往九号登机口。
+          vi: Chuyến bay của quý khách đang đón khách tại cửa số chín.
         - en: My grandmother raised nine children.
           zh: 我奶奶养大了九个孩子。
-          vi: Bà tôi đã nuôi lớn chín người con.
+          vi: Bà tôi đã nuôi chín người con khôn lớn.
   relations:
     related: [nineteen, ninety]
 - headword: ten

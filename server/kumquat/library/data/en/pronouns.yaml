@@ -1014,6 +1014,17 @@
         - en: I just made lemonade. Do you want some?
           zh: 我刚做了柠檬水，你要来一点儿吗？
           vi: Mình vừa pha nước chanh, bạn uống một ít không?
+    - sense_key: a_certain
+      pos: determiner
+      definitions:
+        en: Used before a singular noun for a person or thing that is not known or named.
+        zh: 用在单数名词前，指不知道或没有说明的人或事物。
+        vi: Đứng trước danh từ số ít, chỉ người hay vật mà ta không biết hoặc không nói rõ.
+      equivalents: {zh: [某, 某个], vi: [nào đó]}
+      examples:
+        - en: I read about this village in some magazine.
+          zh: 我在某本杂志上看过这个村子的介绍。
+          vi: Tôi từng đọc về ngôi làng này trên một tờ tạp chí nào đó.
   relations:
     related: [any, several, few]
 - headword: any

@@ -585,6 +585,17 @@
         - en: Several downtown streets are closed to cars on weekends.
           zh: 市中心有几条街周末禁止汽车通行。
           vi: Cuối tuần, một số tuyến phố trung tâm cấm ô tô.
+    - sense_key: city_center
+      pos: noun
+      definitions:
+        en: The part of a city where most of the stores and offices are.
+        zh: 城市里商店和写字楼最集中的区域。
+        vi: Khu vực tập trung nhiều cửa hàng và văn phòng nhất của thành phố.
+      equivalents: {zh: [市中心, 闹市区], vi: [trung tâm thành phố, khu trung tâm]}
+      examples:
+        - en: The city has a small downtown with lots of old brick buildings.
+          zh: 这座城市的中心区不大，有很多老砖楼。
+          vi: Thành phố có một khu trung tâm nhỏ với nhiều tòa nhà gạch cổ.
   relations:
     collocation: [go downtown]
     synonym: [city center]

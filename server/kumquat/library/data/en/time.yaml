@@ -1449,9 +1449,9 @@
     - sense_key: monthly
       pos: phrase
       definitions:
-        en: One time in each month.
-        zh: 每个月里发生一回。
-        vi: Tháng nào cũng có một lượt.
+        en: One time every month.
+        zh: 表示某事每个月发生一次。
+        vi: Chỉ việc diễn ra đều đặn, cứ một tháng một lần.
       equivalents: {zh: [每月一次], vi: [mỗi tháng một lần]}
       examples:
         - en: Our book club meets once a month.

@@ -2191,6 +2191,17 @@
         - en: The children sang all the way to the zoo.
           zh: 孩子们一路唱着歌到了动物园。
           vi: Bọn trẻ hát suốt chặng đường đến sở thú.
+    - sense_key: completely
+      pos: phrase
+      definitions:
+        en: As fully or as much as possible.
+        zh: 表示达到最大的程度，毫无保留。
+        vi: Ở mức trọn vẹn nhất, không nửa vời.
+      equivalents: {zh: [完全, 彻底], vi: [hoàn toàn, hẳn, hết cỡ]}
+      examples:
+        - en: The ice cream melted because the freezer wasn't closed all the way.
+          zh: 冰柜没完全关上，冰淇淋都化了。
+          vi: Tủ đông chưa đóng kín hẳn nên kem chảy hết.
   relations: {related: [all, way]}
 - headword: how far
   reading: haʊ ˈfɑr

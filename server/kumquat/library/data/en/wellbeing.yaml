@@ -1625,8 +1625,8 @@
       equivalents: {zh: [生气, 恼火], vi: [bực với]}
       examples:
         - en: I'm annoyed with myself for believing that ad.
-          zh: 我气自己竟然信了那个广告。
-          vi: Tôi tự thấy bực mình vì đã đi tin cái quảng cáo đó.
+          zh: 我居然信了那个广告，真生自己的气。
+          vi: Tôi bực với chính mình vì đã tin quảng cáo đó.
   relations:
     synonym: [angry with]
     related: [annoyed]

@@ -1453,6 +1453,28 @@
         - en: The benches are fixed to the floor.
           zh: 这些长椅是固定在地上的。
           vi: Mấy cái ghế dài được gắn chặt xuống sàn.
+    - sense_key: set
+      pos: verb
+      definitions:
+        en: To decide on an exact date, price or amount.
+        zh: 把日期、价格或数量定下来。
+        vi: Quyết định dứt khoát ngày giờ, giá cả hay số lượng.
+      equivalents: {zh: [确定, 定], vi: [ấn định, định]}
+      examples:
+        - en: The organizers fixed the entry fee at ten dollars per team.
+          zh: 主办方把报名费定为每队十美元。
+          vi: Ban tổ chức ấn định phí tham dự là mười đô la mỗi đội.
+    - sense_key: prepare
+      pos: verb
+      definitions:
+        en: To make a meal or a drink; used in informal American English.
+        zh: 准备饭菜或饮料，多用于美式口语。
+        vi: Chuẩn bị món ăn hay đồ uống, hay dùng trong văn nói ở Mỹ.
+      equivalents: {zh: [做, 弄], vi: [làm, nấu, pha]}
+      examples:
+        - en: Sit down and let me fix you a sandwich.
+          zh: 坐吧，我给你做个三明治。
+          vi: Con ngồi đi, để mẹ làm cho cái bánh mì kẹp.
   relations:
     collocation: [quick fix]
     antonym: [break]

@@ -13,7 +13,10 @@ export function applyChanges(state: AccountState, changes: Change[]): AccountSta
   if (changes.length === 0) {
     return state;
   }
-  const draft = copyAccountState(state);
+  // Only changes to words mutate the draft's collections, and copying those is the cost of a change.
+  const draft = changes.some((change) => "entryId" in change)
+    ? copyAccountState(state)
+    : { ...state };
   changes.forEach((change) => applyChange(draft, change));
   return draft;
 }

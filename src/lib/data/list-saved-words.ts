@@ -1,6 +1,6 @@
 import type { CardState, SavedWord } from "@/src/lib/api/generated";
+import { createKeyPrefixFilter } from "@/src/lib/text-processing/key-prefix-filter";
 import { getQueryKeys } from "@/src/lib/text-processing/query-keys";
-import { matchesQuery } from "@/src/lib/text-processing/rank-entries";
 
 import type { AccountSnapshot } from "./account-store";
 import type { EntrySummary } from "./entry-summary";
@@ -35,11 +35,11 @@ export function sortListedWords(listedWords: ListedWord[], order: WordOrder): Li
 /** `filter.text` matches as a search does: by pinyin, without diacritics, or by an equivalent. */
 export function filterListedWords(listedWords: ListedWord[], filter: WordFilter): ListedWord[] {
   const hasText = filter.text.trim() !== "";
-  const queryKeys = getQueryKeys(filter.text);
+  const matchesText = createKeyPrefixFilter(getQueryKeys(filter.text));
   return listedWords.filter(
     ({ word, summary }) =>
       (filter.state === "all" || word.card.state === filter.state) &&
-      (!hasText || matchesQuery(summary, queryKeys)),
+      (!hasText || matchesText(summary)),
   );
 }
 

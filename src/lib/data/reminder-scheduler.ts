@@ -35,7 +35,9 @@ export class ReminderScheduler {
     const { pushGateway } = this.dependencies;
     return this.gatewayMutex.runExclusive(async () => {
       const isPermitted = (await pushGateway.getPermission()) === "granted";
-      const times = isPermitted && !this.isDestroyed ? await this.createPlan(readClock()) : [];
+      const isEnabled =
+        this.store.getSnapshot().reminderSetting.mode !== "off" && !this.isDestroyed;
+      const times = isPermitted && isEnabled ? await this.createPlan(readClock()) : [];
       const schedule = JSON.stringify([times, texts]);
       if (schedule !== this.appliedSchedule) {
         this.appliedSchedule = undefined;

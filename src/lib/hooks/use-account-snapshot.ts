@@ -1,21 +1,28 @@
-import { useIsFocused } from "expo-router";
-import { useSyncExternalStore } from "react";
+import { useNavigation } from "expo-router";
+import { useCallback, useSyncExternalStore } from "react";
 
 import { useAccount } from "@/src/lib/contexts/account-context";
 import type { AccountSnapshot } from "@/src/lib/data/account-store";
 
-function skipSubscription(): () => void {
-  return () => {};
-}
-
 /**
  * Returns the account's data. Only the focused screen follows changes, so that a rating does not
- * also pay for sorting the word list behind it.
+ * also sort the word list behind it. Other screens catch up when they gain focus.
  */
 export function useAccountSnapshot(): AccountSnapshot {
   const { store } = useAccount();
-  return useSyncExternalStore(
-    useIsFocused() ? store.subscribe : skipSubscription,
-    store.getSnapshot,
+  const navigation = useNavigation();
+
+  const subscribeWhileFocused = useCallback(
+    (listener: () => void) => {
+      const unsubscribeFromStore = store.subscribe(() => navigation.isFocused() && listener());
+      const unsubscribeFromFocus = navigation.addListener("focus", listener);
+      return () => {
+        unsubscribeFromStore();
+        unsubscribeFromFocus();
+      };
+    },
+    [store, navigation],
   );
+
+  return useSyncExternalStore(subscribeWhileFocused, store.getSnapshot);
 }

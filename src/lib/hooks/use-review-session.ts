@@ -1,8 +1,9 @@
-import { useRef, useState } from "react";
+import { useMemo, useRef, useState } from "react";
 
 import type { Rating, SavedWord } from "@/src/lib/api/generated";
 import { useAccount } from "@/src/lib/contexts/account-context";
 import { useServices } from "@/src/lib/contexts/services-context";
+import type { AccountSnapshot } from "@/src/lib/data/account-store";
 import type { Change, ReviewChange } from "@/src/lib/data/changes";
 import { createReviewChange } from "@/src/lib/data/create-changes";
 import { findEarliestDueWord, listDueWords } from "@/src/lib/scheduling/due-cards";
@@ -25,7 +26,7 @@ export function useReviewSession(): ReviewSession {
   const { store } = useAccount();
   const { createUuid, hapticFeedback, localeProvider } = useServices();
   const showError = useShowError();
-  const { savedWords, entrySummaries } = useAccountSnapshot();
+  const snapshot = useAccountSnapshot();
   const { now } = useClock();
   const [reviews, setReviews] = useState<ReviewChange[]>([]);
   const isWritingRef = useRef(false);
@@ -57,15 +58,24 @@ export function useReviewSession(): ReviewSession {
     }
   }
 
-  // A card whose entry is unreadable waits until a sync restores it, and blocks no other card.
-  const dueWords = listDueWords(savedWords.values(), now).filter(({ entryId }) =>
-    entrySummaries.has(entryId),
-  );
+  const queue = useMemo(() => describeQueue(snapshot, now), [snapshot, now]);
   return {
-    currentWord: findEarliestDueWord(dueWords),
-    dueCount: dueWords.length,
+    ...queue,
     ratings: reviews.map(({ review }) => review.rating),
     rateWord,
     undoLastRating,
   };
+}
+
+function describeQueue(
+  { savedWords, entrySummaries }: AccountSnapshot,
+  now: Date,
+): Pick<ReviewSession, "currentWord" | "dueCount"> {
+  const hasEntry = (word: SavedWord) => entrySummaries.has(word.entryId);
+  const dueWords = listDueWords(savedWords.values(), now);
+  const firstWord = findEarliestDueWord(dueWords);
+  // A card whose entry is unreadable waits until a sync restores it, and blocks no other card.
+  const currentWord =
+    firstWord && hasEntry(firstWord) ? firstWord : findEarliestDueWord(dueWords.filter(hasEntry));
+  return { currentWord, dueCount: dueWords.length };
 }

@@ -1,27 +1,26 @@
 /** Returns a number in [0, 1), like `Math.random`. */
 export type Random = () => number;
 
-/** Draws up to `count` distinct items, each with a probability proportional to its weight. */
+/** Draws up to `count` distinct items, each with a probability proportional to its positive integer weight. */
 export function sampleItems<Item>(
   items: readonly Item[],
   count: number,
   random: Random,
   getWeight: (item: Item) => number = () => 1,
 ): Item[] {
-  const remainingItems = [...items];
-  let totalWeight = remainingItems.reduce((total, item) => total + getWeight(item), 0);
+  const weights = items.map(getWeight);
+  let totalWeight = weights.reduce((total, weight) => total + weight, 0);
 
   const sample: Item[] = [];
-  while (sample.length < count && remainingItems.length > 0) {
+  while (sample.length < Math.min(count, items.length)) {
     let offset = random() * totalWeight;
-    const index = remainingItems.findIndex((item) => {
-      offset -= getWeight(item);
+    const index = weights.findIndex((weight) => {
+      offset -= weight;
       return offset < 0;
     });
-    for (const item of remainingItems.splice(index, 1)) {
-      sample.push(item);
-      totalWeight -= getWeight(item);
-    }
+    sample.push(...items.slice(index, index + 1));
+    totalWeight -= weights[index] ?? 0;
+    weights[index] = 0;
   }
   return sample;
 }

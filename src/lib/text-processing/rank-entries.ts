@@ -1,5 +1,6 @@
 import type { Entry, Language, SearchKey } from "@/src/lib/api/generated";
 
+import { createKeyPrefixFilter } from "./key-prefix-filter";
 import { detectLanguage, getQueryKeys } from "./query-keys";
 
 type SearchableEntry = Pick<Entry, "headword" | "lang" | "searchKeys">;
@@ -8,11 +9,6 @@ type SearchableEntry = Pick<Entry, "headword" | "lang" | "searchKeys">;
 type Rank = number[];
 
 const TIERS = { headword: 0, spelling: 1, equivalent: 2, derivedKey: 3, prefix: 4 };
-
-/** Returns whether any of the entry's search keys starts with any of `queryKeys`. */
-export function matchesQuery(entry: SearchableEntry, queryKeys: string[]): boolean {
-  return queryKeys.some((queryKey) => entry.searchKeys.some(({ key }) => key.startsWith(queryKey)));
-}
 
 /** Returns the entries that match `query`, in the order of the server's `rank_candidates`. */
 export function rankEntries<EntryType extends SearchableEntry>(
@@ -48,7 +44,7 @@ export function rankEntries<EntryType extends SearchableEntry>(
   }
 
   const matches: { entry: EntryType; rank: Rank }[] = [];
-  for (const entry of entries) {
+  for (const entry of Array.from(entries).filter(createKeyPrefixFilter(queryKeys))) {
     const rank = rankEntry(entry);
     if (rank) {
       matches.push({ entry, rank });

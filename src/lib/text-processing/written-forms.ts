@@ -1,5 +1,6 @@
 import type { Entry, Language } from "@/src/lib/api/generated";
 
+import { createKeyPrefixFilter } from "./key-prefix-filter";
 import { normalizeText } from "./query-keys";
 
 type IndexableEntry = Pick<Entry, "headword" | "lang" | "searchKeys">;
@@ -44,8 +45,6 @@ export function findWrittenForm<EntryType extends IndexableEntry>(
   lang: Language,
 ): EntryType | undefined {
   const textKey = normalizeText(text);
-  const candidates = Array.from(entries).filter(
-    (entry) => entry.headword === text || entry.searchKeys.some(({ key }) => key === textKey),
-  );
+  const candidates = Array.from(entries).filter(createKeyPrefixFilter([textKey]));
   return indexWrittenForms(candidates, lang)(text, textKey);
 }

@@ -23,10 +23,24 @@ export function SenseTabs({ entry, selectedSense, onSelectSense }: Props) {
   const scrollViewRef = useRef<ScrollView>(null);
   const offsetsBySenseIdRef = useRef(new Map<string, number>());
 
-  useEffect(() => {
-    const offset = offsetsBySenseIdRef.current.get(selectedSense.id) ?? 0;
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, offset - SCROLL_INSET) });
-  }, [selectedSense.id]);
+  function scrollToOffset(offset: number | undefined): void {
+    if (offset !== undefined) {
+      scrollViewRef.current?.scrollTo({ x: Math.max(0, offset - SCROLL_INSET) });
+    }
+  }
+
+  function recordOffset(sense: Sense, offset: number): void {
+    offsetsBySenseIdRef.current.set(sense.id, offset);
+    // A saved word opens at its saved sense, whose tab may be off screen.
+    if (sense.id === selectedSense.id && offset > SCROLL_INSET) {
+      scrollToOffset(offset);
+    }
+  }
+
+  useEffect(
+    () => scrollToOffset(offsetsBySenseIdRef.current.get(selectedSense.id)),
+    [selectedSense.id],
+  );
 
   return (
     <ScrollView
@@ -46,9 +60,7 @@ export function SenseTabs({ entry, selectedSense, onSelectSense }: Props) {
             role="tab"
             aria-selected={isSelected}
             onPress={() => onSelectSense(sense)}
-            onLayout={({ nativeEvent }) =>
-              offsetsBySenseIdRef.current.set(sense.id, nativeEvent.layout.x)
-            }
+            onLayout={({ nativeEvent }) => recordOffset(sense, nativeEvent.layout.x)}
             style={[styles.tab, { backgroundColor: isSelected ? palette.accent : palette.surface }]}
           >
             <Text color={isSelected ? "onAccent" : "text"}>

@@ -133,9 +133,9 @@ describe("the entry cache", () => {
 
 describe("stored records", () => {
   it.each([
-    [`word/${BANK_ZH.id}`, '{"trunca'],
-    [`word/${BANK_ZH.id}`, '{"card":null}'],
-    [`summary/${BANK_ZH.id}`, "null"],
+    ["words/0", '{"trunca'],
+    ["words/0", '{"index":0,"items":[{}]}'],
+    ["summaries/0", "null"],
     ["cursor", ""],
   ])("lose no queued change when %s is corrupt (%s)", async (keySuffix, value) => {
     await rateWord(store, BANK_ZH.id, "good");
@@ -145,7 +145,7 @@ describe("stored records", () => {
   });
 
   it("cause a full pull after a card is corrupt", async () => {
-    storage.corruptRecord(`word/${BANK_ZH.id}`);
+    storage.corruptRecord("words/0");
 
     expect((await reloadStore()).syncCursor).toBeUndefined();
   });

@@ -2,23 +2,28 @@ import type { Entry } from "@/src/lib/api/generated";
 import { vEntry } from "@/src/lib/api/generated/valibot.gen";
 
 import { type EntrySummary, entrySummarySchema, summarizeEntry } from "./entry-summary";
+import { PagedRecords } from "./paged-records";
 import type { RecordStorage } from "./record-storage";
 
 const ENTRY_KEY_PREFIX = "entry/";
-const SUMMARY_KEY_PREFIX = "summary/";
 
 /** Dictionary entries on the device. Summaries stay in memory; whole entries are read on demand. */
 export class EntryCache {
   private constructor(
     private readonly records: RecordStorage,
+    private readonly summaryRecords: PagedRecords<EntrySummary>,
     /** By entry id. Replaced, never mutated. */
     public summaries: ReadonlyMap<string, EntrySummary>,
   ) {}
 
   static async load(records: RecordStorage): Promise<EntryCache> {
-    const keys = await records.listKeys(SUMMARY_KEY_PREFIX);
-    const summaries = await records.readRecords(keys, entrySummarySchema);
-    return new EntryCache(records, new Map(summaries.map((summary) => [summary.id, summary])));
+    const summaryRecords = new PagedRecords(records, "summaries/", entrySummarySchema);
+    const summaries = await summaryRecords.loadItems();
+    return new EntryCache(
+      records,
+      summaryRecords,
+      new Map(summaries.map((summary) => [summary.id, summary])),
+    );
   }
 
   /** Returns the cached entries among `entryIds`, and forgets any whose record is unreadable. */
@@ -40,9 +45,7 @@ export class EntryCache {
     const newSummaries = entries.map((entry) => summarizeEntry(entry, Date.now()));
     // A summary states that its entry is cached, so it is written second.
     await this.records.writeRecords(entries.map((entry) => [ENTRY_KEY_PREFIX + entry.id, entry]));
-    await this.records.writeRecords(
-      newSummaries.map((summary) => [SUMMARY_KEY_PREFIX + summary.id, summary]),
-    );
+    await this.summaryRecords.putItems(newSummaries);
 
     const summaries = new Map(this.summaries);
     newSummaries.forEach((summary) => summaries.set(summary.id, summary));
@@ -69,8 +72,8 @@ export class EntryCache {
     entryIds.forEach((entryId) => summaries.delete(entryId));
     this.summaries = summaries;
 
-    await this.records.removeRecords(
-      entryIds.flatMap((entryId) => [SUMMARY_KEY_PREFIX + entryId, ENTRY_KEY_PREFIX + entryId]),
-    );
+    // Removing the entries first frees the space that rewriting the summaries needs.
+    await this.records.removeRecords(entryIds.map((entryId) => ENTRY_KEY_PREFIX + entryId));
+    await this.summaryRecords.removeItems(entryIds);
   }
 }

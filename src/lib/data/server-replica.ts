@@ -1,6 +1,6 @@
 import * as v from "valibot";
 
-import type { Profile, ReminderSetting, SyncPage } from "@/src/lib/api/generated";
+import type { Profile, ReminderSetting, SavedWord, SyncPage } from "@/src/lib/api/generated";
 import {
   vProfile,
   vLookupSummary,
@@ -9,9 +9,8 @@ import {
 } from "@/src/lib/api/generated/valibot.gen";
 
 import { type AccountState, copyAccountState, putWord } from "./account-state";
+import { PagedRecords } from "./paged-records";
 import type { RecordStorage } from "./record-storage";
-
-const WORD_KEY_PREFIX = "word/";
 
 const DEFAULT_REMINDER_SETTING: ReminderSetting = {
   mode: "off",
@@ -25,18 +24,20 @@ const DEFAULT_REMINDER_SETTING: ReminderSetting = {
 export class ServerReplica {
   private constructor(
     private readonly records: RecordStorage,
+    private readonly wordRecords: PagedRecords<SavedWord>,
     public state: AccountState,
     /** Undefined until the first page arrives. */
     public cursor: string | undefined,
   ) {}
 
   static async load(records: RecordStorage, signInProfile: Profile): Promise<ServerReplica> {
+    const wordRecords = new PagedRecords(records, "words/", vSavedWord);
     const [profile, reminderSetting, reviewCounts, lookups, words, cursor] = await Promise.all([
       records.readRecord("profile", vProfile),
       records.readRecord("reminder-setting", vReminderSetting),
       records.readRecord("review-counts", v.record(v.string(), v.number())),
       records.readRecord("lookups", v.array(vLookupSummary)),
-      records.listKeys(WORD_KEY_PREFIX).then((keys) => records.readRecords(keys, vSavedWord)),
+      wordRecords.loadItems(),
       records.readRecord("cursor", v.string()),
     ]);
 
@@ -51,17 +52,19 @@ export class ServerReplica {
     words.forEach((word) => putWord(state, word));
 
     // With no cursor the next pull fetches everything, and so replaces a corrupt record.
-    return new ServerReplica(records, state, records.hasCorruptRecord ? undefined : cursor);
+    return new ServerReplica(
+      records,
+      wordRecords,
+      state,
+      records.hasCorruptRecord ? undefined : cursor,
+    );
   }
 
   async applyPage(page: SyncPage): Promise<void> {
     const draft = copyAccountState(this.state);
     const changedRecords: [string, unknown][] = [];
 
-    for (const word of page.savedWords) {
-      putWord(draft, word);
-      changedRecords.push([WORD_KEY_PREFIX + word.entryId, word]);
-    }
+    page.savedWords.forEach((word) => putWord(draft, word));
     for (const { date, reviewCount } of page.reviewDays) {
       draft.reviewCounts[date] = reviewCount;
     }
@@ -82,6 +85,7 @@ export class ServerReplica {
     }
 
     // The cursor is written last, so an interrupted write is repeated by the next pull.
+    await this.wordRecords.putItems(page.savedWords);
     await this.records.writeRecords(changedRecords);
     await this.records.writeRecords([["cursor", page.cursor]]);
     this.state = draft;

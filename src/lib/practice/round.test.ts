@@ -2,7 +2,7 @@ import seedrandom from "seedrandom";
 
 import { createEntry, createSavedWord } from "@/test/factories";
 
-import { countMissingWords, selectRoundWords } from "./round";
+import { countWordsToUnlock, selectRoundWords } from "./round";
 
 function createCandidate(name, lang, lapses = 0) {
   const entry = createEntry(name, { lang });
@@ -15,10 +15,10 @@ it.each([
   ["typing", [], 1],
   ["cloze", ["zh", "zh", "zh", "en"], 1],
   ["matching", ["zh", "vi", "en", "en"], 0],
-])("countMissingWords for %s with words in %j is %d", (mode, languages, expectedCount) => {
+])("countWordsToUnlock for %s with words in %j is %d", (mode, languages, expectedCount) => {
   const candidates = languages.map((lang, index) => createCandidate(`word ${index}`, lang));
 
-  expect(countMissingWords(mode, candidates)).toBe(expectedCount);
+  expect(countWordsToUnlock(mode, candidates)).toBe(expectedCount);
 });
 
 it("selectRoundWords favors a word with more lapses", () => {

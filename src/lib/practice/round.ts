@@ -25,7 +25,7 @@ const MAX_MATCHING_QUESTION_COUNT = 2;
 const SAMPLE_SIZE = 24;
 
 /** Returns how many more words the learner has to save before `mode` can be played. */
-export function countMissingWords(mode: PracticeMode, candidates: Candidate[]): number {
+export function countWordsToUnlock(mode: PracticeMode, candidates: Candidate[]): number {
   const countWords = (lang: Language) =>
     candidates.filter(({ summary }) => summary.lang === lang).length;
   switch (mode) {

@@ -38,18 +38,24 @@ export function checkTones({ syllables }: ToneQuestion, tones: (Tone | undefined
   );
 }
 
-/** Each syllable accepts its written tone and, for 一 and 不, the tone that the learner hears. */
+/** Each syllable accepts its written tone and the tone that it is spoken with before the next one. */
 export function listChineseSyllables({ entry, reading }: StudyWord): ToneSyllable[] {
+  // In an ordinal, a larger number or a date, 一 keeps its first tone.
+  const characters = entry.headword.replace(/(?<=[第十])一|一(?=[月号楼])/g, "1");
   return parsePinyinSyllables(reading ?? "").map(({ text, tone }, index, syllables) => {
-    const spokenTone = getSandhiTone(entry.headword[index], syllables[index + 1]?.tone);
+    const spokenTone = getSandhiTone(characters[index], tone, syllables[index + 1]?.tone);
     return { text: removeToneMarks(text), acceptedTones: spokenTone ? [tone, spokenTone] : [tone] };
   });
 }
 
 function getSandhiTone(
   character: string | undefined,
+  tone: PinyinTone,
   nextTone: PinyinTone | undefined,
 ): PinyinTone | undefined {
+  if (tone === 3 && nextTone === 3) {
+    return 2;
+  }
   if (nextTone === 4 && (character === "一" || character === "不")) {
     return 2;
   }

@@ -17,6 +17,8 @@ it.each([
   ["yín háng", "银行", "correct"],
   ["yin2hang2", "银行", "correct"],
   ["yinhang", "银行", "correct"],
+  ["yin2hang", "银行", "correct"],
+  ["xiexiè", "谢谢", "wrongTone"],
   ["yin2hang4", "银行", "wrongTone"],
   ["yinxing", "银行", "wrong"],
   ["", "银行", "wrong"],

@@ -1,5 +1,6 @@
 import type { StudyWord } from "@/src/lib/study-word";
 import {
+  convertToNumberedPinyin,
   getPinyinKeys,
   normalizeText,
   removeDiacritics,
@@ -47,17 +48,13 @@ function checkPinyin(word: StudyWord, typedText: string): Verdict {
   if (typedLetters !== expectedLetters) {
     return "wrongDiacritic";
   }
-  return typedKey === typedLetters || listAcceptedPinyinKeys(word).includes(typedKey)
-    ? "correct"
-    : "wrongTone";
+  return hasOnlyAcceptedTones(word, convertToNumberedPinyin(typedText)) ? "correct" : "wrongTone";
 }
 
-function listAcceptedPinyinKeys(word: StudyWord): (string | undefined)[] {
-  let numberedReadings = [""];
-  for (const { text, acceptedTones } of listChineseSyllables(word)) {
-    numberedReadings = numberedReadings.flatMap((prefix) =>
-      acceptedTones.map((tone) => `${prefix}${text}${tone}`),
-    );
-  }
-  return numberedReadings.map((reading) => getPinyinKeys(normalizeText(reading))[0]);
+/** A tone digit belongs to the syllable of the letter before it. */
+function hasOnlyAcceptedTones(word: StudyWord, numberedText: string): boolean {
+  const syllablePatterns = listChineseSyllables(word).map(
+    ({ text, acceptedTones }) => `([a-z][${acceptedTones.join("")}]?){${text.length}}`,
+  );
+  return new RegExp(`^${syllablePatterns.join("")}$`).test(numberedText);
 }

@@ -40,16 +40,21 @@ export function removeDiacritics(normalizedText: string): string {
     .replaceAll("đ", "d");
 }
 
+/** Writes ü as v and each tone mark as a digit after its letter: lǚ xíng gives lv3xi2ng. */
+export function convertToNumberedPinyin(normalizedText: string): string {
+  const compactText = normalizedText
+    .normalize("NFD")
+    .replaceAll("u\u0308", "v")
+    .replaceAll(" ", "");
+  return replaceCharacters(compactText, PINYIN_TONE_SPELLINGS, "12345");
+}
+
 /**
  * Returns the pinyin key with the typed tones and without, or [] if the text is not pinyin. A key is
  * all the letters and then all the tones (lǚ xíng and lv3xing2 give lvxing32).
  */
 export function getPinyinKeys(normalizedText: string): string[] {
-  const compactText = normalizedText
-    .normalize("NFD")
-    .replaceAll("u\u0308", "v")
-    .replaceAll(" ", "");
-  const numberedText = replaceCharacters(compactText, PINYIN_TONE_SPELLINGS, "12345");
+  const numberedText = convertToNumberedPinyin(normalizedText);
   if (!/^[a-z][a-z1-5]*$/.test(numberedText)) {
     return [];
   }

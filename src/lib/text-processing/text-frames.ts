@@ -9,7 +9,7 @@ import { hasHanCharacter } from "./tokenize-text";
 
 const FULL_WIDTH_CHARACTER = /[\p{Script=Han}\u3000-\u303F\uFF01-\uFF60]/u;
 const NARROW_CHARACTER = /[ .,:;!'()]/;
-const COMBINING_MARKS = /\p{M}/gu;
+const ZERO_WIDTH_MARKS = /\p{M}/gu;
 
 export function isFullWidth(character: string): boolean {
   return FULL_WIDTH_CHARACTER.test(character);
@@ -17,7 +17,7 @@ export function isFullWidth(character: string): boolean {
 
 /** Estimates the width of `text` in Latin letters. */
 export function estimateTextWidth(text: string): number {
-  return Array.from(text.replace(COMBINING_MARKS, "")).reduce(
+  return Array.from(text.replace(ZERO_WIDTH_MARKS, "")).reduce(
     (width, character) => width + estimateCharacterWidth(character),
     0,
   );

@@ -1,7 +1,7 @@
 /** A part of a text. `startIndex` counts UTF-16 code units, as `String.prototype.slice` does. */
 export type Segment = { text: string; startIndex: number };
 
-const HAN_CHARACTER = /\p{Script=Han}/u;
+const HAN_SCRIPT = /\p{Script=Han}/u;
 const ALPHANUMERIC_RUN = String.raw`(?:(?!\p{Script=Han})[\p{L}\p{N}]\p{M}*)+`;
 /** An apostrophe, a hyphen or a soft hyphen, or a separator between digits. */
 const JOINER = String.raw`(?:['’\u00AD\u2010\u2011-]|(?<=\d)[.,:](?=\d))`;
@@ -16,7 +16,7 @@ export function tokenizeText(text: string): Segment[] {
 }
 
 export function hasHanCharacter(text: string): boolean {
-  return HAN_CHARACTER.test(text);
+  return HAN_SCRIPT.test(text);
 }
 
 export function getEndIndex({ text, startIndex }: Segment): number {

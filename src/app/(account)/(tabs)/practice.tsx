@@ -7,7 +7,7 @@ import { TabScreen } from "@/src/lib/components/tab-screen";
 import { Text } from "@/src/lib/components/text";
 import { listSavedWords } from "@/src/lib/data/list-saved-words";
 import { useAccountSnapshot } from "@/src/lib/hooks/use-account-snapshot";
-import { countMissingWords, PRACTICE_MODES } from "@/src/lib/practice/round";
+import { countWordsToUnlock, PRACTICE_MODES } from "@/src/lib/practice/round";
 
 export default function PracticeRoute() {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export default function PracticeRoute() {
             <ModeTile
               key={mode}
               mode={mode}
-              missingWordCount={countMissingWords(mode, listedWords)}
+              requiredWordCount={countWordsToUnlock(mode, listedWords)}
             />
           ))}
         </View>

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { AnnouncedText } from "@/src/lib/components/announced-text";
 import { Button } from "@/src/lib/components/button";
 import { Icon } from "@/src/lib/components/icon";
 import { Reading } from "@/src/lib/components/reading";
@@ -20,12 +21,12 @@ export function AnswerFeedback({ word, verdict, onComplete }: Props) {
 
   return (
     <ScreenFooter>
-      <Surface accessible role="alert" aria-live="polite" style={styles.feedback}>
+      <Surface accessible role="alert" style={styles.feedback}>
         <Icon name={isCorrect ? "check" : "close"} color={color} />
         <View style={styles.text}>
-          <Text color={color} isBold>
+          <AnnouncedText color={color} isBold>
             {t(`practice.verdicts.${verdict}`)}
-          </Text>
+          </AnnouncedText>
           <Text variant="large">
             {word.entry.headword}{" "}
             <Reading reading={word.reading} lang={word.entry.lang} variant="large" />

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { AnnouncedText } from "@/src/lib/components/announced-text";
 import { Button } from "@/src/lib/components/button";
 import { Icon } from "@/src/lib/components/icon";
 import { ScreenContent, ScreenFooter } from "@/src/lib/components/screen";
@@ -50,9 +51,9 @@ export function MatchingQuestionView({
   return (
     <>
       <ScreenContent>
-        <Text aria-live="polite" color={isWrong ? "negative" : "secondaryText"} isCentered>
+        <AnnouncedText color={isWrong ? "negative" : "secondaryText"} isCentered>
           {t(isWrong ? "practice.matching.wrongPair" : "practice.matching.instruction")}
-        </Text>
+        </AnnouncedText>
         {question.words.map((word, index) => (
           <View key={word.entry.id} style={styles.row}>
             {renderOption("word", word)}

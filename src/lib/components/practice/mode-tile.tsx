@@ -12,14 +12,14 @@ import { BORDER_RADIUS } from "@/src/lib/themes";
 /** Above this font scale a word no longer fits half of a small screen. */
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
-type Props = { mode: PracticeMode; missingWordCount: number };
+type Props = { mode: PracticeMode; requiredWordCount: number };
 
-export function ModeTile({ mode, missingWordCount }: Props) {
+export function ModeTile({ mode, requiredWordCount }: Props) {
   const { t } = useTranslation();
   const palette = usePalette();
   const flexBasis = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? "100%" : "40%";
   const tileStyle = [styles.tile, { flexBasis, backgroundColor: palette.surface } as const];
-  const isLocked = missingWordCount > 0;
+  const isLocked = requiredWordCount > 0;
 
   const content = (
     <>
@@ -40,7 +40,7 @@ export function ModeTile({ mode, missingWordCount }: Props) {
       </Text>
       <Text variant="caption" color="secondaryText" isCentered>
         {isLocked
-          ? t(`practice.${mode}.requirement`, { count: missingWordCount })
+          ? t(`practice.${mode}.requirement`, { count: requiredWordCount })
           : t(`practice.${mode}.instruction`)}
       </Text>
     </>

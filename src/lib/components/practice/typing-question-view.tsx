@@ -5,6 +5,7 @@ import { Button } from "@/src/lib/components/button";
 import { ScreenContent, ScreenFooter } from "@/src/lib/components/screen";
 import { Text } from "@/src/lib/components/text";
 import { TextField } from "@/src/lib/components/text-field";
+import { useLanguagePair } from "@/src/lib/hooks/use-profile";
 import {
   checkTypedAnswer,
   type TypingQuestion,
@@ -20,6 +21,8 @@ export function TypingQuestionView({
   onComplete,
 }: QuestionViewProps<TypingQuestion>) {
   const { t } = useTranslation();
+  const { nativeLang } = useLanguagePair();
+  const definition = word.sense.definitions[nativeLang];
   const [answer, setAnswer] = useState("");
   const [verdict, setVerdict] = useState<Verdict>();
   const checkAnswer = () => setVerdict(checkTypedAnswer(word, answer));
@@ -31,7 +34,14 @@ export function TypingQuestionView({
           <Text role="heading" variant="title" isCentered>
             {word.meaning}
           </Text>
-          <Text color="secondaryText">{t(`partsOfSpeech.${word.sense.pos}`)}</Text>
+          {/* The definition and the length tell apart words with the same equivalents (忘, 忘记). */}
+          {word.entry.lang !== nativeLang && definition !== word.meaning && (
+            <Text isCentered>{definition}</Text>
+          )}
+          <Text color="secondaryText" isCentered>
+            {t(`partsOfSpeech.${word.sense.pos}`)} ·{" "}
+            {t("practice.typing.length", { count: word.entry.headword.replaceAll(" ", "").length })}
+          </Text>
         </QuestionPrompt>
         <TextField
           label={t(`practice.typing.labels.${word.entry.lang}`)}

@@ -4,6 +4,7 @@ import { getStringAsync } from "expo-clipboard";
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { openSettings } from "expo-linking";
+import { Appearance } from "react-native";
 
 import { AppRoot } from "@/src/app-root";
 import type { Services } from "@/src/lib/contexts/services-context";
@@ -36,6 +37,8 @@ const services: Services = {
   readClipboardText: getStringAsync,
   pushGateway: nativePushGateway,
   openSystemSettings: openSettings,
+  setNativeTheme: (preference) =>
+    Appearance.setColorScheme(preference === "system" ? "unspecified" : preference),
   TimePicker: NativeTimePicker,
 };
 

@@ -11,8 +11,8 @@ module.exports = {
     "\\.svg$": "<rootDir>/test/svg-stub.tsx",
     "^@/(.*)$": "<rootDir>/$1",
   },
-  // These two resolve to ES modules, which Jest has to transform.
-  transformIgnorePatterns: [`${nodeModulesPattern}(?!p-timeout|uuid)`, ...otherPatterns],
+  // These resolve to ES modules, which Jest has to transform.
+  transformIgnorePatterns: [`${nodeModulesPattern}(?!@shopify|p-timeout|uuid)`, ...otherPatterns],
   clearMocks: true,
   // The first test of a file compiles every route, which is slow with a cold cache.
   testTimeout: 120_000,

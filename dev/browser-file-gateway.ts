@@ -17,4 +17,7 @@ export const browserFileGateway: FileGateway = {
     link.download = file.name;
     link.click();
   },
+
+  /** The preview keeps its files in memory only. */
+  deleteCachedFiles() {},
 };

@@ -1,6 +1,5 @@
-import { delMany, getMany, keys as listKeys, setMany } from "idb-keyval";
-
 import type { KeyValueStorage } from "@/src/lib/data/record-storage";
+import { delMany, getMany, keys as listKeys, setMany } from "idb-keyval";
 
 /** AsyncStorage on IndexedDB. Its own web build uses localStorage, which holds only 5 MB. */
 export const browserStorage: KeyValueStorage = {

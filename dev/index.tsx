@@ -39,6 +39,10 @@ const services: Services = {
   pushGateway: new RecordingPushGateway(),
   openSystemSettings: async () =>
     alert("On a phone, this opens Kumquat's page in the system settings."),
+  setNativeTheme(preference) {
+    document.documentElement.style.colorScheme =
+      preference === "system" ? "light dark" : preference;
+  },
   TimePicker: BrowserTimePicker,
 };
 

@@ -71,3 +71,15 @@ test("reviews made offline reach the server after reconnecting", async ({ page, 
 
   await expect.poll(() => listReviewLogs(profile.id)).toHaveLength(3);
 });
+
+test("a double tap on Show answer does not rate the card", async ({ page }) => {
+  const { api, email } = await createAccount();
+  await saveWord(api, "银行");
+  await signIn(page, email);
+  await getButton(page, "Review").click();
+
+  await getButton(page, "Show answer").dblclick({ delay: 40 });
+
+  await getButton(page, /^Hard/).click({ trial: true });
+  await expect(page.getByRole("progressbar", { name: "0 of 1 done" })).toBeVisible();
+});

@@ -45,6 +45,7 @@ export function createFakeServices(server: FakeServer, isOnline: boolean) {
     fileGateway: {
       pickFile: jest.fn(async () => new Blob(["银行"])),
       createFile: ({ text }) => new Blob([text]),
+      deleteCachedFiles: jest.fn(),
       shareFile: jest.fn(async () => {}),
     },
     speechSynthesizer: {
@@ -61,6 +62,7 @@ export function createFakeServices(server: FakeServer, isOnline: boolean) {
     readClipboardText: async () => "",
     pushGateway: new RecordingPushGateway(),
     openSystemSettings: jest.fn(async () => {}),
+    setNativeTheme: jest.fn(),
     TimePicker: ({ title, onConfirm }) => (
       <TextInput aria-label={`${title} picker`} onChangeText={onConfirm} />
     ),

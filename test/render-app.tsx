@@ -4,6 +4,7 @@ import { AppState } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { AppProviders } from "@/src/lib/components/app/app-providers";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/src/lib/components/double-tap-guard";
 import { AccountStore } from "@/src/lib/data/account-store";
 import { SessionStorage } from "@/src/lib/data/session-storage";
 
@@ -85,8 +86,14 @@ export async function swipeLeft(testId: string) {
   await advanceTime();
 }
 
-export async function rateCard(ratingName: RegExp) {
+export async function revealAnswer() {
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   await pressButton("Show answer");
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+}
+
+export async function rateCard(ratingName: RegExp) {
+  await revealAnswer();
   await pressButton(ratingName);
 }
 

@@ -77,3 +77,12 @@ describe("Home", () => {
     expect(server.account.profile.timezone).toBe("Asia/Ho_Chi_Minh");
   });
 });
+
+it("opens Home for a link from another app", async () => {
+  const { server } = await renderApp({
+    url: "kumquat://lookup?text=zebra&lang=en&ifMissing=generate",
+  });
+
+  expect(screen.getByText("Look up your first word")).toBeOnTheScreen();
+  expect(server.listRequests()).not.toContain("POST /entries");
+});

@@ -3,7 +3,14 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { BANK_ZH, LONG_ZH } from "../entries";
 import { createId, createSavedWord, getInstantAfter } from "../factories";
 import { FakeServer } from "../fake-server";
-import { advanceTime, pressButton, rateCard, renderApp, waitForSync } from "../render-app";
+import {
+  advanceTime,
+  pressButton,
+  rateCard,
+  renderApp,
+  revealAnswer,
+  waitForSync,
+} from "../render-app";
 
 function renderReview(...savedWords) {
   return renderApp({ url: "/review", server: new FakeServer({ savedWords }) });
@@ -25,7 +32,7 @@ describe("Review", () => {
       await renderReview(createSavedWord(BANK_ZH));
       expect(screen.queryByText(text)).toBeNull();
 
-      await pressButton("Show answer");
+      await revealAnswer();
 
       expect(screen.getByText(text)).toBeOnTheScreen();
     },
@@ -37,7 +44,7 @@ describe("Review", () => {
   ])("reveals %s", async (_description, senseId, expectedEquivalent) => {
     await renderReview(createSavedWord(LONG_ZH, {}, { senseId }));
 
-    await pressButton("Show answer");
+    await revealAnswer();
 
     expect(screen.getByText(expectedEquivalent)).toBeOnTheScreen();
   });
@@ -45,7 +52,7 @@ describe("Review", () => {
   it.each(["Again, 10 min", "Hard, 12 days", "Good, 25 days"])("previews %s", async (name) => {
     await renderReview(createSavedWord(BANK_ZH, { state: "review", intervalDays: 10 }));
 
-    await pressButton("Show answer");
+    await revealAnswer();
 
     expect(screen.getByRole("button", { name })).toBeOnTheScreen();
   });
@@ -76,7 +83,7 @@ describe("Review", () => {
 
   it("logs one review for a double tap", async () => {
     const { server } = await renderReview(createSavedWord(BANK_ZH), createSavedWord(LONG_ZH));
-    await pressButton("Show answer");
+    await revealAnswer();
 
     fireEvent.press(screen.getByRole("button", { name: /^Good/ }));
     await pressButton(/^Good/);

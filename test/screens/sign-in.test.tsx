@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 
-import { TIME_ZONE } from "../factories";
+import { createId, PROFILE, TIME_ZONE } from "../factories";
 import { createErrorReply, FakeServer, readBody, SIGN_IN_CODE } from "../fake-server";
 import { pressButton, pressControl, renderApp, typeText, waitForSync } from "../render-app";
 
@@ -95,6 +95,19 @@ describe("Sign in", () => {
     await requestCode();
 
     expect(screen.getByRole("alert")).toHaveTextContent(expectedText);
+  });
+
+  it("removes the data of an account that was deleted on another device", async () => {
+    const server = new FakeServer();
+    server.http.onGet(/sync/).reply(...createErrorReply(401, "unauthorized"));
+    const { services } = await renderApp({ server });
+    server.resetRoutes();
+    server.account.profile = { ...PROFILE, id: createId("new account") };
+    await requestCode();
+
+    await submitCode(SIGN_IN_CODE);
+
+    expect((await services.storage.getAllKeys()).join()).not.toContain(PROFILE.id);
   });
 
   it("discards a token that outlived an uninstall", async () => {

@@ -7,10 +7,11 @@ import { ImportPreview } from "@/src/lib/components/import/import-preview";
 import { Screen } from "@/src/lib/components/screen";
 import { TopBar } from "@/src/lib/components/top-bar";
 import { useBackButton } from "@/src/lib/hooks/use-back-button";
+import { useImportDraft } from "@/src/lib/hooks/use-import-draft";
 
 export default function ImportRoute() {
   const { t } = useTranslation();
-  const [pastedText, setPastedText] = useState("");
+  const [pastedText, setPastedText] = useImportDraft();
   const [rows, setRows] = useState<ImportRow[]>();
   const returnToForm = () => setRows(undefined);
   useBackButton(rows !== undefined, returnToForm);

@@ -36,7 +36,7 @@ export function Dialog({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onCancel}
+      onRequestClose={() => !isLoading && onCancel()}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -49,7 +49,12 @@ export function Dialog({
             </Text>
             {children}
             <View style={styles.actions}>
-              <Button variant="plain" label={t("common.cancel")} onPress={onCancel} />
+              <Button
+                variant="plain"
+                label={t("common.cancel")}
+                onPress={onCancel}
+                isDisabled={isLoading}
+              />
               <Button
                 variant={isDestructive ? "destructive" : "primary"}
                 label={confirmLabel}

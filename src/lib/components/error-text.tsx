@@ -1,11 +1,11 @@
-import { Text } from "./text";
+import { AnnouncedText } from "./announced-text";
 
 type Props = { children: string };
 
 export function ErrorText({ children }: Props) {
   return (
-    <Text role="alert" aria-live="assertive" color="negative">
+    <AnnouncedText role="alert" color="negative">
       {children}
-    </Text>
+    </AnnouncedText>
   );
 }

@@ -5,6 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
+import { useNavigation } from "expo-router";
 import { type PropsWithChildren, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
@@ -22,12 +23,15 @@ type Props = PropsWithChildren<{ title: string; titleVariant?: TextVariant; onCl
 export function Sheet({ title, titleVariant = "heading", onClose, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const sheetRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
     Keyboard.dismiss();
     sheetRef.current?.present();
   }, []);
+  // A sheet is drawn above every screen, including one that a reminder opens.
+  useEffect(() => navigation.addListener("blur", onClose), [navigation, onClose]);
   useBackButton(true, onClose);
 
   return (
@@ -36,6 +40,7 @@ export function Sheet({ title, titleVariant = "heading", onClose, children }: Pr
       onDismiss={onClose}
       topInset={insets.top}
       handleComponent={null}
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       // By default a screen reader treats the whole sheet as one slider and skips its content.
@@ -44,12 +49,7 @@ export function Sheet({ title, titleVariant = "heading", onClose, children }: Pr
       accessibilityLabel={null}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          style={{ paddingBottom: insets.bottom + 8 }}
-        >
+        <View role="dialog" aria-label={title} style={{ paddingBottom: insets.bottom + 8 }}>
           <View style={styles.header}>
             <Text role="heading" variant={titleVariant} style={styles.title}>
               {title}
@@ -60,6 +60,15 @@ export function Sheet({ title, titleVariant = "heading", onClose, children }: Pr
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+/** Keeps VoiceOver out of the screen behind the sheet. */
+function ModalContainer({ children }: PropsWithChildren) {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
   );
 }
 
@@ -82,6 +91,7 @@ function Background({ style }: BottomSheetBackgroundProps) {
 }
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: "box-none" },
   background: { borderTopLeftRadius: 16, borderTopRightRadius: 16, pointerEvents: "none" },
   header: { flexDirection: "row", alignItems: "center", padding: 8, paddingLeft: 16 },
   title: { flex: 1 },

@@ -1,17 +1,16 @@
 import type { PropsWithChildren, ReactNode } from "react";
 
-import { Screen, ScreenContent, ScreenFooter } from "./screen";
+import { Screen, ScreenContent } from "./screen";
 import { TopBar } from "./top-bar";
 
-type Props = PropsWithChildren<{ title?: string; actions?: ReactNode; footer?: ReactNode }>;
+type Props = PropsWithChildren<{ title?: string; actions?: ReactNode }>;
 
 /** A scrolling screen with a back button. */
-export function StackScreen({ title, actions, footer, children }: Props) {
+export function StackScreen({ title, actions, children }: Props) {
   return (
     <Screen>
       <TopBar title={title}>{actions}</TopBar>
       <ScreenContent>{children}</ScreenContent>
-      {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </Screen>
   );
 }

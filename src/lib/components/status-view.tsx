@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { usePalette } from "@/src/lib/contexts/theme-context";
 
+import { AnnouncedText } from "./announced-text";
 import { Icon, type IconName } from "./icon";
 import { Mascot } from "./mascot";
 import { Text } from "./text";
@@ -14,9 +15,9 @@ export function StatusView({ title, message, icon, children }: Props) {
   return (
     <View style={styles.container}>
       {icon ? <Icon name={icon} size={48} /> : <Mascot />}
-      <Text role="heading" aria-live="polite" variant="heading" isCentered>
+      <AnnouncedText role="heading" variant="heading" isCentered>
         {title}
-      </Text>
+      </AnnouncedText>
       {message !== undefined && (
         <Text color="secondaryText" isCentered>
           {message}
@@ -32,9 +33,9 @@ export function LoadingView({ label }: { label: string }) {
   return (
     <View style={styles.container}>
       <ActivityIndicator aria-hidden size="large" color={palette.accent} />
-      <Text role="status" aria-live="polite" color="secondaryText" isCentered>
+      <AnnouncedText role="status" color="secondaryText" isCentered>
         {label}
-      </Text>
+      </AnnouncedText>
     </View>
   );
 }

@@ -12,6 +12,7 @@ import type {
   TimePicker,
   TokenStore,
 } from "@/src/lib/device/types";
+import type { ThemePreference } from "@/src/lib/themes";
 
 import { createRequiredContext } from "./create-required-context";
 
@@ -33,6 +34,8 @@ export type Services = {
   readClipboardText: () => Promise<string>;
   pushGateway: PushGateway;
   openSystemSettings: () => Promise<void>;
+  /** Themes what the system draws, such as the time picker. */
+  setNativeTheme: (preference: ThemePreference) => void;
   TimePicker: TimePicker;
 };
 

@@ -28,7 +28,7 @@ export function findWord(state: AccountState, entryId: string): SavedWord | unde
   return state.savedWords.get(entryId) ?? state.deletedWords.get(entryId);
 }
 
-/** Files `word` under saved or deleted words, according to its `deletedAt`. */
+/** Stores `word` in `savedWords` or `deletedWords`, according to its `deletedAt`. */
 export function putWord(draft: AccountState, word: SavedWord): void {
   if (word.deletedAt === null) {
     draft.savedWords.set(word.entryId, word);

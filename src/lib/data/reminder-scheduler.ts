@@ -35,9 +35,7 @@ export class ReminderScheduler {
     const { pushGateway } = this.dependencies;
     return this.gatewayMutex.runExclusive(async () => {
       const isPermitted = (await pushGateway.getPermission()) === "granted";
-      const isEnabled =
-        this.store.getSnapshot().reminderSetting.mode !== "off" && !this.isDestroyed;
-      const times = isPermitted && isEnabled ? await this.createPlan(readClock()) : [];
+      const times = await this.createPlan(readClock(), isPermitted && !this.isDestroyed);
       const schedule = JSON.stringify([times, texts]);
       if (schedule !== this.appliedSchedule) {
         this.appliedSchedule = undefined;
@@ -50,22 +48,29 @@ export class ReminderScheduler {
   /** Cancels the account's reminders; later updates schedule none. */
   destroy(): Promise<void> {
     this.isDestroyed = true;
-    return this.gatewayMutex.runExclusive(() => this.dependencies.pushGateway.cancel());
+    return this.gatewayMutex.runExclusive(async () => {
+      await this.dependencies.pushGateway.cancel();
+      await this.records.removeRecords(["times"]);
+    });
   }
 
   /** The stored plan tells a later run when the last reminder fired, which the app may not have seen. */
-  private async createPlan(clock: Clock): Promise<number[]> {
+  private async createPlan(clock: Clock, isEnabled: boolean): Promise<number[]> {
     const storedTimes = (await this.records.readRecord("times", v.array(v.number()))) ?? [];
     const lastFiredTimes = storedTimes.filter((time) => time <= clock.now.getTime()).slice(-1);
     const { reminderSetting, savedWords } = this.store.getSnapshot();
+    const mode = isEnabled ? reminderSetting.mode : "off";
 
     const times = planReminders({
       ...clock,
-      setting: reminderSetting,
-      dueTimes: Array.from(savedWords.values(), ({ card }) => Date.parse(card.dueAt)),
+      setting: { ...reminderSetting, mode },
+      dueTimes:
+        mode === "due" ? Array.from(savedWords.values(), ({ card }) => Date.parse(card.dueAt)) : [],
       lastReminderTime: lastFiredTimes[0],
     });
-    await this.records.writeRecords([["times", [...lastFiredTimes, ...times]]]);
+    if (storedTimes.length > 0 || times.length > 0) {
+      await this.records.writeRecords([["times", [...lastFiredTimes, ...times]]]);
+    }
     return times;
   }
 

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File } from "expo-file-system";
+import { Directory, File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 import { nativeFileGateway } from "./native-file-gateway";
@@ -8,8 +8,9 @@ jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-file-system", () => ({
   Paths: { cache: "file:///cache" },
-  File: jest.fn((directory, name) => ({
-    uri: `${directory}/${name}`,
+  Directory: jest.fn((_parent, name) => ({ exists: name === "ImagePicker", delete: jest.fn() })),
+  File: jest.fn((...parts) => ({
+    uri: parts.join("/"),
     create: jest.fn(),
     write: jest.fn(),
   })),
@@ -44,5 +45,16 @@ it("writes UTF-8 with the byte order mark intact", () => {
 it("shares the written file with its type", async () => {
   await nativeFileGateway.shareFile(CSV_FILE);
 
-  expect(shareAsync).toHaveBeenCalledWith("file:///cache/words.csv", { mimeType: "text/csv" });
+  expect(shareAsync).toHaveBeenCalledWith("file:///cache/TextFiles/words.csv", {
+    mimeType: "text/csv",
+  });
+});
+
+it("deletes only the cache directories that exist", () => {
+  nativeFileGateway.deleteCachedFiles();
+
+  const directories = Directory.mock.results.map(({ value }) => value);
+  expect(directories.filter((directory) => directory.delete.mock.calls.length > 0)).toMatchObject([
+    { exists: true },
+  ]);
 });

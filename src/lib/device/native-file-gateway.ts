@@ -1,8 +1,17 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 import type { FileGateway, TextFile, UploadFile } from "./types";
+
+const TEXT_FILE_DIRECTORY = "TextFiles";
+/** The others are where Expo's modules put their copies. */
+const CACHE_DIRECTORIES = [
+  TEXT_FILE_DIRECTORY,
+  "DocumentPicker",
+  "ImageManipulator",
+  "ImagePicker",
+];
 
 export const nativeFileGateway: FileGateway = {
   async pickFile() {
@@ -14,11 +23,17 @@ export const nativeFileGateway: FileGateway = {
   createFile: (file) => describeUpload(writeCacheFile(file)),
 
   shareFile: async (file) => shareAsync(writeCacheFile(file).uri, { mimeType: file.mimeType }),
+
+  deleteCachedFiles() {
+    CACHE_DIRECTORIES.map((name) => new Directory(Paths.cache, name))
+      .filter((directory) => directory.exists)
+      .forEach((directory) => directory.delete());
+  },
 };
 
 function writeCacheFile({ name, text }: TextFile): File {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(Paths.cache, TEXT_FILE_DIRECTORY, name);
+  file.create({ intermediates: true, overwrite: true });
   // As bytes, because a native string conversion may drop the byte order mark that Excel needs.
   file.write(new TextEncoder().encode(text));
   return file;

@@ -77,4 +77,6 @@ export interface FileGateway {
   createFile(file: TextFile): UploadFile;
   /** Opens the system's share sheet. */
   shareFile(file: TextFile): Promise<void>;
+  /** Deletes the copies of exports, picked files and photos that the app has made. */
+  deleteCachedFiles(): void;
 }

@@ -7,7 +7,9 @@ import { useAccount } from "@/src/lib/contexts/account-context";
 
 import { useIsOnline } from "./use-is-online";
 
-/** Quick successive ratings travel in one batch. */
+export const SYNC_QUERY_KEY = ["sync"];
+
+/** Changes made within this delay are sent together. */
 const SEND_DELAY_MS = 500;
 
 /** Synchronizes at launch, on reconnect, on foreground, after each change, and when the server asks. */
@@ -16,7 +18,7 @@ export function useBackgroundSync(): void {
   const isOnline = useIsOnline();
 
   const { refetch: startSync } = useQuery({
-    queryKey: ["sync"],
+    queryKey: SYNC_QUERY_KEY,
     queryFn: () => synchronizer.synchronize().then(() => null),
     refetchOnReconnect: "always",
     refetchOnWindowFocus: "always",

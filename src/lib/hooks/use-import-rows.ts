@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
 
 import { generateImportRows } from "@/src/lib/api/generate-import-rows";
@@ -6,10 +6,12 @@ import type { Entry, ImportRow, SavedWord } from "@/src/lib/api/generated";
 import { useAccount } from "@/src/lib/contexts/account-context";
 import { describeEntry } from "@/src/lib/data/entry-summary";
 
+import { SYNC_QUERY_KEY } from "./use-background-sync";
 import { useLanguagePair } from "./use-profile";
 
 /** The server's daily limit on new entries for each learner. */
 const MAX_GENERATED_ROW_COUNT = 50;
+const SAVE_TIMEOUT_MS = 60_000;
 
 export type ImportRowStatus = "found" | "saved" | "unknown";
 export type ClassifiedRow = { row: ImportRow; status: ImportRowStatus };
@@ -24,7 +26,8 @@ type ImportRows = {
 };
 
 export function useImportRows(rows: ImportRow[]): ImportRows {
-  const { api, store, synchronizer } = useAccount();
+  const { api, store } = useAccount();
+  const queryClient = useQueryClient();
   const pair = useLanguagePair();
   const [outcomesByRow, setOutcomesByRow] = useState<ReadonlyMap<ImportRow, ImportRow>>(new Map());
 
@@ -54,9 +57,10 @@ export function useImportRows(rows: ImportRow[]): ImportRows {
   const saving = useMutation({
     mutationFn: async () => {
       const entryIds = listRows("found").flatMap(({ entryId }) => entryId ?? []);
-      await api.saveWords({ body: { entryIds } });
-      await synchronizer.synchronize();
-      return entryIds.length;
+      const { data } = await api.saveWords({ body: { entryIds }, timeout: SAVE_TIMEOUT_MS });
+      // The words reach the device through sync, which retries by itself if it fails.
+      await queryClient.refetchQueries({ queryKey: SYNC_QUERY_KEY });
+      return data.savedCount;
     },
   });
 

@@ -19,7 +19,7 @@ export function useResolvedWord(text: string, lang: Language): ResolvedWord {
     () => findWrittenForm(store.getSnapshot().entrySummaries.values(), text, lang),
     [store, text, lang],
   );
-  // For a mere form the server may know better: "left" has an entry besides that of leave.
+  // A cached form may be an uncached headword: "left" has an entry besides that of leave.
   const isCachedHeadword = cachedEntry?.headword === text;
 
   const {

@@ -17,6 +17,8 @@ export const MAX_QUERY_LENGTH = 100;
 
 const DEBOUNCE_MS = 300;
 const MAX_RESULT_COUNT = 20;
+/** The cached matches shown before the server answers: as many as fit above the keyboard. */
+const MAX_INTERIM_MATCH_COUNT = 5;
 
 type Search = {
   items: EntryDescription[];
@@ -64,8 +66,12 @@ export function useSearch(query: string, lang: Language | undefined): Search {
 
   // The previous reply stays below the cached matches while loading, so the list does not flicker.
   const previousReply = isLoading ? data : undefined;
+  const interimItems = mergeItems(
+    cachedItems.slice(0, MAX_INTERIM_MATCH_COUNT),
+    previousReply?.items ?? [],
+  );
   return {
-    items: reply?.items ?? mergeItems(cachedItems, previousReply?.items ?? []),
+    items: reply?.items ?? (isLoading ? interimItems : cachedItems),
     isLoading,
     canGenerate: (reply ?? previousReply)?.canGenerate ?? false,
     error: currentError,

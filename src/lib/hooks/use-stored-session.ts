@@ -5,6 +5,7 @@ import type { Profile } from "@/src/lib/api/generated";
 import { useServices } from "@/src/lib/contexts/services-context";
 import type { Session, SessionControls } from "@/src/lib/contexts/session-context";
 import { useShowToast } from "@/src/lib/contexts/toast-context";
+import { AccountStore } from "@/src/lib/data/account-store";
 import { type Account, openAccount } from "@/src/lib/data/open-account";
 import { SessionStorage } from "@/src/lib/data/session-storage";
 import { logBackgroundError } from "@/src/lib/log-background-error";
@@ -59,11 +60,18 @@ export function useStoredSession(): SessionControls | undefined {
     // A late reply to an earlier session's request must not end the current one.
     if (currentSession?.status === "signedIn" && currentSession.account === account) {
       setSession({ status: "expired", email });
+      // The account may have been deleted on another device.
+      account.reminderScheduler.destroy().catch(logBackgroundError);
       sessionStorage.expireSession().catch(logBackgroundError);
     }
   }
 
   async function startSession(profile: Profile, token: string): Promise<void> {
+    const previousProfile = (await sessionStorage.readSession())?.profile;
+    // The same address with another id means that the previous account was deleted.
+    if (previousProfile?.email === profile.email && previousProfile.id !== profile.id) {
+      await (await AccountStore.load(services.storage, previousProfile)).destroy();
+    }
     await sessionStorage.writeSession(profile, token);
     setSession(await openSession(profile, token));
   }
@@ -75,6 +83,7 @@ export function useStoredSession(): SessionControls | undefined {
     }
     await sessionStorage.removeSession();
     setSession({ status: "signedOut" });
+    services.fileGateway.deleteCachedFiles();
   }
 
   return session && { session, startSession, endSession };

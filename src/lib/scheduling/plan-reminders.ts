@@ -43,7 +43,7 @@ function planDailyReminders(input: PlanInput): number[] {
   const yesterday = addLocalDays(getLocalDate(now, timeZone), -1);
   return listLocalDates(yesterday, MAX_REMINDER_COUNT)
     .map((date) =>
-      postponeQuietTime(getInstant(date, setting.dailyTime, timeZone).getTime(), input),
+      deferPastQuietHours(getInstant(date, setting.dailyTime, timeZone).getTime(), input),
     )
     .filter((time) => time > now.getTime());
 }
@@ -62,7 +62,7 @@ function planDueReminders(input: PlanInput): number[] {
 
   const reminderTimes: number[] = [];
   while (reminderTimes.length < MAX_REMINDER_COUNT) {
-    const time = postponeQuietTime(nextTime, input);
+    const time = deferPastQuietHours(nextTime, input);
     reminderTimes.push(time);
     const nextDueTime = dueTimes.find((dueTime) => dueTime > time) ?? Infinity;
     nextTime = Math.min(Math.max(nextDueTime, time + MIN_SPACING_MS), time + REPEAT_INTERVAL_MS);
@@ -71,7 +71,7 @@ function planDueReminders(input: PlanInput): number[] {
 }
 
 /** Moves a time inside quiet hours to their end. They include their start; equal bounds mean none. */
-function postponeQuietTime(time: number, { setting, timeZone }: PlanInput): number {
+function deferPastQuietHours(time: number, { setting, timeZone }: PlanInput): number {
   const { quietStart, quietEnd } = setting;
   const localTime = getLocalTime(new Date(time), timeZone);
   const isAfterStart = localTime >= quietStart;

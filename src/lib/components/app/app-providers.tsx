@@ -2,7 +2,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { type PropsWithChildren, useEffect, useState } from "react";
 import { I18nextProvider } from "react-i18next";
 
-import { type Services, ServicesContext } from "@/src/lib/contexts/services-context";
+import { type Services, ServicesContext, useServices } from "@/src/lib/contexts/services-context";
 import { ThemeContext } from "@/src/lib/contexts/theme-context";
 import { useThemePreference } from "@/src/lib/hooks/use-theme-preference";
 import { createI18n } from "@/src/lib/i18n";
@@ -30,5 +30,7 @@ export function AppProviders({ services, children }: Props) {
 
 function ThemeProvider({ children }: PropsWithChildren) {
   const { themePreference } = useThemePreference();
+  const { setNativeTheme } = useServices();
+  useEffect(() => setNativeTheme(themePreference), [setNativeTheme, themePreference]);
   return <ThemeContext value={themePreference}>{children}</ThemeContext>;
 }

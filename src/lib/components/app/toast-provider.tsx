@@ -27,7 +27,10 @@ export function ToastProvider({ children }: PropsWithChildren) {
   return (
     <ToastContext value={setToast}>
       {children}
-      {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+      {/* Always mounted, because it hears only of a keyboard that opens after it. */}
+      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
+        {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
@@ -42,26 +45,24 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <View
-        role="alert"
-        style={[
-          styles.toast,
-          { marginBottom: insets.bottom + BOTTOM_OFFSET, backgroundColor: palette.toast },
-        ]}
-      >
-        <Text color="onToast" style={styles.message}>
-          {toast.message}
-        </Text>
-        {toast.action && (
-          <Touchable onPress={runAction} style={styles.action}>
-            <Text color="toastAction" isBold>
-              {toast.action.label}
-            </Text>
-          </Touchable>
-        )}
-      </View>
-    </KeyboardAvoidingView>
+    <View
+      role="alert"
+      style={[
+        styles.toast,
+        { marginBottom: insets.bottom + BOTTOM_OFFSET, backgroundColor: palette.toast },
+      ]}
+    >
+      <Text color="onToast" style={styles.message}>
+        {toast.message}
+      </Text>
+      {toast.action && (
+        <Touchable onPress={runAction} style={styles.action}>
+          <Text color="toastAction" isBold>
+            {toast.action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
   );
 }
 

@@ -2,11 +2,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { Entry, Sense } from "@/src/lib/api/generated";
+import { AnnouncedText } from "@/src/lib/components/announced-text";
 import { MoreExamplesButton } from "@/src/lib/components/generation/more-examples-button";
 import { IconButton } from "@/src/lib/components/icon-button";
 import { Surface } from "@/src/lib/components/surface";
 import { SwipeableView } from "@/src/lib/components/swipeable-view";
-import { Text } from "@/src/lib/components/text";
 import { usePalette } from "@/src/lib/contexts/theme-context";
 import { BORDER_RADIUS } from "@/src/lib/themes";
 
@@ -41,15 +41,9 @@ export function SenseStack({ entry, sense, onSelectSense }: Props) {
         <Surface>
           {hasSeveralSenses && (
             <View style={styles.pager}>
-              <Text
-                aria-live="polite"
-                variant="caption"
-                color="secondaryText"
-                isBold
-                style={styles.position}
-              >
+              <AnnouncedText variant="caption" color="secondaryText" isBold style={styles.position}>
                 {t("entry.sensePosition", { position: senseIndex + 1, total: entry.senses.length })}
-              </Text>
+              </AnnouncedText>
               <IconButton
                 icon="previous"
                 label={t("entry.previousSense")}

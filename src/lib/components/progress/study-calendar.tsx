@@ -2,6 +2,7 @@ import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { AnnouncedText } from "@/src/lib/components/announced-text";
 import { IconButton } from "@/src/lib/components/icon-button";
 import { Surface } from "@/src/lib/components/surface";
 import { Text } from "@/src/lib/components/text";
@@ -35,9 +36,9 @@ export const StudyCalendar = memo(function StudyCalendar({ reviewCounts, today }
           label={t("progress.previousMonth")}
           onPress={() => setMonthOffset(monthOffset - 1)}
         />
-        <Text role="heading" aria-live="polite" variant="heading" isCentered style={styles.cell}>
+        <AnnouncedText role="heading" variant="heading" isCentered style={styles.cell}>
           {formatMonth(`${month}-01`)}
-        </Text>
+        </AnnouncedText>
         <IconButton
           icon="next"
           label={t("progress.nextMonth")}

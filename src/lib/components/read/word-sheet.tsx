@@ -1,12 +1,9 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import type { Language } from "@/src/lib/api/generated";
-import { Button } from "@/src/lib/components/button";
 import { PendingEntryView } from "@/src/lib/components/entry/pending-entry-view";
+import { GenerateOffer } from "@/src/lib/components/generation/generate-offer";
 import { Sheet } from "@/src/lib/components/sheet";
-import { Surface } from "@/src/lib/components/surface";
-import { Text } from "@/src/lib/components/text";
 import { WordParts } from "@/src/lib/components/word-parts";
 import { useEntry } from "@/src/lib/hooks/use-entry";
 import { useResolvedWord } from "@/src/lib/hooks/use-resolved-word";
@@ -18,13 +15,12 @@ type Props = { word: { text: string; lang: Language }; onClose: () => void };
 
 /** A sheet covers every screen, so it closes before it opens one. */
 export function WordSheet({ word, onClose }: Props) {
-  const { t } = useTranslation();
   const [{ text, lang }, setShownWord] = useState(word);
   const result = useResolvedWord(text, lang);
 
-  function startGeneration(): void {
+  function startGeneration(chosenLang: Language): void {
     onClose();
-    generateWord(text, lang, text);
+    generateWord(text, chosenLang, text);
   }
 
   function renderContent() {
@@ -39,10 +35,7 @@ export function WordSheet({ word, onClose }: Props) {
               lang={lang}
               onSelect={(part, partLang) => setShownWord({ text: part, lang: partLang })}
             />
-            <Surface>
-              <Text>{t("generation.offer")}</Text>
-              <Button icon="generate" label={t("generation.generate")} onPress={startGeneration} />
-            </Surface>
+            <GenerateOffer key={text} text={text} defaultLang={lang} onGenerate={startGeneration} />
           </>
         );
       default:

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 
 import type { Entry, Rating, SavedWord } from "@/src/lib/api/generated";
 import { Button } from "@/src/lib/components/button";
+import { DoubleTapGuard } from "@/src/lib/components/double-tap-guard";
 import { ExampleList } from "@/src/lib/components/entry/example-list";
 import { SenseMeaning } from "@/src/lib/components/entry/sense-meaning";
 import { WordForms } from "@/src/lib/components/entry/word-forms";
@@ -37,15 +38,17 @@ export function ReviewCard({ word, onRate }: Props) {
         </Pressable>
       </ScreenContent>
       <ScreenFooter>
-        {isRevealed ? (
-          <RatingButtons card={word.card} onRate={onRate} />
-        ) : (
-          <Button
-            label={t("review.showAnswer")}
-            onPress={revealAnswer}
-            style={styles.revealButton}
-          />
-        )}
+        <DoubleTapGuard key={isRevealed ? "back" : "front"}>
+          {isRevealed ? (
+            <RatingButtons card={word.card} onRate={onRate} />
+          ) : (
+            <Button
+              label={t("review.showAnswer")}
+              onPress={revealAnswer}
+              style={styles.revealButton}
+            />
+          )}
+        </DoubleTapGuard>
       </ScreenFooter>
     </>
   );

@@ -2,8 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { AnnouncedText } from "@/src/lib/components/announced-text";
 import { Button } from "@/src/lib/components/button";
-import { Text } from "@/src/lib/components/text";
 import { TextField } from "@/src/lib/components/text-field";
 import {
   useRequestSignInCode,
@@ -35,9 +35,9 @@ export function CodeForm({ email, onChangeEmail }: Props) {
 
   return (
     <>
-      <Text aria-live="polite" isCentered>
+      <AnnouncedText isCentered>
         {t(codeRequest.isSuccess ? "signIn.codeResent" : "signIn.codeSent", { email })}
-      </Text>
+      </AnnouncedText>
       <TextField
         label={t("signIn.code")}
         error={errorMessage}

@@ -6,7 +6,7 @@ import { useServices } from "@/src/lib/contexts/services-context";
 import type { AccountSnapshot } from "@/src/lib/data/account-store";
 import type { Change, ReviewChange } from "@/src/lib/data/changes";
 import { createReviewChange } from "@/src/lib/data/create-changes";
-import { findEarliestDueWord, listDueWords } from "@/src/lib/scheduling/due-cards";
+import { summarizeDueCards } from "@/src/lib/scheduling/due-cards";
 
 import { useAccountSnapshot } from "./use-account-snapshot";
 import { readClock, useClock } from "./use-clock";
@@ -68,14 +68,16 @@ export function useReviewSession(): ReviewSession {
 }
 
 function describeQueue(
-  { savedWords, entrySummaries }: AccountSnapshot,
+  { savedWords, entrySummaries }: Pick<AccountSnapshot, "savedWords" | "entrySummaries">,
   now: Date,
 ): Pick<ReviewSession, "currentWord" | "dueCount"> {
-  const hasEntry = (word: SavedWord) => entrySummaries.has(word.entryId);
-  const dueWords = listDueWords(savedWords.values(), now);
-  const firstWord = findEarliestDueWord(dueWords);
-  // A card whose entry is unreadable waits until a sync restores it, and blocks no other card.
-  const currentWord =
-    firstWord && hasEntry(firstWord) ? firstWord : findEarliestDueWord(dueWords.filter(hasEntry));
-  return { currentWord, dueCount: dueWords.length };
+  const { dueCount, earliestWord } = summarizeDueCards(savedWords, now);
+  if (earliestWord && !entrySummaries.has(earliestWord.entryId)) {
+    // A card whose entry is unreadable waits until a sync restores it, and blocks no other card.
+    const readableWords = new Map(
+      [...savedWords].filter(([entryId]) => entrySummaries.has(entryId)),
+    );
+    return describeQueue({ savedWords: readableWords, entrySummaries }, now);
+  }
+  return { currentWord: dueCount > 0 ? earliestWord : undefined, dueCount };
 }

@@ -8,7 +8,7 @@ import { Text } from "@/src/lib/components/text";
 import { useAccountSnapshot } from "@/src/lib/hooks/use-account-snapshot";
 import { useClock } from "@/src/lib/hooks/use-clock";
 import { useDateFormatter } from "@/src/lib/hooks/use-date-formatter";
-import { getEarliestDueTime, listDueWords } from "@/src/lib/scheduling/due-cards";
+import { summarizeDueCards } from "@/src/lib/scheduling/due-cards";
 import { getEndOfDay, getLocalDate } from "@/src/lib/scheduling/local-date";
 import { getCurrentStreak } from "@/src/lib/scheduling/streak";
 
@@ -19,17 +19,17 @@ export function StudySummary() {
   const { formatDayAndTime } = useDateFormatter(clock);
 
   const today = getLocalDate(clock.now, clock.timeZone);
-  const dueTodayCount = listDueWords(
-    savedWords.values(),
+  const { dueCount, earliestWord } = summarizeDueCards(
+    savedWords,
     getEndOfDay(today, clock.timeZone),
-  ).length;
-  const nextDueTime = getEarliestDueTime(savedWords.values());
+  );
+  const nextDueTime = earliestWord && new Date(earliestWord.card.dueAt);
   const isCardDue = nextDueTime !== undefined && nextDueTime <= clock.now;
 
   return (
     <Surface>
       <StatisticRow>
-        <Statistic icon="words" label={t("home.dueToday")} value={dueTodayCount} />
+        <Statistic icon="words" label={t("home.dueToday")} value={dueCount} />
         <Statistic
           icon="streak"
           label={t("home.streak")}

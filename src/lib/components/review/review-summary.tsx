@@ -11,7 +11,7 @@ import { useAccountSnapshot } from "@/src/lib/hooks/use-account-snapshot";
 import { useClock } from "@/src/lib/hooks/use-clock";
 import { useDateFormatter } from "@/src/lib/hooks/use-date-formatter";
 import { navigateBack } from "@/src/lib/navigation";
-import { getEarliestDueTime } from "@/src/lib/scheduling/due-cards";
+import { summarizeDueCards } from "@/src/lib/scheduling/due-cards";
 import { RATINGS } from "@/src/lib/scheduling/schedule-card";
 import { RATING_TINTS } from "@/src/lib/themes";
 
@@ -19,8 +19,10 @@ type Props = { ratings: Rating[] };
 
 export function ReviewSummary({ ratings }: Props) {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useDateFormatter(useClock());
-  const nextDueTime = getEarliestDueTime(useAccountSnapshot().savedWords.values());
+  const clock = useClock();
+  const { formatDayAndTime } = useDateFormatter(clock);
+  const { earliestWord } = summarizeDueCards(useAccountSnapshot().savedWords, clock.now);
+  const nextDueTime = earliestWord && new Date(earliestWord.card.dueAt);
 
   return (
     <>

@@ -1,5 +1,5 @@
-import { FlashList, type ViewToken } from "@shopify/flash-list";
-import { useCallback, useMemo, useState } from "react";
+import { FlashList, type FlashListRef, type ViewToken } from "@shopify/flash-list";
+import { useCallback, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -49,6 +49,7 @@ export function TextReader({ document, lang }: Props) {
 function ParagraphList({ document, lang }: Props) {
   const { readerRecords } = useAccount().store;
   const cardStateIndex = useCardStateIndex();
+  const listRef = useRef<FlashListRef<Segment>>(null);
   const paragraphs = useMemo(() => splitParagraphs(document.text, lang), [document.text, lang]);
   // The word stays selected after its sheet closes, which shows where to read on.
   const [selectedWord, setSelectedWord] = useState<TextWord>();
@@ -65,6 +66,13 @@ function ParagraphList({ document, lang }: Props) {
     return index >= paragraph.startIndex && index < getEndIndex(paragraph) ? index : undefined;
   }
 
+  /** FlashList's `initialScrollIndex` overshoots when items are much taller than its estimate. */
+  function restorePosition(): void {
+    if (document.restoredParagraphIndex) {
+      void listRef.current?.scrollToIndex({ index: document.restoredParagraphIndex });
+    }
+  }
+
   function storePosition({ viewableItems }: { viewableItems: ViewToken<Segment>[] }): void {
     const paragraphIndex = viewableItems[0]?.index;
     if (typeof paragraphIndex === "number") {
@@ -76,9 +84,10 @@ function ParagraphList({ document, lang }: Props) {
   return (
     <>
       <FlashList
+        ref={listRef}
         testID="paragraphs"
         data={paragraphs}
-        initialScrollIndex={document.restoredParagraphIndex}
+        onLoad={restorePosition}
         onViewableItemsChanged={storePosition}
         renderItem={({ item }) => (
           <ReaderParagraph

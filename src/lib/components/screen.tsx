@@ -11,6 +11,8 @@ import { type Edge, SafeAreaView } from "react-native-safe-area-context";
 import { usePalette } from "@/src/lib/contexts/theme-context";
 import { SCREEN_MARGIN } from "@/src/lib/themes";
 
+import { LimitedTextScale } from "./text";
+
 type Props = PropsWithChildren<{ edges?: Edge[] }>;
 
 /** The root of a screen. Keeps content clear of the system bars and the keyboard. */
@@ -41,7 +43,11 @@ export function ScreenContent({ contentContainerStyle, ...scrollViewProps }: Scr
 
 /** Controls fixed to the bottom of a screen. */
 export function ScreenFooter({ children }: PropsWithChildren) {
-  return <View style={styles.footer}>{children}</View>;
+  return (
+    <View style={styles.footer}>
+      <LimitedTextScale>{children}</LimitedTextScale>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { ColorName } from "@/src/lib/themes";
 
 import { Icon, type IconName } from "./icon";
-import { Text } from "./text";
+import { LimitedTextScale, Text } from "./text";
 
 type Props = { label: string; value: number; icon?: IconName; color?: ColorName };
 
@@ -25,7 +25,11 @@ export function Statistic({ label, value, icon, color }: Props) {
 }
 
 export function StatisticRow({ children }: PropsWithChildren) {
-  return <View style={styles.row}>{children}</View>;
+  return (
+    <View style={styles.row}>
+      <LimitedTextScale>{children}</LimitedTextScale>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -9,22 +9,25 @@ import { IconButton } from "./icon-button";
 import { LanguagePairDropdown } from "./language-pair-dropdown";
 import { OfflineBanner } from "./offline-banner";
 import { Screen } from "./screen";
+import { LimitedTextScale } from "./text";
 
 /** The root of a tab. The tab bar below it takes the bottom inset. */
 export function TabScreen({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   return (
     <Screen edges={["top", "left", "right"]}>
-      <View style={styles.bar}>
-        <LanguagePairDropdown />
-        <IconButton
-          icon="settings"
-          color="text"
-          label={t("settings.title")}
-          onPress={() => router.navigate("/settings")}
-        />
-      </View>
-      <OfflineBanner />
+      <LimitedTextScale>
+        <View style={styles.bar}>
+          <LanguagePairDropdown />
+          <IconButton
+            icon="settings"
+            color="text"
+            label={t("settings.title")}
+            onPress={() => router.navigate("/settings")}
+          />
+        </View>
+        <OfflineBanner />
+      </LimitedTextScale>
       {children}
     </Screen>
   );

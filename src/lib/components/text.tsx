@@ -1,8 +1,18 @@
+import { createContext, type PropsWithChildren, useContext } from "react";
 // eslint-disable-next-line no-restricted-imports -- This module is the themed wrapper.
 import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
 
 import { usePalette } from "@/src/lib/contexts/theme-context";
 import { type ColorName, FONT_FAMILY } from "@/src/lib/themes";
+
+const LIMITED_FONT_SCALE = 1.3;
+
+const IsScaleLimitedContext = createContext(false);
+
+/** Limits the system's text scaling in bars and narrow columns, which would otherwise crowd out the content. */
+export function LimitedTextScale({ children }: PropsWithChildren) {
+  return <IsScaleLimitedContext value>{children}</IsScaleLimitedContext>;
+}
 
 export type TextVariant = keyof typeof variantStyles;
 
@@ -22,10 +32,11 @@ export function Text({
   ...textProps
 }: Props) {
   const palette = usePalette();
+  // A headword is already large; at 200% a single word would not fit a small phone.
+  const isScaleLimited = useContext(IsScaleLimitedContext) || variant === "headword";
   return (
     <NativeText
-      // A headword is already large; at 200% a single word would not fit a small phone.
-      maxFontSizeMultiplier={variant === "headword" ? 1.3 : undefined}
+      maxFontSizeMultiplier={isScaleLimited ? LIMITED_FONT_SCALE : undefined}
       {...textProps}
       style={[
         styles.text,

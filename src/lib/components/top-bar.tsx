@@ -6,7 +6,7 @@ import { navigateBack } from "@/src/lib/navigation";
 import { TOP_BAR_HEIGHT } from "@/src/lib/themes";
 
 import { IconButton } from "./icon-button";
-import { Text } from "./text";
+import { LimitedTextScale, Text } from "./text";
 
 type Props = PropsWithChildren<{ title?: string; onBack?: () => void }>;
 
@@ -18,9 +18,11 @@ export function TopBar({ title, onBack = navigateBack, children }: Props) {
       <IconButton icon="back" color="text" label={t("common.back")} onPress={onBack} />
       <View style={styles.title}>
         {title !== undefined && (
-          <Text role="heading" variant="heading" numberOfLines={2}>
-            {title}
-          </Text>
+          <LimitedTextScale>
+            <Text role="heading" variant="heading" numberOfLines={2}>
+              {title}
+            </Text>
+          </LimitedTextScale>
         )}
       </View>
       {children}

@@ -39,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               color={color}
               isBold={isSelected}
               isCentered
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.1}
               style={styles.label}
             >
               {t(`tabs.${name}`)}

@@ -7,7 +7,7 @@ import type { Language } from "@/src/lib/api/generated";
 import { Button } from "@/src/lib/components/button";
 import { ScreenContent } from "@/src/lib/components/screen";
 import { LoadingView, StatusView } from "@/src/lib/components/status-view";
-import { Text } from "@/src/lib/components/text";
+import { LimitedTextScale, Text } from "@/src/lib/components/text";
 import { countCharacters, MAX_TEXT_LENGTH } from "@/src/lib/data/reader-document";
 import type { PickedImage } from "@/src/lib/device/photo-types";
 import { usePhotoText } from "@/src/lib/hooks/use-photo";
@@ -79,20 +79,17 @@ function AnnotatedPhoto({ image, lang, photoText }: Props & { photoText: PhotoTe
         )}
       />
       <View style={styles.hintRow}>
-        <Text
-          variant="caption"
-          color="secondaryText"
-          maxFontSizeMultiplier={1.3}
-          style={styles.hint}
-        >
-          {t("photo.hint")}
-        </Text>
-        <Button
-          variant="plain"
-          label={t("photo.readText")}
-          onPress={openInReader}
-          style={styles.readButton}
-        />
+        <LimitedTextScale>
+          <Text variant="caption" color="secondaryText" style={styles.hint}>
+            {t("photo.hint")}
+          </Text>
+          <Button
+            variant="plain"
+            label={t("photo.readText")}
+            onPress={openInReader}
+            style={styles.readButton}
+          />
+        </LimitedTextScale>
       </View>
       {adjustedWord && (
         <SelectionDialog

@@ -6,7 +6,7 @@ import { AnnouncedText } from "@/src/lib/components/announced-text";
 import { Button } from "@/src/lib/components/button";
 import { Icon } from "@/src/lib/components/icon";
 import { ScreenContent, ScreenFooter } from "@/src/lib/components/screen";
-import { Text } from "@/src/lib/components/text";
+import { LimitedTextScale, Text } from "@/src/lib/components/text";
 import {
   hasWrongPair,
   INITIAL_MATCHING_STATE,
@@ -41,9 +41,11 @@ export function MatchingQuestionView({
         style={styles.option}
       >
         {isMatched && <Icon name="check" color="positive" size={18} />}
-        <Text variant={column === "word" ? "large" : "body"} isCentered>
-          {column === "word" ? word.entry.headword : word.meaning}
-        </Text>
+        <LimitedTextScale>
+          <Text variant={column === "word" ? "large" : "body"} isCentered>
+            {column === "word" ? word.entry.headword : word.meaning}
+          </Text>
+        </LimitedTextScale>
       </AnswerOption>
     );
   }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import type { Language } from "@/src/lib/api/generated";
 import { IconButton } from "@/src/lib/components/icon-button";
 import { Surface } from "@/src/lib/components/surface";
+import { LimitedTextScale } from "@/src/lib/components/text";
 import { useAccount } from "@/src/lib/contexts/account-context";
 import { type ReaderDocument, writePosition } from "@/src/lib/data/reader-document";
 import { useCardStateIndex } from "@/src/lib/hooks/use-card-state-index";
@@ -32,7 +33,9 @@ export function TextReader({ document, lang }: Props) {
         <ParagraphList document={document} lang={lang} />
       </Surface>
       <View style={styles.controls}>
-        <CardStateLegend />
+        <LimitedTextScale>
+          <CardStateLegend />
+        </LimitedTextScale>
         <ClearTextButton />
         <IconButton
           icon="edit"

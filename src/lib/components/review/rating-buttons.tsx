@@ -33,10 +33,10 @@ export function RatingButtons({ card, onRate }: Props) {
               { backgroundColor: palette[`${tint}Background`], borderColor: palette[tint] },
             ]}
           >
-            <Text color={tint} isBold isCentered maxFontSizeMultiplier={1.6}>
+            <Text color={tint} isBold isCentered>
               {label}
             </Text>
-            <Text variant="caption" color={tint} isCentered maxFontSizeMultiplier={1.6}>
+            <Text variant="caption" color={tint} isCentered>
               {interval}
             </Text>
           </Touchable>

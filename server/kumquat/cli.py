@@ -4,7 +4,6 @@ from typing import Annotated
 
 import typer
 
-from kumquat.app import create_app, serve_app
 from kumquat.audio.commands import commands as audio_commands
 from kumquat.audio.store import S3AudioStore
 from kumquat.auth.sender import SmtpSignInCodeSender
@@ -43,6 +42,9 @@ app.add_typer(audio_commands)
 @app.command("serve")
 def serve_api() -> None:
     """Run one API process."""
+    # Imported here, because loading the routes would delay every other command.
+    from kumquat.app import create_app, serve_app
+
     settings = load_settings(Settings)
     generator = create_generator(load_settings(GeneratorSettings))
     audio_settings = load_optional_settings(AudioSettings)

@@ -1,7 +1,7 @@
 """Conversion of an entry's content to table rows."""
 
 import hashlib
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID, uuid5
 
 from kumquat.dictionary.models import EntrySource, EntryStatus
@@ -20,11 +20,35 @@ _ENTRY_ID_NAMESPACE = UUID("6f1c0f0e-5b0b-4a55-9c53-1d6b0a7d3e21")
 _MAX_GLOSS_TERMS = 4
 
 
+class EntryRows(NamedTuple):
+    entry: Row
+    senses: list[Row]
+    relations: list[Row]
+    search_keys: list[Row]
+
+
 def derive_entry_id(lang: Language, headword: str) -> UUID:
     return uuid5(_ENTRY_ID_NAMESPACE, f"{lang}:{headword}")
 
 
-def compute_content_checksum(content: EntryContent, source: EntrySource) -> str:
+def build_entry_rows(content: EntryContent, lang: Language, source: EntrySource) -> EntryRows:
+    """Return the rows of `content`, which must have passed `find_entry_problems`."""
+    entry_id = derive_entry_id(lang, content.headword)
+    return EntryRows(
+        entry=_build_entry_row(entry_id, content, lang, source),
+        senses=_build_sense_rows(entry_id, content),
+        relations=[
+            {"entry_id": entry_id, "order": order, "kind": kind, "text": target}
+            for order, (kind, target) in enumerate(content.relations.list_targets())
+        ],
+        search_keys=[
+            {"entry_id": entry_id, "lang": lang, **stored_key._asdict()}
+            for stored_key in build_search_keys(content, lang)
+        ],
+    )
+
+
+def _compute_content_checksum(content: EntryContent, source: EntrySource) -> str:
     text = f"{ROW_FORMAT_VERSION}:{source}:{content.model_dump_json()}"
     return hashlib.sha256(text.encode()).hexdigest()
 
@@ -48,10 +72,12 @@ def _build_gloss(content: EntryContent, gloss_lang: Language) -> str:
     return "; ".join(first_terms[:_MAX_GLOSS_TERMS])
 
 
-def build_entry_row(content: EntryContent, lang: Language, source: EntrySource) -> Row:
+def _build_entry_row(
+    entry_id: UUID, content: EntryContent, lang: Language, source: EntrySource
+) -> Row:
     return {
         **content.model_dump(exclude={"senses", "relations"}),
-        "id": derive_entry_id(lang, content.headword),
+        "id": entry_id,
         "lang": lang,
         "source": source,
         "status": EntryStatus.READY,
@@ -59,12 +85,11 @@ def build_entry_row(content: EntryContent, lang: Language, source: EntrySource) 
         "headword_entry_id": None,
         "tone_marks": _build_tone_marks(content, lang),
         "glosses": {other: _build_gloss(content, other) for other in Language if other is not lang},
-        "content_checksum": compute_content_checksum(content, source),
+        "content_checksum": _compute_content_checksum(content, source),
     }
 
 
-def build_sense_rows(content: EntryContent, lang: Language) -> list[Row]:
-    entry_id = derive_entry_id(lang, content.headword)
+def _build_sense_rows(entry_id: UUID, content: EntryContent) -> list[Row]:
     return [
         {
             **sense.model_dump(exclude={"examples"}),
@@ -74,20 +99,4 @@ def build_sense_rows(content: EntryContent, lang: Language) -> list[Row]:
             "examples": [example.model_dump(exclude_none=True) for example in sense.examples],
         }
         for order, sense in enumerate(content.senses)
-    ]
-
-
-def build_relation_rows(content: EntryContent, lang: Language) -> list[Row]:
-    entry_id = derive_entry_id(lang, content.headword)
-    return [
-        {"entry_id": entry_id, "order": order, "kind": kind, "text": target}
-        for order, (kind, target) in enumerate(content.relations.list_targets())
-    ]
-
-
-def build_search_key_rows(content: EntryContent, lang: Language) -> list[Row]:
-    entry_id = derive_entry_id(lang, content.headword)
-    return [
-        {"entry_id": entry_id, "lang": lang, **stored_key._asdict()}
-        for stored_key in build_search_keys(content, lang)
     ]

@@ -9,8 +9,8 @@ from sqlalchemy import select
 from kumquat.broker import create_celery_app
 from kumquat.clock import SystemClock
 from kumquat.console import create_progress, exit_with_error, load_settings, open_database
+from kumquat.dictionary.export import load_entry_contents
 from kumquat.dictionary.models import Entry, EntrySource
-from kumquat.dictionary.storage import load_entry_contents
 from kumquat.generation import regeneration
 from kumquat.generation.chat_completions import create_generator
 from kumquat.generation.generators import GeneratorError

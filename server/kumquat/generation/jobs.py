@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from kumquat.dictionary.models import Entry, EntrySource, EntryStatus, FailureReason
-from kumquat.dictionary.rows import derive_entry_id
+from kumquat.dictionary.rows import build_entry_rows, derive_entry_id
 from kumquat.dictionary.storage import allocate_library_version, store_entries
 from kumquat.events.schemas import EntryStatusEvent
 from kumquat.events.service import build_entry_topic, publish_event
@@ -121,7 +121,7 @@ def _store_content(session: Session, content: EntryContent, lang: Language, now:
     allocate_library_version(session)
     if entry_id := find_existing_entry_id(session, content.headword, lang):
         return entry_id
-    store_entries(session, [content], lang=lang, source=EntrySource.AI, now=now)
+    store_entries(session, [build_entry_rows(content, lang, EntrySource.AI)], lang=lang, now=now)
     return derive_entry_id(lang, content.headword)
 
 

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from kumquat.clock import Clock
 from kumquat.database import Database
 from kumquat.dictionary.models import Entry, EntrySource, EntryStatus, Sense
+from kumquat.dictionary.rows import build_entry_rows
 from kumquat.dictionary.storage import mark_entries_changed, store_entries
 from kumquat.errors import NotFoundError
 from kumquat.generation.generators import EntryGenerator, EntryRequest
@@ -42,7 +43,7 @@ def _build_request(session: Session, entry_id: UUID) -> EntryRequest:
 def _replace_content(
     session: Session, entry_id: UUID, content: EntryContent, lang: Language, now: datetime
 ) -> None:
-    store_entries(session, [content], lang=lang, source=EntrySource.AI, now=now)
+    store_entries(session, [build_entry_rows(content, lang, EntrySource.AI)], lang=lang, now=now)
     # The reported mistake may be in one of the examples that learners added.
     session.execute(update(Sense).where(Sense.entry_id == entry_id).values(generated_examples=[]))
     mark_entries_changed(session, [entry_id], now=now)

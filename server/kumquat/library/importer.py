@@ -6,31 +6,40 @@ from concurrent.futures import ProcessPoolExecutor
 from contextlib import contextmanager
 from datetime import datetime
 from pathlib import Path
+from typing import NamedTuple
 
 from sqlalchemy import delete, insert, text
 from sqlalchemy.orm import Session
 
 from kumquat.console import create_progress
 from kumquat.dictionary.models import EntrySource
-from kumquat.dictionary.rows import ROW_FORMAT_VERSION
+from kumquat.dictionary.rows import ROW_FORMAT_VERSION, EntryRows, build_entry_rows
 from kumquat.dictionary.storage import store_entries
 from kumquat.library.files import (
     NO_FILES_PROBLEM,
     STARTER_LIBRARY_DIRECTORY,
-    LibraryEntry,
     LibraryFile,
     Problem,
     list_library_files,
     load_library,
 )
 from kumquat.library.models import LibraryImport
-from kumquat.library.validator import find_blocking_problems, find_duplicate_headwords
-
-_FileResult = tuple[list[LibraryEntry], list[Problem]]
+from kumquat.library.validator import (
+    HeadwordLocation,
+    find_blocking_problems,
+    find_duplicate_headwords,
+    list_headwords,
+)
 
 _READER_PROCESS_COUNT = 2
 # With fewer files, starting the processes takes longer than it saves.
 _MIN_PARALLEL_FILE_COUNT = 20
+
+
+class _FileResult(NamedTuple):
+    entries: list[EntryRows]
+    headwords: list[HeadwordLocation]
+    problems: list[Problem]
 
 
 class InvalidLibraryError(Exception):
@@ -48,7 +57,13 @@ def _compute_library_checksum(files: Sequence[LibraryFile]) -> str:
 
 def _read_file(file: LibraryFile) -> _FileResult:
     library = load_library([file])
-    return library.entries, find_blocking_problems(library)
+    if problems := find_blocking_problems(library):
+        return _FileResult([], [], problems)
+    entries = [
+        build_entry_rows(entry.content, file.lang, EntrySource.DICTIONARY)
+        for entry in library.entries
+    ]
+    return _FileResult(entries, list_headwords(library), [])
 
 
 @contextmanager
@@ -63,19 +78,17 @@ def _read_files(files: Sequence[LibraryFile]) -> Iterator[Iterator[_FileResult]]
 
 def _store_files(session: Session, files: Sequence[LibraryFile], now: datetime) -> int:
     changed_count = 0
-    all_entries: list[LibraryEntry] = []
-    all_problems: list[Problem] = []
+    headwords: list[HeadwordLocation] = []
+    problems: list[Problem] = []
     with _read_files(files) as results, create_progress() as progress:
         for file in progress.track(files, description="Importing the library"):
-            entries, problems = next(results)
-            all_entries += entries
-            all_problems += problems
-            if not all_problems:
-                contents = [entry.content for entry in entries]
-                changed_count += store_entries(
-                    session, contents, lang=file.lang, source=EntrySource.DICTIONARY, now=now
-                )
-    if problems := all_problems or list(find_duplicate_headwords(all_entries)):
+            result = next(results)
+            headwords += result.headwords
+            problems += result.problems
+            if not problems:
+                changed_count += store_entries(session, result.entries, lang=file.lang, now=now)
+    problems += find_duplicate_headwords(headwords)
+    if problems:
         raise InvalidLibraryError(problems)
     return changed_count
 

@@ -22,6 +22,12 @@ class EntryCounts(NamedTuple):
     phrase_count: int
 
 
+class HeadwordLocation(NamedTuple):
+    file_name: str
+    lang: Language
+    headword: str
+
+
 def count_entries(library: Library) -> dict[Language, EntryCounts]:
     counts = Counter((entry.lang, entry.content.is_phrase) for entry in library.entries)
     return {lang: EntryCounts(counts[lang, False], counts[lang, True]) for lang in Language}
@@ -29,7 +35,7 @@ def count_entries(library: Library) -> dict[Language, EntryCounts]:
 
 def find_blocking_problems(library: Library) -> list[Problem]:
     """Return the problems that prevent an import."""
-    problems = [*library.load_problems, *find_duplicate_headwords(library.entries)]
+    problems = [*library.load_problems, *find_duplicate_headwords(list_headwords(library))]
     for entry in library.entries:
         causes = find_entry_problems(entry.content, entry.lang)
         problems += [_build_problem(entry, cause) for cause in causes]
@@ -47,15 +53,22 @@ def find_library_problems(library: Library) -> list[Problem]:
     return sorted(problems, key=lambda problem: problem.file_name or "")
 
 
-def find_duplicate_headwords(entries: Sequence[LibraryEntry]) -> Iterator[Problem]:
-    first_entries: dict[tuple[Language, str], LibraryEntry] = {}
-    for entry in entries:
-        headword = entry.content.headword
-        if entry.lang is Language.VI:
-            headword = min(vietnamese.get_spelling_variants(headword))
-        first_entry = first_entries.setdefault((entry.lang, headword), entry)
-        if first_entry is not entry:
-            yield _build_problem(entry, f"headword is already in {first_entry.file_name}")
+def list_headwords(library: Library) -> list[HeadwordLocation]:
+    return [
+        HeadwordLocation(entry.file_name, entry.lang, entry.content.headword)
+        for entry in library.entries
+    ]
+
+
+def find_duplicate_headwords(locations: Sequence[HeadwordLocation]) -> Iterator[Problem]:
+    first_file_names: dict[tuple[Language, str], str] = {}
+    for file_name, lang, headword in locations:
+        variants = vietnamese.get_spelling_variants(headword) if lang is Language.VI else [headword]
+        key = (lang, min(variants))
+        if key in first_file_names:
+            yield Problem(file_name, headword, f"headword is already in {first_file_names[key]}")
+        else:
+            first_file_names[key] = file_name
 
 
 def _build_problem(entry: LibraryEntry, cause: str) -> Problem:

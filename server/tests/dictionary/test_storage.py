@@ -1,8 +1,8 @@
 from sqlalchemy import select
 
+from kumquat.dictionary.export import load_entry_contents
 from kumquat.dictionary.models import Entry, EntrySource, Relation
 from kumquat.dictionary.rows import derive_entry_id
-from kumquat.dictionary.storage import load_entry_contents
 from kumquat.languages.language import Language
 from kumquat.library.schema import EntryContent
 from tests.helpers import call_concurrently, load_rows

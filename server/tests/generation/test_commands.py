@@ -3,8 +3,8 @@ from uuid import uuid4
 
 import pytest
 
+from kumquat.dictionary.export import load_entry_contents
 from kumquat.dictionary.models import Entry
-from kumquat.dictionary.storage import load_entry_contents
 from kumquat.library.importer import import_library
 from kumquat.reports.models import Report
 from tests.fakes import START_TIME

@@ -3,6 +3,7 @@
 import yaml
 
 from kumquat.dictionary.models import EntrySource
+from kumquat.dictionary.rows import build_entry_rows
 from kumquat.dictionary.storage import store_entries
 from kumquat.languages.language import Language
 from kumquat.library.schema import EntryContent
@@ -66,9 +67,12 @@ def write_library_file(directory, file_name, entries):
 
 
 def store_english_entries(database, entries, source=EntrySource.DICTIONARY):
-    contents = [EntryContent.model_validate(entry) for entry in entries]
+    rows = [
+        build_entry_rows(EntryContent.model_validate(entry), Language.EN, source)
+        for entry in entries
+    ]
     with database.open_transaction() as session:
-        return store_entries(session, contents, lang=Language.EN, source=source, now=START_TIME)
+        return store_entries(session, rows, lang=Language.EN, now=START_TIME)
 
 
 def build_linked_entries(**tea_fields):

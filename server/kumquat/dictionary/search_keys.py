@@ -10,10 +10,13 @@ from kumquat.languages.query import MatchKind, get_pinyin_keys, normalize_text, 
 from kumquat.library.schema import MAX_FREQUENCY_LEVEL, EntryContent
 
 # Each weight exceeds the sum of those below it.
-_OWN_SPELLING_WEIGHT = 1000
-_FREQUENCY_WEIGHT = 100
-_PRIMARY_WEIGHT = 50
-_MAX_BREVITY_WEIGHT = 49
+_OWN_SPELLING_WEIGHT = 4000
+_EXACT_EQUIVALENT_WEIGHT = 2000
+_FREQUENCY_WEIGHT = 200
+_PRIMARY_WEIGHT = 100
+_BREVITY_WEIGHT = 5
+_MAX_SCORED_LENGTH = 20
+_MAX_SCORED_SENSE_COUNT = 4
 
 
 class StoredKey(NamedTuple):
@@ -29,15 +32,19 @@ class _KeyGroup(NamedTuple):
     is_written_form: bool = False
     # False for an inflection, a sense's own reading and the equivalents of later senses.
     is_primary: bool = True
+    # True for an equivalent whose diacritics were removed.
+    is_unaccented: bool = False
 
 
 def build_search_keys(content: EntryContent, lang: Language) -> list[StoredKey]:
     """Return the distinct keys of `content`, which must have passed `find_entry_problems`."""
     headword_key = normalize_text(content.headword)
+    equivalent_groups = list(_build_equivalent_groups(content))
     groups = [
         _KeyGroup([headword_key], MatchKind.HEADWORD, is_written_form=True),
         *_SPELLING_BUILDERS[lang](content),
-        *_build_equivalent_groups(content),
+        *equivalent_groups,
+        *(_build_unaccented_group(group, lang) for group in equivalent_groups),
     ]
     stored_keys: dict[str, StoredKey] = {}
     for group in groups:
@@ -50,9 +57,12 @@ def build_search_keys(content: EntryContent, lang: Language) -> list[StoredKey]:
 def _compute_score(content: EntryContent, group: _KeyGroup) -> int:
     return (
         _OWN_SPELLING_WEIGHT * (group.match is not MatchKind.EQUIVALENT)
+        + _EXACT_EQUIVALENT_WEIGHT * (not group.is_unaccented)
         + _FREQUENCY_WEIGHT * (MAX_FREQUENCY_LEVEL - content.frequency_level)
         + _PRIMARY_WEIGHT * group.is_primary
-        + max(0, _MAX_BREVITY_WEIGHT - len(content.headword))
+        + _BREVITY_WEIGHT * max(0, _MAX_SCORED_LENGTH - len(content.headword))
+        # Within a frequency level, the word with more senses is usually the more common one.
+        + min(len(content.senses), _MAX_SCORED_SENSE_COUNT)
     )
 
 
@@ -115,12 +125,11 @@ def _get_equivalent_keys(term: str, lang: Language) -> list[str]:
     key = normalize_text(term)
     match lang:
         case Language.ZH:
-            return [key, chinese.convert_to_traditional(key)]
+            return [key, *chinese.get_traditional_variants(chinese.convert_to_traditional(key))]
         case Language.VI:
-            variants = vietnamese.get_spelling_variants(key)
-            return [*variants, *map(remove_diacritics, variants)]
+            return vietnamese.get_spelling_variants(key)
         case Language.EN:
-            return [key, remove_diacritics(key)]
+            return [key]
 
 
 def _build_equivalent_groups(content: EntryContent) -> Iterator[_KeyGroup]:
@@ -136,3 +145,11 @@ def _build_equivalent_groups(content: EntryContent) -> Iterator[_KeyGroup]:
         if forms.sino_vietnamese:
             keys = _get_equivalent_keys(forms.sino_vietnamese, Language.VI)
             yield _KeyGroup(keys, MatchKind.EQUIVALENT, is_primary=False)
+
+
+def _build_unaccented_group(equivalents: _KeyGroup, entry_lang: Language) -> _KeyGroup:
+    keys = [remove_diacritics(key) for key in equivalents.keys]
+    if entry_lang is Language.EN:
+        # Such a query is detected as English, so "go" would list wood (gỗ) above 去 and đi.
+        keys = [key for key in keys if not english.is_known_word(key)]
+    return equivalents._replace(keys=keys, is_unaccented=True)

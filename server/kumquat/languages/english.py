@@ -29,6 +29,8 @@ _FORMS_MISSING_FROM_LEXICON = {
     ("text", "VERB"): ["texts", "texted", "texting"],
     ("little", "ADJ"): ["less", "least"],
 }
+# The lexicon has no function words. These are the ones that also spell a Vietnamese syllable.
+_FUNCTION_WORD = re.compile("a|am|an|at|but|he|hi|it|me|my|ten|than|that|the|them")
 _SEPARABLE_PARTICLE = re.compile(
     "about|along|apart|around|aside|away|back|down|in|off|on|out|over|through|together|up"
 )
@@ -121,7 +123,15 @@ def get_contractions(normalized_text: str, parts_of_speech: Collection[PartOfSpe
 def get_unpunctuated_forms(headword: str) -> list[str]:
     """Return `headword` without apostrophes and hyphens, unless that is a word (she'll, shell)."""
     form = normalize_text(re.sub("['-]", "", headword))
-    return [] if lemminflect.getAllInflections(form) else [form]
+    # The nouns cant and wont are too rare to be what a learner means.
+    return [] if is_known_word(form) and not headword.endswith("n't") else [form]
+
+
+def is_known_word(normalized_text: str) -> bool:
+    """Tell whether the text is a function word or a lemma of the lexicon."""
+    return bool(
+        _FUNCTION_WORD.fullmatch(normalized_text) or lemminflect.getAllInflections(normalized_text)
+    )
 
 
 def is_english_text(text: str) -> bool:

@@ -7,7 +7,12 @@ from kumquat.languages.language import Language
 from kumquat.languages.query import normalize_text, rank_candidates
 from kumquat.library.schema import EntryContent
 from tests.dictionary.spellings import build_candidates, list_spellings
-from tests.library.builders import build_chinese_entry, build_english_entry, build_vietnamese_entry
+from tests.library.builders import (
+    build_chinese_entry,
+    build_english_entry,
+    build_sense,
+    build_vietnamese_entry,
+)
 
 VIETNAMESE_SYLLABLES = ["Đà", "hòa", "khỏe", "lý", "mì", "nghiêng", "quý", "thúy", "tay", "ướt"]
 
@@ -85,3 +90,25 @@ def test_typed_umlaut_outranks_a_more_common_word():
     first_results = [rank_chinese_headwords(entries, text)[0] for text in ("lu", "lü", "lv4")]
 
     assert first_results == ["路", "绿", "绿"]
+
+
+def test_equivalent_as_typed_outranks_one_with_diacritics():
+    entries = [
+        build_chinese_entry(
+            headword="打", frequency_level=1, senses=[build_sense(equivalents={"vi": ["gõ"]})]
+        ),
+        build_chinese_entry(
+            headword="走", frequency_level=2, senses=[build_sense(equivalents={"en": ["go"]})]
+        ),
+    ]
+
+    assert rank_chinese_headwords(entries, "go") == ["走", "打"]
+
+
+def test_word_with_more_senses_wins_within_a_frequency_level():
+    entries = [
+        build_chinese_entry(headword="号", reading="hào"),
+        build_chinese_entry(headword="好", reading="hǎo", senses=[build_sense()] * 2),
+    ]
+
+    assert rank_chinese_headwords(entries, "hao") == ["好", "号"]

@@ -43,7 +43,8 @@ def test_contractions_are_those_of_any_form_of_the_auxiliary():
 
 
 @pytest.mark.parametrize(
-    ("headword", "expected"), [("don't", ["dont"]), ("T-shirt", ["tshirt"]), ("she'll", [])]
+    ("headword", "expected"),
+    [("don't", ["dont"]), ("can't", ["cant"]), ("T-shirt", ["tshirt"]), ("she'll", [])],
 )
 def test_punctuation_may_be_left_out_unless_that_gives_another_word(headword, expected):
     assert get_unpunctuated_forms(headword) == expected

@@ -13,6 +13,7 @@ from kumquat.auth.dependencies import get_current_learner
 from kumquat.auth.router import router as auth_router
 from kumquat.database import Database
 from kumquat.dictionary.router import router as dictionary_router
+from kumquat.dictionary.router import search_router
 from kumquat.error_handlers import add_error_handlers
 from kumquat.errors import ErrorResponse
 from kumquat.events.listener import EventListener
@@ -36,7 +37,7 @@ MAX_WEBSOCKET_MESSAGE_SIZE = 4096
 SHUTDOWN_TIMEOUT_SECONDS = 10
 
 # A route in these that needs a token checks it itself.
-PUBLIC_ROUTERS = [health_router, auth_router, events_router, audio_router]
+PUBLIC_ROUTERS = [health_router, search_router, auth_router, events_router, audio_router]
 AUTHENTICATED_ROUTERS = [
     profiles_router,
     dictionary_router,

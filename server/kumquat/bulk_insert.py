@@ -8,7 +8,8 @@ from sqlalchemy import JSON, Text, bindparam, cast, func, literal_column, select
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import Session
 
-from kumquat.database import Base, execute_prebuilt
+from kumquat.database import Base
+from kumquat.statements import execute_prebuilt
 
 
 def build_bulk_insert(model: type[Base], column_names: Collection[str] = ()) -> Insert:

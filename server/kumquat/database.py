@@ -1,31 +1,24 @@
 """The connection pool, transactions and the base class of the models."""
 
 import enum
-from collections.abc import Callable, Iterable
+from collections.abc import Callable
 from contextlib import AbstractContextManager
 from datetime import datetime
-from typing import Any, Concatenate, ParamSpec, TypeVar
+from typing import Concatenate, ParamSpec, TypeVar
 
 from anyio import to_thread
 from pydantic.alias_generators import to_snake
 from pydantic_core import from_json
 from sqlalchemy import (
     URL,
-    ColumnElement,
-    CursorResult,
     DateTime,
     Enum,
-    Executable,
     MetaData,
     Text,
-    any_,
-    bindparam,
-    cast,
     create_engine,
     make_url,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import DeclarativeBase, QueryableAttribute, Session, registry, sessionmaker
+from sqlalchemy.orm import DeclarativeBase, Session, registry, sessionmaker
 
 Params = ParamSpec("Params")
 Result = TypeVar("Result")
@@ -56,26 +49,6 @@ def build_enum_type(enum_class: type[enum.StrEnum]) -> Enum:
         name=to_snake(enum_class.__name__),
         values_callable=lambda members: [member.value for member in members],
     )
-
-
-def execute_prebuilt(
-    session: Session, statement: Executable, /, **parameters: Any
-) -> CursorResult[*tuple[Any, ...]]:
-    """Execute a statement that was built once with `bindparam`, and give plain rows.
-
-    Frequent routes use this, because building a statement takes longer than running it.
-    """
-    return session.connection().execute(statement, parameters)
-
-
-def is_any_of(column: QueryableAttribute[Any], values: Iterable[object]) -> ColumnElement[bool]:
-    """Build `column = ANY(values)`, which unlike IN takes one parameter for all the values."""
-    return column == any_(cast(list(values), ARRAY(column.type)))
-
-
-def is_in_parameter(column: QueryableAttribute[Any], parameter_name: str) -> ColumnElement[bool]:
-    """Build `is_any_of` for a prebuilt statement: the values are a list parameter."""
-    return column == any_(bindparam(parameter_name, type_=ARRAY(column.type)))
 
 
 def build_engine_url(database_url: str) -> URL:

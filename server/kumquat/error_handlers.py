@@ -15,6 +15,12 @@ from kumquat.errors import ApiError, ErrorCode, ErrorResponse
 
 logger = logging.getLogger(__name__)
 
+# For the errors that FastAPI itself raises.
+ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {
+    HTTPStatus.UNAUTHORIZED: ErrorCode.UNAUTHORIZED,
+    HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
+}
+
 
 def build_error_response(
     status: int, code: ErrorCode, message: str, headers: Mapping[str, str] | None = None
@@ -43,8 +49,7 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_exception(_request: Request, error: HTTPException) -> JSONResponse:
-        is_not_found = error.status_code == HTTPStatus.NOT_FOUND
-        code = ErrorCode.NOT_FOUND if is_not_found else ErrorCode.INVALID_REQUEST
+        code = ERROR_CODES_BY_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
         return build_error_response(error.status_code, code, error.detail, error.headers)
 
     @app.exception_handler(OperationalError)

@@ -11,11 +11,11 @@ from sqlalchemy.orm import Session
 from kumquat.auth.models import AuthSession, SignInCode
 from kumquat.auth.schemas import SignInResult
 from kumquat.auth.tokens import decode_token, encode_token
-from kumquat.database import execute_prebuilt
 from kumquat.errors import UnauthorizedError
 from kumquat.languages.language import Language
 from kumquat.profiles.models import Profile
 from kumquat.profiles.service import get_or_create_profile
+from kumquat.statements import execute_prebuilt
 
 SESSION_LIFETIME = timedelta(days=365)
 

@@ -27,11 +27,11 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import array, distinct_on
 from sqlalchemy.orm import QueryableAttribute, Session
 
-from kumquat.database import execute_prebuilt
 from kumquat.dictionary.models import INDEXED_PREFIX_LENGTHS, Entry, EntryStatus, SearchKey
 from kumquat.dictionary.summaries import SUMMARY_COLUMNS, EntrySummary
 from kumquat.languages.language import Language
 from kumquat.languages.query import Candidate, MatchKind, detect_language, get_query_keys
+from kumquat.statements import execute_prebuilt
 
 MAX_RESULT_COUNT = 20
 

@@ -7,9 +7,9 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from kumquat.database import is_any_of
 from kumquat.dictionary.models import Entry, EntryStatus, Relation, Sense
 from kumquat.library.schema import EntryContent, RelationsContent, SenseContent
+from kumquat.statements import is_any_of
 
 
 def load_entry_contents(session: Session, entry_ids: Collection[UUID]) -> list[EntryContent]:

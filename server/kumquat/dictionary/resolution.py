@@ -6,12 +6,12 @@ from collections.abc import Collection
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from kumquat.database import execute_prebuilt, is_in_parameter
 from kumquat.dictionary.models import Entry, EntryStatus, SearchKey
 from kumquat.dictionary.summaries import SUMMARY_COLUMNS, EntrySummary
 from kumquat.languages.language import Language
 from kumquat.languages.query import normalize_text
 from kumquat.languages.text import normalize_headword
+from kumquat.statements import execute_prebuilt, is_in_parameter
 
 _SELECT_WRITTEN_FORMS = (
     select(SearchKey.key, *SUMMARY_COLUMNS)

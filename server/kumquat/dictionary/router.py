@@ -1,36 +1,42 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request
 from pydantic import BeforeValidator
 
-from kumquat.auth.dependencies import CurrentLearner
+from kumquat.auth.dependencies import BearerCredentials, run_authenticated_query
 from kumquat.dependencies import DatabaseDependency
 from kumquat.dictionary import search, service
 from kumquat.dictionary.schemas import MAX_QUERY_LENGTH, Entry, SearchResults
 from kumquat.languages.language import Language
 
 router = APIRouter(prefix="/entries", tags=["dictionary"])
+# Search is the most frequent request, and saves a thread switch by checking the token itself.
+search_router = APIRouter(prefix="/entries", tags=["dictionary"])
 
 QueryText = Annotated[str, Query(max_length=MAX_QUERY_LENGTH)]
 # An empty `lang=` is the same as none.
 OptionalLanguage = Annotated[Language | None, BeforeValidator(lambda value: value or None)]
 
 
-@router.get("")
+@search_router.get("")
 async def search_entries(
-    database: DatabaseDependency,
-    learner: CurrentLearner,
+    request: Request,
+    credentials: BearerCredentials,
     q: QueryText,
     lang: OptionalLanguage = None,
 ) -> SearchResults:
     """List the best matches in all languages, or only the entries of `lang`."""
-    return await database.run_query(
-        search.search_entries,
-        query=q,
-        lang=lang,
-        native_lang=learner.native_lang,
-        target_lang=learner.target_lang,
+    return await run_authenticated_query(
+        request,
+        credentials.credentials,
+        lambda session, learner: search.search_entries(
+            session,
+            query=q,
+            lang=lang,
+            native_lang=learner.native_lang,
+            target_lang=learner.target_lang,
+        ),
     )
 
 

@@ -4,16 +4,16 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, any_, bindparam, func, literal_column, null, select
+from sqlalchemy import ScalarSelect, any_, func, literal_column, null, select
 from sqlalchemy.orm import QueryableAttribute, Session, aliased
 
-from kumquat.database import execute_prebuilt, is_in_parameter
 from kumquat.dictionary import schemas
 from kumquat.dictionary.models import Entry, EntrySource, EntryStatus, Relation, SearchKey, Sense
 from kumquat.dictionary.resolution import resolve_texts
 from kumquat.errors import NotFoundError
 from kumquat.languages.language import Language
 from kumquat.library.schema import ExampleContent
+from kumquat.statements import SelectByIds
 
 
 def _aggregate_rows(
@@ -49,9 +49,7 @@ _SELECT_ALL_ENTRIES = select(
     _aggregate_rows(SearchKey, SearchKey.key).label("search_keys"),
     _aggregate_character_ids().label("character_ids"),
 )
-_SELECT_ENTRIES = _SELECT_ALL_ENTRIES.where(is_in_parameter(Entry.id, "ids"))
-# PostgreSQL reuses the plan of this one, but plans each array of ids anew.
-_SELECT_ENTRY = _SELECT_ALL_ENTRIES.where(Entry.id == bindparam("id"))
+_SELECT_ENTRIES = SelectByIds(_SELECT_ALL_ENTRIES, Entry.id)
 
 
 def _convert_example(
@@ -106,17 +104,14 @@ def _build_entry(entry: dict[str, Any]) -> schemas.Entry:
 
 def load_entries(session: Session, entry_ids: Collection[UUID]) -> list[schemas.Entry]:
     """Return the entries that exist among `entry_ids`, in no particular order."""
-    if not entry_ids:
-        return []
-    rows = execute_prebuilt(session, _SELECT_ENTRIES, ids=list(entry_ids))
-    return [_build_entry(row._asdict()) for row in rows.all()]
+    return [_build_entry(row._asdict()) for row in _SELECT_ENTRIES.load_rows(session, entry_ids)]
 
 
 def get_entry(session: Session, *, entry_id: UUID) -> schemas.Entry:
-    row = execute_prebuilt(session, _SELECT_ENTRY, id=entry_id).first()
-    if row is None:
+    entries = load_entries(session, [entry_id])
+    if not entries:
         raise NotFoundError(f"Entry {entry_id} does not exist.")
-    return _build_entry(row._asdict())
+    return entries[0]
 
 
 def resolve_entry(session: Session, *, text: str, lang: Language) -> schemas.Entry:

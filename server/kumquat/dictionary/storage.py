@@ -8,10 +8,11 @@ from sqlalchemy import delete, func, select, update
 from sqlalchemy.orm import Session, aliased
 
 from kumquat.bulk_insert import build_bulk_insert, build_bulk_upsert, write_rows
-from kumquat.database import Base, is_any_of
+from kumquat.database import Base
 from kumquat.dictionary.models import Entry, EntryStatus, Relation, SearchKey, Sense
 from kumquat.dictionary.rows import EntryRows, Row, derive_entry_id
 from kumquat.languages.language import Language
+from kumquat.statements import is_any_of
 
 _LIBRARY_LOCK_ID = 1
 

@@ -10,6 +10,7 @@ from pydantic import ValidationError
 from kumquat.auth.dependencies import authenticate_connection
 from kumquat.database import Database
 from kumquat.dictionary.models import EntryStatus
+from kumquat.dictionary.references import find_entry_status
 from kumquat.events.listener import EventListener, EventQueue
 from kumquat.events.schemas import (
     AuthenticatedEvent,
@@ -17,7 +18,7 @@ from kumquat.events.schemas import (
     EntryStatusEvent,
     WatchEntryMessage,
 )
-from kumquat.events.service import build_entry_topic, build_user_topic, find_entry_status
+from kumquat.events.service import build_entry_topic, build_user_topic
 from kumquat.schemas import Schema
 
 MessageType = TypeVar("MessageType", bound=Schema)

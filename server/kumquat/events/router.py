@@ -1,5 +1,6 @@
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from kumquat.dependencies import DatabaseDependency
 from kumquat.errors import UnauthorizedError
@@ -18,5 +19,5 @@ async def stream_events(websocket: WebSocket, database: DatabaseDependency) -> N
         pass
     except* (UnauthorizedError, ProtocolError):
         await websocket.close(status.WS_1008_POLICY_VIOLATION)
-    except* (TimeoutError, ListenerDisconnectedError, OperationalError):
+    except* (TimeoutError, ListenerDisconnectedError, OperationalError, PoolTimeoutError):
         await websocket.close(status.WS_1013_TRY_AGAIN_LATER)

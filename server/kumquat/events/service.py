@@ -6,7 +6,6 @@ from pydantic import BaseModel
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from kumquat.dictionary.models import Entry, EntryStatus
 from kumquat.events.schemas import Event
 
 CHANNEL_NAME = "kumquat_events"
@@ -28,7 +27,3 @@ def build_entry_topic(entry_id: UUID) -> str:
 def publish_event(session: Session, topic: str, event: Event) -> None:
     payload = Notification(topic=topic, event=event).model_dump_json()
     session.execute(select(func.pg_notify(CHANNEL_NAME, payload)))
-
-
-def find_entry_status(session: Session, *, entry_id: UUID) -> EntryStatus | None:
-    return session.scalar(select(Entry.status).where(Entry.id == entry_id))

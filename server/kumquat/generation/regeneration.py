@@ -9,9 +9,9 @@ from sqlalchemy.orm import Session
 from kumquat.clock import Clock
 from kumquat.database import Database
 from kumquat.dictionary.models import Entry, EntrySource, EntryStatus, Sense
+from kumquat.dictionary.references import EntryNotReadyError
 from kumquat.dictionary.rows import build_entry_rows
 from kumquat.dictionary.storage import mark_entries_changed, store_entries
-from kumquat.errors import NotFoundError
 from kumquat.generation.generators import EntryGenerator, EntryRequest
 from kumquat.generation.pipeline import extract_checked_content
 from kumquat.languages.language import Language
@@ -34,7 +34,7 @@ async def regenerate_entry(
 def _build_request(session: Session, entry_id: UUID) -> EntryRequest:
     entry = session.get(Entry, entry_id)
     if entry is None or entry.status is not EntryStatus.READY:
-        raise NotFoundError(f"Entry {entry_id} does not exist or is not ready.")
+        raise EntryNotReadyError(entry_id)
     senses = session.scalars(select(Sense).where(Sense.entry_id == entry_id).order_by(Sense.order))
     existing_senses = {sense.sense_key: sense.definitions[Language.EN] for sense in senses}
     return EntryRequest(lang=entry.lang, text=entry.headword, existing_senses=existing_senses)

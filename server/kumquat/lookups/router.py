@@ -10,7 +10,7 @@ router = APIRouter(tags=["lookups"])
 
 @router.get("/lookups")
 async def list_lookups(learner: CurrentLearner, database: DatabaseDependency) -> LookupList:
-    return await database.run_query(service.list_lookups, user_id=learner.id)
+    return await database.run_query(service.list_lookups, learner=learner)
 
 
 @router.post("/lookups")
@@ -18,5 +18,5 @@ async def create_lookup(
     body: LookupInput, learner: CurrentLearner, database: DatabaseDependency, now: CurrentTime
 ) -> Lookup:
     return await database.run_transaction(
-        service.create_lookup, user_id=learner.id, lookup_input=body, now=now
+        service.create_lookup, learner=learner, lookup_input=body, now=now
     )

@@ -2,12 +2,13 @@ from uuid import UUID
 
 from pydantic import Field
 
-from kumquat.dictionary.schemas import Entry
+from kumquat.dictionary.schemas import MAX_QUERY_LENGTH
+from kumquat.languages.language import Language
 from kumquat.schemas import InputText, Instant, Schema
 
 
 class LookupInput(Schema):
-    query: InputText = Field(max_length=100)
+    query: InputText = Field(max_length=MAX_QUERY_LENGTH)
     entry_id: UUID
     id: UUID | None = None
     at: Instant | None = None
@@ -21,7 +22,10 @@ class LookupSummary(Schema):
 
 
 class Lookup(LookupSummary):
-    entry: Entry
+    headword: str
+    lang: Language
+    reading: str | None
+    gloss: str
 
 
 class LookupList(Schema):

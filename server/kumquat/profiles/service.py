@@ -5,11 +5,11 @@ from sqlalchemy import bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from kumquat.database import execute_prebuilt
 from kumquat.errors import UnauthorizedError
 from kumquat.languages.language import Language
 from kumquat.profiles import schemas
 from kumquat.profiles.models import Profile
+from kumquat.statements import execute_prebuilt
 
 _INCREMENT_VERSION = (
     update(Profile)

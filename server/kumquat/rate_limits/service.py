@@ -6,15 +6,34 @@ from datetime import date, datetime, time, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import delete, update
+from sqlalchemy import bindparam, delete, or_, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from kumquat.errors import ApiError, ErrorCode
 from kumquat.rate_limits.models import RateLimitCounter
+from kumquat.statements import execute_prebuilt
 
 # A daily counter matters until its date has ended in every timezone.
 COUNTER_RETENTION = timedelta(days=2)
+
+_DELETE_ENDED_WINDOW = delete(RateLimitCounter).where(
+    RateLimitCounter.limit_name == bindparam("limit_name"),
+    RateLimitCounter.subject_digest == bindparam("subject_digest"),
+    RateLimitCounter.window_ends_at <= bindparam("now"),
+    # A daily window also needs a later date, so no change of timezone ends it early or repeats it.
+    or_(RateLimitCounter.local_date.is_(None), RateLimitCounter.local_date < bindparam("date")),
+)
+_COUNT_REQUEST = (
+    insert(RateLimitCounter)
+    .values(request_count=1)
+    .on_conflict_do_update(
+        index_elements=[RateLimitCounter.limit_name, RateLimitCounter.subject_digest],
+        set_={"request_count": RateLimitCounter.request_count + 1},
+        where=RateLimitCounter.request_count < bindparam("max_request_count"),
+    )
+    .returning(RateLimitCounter.window_ends_at)
+)
 
 
 @dataclass(frozen=True)
@@ -82,23 +101,15 @@ def _reserve_request(
 ) -> Reservation:
     subject_digest = hashlib.sha256(subject.encode()).hexdigest()
     key = {"limit_name": limit.name, "subject_digest": subject_digest}
-
-    has_window_ended = RateLimitCounter.window_ends_at <= now
-    if local_date is not None:
-        # With both conditions, no change of timezone ends a day early or repeats it.
-        has_window_ended &= RateLimitCounter.local_date < local_date
-    session.execute(delete(RateLimitCounter).filter_by(**key).where(has_window_ended))
-
-    current_window_ends_at = session.scalar(
-        insert(RateLimitCounter)
-        .values(**key, request_count=1, window_ends_at=window_ends_at, local_date=local_date)
-        .on_conflict_do_update(
-            index_elements=list(key),
-            set_={"request_count": RateLimitCounter.request_count + 1},
-            where=RateLimitCounter.request_count < limit.max_request_count,
-        )
-        .returning(RateLimitCounter.window_ends_at)
-    )
+    execute_prebuilt(session, _DELETE_ENDED_WINDOW, **key, now=now, date=local_date)
+    current_window_ends_at = execute_prebuilt(
+        session,
+        _COUNT_REQUEST,
+        **key,
+        window_ends_at=window_ends_at,
+        local_date=local_date,
+        max_request_count=limit.max_request_count,
+    ).scalar()
     if current_window_ends_at is None:
         raise ApiError(
             limit.error_code, f"The limit {limit.name}={limit.max_request_count} is reached."

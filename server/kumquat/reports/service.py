@@ -6,7 +6,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from kumquat.auth.service import Learner
-from kumquat.dictionary.service import get_entry
+from kumquat.dictionary.references import check_entry_ready, find_sense_id
 from kumquat.errors import ErrorCode
 from kumquat.rate_limits.service import RateLimit, reserve_daily_request
 from kumquat.reports.models import Report
@@ -18,7 +18,7 @@ REPORT_LIMIT = RateLimit("daily_reports", 20, ErrorCode.REPORT_LIMIT_REACHED)
 def create_report(
     session: Session, *, learner: Learner, entry_id: UUID, report_input: ReportInput, now: datetime
 ) -> None:
-    sense_ids = {sense.id for sense in get_entry(session, entry_id=entry_id).senses}
+    check_entry_ready(session, entry_id=entry_id)
     reserve_daily_request(
         session, REPORT_LIMIT, user_id=learner.id, timezone=learner.timezone, now=now
     )
@@ -26,8 +26,7 @@ def create_report(
         Report(
             user_id=learner.id,
             entry_id=entry_id,
-            # The sense may have been removed since the device cached the entry.
-            sense_id=report_input.sense_id if report_input.sense_id in sense_ids else None,
+            sense_id=find_sense_id(session, entry_id=entry_id, sense_id=report_input.sense_id),
             message=report_input.message,
             created_at=now,
         )

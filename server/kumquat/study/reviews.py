@@ -27,8 +27,9 @@ def submit_reviews(
     """Log `reviews` and update their cards, in a fixed number of statements."""
     version = allocate_sync_version(session, user_id=user_id)
     keys = [_build_review_key(review, now) for review in reviews]
-    cards = storage.load_cards(session, user_id, {review.card_id for review in reviews})
-    latest_keys = storage.load_latest_review_keys(session, cards.keys())
+    cards, latest_keys = storage.load_cards(
+        session, user_id, {review.card_id for review in reviews}
+    )
     logged_ids = set(storage.load_logs(session, user_id, [key.id for key in keys]))
 
     statuses: list[ReviewStatus] = []
@@ -84,15 +85,16 @@ def undo_review(session: Session, *, user_id: UUID, review_id: UUID, now: dateti
     log = storage.load_logs(session, user_id, [review_id]).get(review_id)
     if log is None:
         raise NotFoundError(f"Review {review_id} does not exist.")
-    card = storage.load_cards(session, user_id, [log.card_id])[log.card_id]
+    cards, latest_keys = storage.load_cards(session, user_id, [log.card_id])
+    card = cards[log.card_id]
     if log.deleted_at is not None:
         return card
 
-    if storage.load_latest_review_keys(session, [card.id])[card.id].id == log.id:
+    if latest_keys[card.id].id == log.id:
         card = card.model_copy(update=dict(CardSchedule.model_validate(log.previous_card)))
     # Stored even if unchanged: the device that undid the review must sync the card again.
     storage.store_cards(session, [card], version)
-    storage.mark_log_deleted(session, log, now, version)
+    storage.mark_log_deleted(session, user_id, log, now, version)
     return card
 
 

@@ -9,25 +9,23 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from kumquat.bulk_insert import build_bulk_insert, build_bulk_upsert, write_rows
-from kumquat.database import execute_prebuilt, is_in_parameter
-from kumquat.dictionary.models import Entry, EntryStatus, Sense
-from kumquat.errors import NotFoundError
+from kumquat.dictionary.models import Entry, EntryStatus
+from kumquat.dictionary.references import EntryNotReadyError, find_sense_id
 from kumquat.profiles.service import allocate_sync_version
+from kumquat.statements import SelectByIds, split_into_batches
 from kumquat.study import schemas
 from kumquat.study.models import Card, SavedWord
 from kumquat.study.record_ids import derive_card_id, derive_saved_word_id
 from kumquat.study.scheduler import create_schedule
 
-_SELECT_SENSE_ID = select(Sense.id).where(
-    Sense.id == bindparam("sense_id"), Sense.entry_id == bindparam("entry_id")
-)
 _SELECT_WORD = select(SavedWord).where(SavedWord.id == bindparam("id"))
-_SELECT_READY_ENTRIES_WITH_WORDS = (
+_SELECT_READY_ENTRIES_WITH_WORDS = SelectByIds(
     select(Entry.id.label("ready_entry_id"), SavedWord.__table__)
     .outerjoin(
         SavedWord, (SavedWord.entry_id == Entry.id) & (SavedWord.user_id == bindparam("user_id"))
     )
-    .where(is_in_parameter(Entry.id, "entry_ids"), Entry.status == EntryStatus.READY)
+    .where(Entry.status == EntryStatus.READY),
+    Entry.id,
 )
 _UPSERT_WORDS = build_bulk_upsert(SavedWord)
 _INSERT_CARDS = build_bulk_insert(Card)
@@ -49,11 +47,7 @@ class ChangeCounts:
 def save_word(
     session: Session, *, user_id: UUID, entry_id: UUID, sense_id: UUID | None, changed_at: datetime
 ) -> schemas.SavedWord:
-    if sense_id is not None:
-        # The sense may have been removed since the device cached the entry.
-        sense_id = execute_prebuilt(
-            session, _SELECT_SENSE_ID, sense_id=sense_id, entry_id=entry_id
-        ).scalar()
+    sense_id = find_sense_id(session, entry_id=entry_id, sense_id=sense_id)
     _change_word(session, user_id, entry_id, WordChange(changed_at, sense_id))
     word = session.scalars(_SELECT_WORD, {"id": derive_saved_word_id(user_id, entry_id)}).one()
     return schemas.SavedWord.model_validate(word)
@@ -62,9 +56,12 @@ def save_word(
 def save_words(
     session: Session, *, user_id: UUID, entry_ids: list[UUID], changed_at: datetime
 ) -> schemas.SaveBatchResult:
-    """Save the ready entries among `entry_ids`, in a fixed number of statements."""
-    counts = _change_words(session, user_id, entry_ids, WordChange(changed_at))
-    return schemas.SaveBatchResult(saved_count=counts.newly_saved_count)
+    """Save the ready entries among `entry_ids`, in a fixed number of statements per batch."""
+    saved_count = sum(
+        _change_words(session, user_id, batch, WordChange(changed_at)).newly_saved_count
+        for batch in split_into_batches(entry_ids)
+    )
+    return schemas.SaveBatchResult(saved_count=saved_count)
 
 
 def delete_saved_word(
@@ -75,16 +72,14 @@ def delete_saved_word(
 
 def _change_word(session: Session, user_id: UUID, entry_id: UUID, change: WordChange) -> None:
     if _change_words(session, user_id, [entry_id], change).ready_entry_count == 0:
-        raise NotFoundError(f"Entry {entry_id} does not exist or is not ready.")
+        raise EntryNotReadyError(entry_id)
 
 
 def _change_words(
     session: Session, user_id: UUID, entry_ids: list[UUID], change: WordChange
 ) -> ChangeCounts:
     version = allocate_sync_version(session, user_id=user_id)
-    rows = execute_prebuilt(
-        session, _SELECT_READY_ENTRIES_WITH_WORDS, user_id=user_id, entry_ids=entry_ids
-    )
+    rows = _SELECT_READY_ENTRIES_WITH_WORDS.load_rows(session, entry_ids, user_id=user_id)
     words, new_cards = [], []
     for row in rows:
         word = row._asdict()

@@ -1,17 +1,16 @@
 """Reads and writes cards and review logs. Each statement handles any number of rows."""
 
 from collections import Counter
-from collections.abc import Iterable, Mapping, Sequence
-from datetime import datetime
+from collections.abc import Collection, Mapping, Sequence
+from datetime import date, datetime
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, update
-from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy import bindparam, select, true, update
 from sqlalchemy.orm import Session
 
 from kumquat.bulk_insert import build_bulk_insert, build_bulk_upsert, write_rows
-from kumquat.database import execute_prebuilt, is_in_parameter
+from kumquat.statements import SelectByIds, execute_prebuilt, is_in_parameter
 from kumquat.study import schemas
 from kumquat.study.models import Card, ReviewDay, ReviewLog, SavedWord
 
@@ -24,21 +23,42 @@ class ReviewKey(NamedTuple):
     id: UUID
 
 
-_KEY_COLUMNS = (ReviewLog.reviewed_at, ReviewLog.submitted_reviewed_at, ReviewLog.id)
+class StoredLog(NamedTuple):
+    id: UUID
+    card_id: UUID
+    local_date: date
+    previous_card: dict[str, Any]
+    deleted_at: datetime | None
 
-_SELECT_CARDS = (
-    select(Card)
-    .join(SavedWord)
-    .where(SavedWord.user_id == bindparam("user_id"), is_in_parameter(Card.id, "card_ids"))
+
+_LATEST_KEY = (
+    select(ReviewLog.reviewed_at, ReviewLog.submitted_reviewed_at, ReviewLog.id.label("review_id"))
+    .where(ReviewLog.card_id == Card.id, ReviewLog.deleted_at.is_(None))
+    .order_by(
+        ReviewLog.reviewed_at.desc(), ReviewLog.submitted_reviewed_at.desc(), ReviewLog.id.desc()
+    )
+    .limit(1)
+    .lateral()
 )
-_SELECT_LATEST_KEYS = (
-    select(ReviewLog.card_id, *_KEY_COLUMNS)
-    .where(is_in_parameter(ReviewLog.card_id, "card_ids"), ReviewLog.deleted_at.is_(None))
-    .ext(distinct_on(ReviewLog.card_id))
-    .order_by(ReviewLog.card_id, *(column.desc() for column in _KEY_COLUMNS))
+_SELECT_ALL_CARDS = (
+    select(Card.__table__, _LATEST_KEY)
+    .join_from(Card, SavedWord)
+    .outerjoin(_LATEST_KEY, true())
+    .where(SavedWord.user_id == bindparam("user_id"))
 )
-_SELECT_LOGS = select(ReviewLog).where(
-    ReviewLog.user_id == bindparam("user_id"), is_in_parameter(ReviewLog.id, "review_ids")
+_SELECT_CARDS = SelectByIds(_SELECT_ALL_CARDS, Card.id)
+_SELECT_LOGS = SelectByIds(
+    select(
+        ReviewLog.id,
+        ReviewLog.card_id,
+        ReviewLog.local_date,
+        ReviewLog.previous_card,
+        ReviewLog.deleted_at,
+    ).where(ReviewLog.user_id == bindparam("user_id")),
+    ReviewLog.id,
+)
+_UPDATE_LOG = update(ReviewLog).where(
+    ReviewLog.user_id == bindparam("owner_id"), ReviewLog.id == bindparam("review_id")
 )
 _UPSERT_CARDS = build_bulk_upsert(Card)
 _UPDATE_WORDS = update(SavedWord).where(is_in_parameter(SavedWord.id, "word_ids"))
@@ -59,20 +79,22 @@ _DECREMENT_DAY = (
 
 
 def load_cards(
-    session: Session, user_id: UUID, card_ids: Iterable[UUID]
-) -> dict[UUID, schemas.Card]:
-    rows = execute_prebuilt(session, _SELECT_CARDS, user_id=user_id, card_ids=list(card_ids))
-    return {row.id: schemas.Card.model_validate(row._asdict()) for row in rows}
+    session: Session, user_id: UUID, card_ids: Collection[UUID]
+) -> tuple[dict[UUID, schemas.Card], dict[UUID, ReviewKey]]:
+    """Return, by card id, the learner's cards and the key of each card's latest review."""
+    cards, latest_keys = {}, {}
+    for row in _SELECT_CARDS.load_rows(session, card_ids, user_id=user_id):
+        cards[row.id] = schemas.Card.model_validate(row._asdict())
+        if row.review_id is not None:
+            latest_keys[row.id] = ReviewKey(
+                row.reviewed_at, row.submitted_reviewed_at, row.review_id
+            )
+    return cards, latest_keys
 
 
-def load_latest_review_keys(session: Session, card_ids: Iterable[UUID]) -> dict[UUID, ReviewKey]:
-    rows = execute_prebuilt(session, _SELECT_LATEST_KEYS, card_ids=list(card_ids))
-    return {card_id: ReviewKey(*key_values) for card_id, *key_values in rows}
-
-
-def load_logs(session: Session, user_id: UUID, review_ids: list[UUID]) -> dict[UUID, ReviewLog]:
-    logs = session.scalars(_SELECT_LOGS, {"user_id": user_id, "review_ids": review_ids})
-    return {log.id: log for log in logs}
+def load_logs(session: Session, user_id: UUID, review_ids: list[UUID]) -> dict[UUID, StoredLog]:
+    rows = _SELECT_LOGS.load_rows(session, review_ids, user_id=user_id)
+    return {row.id: StoredLog(*row) for row in rows}
 
 
 def store_cards(session: Session, cards: Sequence[schemas.Card], version: int) -> None:
@@ -92,8 +114,10 @@ def store_logs(
     write_rows(session, _ADD_TO_DAYS, day_rows)
 
 
-def mark_log_deleted(session: Session, log: ReviewLog, now: datetime, version: int) -> None:
-    log.deleted_at = now
+def mark_log_deleted(
+    session: Session, user_id: UUID, log: StoredLog, now: datetime, version: int
+) -> None:
+    execute_prebuilt(session, _UPDATE_LOG, owner_id=user_id, review_id=log.id, deleted_at=now)
     execute_prebuilt(
-        session, _DECREMENT_DAY, owner_id=log.user_id, date=log.local_date, version=version
+        session, _DECREMENT_DAY, owner_id=user_id, date=log.local_date, version=version
     )

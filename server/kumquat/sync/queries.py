@@ -5,12 +5,12 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, select, tuple_
 from sqlalchemy.orm import Session
 
-from kumquat.database import execute_prebuilt
 from kumquat.dictionary.models import Entry
 from kumquat.errors import UnauthorizedError
 from kumquat.lookups.models import Lookup
 from kumquat.profiles.models import Profile
 from kumquat.reminders.models import ReminderSetting
+from kumquat.statements import execute_prebuilt
 from kumquat.study.models import ReviewDay, SavedWord
 from kumquat.sync import schemas
 from kumquat.sync.cursor import MAX_UUID, Position

@@ -27,9 +27,11 @@ def get_changes(session: Session, *, user_id: UUID, cursor_text: str | None) -> 
         return schemas.SyncPage(cursor=encode_cursor(cursor), has_more=False)
 
     words = queries.load_changed_words(session, user_id, cursor.saved_word_position, PAGE_SIZE)
-    changed_entries = queries.load_changed_entries(
-        session, user_id, cursor.entry_position, PAGE_SIZE
-    )
+    changed_entries = []
+    if cursor.entry_position != Position(versions.library):
+        changed_entries = queries.load_changed_entries(
+            session, user_id, cursor.entry_position, PAGE_SIZE
+        )
     has_more_words = len(words) == PAGE_SIZE
     has_more_entries = len(changed_entries) == PAGE_SIZE
     next_cursor = Cursor(

@@ -14,16 +14,20 @@ def test_new_learner_has_no_lookups(client):
     assert client.get("/lookups").json() == {"items": []}
 
 
-def test_lookup_is_listed_with_its_entry(client, entry_id, clock):
-    lookup_id = create_lookup(client, entry_id, query="banks")["id"]
+def test_lookup_is_listed_with_a_summary_of_its_entry(client, get_entry_id, clock):
+    entry_id = get_entry_id("银行")
+    lookup_id = create_lookup(client, entry_id, query="yinhang")["id"]
 
     assert client.get("/lookups").json()["items"] == [
         {
             "id": lookup_id,
-            "query": "banks",
+            "query": "yinhang",
             "entryId": entry_id,
             "at": clock.format_time(),
-            "entry": client.get(f"/entries/{entry_id}").json(),
+            "headword": "银行",
+            "lang": "zh",
+            "reading": "yín háng",
+            "gloss": "ngân hàng",
         }
     ]
 
@@ -49,6 +53,16 @@ def test_repeated_id_changes_nothing(client, entry_id, clock):
     clock.advance(minutes=1)
 
     assert create_lookup(client, entry_id, id=first["id"]) == first
+
+
+def test_resent_lookup_does_not_replace_a_later_one(client, entry_id, clock):
+    first_fields = {"id": str(uuid4()), "at": clock.format_time(minutes=-1)}
+    create_lookup(client, entry_id, **first_fields)
+    later_lookup = create_lookup(client, entry_id)
+
+    create_lookup(client, entry_id, **first_fields)
+
+    assert client.get("/lookups").json()["items"] == [later_lookup]
 
 
 def test_unknown_entry_is_not_found(client):

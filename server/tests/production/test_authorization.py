@@ -76,6 +76,16 @@ def options_by_route(owner, owner_review, entry_id):
     }
 
 
+@pytest.mark.parametrize("route", sorted(set(list_routes()) - PUBLIC_ROUTES))
+def test_route_refuses_a_revoked_token(client, route):
+    method, path = re.sub(r"{\w+}", str(uuid4()), route).split()
+    client.post("/auth/sign-out").raise_for_status()
+
+    response = client.request(method, path, params={"q": "bank"})
+
+    assert get_error(response) == (401, "unauthorized")
+
+
 def get_private_rows(client):
     return get_changes(client) | {"entries": None, "cursor": None}
 

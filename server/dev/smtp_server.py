@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from email import message_from_bytes, policy
 from email.message import EmailMessage
+from typing import Any
 
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
@@ -30,9 +31,10 @@ class SmtpServer:
 
 
 @contextmanager
-def run_smtp_server() -> Iterator[SmtpServer]:
+def run_smtp_server(**smtp_options: Any) -> Iterator[SmtpServer]:
+    """`smtp_options` are those of aiosmtpd's SMTP class, such as `tls_context`."""
     server = SmtpServer()
-    controller = Controller(server, hostname="127.0.0.1", port=server.port)
+    controller = Controller(server, hostname="127.0.0.1", port=server.port, **smtp_options)
     controller.start()
     try:
         yield server

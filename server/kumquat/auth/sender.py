@@ -69,6 +69,8 @@ class SmtpSignInCodeSender:
                 start_tls=settings.security == "starttls",
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
+        except aiosmtplib.SMTPConnectError as error:
+            raise DeliveryError(error.message) from None
         except (aiosmtplib.SMTPException, OSError) as error:
             # Only the type is kept, because a server's reply can quote the recipient.
             raise DeliveryError(type(error).__name__) from None

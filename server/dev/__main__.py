@@ -23,7 +23,8 @@ from kumquat.console import exit_with_error, load_settings
 from kumquat.database import Database
 from kumquat.library.importer import InvalidLibraryError, import_library
 from kumquat.logs import configure_logging
-from kumquat.migrations import build_alembic_config, is_database_migrated, upgrade_database
+from kumquat.migrations.revision import is_database_migrated
+from kumquat.migrations.runner import build_alembic_config, upgrade_database
 from kumquat.worker import create_worker, run_worker
 
 EXAMPLE_DATABASE_URL = "postgresql://USER:PASSWORD@localhost/kumquat_dev"

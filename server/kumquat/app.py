@@ -96,6 +96,7 @@ def serve_app(app: FastAPI) -> None:
     """Serve `app` until the process is interrupted."""
     settings: Settings = app.state.settings
     # Otherwise each full collection scans every imported module, and stalls a request.
+    gc.collect()
     gc.freeze()
     uvicorn.run(
         app,

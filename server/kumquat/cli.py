@@ -1,4 +1,7 @@
-"""The operator's command line and the production entry point: it builds the real services."""
+"""The operator's command line and the production entry point: it builds the real services.
+
+The routes and Alembic are slow to load, so only the command that needs them imports them.
+"""
 
 from typing import Annotated
 
@@ -15,7 +18,6 @@ from kumquat.generation.commands import commands as generation_commands
 from kumquat.generation.queue import CeleryJobQueue
 from kumquat.library.commands import commands as library_commands
 from kumquat.logs import configure_logging
-from kumquat.migrations import upgrade_database
 from kumquat.reports.commands import commands as report_commands
 from kumquat.services import Services
 from kumquat.settings import (
@@ -42,7 +44,6 @@ app.add_typer(audio_commands)
 @app.command("serve")
 def serve_api() -> None:
     """Run one API process."""
-    # Imported here, because loading the routes would delay every other command.
     from kumquat.app import create_app, serve_app
 
     settings = load_settings(Settings)
@@ -82,6 +83,8 @@ def start_worker(
 @app.command("migrate")
 def migrate_database() -> None:
     """Bring the database schema up to date."""
+    from kumquat.migrations.runner import upgrade_database
+
     with open_database(require_migrated=False) as database:
         upgrade_database(database)
     typer.echo("The database schema is up to date.")

@@ -13,7 +13,7 @@ from sqlalchemy.exc import OperationalError
 
 from kumquat.database import Database
 from kumquat.errors import ApiError
-from kumquat.migrations import is_database_migrated
+from kumquat.migrations.revision import is_database_migrated
 from kumquat.settings import DatabaseSettings, EnvironmentSettings
 
 SettingsType = TypeVar("SettingsType", bound=EnvironmentSettings)

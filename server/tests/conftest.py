@@ -22,7 +22,7 @@ from kumquat.database import Database
 from kumquat.dictionary.models import Entry
 from kumquat.languages.language import Language
 from kumquat.library.importer import import_library
-from kumquat.migrations import upgrade_database
+from kumquat.migrations.runner import upgrade_database
 from kumquat.services import Services
 from kumquat.settings import Settings
 from kumquat.worker import create_worker

@@ -1,3 +1,6 @@
+import subprocess
+import sys
+
 import pytest
 from fastapi.testclient import TestClient
 
@@ -46,6 +49,14 @@ def test_body_over_the_limit_is_refused(client, is_chunked):
     response = client.post("/reviews/batch", content=iter([body]) if is_chunked else body)
 
     assert get_error(response) == (413, "body_too_large")
+
+
+def test_api_process_loads_no_large_library_that_it_does_not_need():
+    program = "import sys, kumquat.app, kumquat.cli; print(*sys.modules)"
+
+    module_names = subprocess.check_output([sys.executable, "-c", program], text=True).split()
+
+    assert {"alembic", "lemminflect", "pypinyin"}.isdisjoint(module_names)
 
 
 def test_openapi_file_is_up_to_date():

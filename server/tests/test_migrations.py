@@ -1,6 +1,7 @@
 from alembic import command
 
-from kumquat.migrations import build_alembic_config, is_database_migrated, upgrade_database
+from kumquat.migrations.revision import is_database_migrated
+from kumquat.migrations.runner import build_alembic_config, upgrade_database
 
 
 def test_migrations_match_the_models(empty_database):

@@ -9,8 +9,9 @@ from argon2.exceptions import VerifyMismatchError
 
 CODE_LENGTH = 6
 
-_hasher = PasswordHasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)
-# A hash takes 19 MiB. Two dedicated threads bound the memory that a burst of sign-ins can use.
+# Of OWASP's equally strong Argon2id configurations, the one with the least memory.
+_hasher = PasswordHasher(time_cost=5, memory_cost=7 * 1024, parallelism=1)
+# A hash takes 7 MiB. Two dedicated threads bound the memory that a burst of sign-ins can use.
 _hash_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="argon2")
 
 

@@ -24,6 +24,7 @@ from kumquat.generation.generators import (
 from kumquat.generation.pipeline import select_valid_examples
 from kumquat.generation.schemas import GeneratedExamples
 from kumquat.languages.query import normalize_text
+from kumquat.languages.text import Lexeme
 from kumquat.library.schema import ExampleContent
 from kumquat.rate_limits.service import RateLimit, release_reservation, reserve_daily_request
 from kumquat.services import Services
@@ -75,13 +76,13 @@ def _build_request(entry: schemas.Entry, sense_id: UUID) -> ExampleRequest:
 async def _generate_valid_examples(
     generator: ExampleGenerator, request: ExampleRequest, entry: schemas.Entry
 ) -> list[ExampleContent]:
-    parts_of_speech = {sense.pos for sense in entry.senses}
+    # The stored forms spare the API process the English lexicon.
+    forms = [key.key for key in entry.search_keys if key.is_written_form]
+    lexeme = Lexeme(entry.headword, entry.lang, {sense.pos for sense in entry.senses}, forms)
     try:
         examples = await generator.generate_examples(request)
-        # In a thread, because the first check loads the tables of word forms and readings.
-        return await to_thread.run_sync(
-            select_valid_examples, examples, entry.headword, entry.lang, parts_of_speech
-        )
+        # In a thread, because the first check loads the table of pinyin readings.
+        return await to_thread.run_sync(select_valid_examples, examples, lexeme)
     except GeneratorError as error:
         logger.warning("Generation of examples for entry %s failed: %s", entry.id, error)
         raise ApiError(

@@ -1,7 +1,7 @@
 """Turns the generator's replies into content that passes the checks of a library entry."""
 
 import logging
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from uuid import UUID
 
 from kumquat.database import Database
@@ -16,8 +16,7 @@ from kumquat.generation.generators import (
     NotAWordReply,
 )
 from kumquat.generation.headwords import find_existing_entry_id, standardize_headword
-from kumquat.languages.language import Language
-from kumquat.languages.part_of_speech import PartOfSpeech
+from kumquat.languages.text import Lexeme, build_lexeme
 from kumquat.library.checks import find_entry_problems, find_example_problems
 from kumquat.library.schema import EntryContent, ExampleContent
 
@@ -56,29 +55,19 @@ def extract_checked_content(reply: EntryReply, request: EntryRequest) -> EntryCo
     content, lang = reply.entry, request.lang
     if standardize_headword(content.headword, lang) != standardize_headword(request.text, lang):
         raise GeneratorError(f"the reply describes another headword, {content.headword!r}")
+    lexeme = build_lexeme(content.headword, lang, content.parts_of_speech)
     for sense in content.senses:
-        sense.examples = select_valid_examples(
-            sense.examples, content.headword, lang, content.parts_of_speech
-        )
+        sense.examples = select_valid_examples(sense.examples, lexeme)
     if problems := find_entry_problems(content, lang):
         raise GeneratorError("; ".join(problems))
     return content
 
 
 def select_valid_examples(
-    examples: Sequence[ExampleContent],
-    headword: str,
-    lang: Language,
-    parts_of_speech: Collection[PartOfSpeech],
+    examples: Sequence[ExampleContent], lexeme: Lexeme
 ) -> list[ExampleContent]:
     """Return `examples` without the invalid ones, or raise `GeneratorError` if none is left."""
-    valid_examples = [
-        example
-        for example in examples
-        if not find_example_problems(
-            example, headword=headword, lang=lang, parts_of_speech=parts_of_speech
-        )
-    ]
+    valid_examples = [example for example in examples if not find_example_problems(example, lexeme)]
     if not valid_examples:
         raise GeneratorError(f"none of the {len(examples)} examples of a sense is valid")
     return valid_examples

@@ -38,7 +38,7 @@ def _build_error(code: ErrorCode) -> ApiError:
 
 
 def decode_file(data: bytes) -> str:
-    """Decode `data` as its byte order mark says, or else as UTF-8."""
+    """Decode `data` as its byte order mark says, or else as UTF-8, with LF line ends."""
     for (signature, member_name), code in _ERROR_CODES_BY_SIGNATURE.items():
         if data.startswith(signature) and member_name in data:
             raise _build_error(code)
@@ -50,4 +50,4 @@ def decode_file(data: bytes) -> str:
         raise _build_error(code) from error
     if "\0" in text or _STRUCTURED_TEXT.match(text):
         raise _build_error(ErrorCode.IMPORT_UNSUPPORTED_FILE)
-    return text
+    return text.replace("\r\n", "\n").replace("\r", "\n")

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Callable, Sequence, Set
 from dataclasses import dataclass
-from itertools import zip_longest
+from itertools import islice, zip_longest
 
 from kumquat.errors import ApiError, ErrorCode
 from kumquat.imports.cells import extract_word
@@ -37,7 +37,7 @@ def extract_sample(table: Table) -> list[Row]:
             "" if column in metadata_columns else extract_word(cell)
             for column, cell in enumerate(row[:_MAX_COLUMN_COUNT])
         ]
-        for row in table.rows[:SAMPLE_ROW_COUNT]
+        for row in islice(table.iterate_rows(), SAMPLE_ROW_COUNT)
     ]
 
 

@@ -1,7 +1,10 @@
 """Reads the words of a list, each with the language that the list declares for it."""
 
+import csv
+import io
 import re
 from dataclasses import replace
+from itertools import islice
 from typing import NamedTuple
 
 from sqlalchemy.orm import Session
@@ -13,7 +16,7 @@ from kumquat.imports.labels import parse_language
 from kumquat.imports.layout import Layout, detect_layout, extract_sample
 from kumquat.imports.preamble import MAX_PREAMBLE_ROW_COUNT, is_header
 from kumquat.imports.schemas import MAX_ROW_COUNT
-from kumquat.imports.table import Row, Table, read_table
+from kumquat.imports.table import Row, Table, TooManyRowsError, read_table
 from kumquat.languages.language import Language
 from kumquat.languages.query import detect_language
 
@@ -30,15 +33,16 @@ class ListedWord(NamedTuple):
 def read_words(session: Session, text: str, target_lang: Language | None) -> list[ListedWord]:
     table = read_table(text, max_row_count=_MAX_READ_ROW_COUNT)
     if _is_list_on_one_line(table):
-        table = replace(table, rows=[[cell] for cell in table.rows[0][:_MAX_READ_ROW_COUNT]])
+        table = _convert_row_to_column(table)
     sample = extract_sample(table)
     entries_by_cell = resolve_texts(session, {cell for row in sample for cell in row})
     known_words = {cell for cell, entries in entries_by_cell.items() if entries}
     layout = detect_layout(table, sample, known_words=known_words, target_lang=target_lang)
-    rows = table.rows[layout.first_row_index :]
-    if len(rows) > MAX_ROW_COUNT:
-        raise ApiError(ErrorCode.IMPORT_TOO_MANY_ROWS, f"file has more than {MAX_ROW_COUNT} rows.")
-    words = [word for row in rows if (word := _read_word(row, layout)).text]
+    rows = islice(table.iterate_rows(), layout.first_row_index, _MAX_READ_ROW_COUNT)
+    row_words = [_read_word(row, layout) for row in rows]
+    if len(row_words) > MAX_ROW_COUNT:
+        raise TooManyRowsError
+    words = [word for word in row_words if word.text]
     if not words:
         raise ApiError(ErrorCode.IMPORT_EMPTY, "file has no words.")
     return words
@@ -46,14 +50,22 @@ def read_words(session: Session, text: str, target_lang: Language | None) -> lis
 
 def _is_list_on_one_line(table: Table) -> bool:
     """Tell "apple, pear, plum" from one row of a word and its meaning."""
-    if len(table.rows) != 1 or table.separator == "\t" or table.anki_headers:
+    sample = extract_sample(table)
+    if len(sample) != 1 or table.separator == "\t" or table.anki_headers:
         return False
-    cells = [cell for cell in extract_sample(table)[0] if cell]
+    cells = [cell for cell in sample[0] if cell]
     if is_header(cells):
         return False
     langs = {detect_language(cell) for cell in cells}
     # A Vietnamese word without diacritics is detected as English.
     return len(langs) == 1 or (len(cells) > 2 and Language.ZH not in langs)
+
+
+def _convert_row_to_column(table: Table) -> Table:
+    output = io.StringIO()
+    writer = csv.writer(output, delimiter=table.separator, lineterminator="\n")
+    writer.writerows([cell] for cell in next(table.iterate_rows()))
+    return replace(table, body=output.getvalue(), is_quoted=True)
 
 
 def _get_cell(row: Row, column: int | None) -> str:

@@ -3,8 +3,8 @@
 import re
 from collections.abc import Collection, Sequence
 from functools import lru_cache
-
-import lemminflect
+from importlib import import_module
+from types import ModuleType
 
 from kumquat.languages.part_of_speech import PartOfSpeech, is_separable
 from kumquat.languages.query import HAN_CHARACTER, normalize_text
@@ -56,12 +56,17 @@ _IPA_TEXT = re.compile("[a-zæðŋɑɒɔəɚɛɜɝɡɪɹɾʃʊʌʒʔθˈˌː\u03
 _IPA_VOWEL = re.compile("[aeɔ]ɪ|[ao]ʊ|[aeiouæɑɒɔəɚɛɜɝɪʊʌ]")
 
 
+def _load_lexicon() -> ModuleType:
+    """Import lemminflect on first use. With NumPy it takes 30 MB, which the API never needs."""
+    return import_module("lemminflect")
+
+
 @lru_cache(maxsize=4096)
 def _inflect_word(word: str, word_class: str, *, is_class_certain: bool) -> Sequence[str]:
     """Return the forms in the lexicon, or if `is_class_certain`, those of the regular rules."""
-    forms_by_tag = lemminflect.getAllInflections(word, word_class)
+    forms_by_tag = _load_lexicon().getAllInflections(word, word_class)
     if not forms_by_tag and is_class_certain and word_class in ("NOUN", "VERB"):
-        forms_by_tag = lemminflect.getAllInflectionsOOV(word, word_class)
+        forms_by_tag = _load_lexicon().getAllInflectionsOOV(word, word_class)
     forms = [form for tag_forms in forms_by_tag.values() for form in tag_forms if form.isalpha()]
     return forms + _FORMS_MISSING_FROM_LEXICON.get((word, word_class), [])
 
@@ -70,7 +75,9 @@ def _find_head_index(words: Sequence[str], word_class: str) -> int:
     """Return which word inflects: gave up, suddenly realized, post offices."""
     if word_class != "VERB":
         return len(words) - 1
-    starts_with_adverb = words[0].endswith("ly") and lemminflect.getAllInflections(words[0], "ADV")
+    starts_with_adverb = words[0].endswith("ly") and _load_lexicon().getAllInflections(
+        words[0], "ADV"
+    )
     return 1 if starts_with_adverb and len(words) > 1 else 0
 
 
@@ -113,10 +120,11 @@ def get_contractions(normalized_text: str, parts_of_speech: Collection[PartOfSpe
     """Return the contractions of an auxiliary verb: didn't for do."""
     if PartOfSpeech.AUXILIARY not in parts_of_speech:
         return []
+    forms = get_inflections(normalized_text, parts_of_speech)
     return [
         contraction
         for contraction in _COMMON_CONTRACTIONS.split()
-        if contains_word(contraction, normalized_text, parts_of_speech)
+        if contains_any_form(contraction, forms, parts_of_speech)
     ]
 
 
@@ -130,7 +138,8 @@ def get_unpunctuated_forms(headword: str) -> list[str]:
 def is_known_word(normalized_text: str) -> bool:
     """Tell whether the text is a function word or a lemma of the lexicon."""
     return bool(
-        _FUNCTION_WORD.fullmatch(normalized_text) or lemminflect.getAllInflections(normalized_text)
+        _FUNCTION_WORD.fullmatch(normalized_text)
+        or _load_lexicon().getAllInflections(normalized_text)
     )
 
 
@@ -163,10 +172,11 @@ def _contains_form(normalized_sentence: str, form: str, *, may_split: bool) -> b
     return f" {form} " in f" {normalized_sentence} "
 
 
-def contains_word(sentence: str, word: str, parts_of_speech: Collection[PartOfSpeech]) -> bool:
-    """Tell whether `sentence` has a form of `word`, whole or as a split phrasal verb."""
+def contains_any_form(
+    sentence: str, forms: Collection[str], parts_of_speech: Collection[PartOfSpeech]
+) -> bool:
+    """Tell whether `sentence` has one of the normalized `forms`. A phrasal verb may be split."""
     normalized_sentence = normalize_text(sentence)
-    forms = get_inflections(normalize_text(word), parts_of_speech)
     return any(
         _contains_form(variant, form, may_split=is_separable(parts_of_speech))
         for variant in (normalized_sentence, _expand_contractions(normalized_sentence))

@@ -3,11 +3,12 @@
 import re
 import unicodedata
 from collections.abc import Collection
+from typing import NamedTuple
 
 from kumquat.languages import chinese, english, vietnamese
 from kumquat.languages.language import Language
 from kumquat.languages.part_of_speech import PartOfSpeech
-from kumquat.languages.query import HAN_CHARACTER, clean_text, detect_language
+from kumquat.languages.query import HAN_CHARACTER, clean_text, detect_language, normalize_text
 
 MAX_HEADWORD_LENGTH = 60
 MAX_HEADWORD_WORDS = 8
@@ -22,6 +23,16 @@ _HEADWORD_PATTERNS = {
     Language.VI: re.compile(f"{_VIETNAMESE_WORD}([ '-]{_VIETNAMESE_WORD})*"),
     Language.EN: re.compile(f"{_ENGLISH_WORD}(([ '-]|' ){_ENGLISH_WORD})*"),
 }
+
+
+class Lexeme(NamedTuple):
+    """A headword with what is needed to recognize it in a sentence."""
+
+    headword: str
+    lang: Language
+    parts_of_speech: Collection[PartOfSpeech]
+    # The normalized headword and its inflections. Only English needs them.
+    forms: Collection[str]
 
 
 def normalize_headword(text: str, lang: Language) -> str:
@@ -56,14 +67,21 @@ def is_written_in(text: str, lang: Language) -> bool:
             return english.is_english_text(text)
 
 
-def contains_headword(
-    sentence: str, *, headword: str, lang: Language, parts_of_speech: Collection[PartOfSpeech]
-) -> bool:
-    """Tell whether `sentence` has `headword` in a form that its parts of speech allow."""
-    match lang:
+def build_lexeme(
+    headword: str, lang: Language, parts_of_speech: Collection[PartOfSpeech]
+) -> Lexeme:
+    if lang is not Language.EN:
+        return Lexeme(headword, lang, parts_of_speech, forms=[])
+    forms = english.get_inflections(normalize_text(headword), parts_of_speech)
+    return Lexeme(headword, lang, parts_of_speech, forms)
+
+
+def contains_lexeme(sentence: str, lexeme: Lexeme) -> bool:
+    """Tell whether `sentence` has the headword in a form that its parts of speech allow."""
+    match lexeme.lang:
         case Language.ZH:
-            return chinese.contains_word(sentence, headword, parts_of_speech)
+            return chinese.contains_word(sentence, lexeme.headword, lexeme.parts_of_speech)
         case Language.VI:
-            return vietnamese.contains_word(sentence, headword)
+            return vietnamese.contains_word(sentence, lexeme.headword)
         case Language.EN:
-            return english.contains_word(sentence, headword, parts_of_speech)
+            return english.contains_any_form(sentence, lexeme.forms, lexeme.parts_of_speech)

@@ -2,14 +2,15 @@
 
 import re
 from collections import Counter
-from collections.abc import Collection, Iterable, Iterator
+from collections.abc import Iterable, Iterator
 
 from kumquat.languages import chinese, english, pinyin, vietnamese
 from kumquat.languages.language import Language
-from kumquat.languages.part_of_speech import PartOfSpeech
 from kumquat.languages.query import HAN_CHARACTER, normalize_text
 from kumquat.languages.text import (
-    contains_headword,
+    Lexeme,
+    build_lexeme,
+    contains_lexeme,
     is_valid_headword,
     is_written_in,
     normalize_headword,
@@ -27,23 +28,15 @@ _FORM_FIELDS_BY_LANGUAGE: dict[Language, tuple[str, ...]] = {
 _ANNOTATION_CHARACTER = re.compile(r"[()\[\]<>/;（）；]")
 
 
-def find_example_problems(
-    example: ExampleContent,
-    *,
-    headword: str,
-    lang: Language,
-    parts_of_speech: Collection[PartOfSpeech],
-) -> list[str]:
-    """Return why `example` cannot illustrate `headword`; an empty list if it can."""
-    sentence = example.get_text(lang)
+def find_example_problems(example: ExampleContent, lexeme: Lexeme) -> list[str]:
+    """Return why `example` cannot illustrate `lexeme`; an empty list if it can."""
+    sentence = example.get_text(lexeme.lang)
     problems = list(_check_languages(example))
     if len(sentence) > MAX_EXAMPLE_LENGTH:
         problems.append(f"has {len(sentence)} characters; the limit is {MAX_EXAMPLE_LENGTH}")
-    if not contains_headword(
-        sentence, headword=headword, lang=lang, parts_of_speech=parts_of_speech
-    ):
+    if not contains_lexeme(sentence, lexeme):
         problems.append("does not contain the headword")
-    return [*problems, *_check_example_reading(example, lang)]
+    return [*problems, *_check_example_reading(example, lexeme.lang)]
 
 
 def find_entry_problems(content: EntryContent, lang: Language) -> list[str]:
@@ -128,10 +121,9 @@ def _check_sense(sense: SenseContent, content: EntryContent, lang: Language) -> 
         yield f"classifier {sense.classifier!r} is not a classifier in {lang}"
     yield from _check_definitions(sense)
     yield from _check_equivalents(sense, lang)
+    lexeme = build_lexeme(content.headword, lang, content.parts_of_speech)
     for example in sense.examples:
-        for cause in find_example_problems(
-            example, headword=content.headword, lang=lang, parts_of_speech=content.parts_of_speech
-        ):
+        for cause in find_example_problems(example, lexeme):
             yield f"example {example.get_text(lang)!r}: {cause}"
 
 

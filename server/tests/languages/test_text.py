@@ -5,7 +5,8 @@ from hypothesis import strategies as st
 from kumquat.languages.language import Language
 from kumquat.languages.part_of_speech import PartOfSpeech
 from kumquat.languages.text import (
-    contains_headword,
+    build_lexeme,
+    contains_lexeme,
     is_valid_headword,
     is_written_in,
     normalize_headword,
@@ -98,11 +99,8 @@ def test_language_of_a_sentence_is_recognized(text, expected_langs):
 def test_sentence_contains_a_headword_in_its_allowed_forms_only(
     sentence, headword, lang, part_of_speech, expected
 ):
-    result = contains_headword(
-        sentence,
-        headword=headword,
-        lang=Language(lang),
-        parts_of_speech=[PartOfSpeech(part_of_speech)],
+    result = contains_lexeme(
+        sentence, build_lexeme(headword, Language(lang), [PartOfSpeech(part_of_speech)])
     )
 
     assert result is expected

@@ -4,6 +4,7 @@ import pytest
 
 from kumquat.languages.language import Language
 from kumquat.languages.part_of_speech import PartOfSpeech
+from kumquat.languages.text import build_lexeme
 from kumquat.library.checks import find_entry_problems, find_example_problems
 from kumquat.library.schema import EntryContent, ExampleContent
 from tests.library.builders import (
@@ -29,9 +30,7 @@ def check_entry(lang, **fields):
 def check_example(headword, lang, **fields):
     return find_example_problems(
         ExampleContent.model_validate(build_example(**fields)),
-        headword=headword,
-        lang=Language(lang),
-        parts_of_speech=[PartOfSpeech.NOUN],
+        build_lexeme(headword, Language(lang), [PartOfSpeech.NOUN]),
     )
 
 

@@ -58,6 +58,8 @@ def open_database(*, require_migrated: bool = True) -> Iterator[Database]:
             exit_with_error(f"Cannot use KUMQUAT_DATABASE_URL: {str(error.orig).splitlines()[0]}")
         except ApiError as error:
             exit_with_error(error.message)
+        except OSError as error:
+            exit_with_error(str(error))
 
 
 def check_database() -> None:

@@ -1,11 +1,27 @@
 """Configuration, read from environment variables with the prefix KUMQUAT_."""
 
+from contextlib import suppress
 from typing import Annotated, Literal
 
-from pydantic import Field, HttpUrl, NameEmail, SecretStr
+from psycopg import ProgrammingError
+from psycopg.conninfo import conninfo_to_dict
+from pydantic import AfterValidator, Field, HttpUrl, NameEmail, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
-DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://[^/]*/[^/?]+", repr=False)]
+
+def validate_database_url(url: str) -> str:
+    # A parser's own message is not passed on, because it can quote the password.
+    with suppress(ArgumentError, ProgrammingError):
+        if url.startswith(("postgresql://", "postgres://")) and make_url(url).database:
+            conninfo_to_dict(url)
+            return url
+    raise ValueError("expected postgresql://USER:PASSWORD@HOST:PORT/NAME with only libpq options")
+
+
+DatabaseUrl = Annotated[str, AfterValidator(validate_database_url), Field(repr=False)]
+BrokerUrl = Annotated[str, Field(pattern=r"^(rediss?|amqps?|sqla\+[\w+]+)://")]
 Port = Annotated[int, Field(ge=1, le=65535)]
 
 
@@ -18,7 +34,7 @@ class DatabaseSettings(EnvironmentSettings):
 
     database_url: DatabaseUrl
     database_pool_size: int = Field(default=10, ge=1)
-    broker_url: str | None = Field(default=None, repr=False)
+    broker_url: BrokerUrl | None = Field(default=None, repr=False)
 
 
 class Settings(DatabaseSettings):

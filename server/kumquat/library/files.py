@@ -72,7 +72,9 @@ def _read_items(path: Path) -> list[object]:
 def _describe_schema_errors(file_name: str, item: object, error: ValidationError) -> list[Problem]:
     headword = str(item.get("headword", "")) if isinstance(item, dict) else None
     return [
-        Problem(file_name, headword, f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}")
+        Problem(
+            file_name, headword, f"{'.'.join(map(str, detail['loc'])) or 'entry'}: {detail['msg']}"
+        )
         for detail in error.errors()
     ]
 
@@ -93,7 +95,7 @@ def load_library(files: Sequence[LibraryFile]) -> Library:
     for file in files:
         try:
             items = _read_items(file.path)
-        except yaml.YAMLError as error:
+        except (yaml.YAMLError, OSError) as error:
             library.load_problems.append(Problem(file.name, None, " ".join(str(error).split())))
             continue
         for item in items:

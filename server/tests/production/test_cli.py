@@ -30,6 +30,31 @@ def test_incomplete_audio_settings_are_refused(run_command):
     assert "KUMQUAT_AUDIO_ENDPOINT_URL: Field required" in result.stderr
 
 
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("KUMQUAT_DATABASE_URL", "mysql://user:hunter2@127.0.0.1/kumquat"),
+        ("KUMQUAT_DATABASE_URL", "postgresql://user:hunter2@127.0.0.1"),
+        ("KUMQUAT_DATABASE_URL", "postgresql://user:hunter2@127.0.0.1:port/kumquat"),
+        ("KUMQUAT_DATABASE_URL", "postgresql://user:hunter2@127.0.0.1/kumquat?ssl_mode=require"),
+        ("KUMQUAT_BROKER_URL", "user:hunter2@127.0.0.1:6379"),
+    ],
+)
+def test_malformed_address_is_refused_without_being_printed(run_command, name, value):
+    [line] = run_command("migrate", **{name: value}).stderr.splitlines()
+
+    assert line.startswith(f"{name}: ")
+    assert "hunter2" not in line
+
+
+def test_unreadable_file_is_reported_in_one_line(run_command, tmp_path):
+    (tmp_path / "en" / "food.yaml").mkdir(parents=True)
+
+    [line] = run_command("import-library", tmp_path).stderr.splitlines()
+
+    assert "food.yaml" in line
+
+
 def test_unreachable_database_is_reported_in_one_line(run_command):
     url = f"postgresql://127.0.0.1:{find_free_port()}/kumquat"
 

@@ -2,6 +2,7 @@
 
 import random
 
+import lemminflect
 import pypinyin
 
 from kumquat.generation.generators import (
@@ -9,6 +10,7 @@ from kumquat.generation.generators import (
     EntryReply,
     EntryRequest,
     ExampleRequest,
+    FormReply,
     HeadwordReply,
 )
 from kumquat.languages.chinese import convert_to_traditional
@@ -27,6 +29,8 @@ CHINESE_DIGITS = str.maketrans("0123456789", "零一二三四五六七八九")
 
 class SampleGenerator:
     async def generate_entry(self, request: EntryRequest) -> EntryReply:
+        if request.lang is Language.EN and (lemma := _find_other_lemma(request.text)):
+            return FormReply(headword=lemma)
         return HeadwordReply(entry=build_sample_entry(request.text, request.lang))
 
     async def generate_examples(self, request: ExampleRequest) -> list[ExampleContent]:
@@ -72,6 +76,12 @@ def build_sample_example(headword: str, lang: Language) -> ExampleContent:
         ),
         reading=_convert_to_pinyin(chinese_text) if lang is Language.ZH else None,
     )
+
+
+def _find_other_lemma(word: str) -> str | None:
+    """Return the lemma of a mere inflection (went), or None if `word` is a lemma (building)."""
+    lemmas = [lemma for group in lemminflect.getAllLemmas(word).values() for lemma in group]
+    return lemmas[0] if lemmas and word not in lemmas else None
 
 
 def _convert_to_pinyin(text: str) -> str:

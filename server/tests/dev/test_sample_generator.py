@@ -1,7 +1,10 @@
+import anyio
+import pytest
 from hypothesis import assume, given
 from hypothesis import strategies as st
 
-from dev.sample_generator import build_sample_entry, build_sample_example
+from dev.sample_generator import SampleGenerator, build_sample_entry, build_sample_example
+from kumquat.generation.generators import EntryRequest
 from kumquat.generation.headwords import standardize_headword
 from kumquat.languages.language import Language
 from kumquat.languages.text import is_valid_headword
@@ -31,3 +34,10 @@ def test_sample_entry_of_any_headword_passes_the_checks(text_with_language):
 
 def test_sample_examples_differ_between_requests():
     assert len({build_sample_example("bank", Language.EN).en for _ in range(3)}) > 1
+
+
+@pytest.mark.parametrize(("text", "expected_kind"), [("went", "form"), ("building", "headword")])
+def test_only_a_mere_inflection_is_reported_as_a_form(text, expected_kind):
+    request = EntryRequest(lang=Language.EN, text=text)
+
+    assert anyio.run(SampleGenerator().generate_entry, request).kind == expected_kind

@@ -7,6 +7,7 @@ from pydantic import (
     AfterValidator,
     AwareDatetime,
     BaseModel,
+    BeforeValidator,
     ConfigDict,
     PlainSerializer,
     StringConstraints,
@@ -48,6 +49,9 @@ Instant = Annotated[
     PlainSerializer(format_instant, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
+
+# An empty query parameter, such as `lang=`, is the same as none.
+EMPTY_AS_NONE = BeforeValidator(lambda value: value or None)
 
 # Free text from a client. PostgreSQL cannot store NUL.
 InputText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]

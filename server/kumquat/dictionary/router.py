@@ -2,21 +2,20 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query, Request
-from pydantic import BeforeValidator
 
 from kumquat.auth.dependencies import BearerCredentials, run_authenticated_query
 from kumquat.dependencies import DatabaseDependency
 from kumquat.dictionary import search, service
 from kumquat.dictionary.schemas import MAX_QUERY_LENGTH, Entry, SearchResults
 from kumquat.languages.language import Language
+from kumquat.schemas import EMPTY_AS_NONE
 
 router = APIRouter(prefix="/entries", tags=["dictionary"])
 # Search is the most frequent request, and saves a thread switch by checking the token itself.
 search_router = APIRouter(prefix="/entries", tags=["dictionary"])
 
 QueryText = Annotated[str, Query(max_length=MAX_QUERY_LENGTH)]
-# An empty `lang=` is the same as none.
-OptionalLanguage = Annotated[Language | None, BeforeValidator(lambda value: value or None)]
+OptionalLanguage = Annotated[Language | None, EMPTY_AS_NONE]
 
 
 @search_router.get("")

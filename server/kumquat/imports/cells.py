@@ -34,7 +34,7 @@ def extract_word(cell: str) -> str:
     cell = cell[:_MAX_CELL_LENGTH]
     if cloze := _ANKI_CLOZE.search(cell):
         cell = cloze[1]
-    text = _BRACKETED_TEXT.sub("", clean_text(_convert_html_to_text(cell)))
+    text = _BRACKETED_TEXT.sub("", clean_text(_convert_html_to_text(cell))).replace("**", "")
     first_line = " ".join(text.strip().partition("\n")[0].split())
     word = _NOTE_START.split(_LIST_MARKER.sub("", first_line), maxsplit=1)[0]
     return word[:MAX_QUERY_LENGTH].strip() if any(map(str.isalpha, word)) else ""

@@ -5,6 +5,9 @@ from pydantic import Field
 from kumquat.reminders.models import TIME_OF_DAY_PATTERN, ReminderMode
 from kumquat.schemas import InputText, Schema
 
+DEFAULT_QUIET_START = "22:00"
+DEFAULT_QUIET_END = "08:00"
+
 TimeOfDay = Annotated[str, Field(pattern=TIME_OF_DAY_PATTERN)]
 PushToken = Annotated[InputText, Field(min_length=1, max_length=500)]
 
@@ -21,6 +24,8 @@ class ReminderSetting(ReminderSchedule):
 
 
 class ReminderSettingInput(ReminderSchedule):
+    quiet_start: TimeOfDay = DEFAULT_QUIET_START
+    quiet_end: TimeOfDay = DEFAULT_QUIET_END
     push_token: PushToken | None = Field(default=None, description="If absent, it is kept.")
 
 

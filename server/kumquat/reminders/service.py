@@ -10,8 +10,8 @@ from kumquat.reminders.models import ReminderMode, ReminderSetting
 DEFAULT_SETTING = schemas.ReminderSetting(
     mode=ReminderMode.OFF,
     daily_time="19:00",
-    quiet_start="22:00",
-    quiet_end="08:00",
+    quiet_start=schemas.DEFAULT_QUIET_START,
+    quiet_end=schemas.DEFAULT_QUIET_END,
     push_token=None,
 )
 
@@ -27,8 +27,9 @@ def update_reminder_setting(
     user_id: UUID,
     changes: schemas.ReminderSettingInput | schemas.PushTokenInput,
 ) -> schemas.ReminderSetting:
+    kept_fields = {"push_token"} - changes.model_fields_set
     values = {
-        **changes.model_dump(by_alias=False, exclude_unset=True),
+        **changes.model_dump(by_alias=False, exclude=kept_fields),
         "version": allocate_sync_version(session, user_id=user_id),
     }
     setting = session.scalars(

@@ -7,7 +7,7 @@ from fastapi import APIRouter, Body, Path, Query
 from kumquat.auth.dependencies import CurrentLearner
 from kumquat.clock import clamp_client_time
 from kumquat.dependencies import CurrentTime, DatabaseDependency
-from kumquat.schemas import Instant
+from kumquat.schemas import EMPTY_AS_NONE, Instant
 from kumquat.study import reviews, saved_words
 from kumquat.study.schemas import (
     MAX_REVIEW_BATCH_SIZE,
@@ -57,7 +57,7 @@ async def delete_saved_word(
     learner: CurrentLearner,
     database: DatabaseDependency,
     now: CurrentTime,
-    changed_at: Annotated[Instant | None, Query(alias="changedAt")] = None,
+    changed_at: Annotated[Instant | None, EMPTY_AS_NONE, Query(alias="changedAt")] = None,
 ) -> None:
     await database.run_transaction(
         saved_words.delete_saved_word,

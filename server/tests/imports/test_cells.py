@@ -49,3 +49,7 @@ def test_word_is_one_trimmed_line_that_search_accepts(cell):
 
     assert word == " ".join(word.split())
     assert len(word) <= 100
+
+
+def test_markdown_bold_is_not_part_of_the_word():
+    assert extract_word("- **银行**: bank") == "银行"

@@ -43,3 +43,11 @@ def test_push_token_changes_only_if_given(client, fields, expected_token):
 @pytest.mark.parametrize("daily_time", ["24:00", "7:00", "07:60", "07:00:00", "07:00\n"])
 def test_malformed_time_is_refused(client, daily_time):
     assert get_error(set_reminder(client, dailyTime=daily_time)) == (422, "invalid_request")
+
+
+def test_absent_quiet_hours_take_their_defaults(client):
+    set_reminder(client, quietStart="21:00")
+
+    setting = client.put("/reminder-settings", json={"mode": "daily", "dailyTime": "23:00"}).json()
+
+    assert (setting["quietStart"], setting["quietEnd"]) == ("22:00", "08:00")

@@ -152,3 +152,9 @@ def test_batch_takes_a_fixed_number_of_statements(client, database, sql_statemen
 @pytest.mark.parametrize(("id_count", "expected_status"), [(0, 200), (20_000, 200), (20_001, 422)])
 def test_batch_holds_up_to_20000_ids(client, entry_id, id_count, expected_status):
     assert save_words(client, [entry_id] * id_count).status_code == expected_status
+
+
+def test_deletion_with_an_empty_changed_at_takes_the_server_time(client, card, entry_id, clock):
+    client.delete(f"/saved-words/{entry_id}?changedAt=").raise_for_status()
+
+    assert client.get("/sync").json()["savedWords"][0]["deletedAt"] == clock.format_time()

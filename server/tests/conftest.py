@@ -122,9 +122,17 @@ def settings(database):
     return Settings(database_url=database.url, token_secret="test-secret-" * 3, broker_url=None)
 
 
+@pytest.fixture(scope="session")
+def shared_app():
+    """Building the routes takes longer than most tests, so only the app's state is per test."""
+    return create_app(settings=None, services=None)
+
+
 @pytest.fixture
-def anonymous_client(settings, services):
-    with TestClient(create_app(settings, services)) as client:
+def anonymous_client(shared_app, settings, services):
+    shared_app.state.settings = settings
+    shared_app.state.services = services
+    with TestClient(shared_app) as client:
         yield client
 
 

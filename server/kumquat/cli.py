@@ -1,10 +1,12 @@
-"""The operator's command line and the production entry point: it builds the real services."""
+"""The operator's command line and the production entry point: it builds the real services.
+
+The routes and Alembic are slow to load, so only the command that needs them imports them.
+"""
 
 from typing import Annotated
 
 import typer
 
-from kumquat.app import create_app, serve_app
 from kumquat.audio.commands import commands as audio_commands
 from kumquat.audio.store import S3AudioStore
 from kumquat.auth.sender import SmtpSignInCodeSender
@@ -16,7 +18,6 @@ from kumquat.generation.commands import commands as generation_commands
 from kumquat.generation.queue import CeleryJobQueue
 from kumquat.library.commands import commands as library_commands
 from kumquat.logs import configure_logging
-from kumquat.migrations import upgrade_database
 from kumquat.reports.commands import commands as report_commands
 from kumquat.services import Services
 from kumquat.settings import (
@@ -43,6 +44,8 @@ app.add_typer(audio_commands)
 @app.command("serve")
 def serve_api() -> None:
     """Run one API process."""
+    from kumquat.app import create_app, serve_app
+
     settings = load_settings(Settings)
     generator = create_generator(load_settings(GeneratorSettings))
     audio_settings = load_optional_settings(AudioSettings)
@@ -80,6 +83,8 @@ def start_worker(
 @app.command("migrate")
 def migrate_database() -> None:
     """Bring the database schema up to date."""
+    from kumquat.migrations.runner import upgrade_database
+
     with open_database(require_migrated=False) as database:
         upgrade_database(database)
     typer.echo("The database schema is up to date.")

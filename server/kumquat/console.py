@@ -13,7 +13,7 @@ from sqlalchemy.exc import OperationalError
 
 from kumquat.database import Database
 from kumquat.errors import ApiError
-from kumquat.migrations import is_database_migrated
+from kumquat.migrations.revision import is_database_migrated
 from kumquat.settings import DatabaseSettings, EnvironmentSettings
 
 SettingsType = TypeVar("SettingsType", bound=EnvironmentSettings)
@@ -58,6 +58,8 @@ def open_database(*, require_migrated: bool = True) -> Iterator[Database]:
             exit_with_error(f"Cannot use KUMQUAT_DATABASE_URL: {str(error.orig).splitlines()[0]}")
         except ApiError as error:
             exit_with_error(error.message)
+        except OSError as error:
+            exit_with_error(str(error))
 
 
 def check_database() -> None:

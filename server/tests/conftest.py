@@ -22,7 +22,7 @@ from kumquat.database import Database
 from kumquat.dictionary.models import Entry
 from kumquat.languages.language import Language
 from kumquat.library.importer import import_library
-from kumquat.migrations import upgrade_database
+from kumquat.migrations.runner import upgrade_database
 from kumquat.services import Services
 from kumquat.settings import Settings
 from kumquat.worker import create_worker
@@ -122,9 +122,17 @@ def settings(database):
     return Settings(database_url=database.url, token_secret="test-secret-" * 3, broker_url=None)
 
 
+@pytest.fixture(scope="session")
+def shared_app():
+    """Building the routes takes longer than most tests, so only the app's state is per test."""
+    return create_app(settings=None, services=None)
+
+
 @pytest.fixture
-def anonymous_client(settings, services):
-    with TestClient(create_app(settings, services)) as client:
+def anonymous_client(shared_app, settings, services):
+    shared_app.state.settings = settings
+    shared_app.state.services = services
+    with TestClient(shared_app) as client:
         yield client
 
 

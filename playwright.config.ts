@@ -14,7 +14,7 @@ const VIEWPORTS = [
   { width: 430, height: 932 },
 ];
 
-/** `npm test` runs two of these, and `npm run screenshots` runs all. */
+/** `npm test` runs one of these, and `npm run screenshots` runs all. */
 const screenProjects = ["en", "vi", "zh"].flatMap((uiLang) =>
   (["light", "dark"] as const).flatMap((colorScheme) =>
     VIEWPORTS.map((viewport) => ({

@@ -2728,7 +2728,7 @@
           vi: Đám nòng nọc chúng tôi nuôi đã biến thành ếch cả rồi.
           en: The tadpoles we raised have all turned into frogs.
   relations:
-    related: [变]
+    related: [变, 成]
 - headword: 发生变化
   traditional: 發生變化
   reading: fā shēng biàn huà
@@ -3021,3 +3021,196 @@
           en: My reading is okay, but my listening is poor.
   relations:
     related: [不, 行]
+- headword: 爬
+  traditional: 爬
+  reading: pá
+  sino_vietnamese: ba
+  frequency_level: 3
+  senses:
+    - sense_key: climb
+      pos: verb
+      definitions:
+        zh: 用脚或手脚一起往高处去。
+        vi: Dùng chân hoặc cả tay chân để lên chỗ cao.
+        en: To go up something on foot or with hands and feet.
+      equivalents: {vi: [leo, trèo], en: [climb]}
+      examples:
+        - zh: 小猫爬到树上，下不来了。
+          reading: Xiǎo māo pádào shù shang, xià bu lái le.
+          vi: Con mèo con leo lên cây rồi không xuống được.
+          en: The kitten climbed the tree and can't get down.
+    - sense_key: crawl
+      pos: verb
+      definitions:
+        zh: 身体贴近地面向前移动。
+        vi: Di chuyển với thân mình sát mặt đất.
+        en: To move along with the body close to the ground.
+      equivalents: {vi: [bò], en: [crawl]}
+      examples:
+        - zh: 我女儿八个月大，刚学会爬。
+          reading: Wǒ nǚ'ér bā ge yuè dà, gāng xuéhuì pá.
+          vi: Con gái tôi tám tháng tuổi, vừa mới biết bò.
+          en: My daughter is eight months old and has just learned to crawl.
+  relations:
+    collocation: [爬楼梯]
+    related: [爬山, 走]
+- headword: 动
+  traditional: 動
+  reading: dòng
+  sino_vietnamese: động
+  frequency_level: 2
+  senses:
+    - sense_key: move
+      pos: verb
+      definitions:
+        zh: 改变原来的位置或姿势。
+        vi: Thay đổi vị trí hoặc tư thế đang có.
+        en: To change position or posture.
+      equivalents: {vi: [cử động, động đậy], en: [move]}
+      examples:
+        - zh: 别动，你头上有只蚊子。
+          reading: Bié dòng, nǐ tóu shang yǒu zhī wénzi.
+          vi: Đừng động đậy, trên đầu cậu có con muỗi.
+          en: Don't move. There's a mosquito on your head.
+    - sense_key: touch
+      pos: verb
+      definitions:
+        zh: 碰、拿或改变某样东西。
+        vi: Chạm vào, lấy hoặc làm xê dịch một vật.
+        en: To handle or disturb something.
+      equivalents: {vi: [động vào, đụng], en: [touch]}
+      examples:
+        - zh: 谁动过我桌上的文件？
+          reading: Shéi dòngguo wǒ zhuō shang de wénjiàn?
+          vi: Ai động vào tài liệu trên bàn tôi thế?
+          en: Who touched the papers on my desk?
+    - sense_key: have_strength
+      pos: verb
+      definitions:
+        zh: 放在“动词加得或不”后面，表示有没有力气做到。
+        vi: Đứng sau động từ và 得 hoặc 不, cho biết có đủ sức làm hay không.
+        en: After a verb and 得 or 不, says whether one has the strength to do it.
+      equivalents: {vi: [nổi], en: [manage to]}
+      examples:
+        - zh: 歇一会儿吧，我实在走不动了。
+          reading: Xiē yīhuìr ba, wǒ shízài zǒu bu dòng le.
+          vi: Nghỉ một lát đi, tôi thật sự không đi nổi nữa.
+          en: Let's rest a while. I really can't walk any farther.
+  relations:
+    collocation: [动脑筋]
+    antonym: [停]
+    related: [运动, 碰]
+- headword: 成
+  traditional: 成
+  reading: chéng
+  sino_vietnamese: thành
+  frequency_level: 2
+  senses:
+    - sense_key: become
+      pos: verb
+      definitions:
+        zh: 变为另一种样子或身份，常放在别的动词后面。
+        vi: Chuyển sang dạng hoặc vai trò khác; hay đứng sau một động từ khác.
+        en: To turn into something else; often follows another verb.
+      equivalents: {vi: [thành, trở thành], en: [become, turn into]}
+      examples:
+        - zh: 后来，我们俩成了好朋友。
+          reading: Hòulái, wǒmen liǎ chéngle hǎo péngyou.
+          vi: Về sau hai chúng tôi trở thành bạn thân.
+          en: Later the two of us became good friends.
+        - zh: 请把这句话翻译成越南语。
+          reading: Qǐng bǎ zhè jù huà fānyì chéng Yuènányǔ.
+          vi: Hãy dịch câu này sang tiếng Việt.
+          en: Please translate this sentence into Vietnamese.
+    - sense_key: succeed
+      pos: verb
+      definitions:
+        zh: 事情办到了，有了想要的结果。
+        vi: Việc làm được, có kết quả như ý.
+        en: To come off as planned.
+      equivalents: {vi: [được, thành công], en: [succeed, work out]}
+      examples:
+        - zh: 昨天下大雨，长城没去成。
+          reading: Zuótiān xià dàyǔ, Chángchéng méi qùchéng.
+          vi: Hôm qua mưa to nên không đi Trường Thành được.
+          en: It poured yesterday, so we never made it to the Great Wall.
+    - sense_key: all_right
+      pos: interjection
+      definitions:
+        zh: 北方口语里表示同意。
+        vi: Lời đồng ý trong khẩu ngữ miền Bắc Trung Quốc.
+        en: Shows agreement in northern speech.
+      equivalents: {vi: [được], en: [okay, all right]}
+      examples:
+        - zh: 成，就按你说的办。
+          reading: Chéng, jiù àn nǐ shuō de bàn.
+          vi: Được, cứ làm như anh nói.
+          en: All right, we'll do it your way.
+  relations:
+    collocation: [变成]
+    related: [成为, 成功, 完成]
+- headword: 养
+  traditional: 養
+  reading: yǎng
+  sino_vietnamese: dưỡng
+  frequency_level: 3
+  senses:
+    - sense_key: keep_animals
+      pos: verb
+      definitions:
+        zh: 照顾动物或花草，让它们生长。
+        vi: Chăm cho con vật hoặc cây cảnh sống và lớn lên.
+        en: To look after animals or plants so that they grow.
+      equivalents: {vi: [nuôi, trồng], en: [keep, raise, grow]}
+      examples:
+        - zh: 房东不让我们养狗。
+          reading: Fángdōng bù ràng wǒmen yǎng gǒu.
+          vi: Chủ nhà không cho chúng tôi nuôi chó.
+          en: The landlord won't let us keep a dog.
+    - sense_key: support
+      pos: verb
+      definitions:
+        zh: 给家人提供生活需要的钱和东西。
+        vi: Lo tiền bạc, cái ăn cái mặc cho người thân.
+        en: To provide what one's family needs to live.
+      equivalents: {vi: [nuôi], en: [support, bring up]}
+      examples:
+        - zh: 妈妈一个人把我们三个养大。
+          reading: Māma yī ge rén bǎ wǒmen sān ge yǎngdà.
+          vi: Một mình mẹ nuôi ba chị em tôi khôn lớn.
+          en: Mom brought up the three of us on her own.
+    - sense_key: recuperate
+      pos: verb
+      definitions:
+        zh: 通过休息让身体恢复。
+        vi: Nghỉ ngơi cho cơ thể hồi phục.
+        en: To rest so that the body recovers.
+      equivalents: {vi: [dưỡng, tĩnh dưỡng], en: [recuperate]}
+      examples:
+        - zh: 工作的事别想了，先把身体养好。
+          reading: Gōngzuò de shì bié xiǎng le, xiān bǎ shēntǐ yǎnghǎo.
+          vi: Đừng nghĩ đến công việc nữa, cứ tĩnh dưỡng cho khỏe đã.
+          en: Forget about work and get your health back first.
+  relations:
+    collocation: [养猫, 养猪, 养成习惯]
+    related: [照顾, 动物]
+- headword: 动脑筋
+  traditional: 動腦筋
+  reading: dòng nǎo jīn
+  sino_vietnamese: động não cân
+  frequency_level: 4
+  senses:
+    - sense_key: think_hard
+      pos: phrase
+      definitions:
+        zh: 认真想办法。
+        vi: Chịu khó suy nghĩ để tìm cách.
+        en: To think hard in order to work something out.
+      equivalents: {vi: [động não], en: [use one's head]}
+      examples:
+        - zh: 别急着看答案，先自己动脑筋。
+          reading: Bié jízhe kàn dá'àn, xiān zìjǐ dòng nǎojīn.
+          vi: Đừng vội xem đáp án, tự động não trước đã.
+          en: Don't rush to look at the answer. Use your head first.
+  relations:
+    related: [动, 想]

@@ -2137,3 +2137,108 @@
           vi: Chuyện lúc nãy là anh sai, em đừng giận nữa.
           en: What just happened was my fault; please don't be angry.
   relations: {related: [刚才, 事]}
+- headword: 有时
+  traditional: 有時
+  reading: yǒu shí
+  sino_vietnamese: hữu thời
+  frequency_level: 2
+  senses:
+    - sense_key: sometimes
+      pos: adverb
+      definitions:
+        zh: 表示某些时候是这样，但不总是这样。
+        vi: Cho biết việc chỉ xảy ra vào một số lúc, không phải luôn luôn.
+        en: On some occasions but not always.
+      equivalents: {vi: [đôi khi, có lúc, thỉnh thoảng], en: [sometimes]}
+      examples:
+        - zh: 他忙起来，有时连午饭都忘了吃。
+          reading: Tā máng qilai, yǒushí lián wǔfàn dōu wàngle chī.
+          vi: Hễ bận là có lúc anh ấy quên cả ăn trưa.
+          en: When he gets busy, he sometimes even forgets to eat lunch.
+  relations:
+    synonym: [有时候]
+    related: [偶尔, 常常]
+- headword: 不能
+  traditional: 不能
+  reading: bù néng
+  sino_vietnamese: bất năng
+  frequency_level: 2
+  senses:
+    - sense_key: unable
+      pos: phrase
+      definitions:
+        zh: 没有能力或条件做某事。
+        vi: Không có khả năng hoặc điều kiện để làm việc gì.
+        en: To lack the ability or the chance to do something.
+      equivalents: {vi: [không thể], en: [cannot, be unable to]}
+      examples:
+        - zh: 我明天要加班，不能去接你了。
+          reading: Wǒ míngtiān yào jiābān, bù néng qù jiē nǐ le.
+          vi: Mai anh phải tăng ca, không thể đi đón em được.
+          en: I have to work late tomorrow, so I can't pick you up.
+    - sense_key: not_allowed
+      pos: phrase
+      definitions:
+        zh: 表示不允许这样做。
+        vi: Cho biết việc đó bị cấm.
+        en: Says that something is not allowed.
+      equivalents: {vi: [không được], en: [must not, may not]}
+      examples:
+        - zh: 先生，门口不能停车。
+          reading: Xiānsheng, ménkǒu bù néng tíngchē.
+          vi: Anh ơi, không được đỗ xe trước cửa.
+          en: Sir, you can't park at the entrance.
+  relations:
+    related: [不, 能, 不会]
+- headword: 不会
+  traditional: 不會
+  reading: bù huì
+  sino_vietnamese: bất hội
+  frequency_level: 2
+  senses:
+    - sense_key: not_know_how
+      pos: phrase
+      definitions:
+        zh: 没学过或没学好，所以做不了。
+        vi: Chưa học hoặc chưa thạo nên không làm được.
+        en: To be unable to do something because one has not learned it.
+      equivalents: {vi: [không biết], en: [cannot, not know how to]}
+      examples:
+        - zh: 我在海边长大，却不会游泳。
+          reading: Wǒ zài hǎibiān zhǎngdà, què bù huì yóuyǒng.
+          vi: Tôi lớn lên ở vùng biển mà lại không biết bơi.
+          en: I grew up by the sea, yet I can't swim.
+    - sense_key: will_not
+      pos: phrase
+      definitions:
+        zh: 表示认为某事不可能发生。
+        vi: Cho rằng một việc không có khả năng xảy ra.
+        en: Says that something is not going to happen.
+      equivalents: {vi: [sẽ không], en: [won't]}
+      examples:
+        - zh: 放心吧，我不会告诉别人的。
+          reading: Fàngxīn ba, wǒ bù huì gàosu biéren de.
+          vi: Yên tâm đi, tớ sẽ không nói với ai đâu.
+          en: Don't worry, I won't tell anyone.
+  relations:
+    related: [不, 会, 不能]
+- headword: 还没
+  traditional: 還沒
+  reading: hái méi
+  sino_vietnamese: hoàn một
+  frequency_level: 2
+  senses:
+    - sense_key: not_yet
+      pos: phrase
+      definitions:
+        zh: 表示事情到现在仍然没有发生。
+        vi: Cho biết đến lúc này sự việc vẫn không xảy ra.
+        en: Says that something has not happened up to now.
+      equivalents: {vi: [chưa, vẫn chưa], en: [not yet]}
+      examples:
+        - zh: 你们先吃吧，我还没下班呢。
+          reading: Nǐmen xiān chī ba, wǒ hái méi xiàbān ne.
+          vi: Mọi người cứ ăn trước đi, tôi vẫn chưa tan làm.
+          en: Go ahead and eat. I haven't left work yet.
+  relations:
+    related: [还, 没, 已经]

@@ -1810,7 +1810,7 @@
           reading: Nà jiù zhème dìng le, zhù wǒmen hézuò yúkuài!
           vi: Vậy chốt thế nhé, chúc đôi bên hợp tác tốt đẹp!
           en: That's settled, then. Here's to a good partnership!
-  relations: {related: [合作]}
+  relations: {related: [合作, 愉快]}
 - headword: 填表
   traditional: 填表
   reading: tián biǎo
@@ -2248,3 +2248,36 @@
           vi: Bảo hiểm y tế của tôi không chi trả tiền khám răng.
           en: My health insurance doesn't cover dental care.
   relations: {related: [保险, 医院]}
+- headword: 服务
+  traditional: 服務
+  reading: fú wù
+  sino_vietnamese: phục vụ
+  frequency_level: 3
+  senses:
+    - sense_key: service
+      pos: noun
+      definitions:
+        zh: 为顾客或大家提供的帮助和照顾。
+        vi: Sự giúp đỡ, chăm sóc dành cho khách hàng hoặc công chúng.
+        en: Help and attention given to customers or the public.
+      equivalents: {vi: [dịch vụ, sự phục vụ], en: [service]}
+      examples:
+        - zh: 这家酒店房间不大，但是服务很好。
+          reading: Zhè jiā jiǔdiàn fángjiān bù dà, dànshì fúwù hěn hǎo.
+          vi: Khách sạn này phòng không rộng nhưng dịch vụ rất tốt.
+          en: The rooms at this hotel are small, but the service is very good.
+    - sense_key: serve
+      pos: verb
+      definitions:
+        zh: 为别人做事，满足他们的需要。
+        vi: Làm việc để đáp ứng nhu cầu của người khác.
+        en: To work to meet other people's needs.
+      equivalents: {vi: [phục vụ], en: [serve]}
+      examples:
+        - zh: 您好，很高兴为您服务。
+          reading: Nín hǎo, hěn gāoxìng wèi nín fúwù.
+          vi: Xin chào, rất hân hạnh được phục vụ quý khách.
+          en: Hello, it's a pleasure to serve you.
+  relations:
+    collocation: [服务态度]
+    related: [服务员, 顾客]

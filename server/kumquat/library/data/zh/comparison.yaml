@@ -2186,7 +2186,7 @@
           reading: Gāng kāishǐ xué, fāyīn zhǔnquè bǐ shuō de kuài zhòngyào.
           vi: Khi mới học, phát âm chuẩn quan trọng hơn nói nhanh.
           en: For a beginner, pronouncing words accurately matters more than speaking fast.
-  relations: {related: [准确]}
+  relations: {related: [准确, 发音]}
 - headword: 详细地址
   traditional: 詳細地址
   reading: xiáng xì dì zhǐ

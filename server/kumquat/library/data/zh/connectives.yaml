@@ -1847,3 +1847,36 @@
           vi: Phòng hơi nhỏ, ngoài ra thì mọi thứ đều ổn.
           en: The room is a bit small, but apart from that it's fine.
   relations: {related: [除了, 之, 另外]}
+- headword: 还有
+  traditional: 還有
+  reading: hái yǒu
+  sino_vietnamese: hoàn hữu
+  frequency_level: 2
+  senses:
+    - sense_key: in_addition
+      pos: conjunction
+      definitions:
+        zh: 用来补充另一个人、另一样东西或另一件事。
+        vi: Dùng để nêu thêm một người, một vật hoặc một việc.
+        en: Adds one more person, thing or point.
+      equivalents: {vi: [còn nữa, và, ngoài ra], en: [also, and]}
+      examples:
+        - zh: 出门记得关灯。还有，别忘了带钥匙。
+          reading: Chūmén jìde guān dēng. Háiyǒu, bié wàngle dài yàoshi.
+          vi: Ra ngoài nhớ tắt đèn. Còn nữa, đừng quên mang chìa khóa.
+          en: Turn off the lights when you leave. Also, don't forget your keys.
+    - sense_key: still_have
+      pos: verb
+      definitions:
+        zh: 仍然剩下一些。
+        vi: Vẫn có một phần chưa hết.
+        en: To have some remaining.
+      equivalents: {vi: [còn, vẫn còn], en: [still have, have left]}
+      examples:
+        - zh: 别着急，我们还有半个小时呢。
+          reading: Bié zháojí, wǒmen hái yǒu bàn ge xiǎoshí ne.
+          vi: Đừng vội, mình vẫn còn nửa tiếng nữa mà.
+          en: There's no rush. We still have half an hour.
+  relations:
+    synonym: [另外]
+    related: [还, 有, 而且]

@@ -1677,3 +1677,115 @@
           vi: Thứ Hai cũng được nghỉ, tức là nghỉ liền ba ngày.
           en: Monday is a holiday too. In other words, we get three days off in a row.
   relations: {related: [也, 就是, 说]}
+- headword: 有点
+  traditional: 有點
+  reading: yǒu diǎn
+  sino_vietnamese: hữu điểm
+  frequency_level: 2
+  senses:
+    - sense_key: slightly
+      pos: adverb
+      definitions:
+        zh: 表示程度不高，多用于不太满意的事。
+        vi: Chỉ mức độ nhẹ, thường nói về điều không vừa ý.
+        en: To a small degree, mostly of something unwelcome.
+      equivalents: {vi: [hơi, có chút], en: [a bit, a little]}
+      examples:
+        - zh: 这双鞋有点紧，有大一号的吗？
+          reading: Zhè shuāng xié yǒudiǎn jǐn, yǒu dà yī hào de ma?
+          vi: Đôi này hơi chật, có cỡ lớn hơn một số không?
+          en: These shoes are a bit tight. Do you have the next size up?
+  relations:
+    synonym: [有点儿]
+    related: [一点, 稍微]
+- headword: 一点
+  traditional: 一點
+  reading: yī diǎn
+  sino_vietnamese: nhất điểm
+  frequency_level: 2
+  senses:
+    - sense_key: small_amount
+      pos: determiner
+      definitions:
+        zh: 很少的数量；放在形容词后面，表示稍微更怎么样。
+        vi: Một lượng nhỏ; đứng sau tính từ thì chỉ mức chênh lệch nhẹ.
+        en: A small amount; after an adjective, a small difference in degree.
+      equivalents: {vi: [một chút, một ít], en: [a little, a bit]}
+      examples:
+        - zh: 请说慢一点，我没听清楚。
+          reading: Qǐng shuō màn yīdiǎn, wǒ méi tīng qīngchu.
+          vi: Xin nói chậm một chút, tôi chưa nghe rõ.
+          en: Please speak a little more slowly. I didn't catch that.
+    - sense_key: at_all
+      pos: adverb
+      definitions:
+        zh: 和“也”或“都”一起用在否定词前面，表示完全否定。
+        vi: Đi với 也 hoặc 都 trước từ phủ định để phủ định hoàn toàn.
+        en: With 也 or 都 before a negative, makes the denial complete.
+      equivalents: {vi: [chút nào], en: [at all]}
+      examples:
+        - zh: 你尝尝，这个菜一点都不辣。
+          reading: Nǐ chángchang, zhège cài yīdiǎn dōu bù là.
+          vi: Bạn nếm thử đi, món này không cay chút nào.
+          en: Try it. This dish isn't spicy at all.
+    - sense_key: one_oclock
+      pos: noun
+      definitions:
+        zh: 十二点过后一个小时的时刻。
+        vi: Thời điểm sau mười hai giờ đúng một tiếng.
+        en: The time one hour after twelve.
+      equivalents: {vi: [một giờ], en: [one o'clock]}
+      examples:
+        - zh: 我昨晚一点才睡着。
+          reading: Wǒ zuówǎn yī diǎn cái shuìzháo.
+          vi: Đêm qua một giờ tôi mới ngủ được.
+          en: I didn't fall asleep until one last night.
+  relations:
+    synonym: [一点儿]
+    related: [有点, 点]
+- headword: 大约
+  traditional: 大約
+  reading: dà yuē
+  sino_vietnamese: đại ước
+  frequency_level: 3
+  senses:
+    - sense_key: approximately
+      pos: adverb
+      definitions:
+        zh: 表示数量或时间是估计的，不十分准确。
+        vi: Cho biết số lượng hoặc thời gian chỉ là ước tính.
+        en: Shows that an amount or a time is an estimate.
+      equivalents: {vi: [khoảng, chừng], en: [about, approximately]}
+      examples:
+        - zh: 从河内飞到北京大约要四个小时。
+          reading: Cóng Hénèi fēidào Běijīng dàyuē yào sì ge xiǎoshí.
+          vi: Bay từ Hà Nội đến Bắc Kinh mất khoảng bốn tiếng.
+          en: It takes about four hours to fly from Hanoi to Beijing.
+  relations:
+    synonym: [大概]
+    related: [左右, 差不多]
+- headword: 极
+  traditional: 極
+  reading: jí
+  sino_vietnamese: cực
+  frequency_level: 3
+  senses:
+    - sense_key: extremely
+      pos: adverb
+      definitions:
+        zh: 表示程度最高；口语里常在形容词后面说“极了”。
+        vi: Chỉ mức độ cao nhất; khi nói thường dùng 极了 sau tính từ.
+        en: To the highest degree; in speech, usually 极了 after an adjective.
+      equivalents: {vi: [cực kỳ, vô cùng], en: [extremely]}
+      examples:
+        - zh: 听到这个消息，奶奶高兴极了。
+          reading: Tīngdào zhège xiāoxi, nǎinai gāoxìng jí le.
+          vi: Nghe tin này, bà nội mừng vô cùng.
+          en: Grandma was overjoyed to hear the news.
+        - zh: 这里冬天极少下雪。
+          reading: Zhèlǐ dōngtiān jí shǎo xiàxuě.
+          vi: Mùa đông ở đây cực kỳ hiếm khi có tuyết.
+          en: It's extremely rare for it to snow here in winter.
+  relations:
+    collocation: [好喝极了]
+    synonym: [非常, 十分]

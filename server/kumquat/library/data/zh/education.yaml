@@ -1889,7 +1889,7 @@
           vi: Tôi hay ôn từ mới trong lúc đợi xe.
           en: I often review vocabulary while waiting for the bus.
   relations:
-    related: [复习, 词]
+    related: [复习, 词, 生词]
 - headword: 没问题
   traditional: 沒問題
   reading: méi wèn tí
@@ -2490,3 +2490,483 @@
           en: My parents rode the train all night to attend my graduation.
   relations:
     related: [毕业]
+- headword: 错误
+  traditional: 錯誤
+  reading: cuò wù
+  sino_vietnamese: thác ngộ
+  frequency_level: 3
+  senses:
+    - sense_key: mistake
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 做得、说得或写得不对的地方。
+        vi: Chỗ làm, nói hoặc viết không đúng.
+        en: Something done, said or written incorrectly.
+      equivalents: {vi: [lỗi, sai lầm], en: [mistake, error]}
+      examples:
+        - zh: 这篇作文写得不错，只有两个小错误。
+          reading: Zhè piān zuòwén xiě de bùcuò, zhǐ yǒu liǎng ge xiǎo cuòwù.
+          vi: Bài văn này viết khá lắm, chỉ có hai lỗi nhỏ.
+          en: This essay is well written, with just two small mistakes.
+    - sense_key: incorrect
+      pos: adjective
+      definitions:
+        zh: 不正确，和事实不一样。
+        vi: Không đúng, không khớp với sự thật.
+        en: Not correct or not matching the facts.
+      equivalents: {vi: [sai], en: [wrong, incorrect]}
+      examples:
+        - zh: 密码错误，请重新输入。
+          reading: Mìmǎ cuòwù, qǐng chóngxīn shūrù.
+          vi: Mật khẩu sai, vui lòng nhập lại.
+          en: Incorrect password. Please enter it again.
+  relations:
+    collocation: [犯错误]
+    antonym: [正确]
+    related: [错]
+- headword: 例子
+  traditional: 例子
+  reading: lì zi
+  sino_vietnamese: lệ tử
+  frequency_level: 3
+  senses:
+    - sense_key: example
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 用来帮助说明道理或用法的具体事物。
+        vi: Trường hợp cụ thể nêu ra để làm rõ một ý hoặc một cách dùng.
+        en: A particular case given to make an idea or a usage clear.
+      equivalents: {vi: [ví dụ], en: [example]}
+      examples:
+        - zh: 看了书上的例子，我才明白这个词怎么用。
+          reading: Kànle shū shang de lìzi, wǒ cái míngbai zhège cí zěnme yòng.
+          vi: Xem ví dụ trong sách xong tôi mới hiểu từ này dùng thế nào.
+          en: I only understood how to use the word after reading the example in the book.
+  relations:
+    collocation: [举个例子]
+    related: [比如, 句子]
+- headword: 页
+  traditional: 頁
+  reading: yè
+  sino_vietnamese: hiệt
+  frequency_level: 3
+  senses:
+    - sense_key: page
+      pos: classifier
+      definitions:
+        zh: 书或本子里一张纸的一面。
+        vi: Một mặt của tờ giấy trong sách hoặc vở.
+        en: One side of a sheet in a book or notebook.
+      equivalents: {vi: [trang], en: [page]}
+      examples:
+        - zh: 请大家把书翻到第三十页。
+          reading: Qǐng dàjiā bǎ shū fāndào dì-sānshí yè.
+          vi: Cả lớp mở sách trang ba mươi.
+          en: Everyone, please turn to page thirty.
+  relations:
+    related: [书, 张, 纸]
+- headword: 语法
+  traditional: 語法
+  reading: yǔ fǎ
+  sino_vietnamese: ngữ pháp
+  frequency_level: 3
+  senses:
+    - sense_key: grammar
+      pos: noun
+      definitions:
+        zh: 一种语言里把词组成句子的规则。
+        vi: Các quy tắc ghép từ thành câu của một ngôn ngữ.
+        en: The rules by which a language puts words together into sentences.
+      equivalents: {vi: [ngữ pháp], en: [grammar]}
+      examples:
+        - zh: 这句话语法没问题，可是中国人不这么说。
+          reading: Zhè jù huà yǔfǎ méi wèntí, kěshì Zhōngguórén bù zhème shuō.
+          vi: Câu này không sai ngữ pháp, nhưng người Trung Quốc không nói thế.
+          en: The grammar of this sentence is fine, but Chinese people don't say it that way.
+  relations:
+    collocation: [语法错误]
+    related: [句子, 语言, 发音]
+- headword: 发音
+  traditional: 發音
+  reading: fā yīn
+  sino_vietnamese: phát âm
+  frequency_level: 3
+  senses:
+    - sense_key: pronunciation
+      pos: noun
+      definitions:
+        zh: 一个字、一个词读出来的声音，或一个人读它们的方式。
+        vi: Âm của một chữ, một từ, hoặc cách một người đọc chúng.
+        en: The sound of a word, or the way a person says words.
+      equivalents: {vi: [phát âm, cách phát âm], en: [pronunciation]}
+      examples:
+        - zh: “四”和“十”的发音我总是分不清。
+          reading: “Sì” hé “shí” de fāyīn wǒ zǒngshì fēn bu qīng.
+          vi: Tôi cứ lẫn cách phát âm của số bốn và số mười trong tiếng Trung.
+          en: I can never tell the pronunciation of "four" from "ten" in Chinese.
+    - sense_key: pronounce
+      pos: verb
+      definitions:
+        zh: 用嘴发出语言的声音。
+        vi: Dùng miệng tạo ra âm của lời nói.
+        en: To make the sounds of a language.
+      equivalents: {vi: [phát âm], en: [pronounce]}
+      examples:
+        - zh: 注意看老师是怎么发音的。
+          reading: Zhùyì kàn lǎoshī shì zěnme fāyīn de.
+          vi: Chú ý xem cô giáo phát âm thế nào nhé.
+          en: Watch closely how the teacher pronounces it.
+  relations:
+    collocation: [发音准确]
+    related: [拼音, 读, 语法]
+- headword: 拼音
+  traditional: 拼音
+  reading: pīn yīn
+  sino_vietnamese: bính âm
+  frequency_level: 3
+  senses:
+    - sense_key: pinyin
+      pos: noun
+      definitions:
+        zh: 用拉丁字母写出汉字读音的方法。
+        vi: Cách ghi âm đọc của chữ Hán bằng chữ cái La-tinh.
+        en: The system that spells the sounds of Chinese characters in Latin letters.
+      equivalents: {vi: [bính âm, phiên âm], en: [pinyin]}
+      examples:
+        - zh: 这个字我不认识，你能帮我写一下拼音吗？
+          reading: Zhège zì wǒ bù rènshi, nǐ néng bāng wǒ xiě yīxià pīnyīn ma?
+          vi: Chữ này tôi không biết, bạn viết phiên âm giúp tôi được không?
+          en: I don't know this character. Could you write the pinyin for me?
+  relations:
+    collocation: [拼音输入法]
+    related: [汉字, 发音]
+- headword: 生词
+  traditional: 生詞
+  reading: shēng cí
+  sino_vietnamese: sinh từ
+  frequency_level: 3
+  senses:
+    - sense_key: new_word
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 还没学过或不认识的词。
+        vi: Từ chưa học hoặc chưa biết nghĩa.
+        en: A word that a learner has not met before.
+      equivalents: {vi: [từ mới], en: [new word]}
+      examples:
+        - zh: 这篇文章生词太多，我看不懂。
+          reading: Zhè piān wénzhāng shēngcí tài duō, wǒ kàn bu dǒng.
+          vi: Bài này nhiều từ mới quá, tôi đọc không hiểu.
+          en: This article has too many new words for me to understand.
+  relations:
+    collocation: [复习生词]
+    related: [词, 词典, 课本]
+- headword: 课本
+  traditional: 課本
+  reading: kè běn
+  sino_vietnamese: khóa bản
+  frequency_level: 3
+  senses:
+    - sense_key: textbook
+      pos: noun
+      classifier: 本
+      definitions:
+        zh: 学生上课用的书。
+        vi: Sách học sinh dùng để học một môn trên lớp.
+        en: A book that students use for a course.
+      equivalents: {vi: [sách giáo khoa, giáo trình], en: [textbook]}
+      examples:
+        - zh: 我忘带课本了，能跟你一起看吗？
+          reading: Wǒ wàng dài kèběn le, néng gēn nǐ yīqǐ kàn ma?
+          vi: Tớ quên mang sách giáo khoa rồi, cho tớ xem chung được không?
+          en: I forgot my textbook. Can I share yours?
+  relations:
+    collocation: [合上课本]
+    related: [书, 课]
+- headword: 黑板
+  traditional: 黑板
+  reading: hēi bǎn
+  sino_vietnamese: hắc bản
+  frequency_level: 3
+  senses:
+    - sense_key: blackboard
+      pos: noun
+      classifier: 块
+      definitions:
+        zh: 教室里用粉笔在上面写字的大板子。
+        vi: Tấm lớn trong lớp học để viết phấn lên.
+        en: A large dark surface in a classroom for writing on with chalk.
+      equivalents: {vi: [bảng, bảng đen], en: [blackboard]}
+      examples:
+        - zh: 我坐在最后一排，看不清黑板上的字。
+          reading: Wǒ zuò zài zuìhòu yī pái, kàn bu qīng hēibǎn shang de zì.
+          vi: Em ngồi bàn cuối nên không nhìn rõ chữ trên bảng.
+          en: I sit in the back row and can't make out the writing on the blackboard.
+  relations:
+    collocation: [擦黑板]
+    related: [教室, 老师]
+- headword: 笔记本
+  traditional: 筆記本
+  reading: bǐ jì běn
+  sino_vietnamese: bút ký bản
+  frequency_level: 3
+  senses:
+    - sense_key: notebook
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 用来记东西的本子。
+        vi: Tập giấy đóng lại dùng để ghi chép.
+        en: A book of blank pages for writing things down.
+      equivalents: {vi: [sổ tay, vở], en: [notebook]}
+      examples:
+        - zh: 她把生词都抄在一个小笔记本上。
+          reading: Tā bǎ shēngcí dōu chāo zài yī ge xiǎo bǐjìběn shang.
+          vi: Cô ấy chép hết từ mới vào một cuốn sổ tay nhỏ.
+          en: She copies all the new words into a little notebook.
+    - sense_key: laptop
+      pos: noun
+      classifier: 台
+      definitions:
+        zh: 可以合起来随身带的电脑。
+        vi: Máy tính gập lại được để mang theo người.
+        en: A computer that folds shut for carrying.
+      equivalents: {vi: [máy tính xách tay], en: [laptop]}
+      examples:
+        - zh: 我的笔记本快没电了，这儿有插座吗？
+          reading: Wǒ de bǐjìběn kuài méi diàn le, zhèr yǒu chāzuò ma?
+          vi: Máy tính của tôi sắp hết pin, ở đây có ổ cắm không?
+          en: My laptop is about to die. Is there an outlet here?
+  relations:
+    collocation: [笔记本电脑]
+    synonym: [本子]
+    related: [电脑]
+- headword: 校长
+  traditional: 校長
+  reading: xiào zhǎng
+  sino_vietnamese: hiệu trưởng
+  frequency_level: 3
+  senses:
+    - sense_key: principal
+      pos: noun
+      classifier: 位
+      definitions:
+        zh: 领导和管理一所学校的人。
+        vi: Người đứng đầu một trường học.
+        en: The person in charge of a school or university.
+      equivalents: {vi: [hiệu trưởng], en: [principal, president]}
+      examples:
+        - zh: 校长每天早上都站在门口跟学生问好。
+          reading: Xiàozhǎng měi tiān zǎoshang dōu zhàn zài ménkǒu gēn xuésheng wènhǎo.
+          vi: Sáng nào thầy hiệu trưởng cũng đứng ở cổng chào học sinh.
+          en: The principal stands at the gate every morning to greet the students.
+  relations:
+    collocation: [副校长]
+    related: [学校, 老师]
+- headword: 高中
+  traditional: 高中
+  reading: gāo zhōng
+  sino_vietnamese: cao trung
+  frequency_level: 3
+  senses:
+    - sense_key: high_school
+      pos: noun
+      classifier: 所
+      definitions:
+        zh: 初中以后、大学以前的学校，一般读三年。
+        vi: Bậc học sau trung học cơ sở và trước đại học, thường kéo dài ba năm.
+        en: The school between middle school and college, usually lasting three years.
+      equivalents: {vi: [trung học phổ thông, cấp ba], en: [high school]}
+      examples:
+        - zh: 她上高中的时候就开始学汉语了。
+          reading: Tā shàng gāozhōng de shíhou jiù kāishǐ xué Hànyǔ le.
+          vi: Cô ấy học tiếng Trung từ hồi cấp ba.
+          en: She started learning Chinese back in high school.
+  relations:
+    collocation: [高中同学]
+    related: [中学, 大学]
+- headword: 英文
+  traditional: 英文
+  reading: Yīng wén
+  sino_vietnamese: Anh văn
+  frequency_level: 2
+  senses:
+    - sense_key: english
+      pos: noun
+      definitions:
+        zh: 英国、美国等国家使用的语言，常指它的文字。
+        vi: Ngôn ngữ dùng ở Anh, Mỹ và nhiều nước khác, thường nói về dạng viết.
+        en: The language of Britain, the United States and other countries, often in its written form.
+      equivalents: {vi: [tiếng Anh], en: [English]}
+      examples:
+        - zh: 请问，你们有英文菜单吗？
+          reading: Qǐngwèn, nǐmen yǒu Yīngwén càidān ma?
+          vi: Cho hỏi, quán có thực đơn tiếng Anh không?
+          en: Excuse me, do you have a menu in English?
+  relations:
+    collocation: [英文名字]
+    synonym: [英语]
+    related: [中文]
+- headword: 犯错误
+  traditional: 犯錯誤
+  reading: fàn cuò wù
+  sino_vietnamese: phạm thác ngộ
+  frequency_level: 4
+  senses:
+    - sense_key: make_mistake
+      pos: phrase
+      definitions:
+        zh: 做了不对的事。
+        vi: Làm điều không đúng.
+        en: To do something wrong.
+      equivalents: {vi: [mắc lỗi, phạm sai lầm], en: [make a mistake]}
+      examples:
+        - zh: 学外语别怕犯错误，多说就好了。
+          reading: Xué wàiyǔ bié pà fàn cuòwù, duō shuō jiù hǎo le.
+          vi: Học ngoại ngữ đừng sợ mắc lỗi, cứ nói nhiều là được.
+          en: Don't be afraid of making mistakes in a new language. Just keep talking.
+  relations:
+    related: [错误]
+- headword: 语法错误
+  traditional: 語法錯誤
+  reading: yǔ fǎ cuò wù
+  sino_vietnamese: ngữ pháp thác ngộ
+  frequency_level: 4
+  senses:
+    - sense_key: grammar_mistake
+      pos: phrase
+      definitions:
+        zh: 句子里不符合语言规则的地方。
+        vi: Chỗ trong câu không đúng quy tắc của ngôn ngữ.
+        en: A part of a sentence that breaks the rules of the language.
+      equivalents: {vi: [lỗi ngữ pháp], en: [grammar mistake]}
+      examples:
+        - zh: 帮我看看这封邮件有没有语法错误。
+          reading: Bāng wǒ kànkan zhè fēng yóujiàn yǒu méiyǒu yǔfǎ cuòwù.
+          vi: Xem giúp tôi thư này có lỗi ngữ pháp nào không.
+          en: Could you check this email for grammar mistakes?
+  relations:
+    related: [语法, 错误]
+- headword: 拼音输入法
+  traditional: 拼音輸入法
+  reading: pīn yīn shū rù fǎ
+  sino_vietnamese: bính âm thâu nhập pháp
+  frequency_level: 5
+  senses:
+    - sense_key: pinyin_input
+      pos: phrase
+      definitions:
+        zh: 在手机或电脑上打拼音来选汉字的工具。
+        vi: Công cụ gõ phiên âm rồi chọn chữ Hán trên điện thoại hoặc máy tính.
+        en: A tool for typing Chinese characters by spelling their sounds.
+      equivalents: {vi: [bộ gõ bính âm], en: [pinyin input method]}
+      examples:
+        - zh: 用惯了拼音输入法，好多字都不会写了。
+          reading: Yòngguànle pīnyīn shūrùfǎ, hǎoduō zì dōu bù huì xiě le.
+          vi: Quen dùng bộ gõ bính âm rồi, nhiều chữ tôi quên cả cách viết.
+          en: I'm so used to typing in pinyin that I've forgotten how to write a lot of characters.
+  relations:
+    related: [拼音]
+- headword: 合上课本
+  traditional: 合上課本
+  reading: hé shàng kè běn
+  sino_vietnamese: hợp thượng khóa bản
+  frequency_level: 5
+  senses:
+    - sense_key: close_textbook
+      pos: phrase
+      definitions:
+        zh: 把打开的课本关起来。
+        vi: Gập cuốn sách học đang mở lại.
+        en: To shut a schoolbook that is lying open.
+      equivalents: {vi: [gấp sách lại], en: [close the textbook]}
+      examples:
+        - zh: 请合上课本，我们现在听写。
+          reading: Qǐng héshàng kèběn, wǒmen xiànzài tīngxiě.
+          vi: Các em gấp sách lại, bây giờ chúng ta viết chính tả.
+          en: Close your textbooks, please. It's time for dictation.
+  relations:
+    related: [课本]
+- headword: 擦黑板
+  traditional: 擦黑板
+  reading: cā hēi bǎn
+  sino_vietnamese: sát hắc bản
+  frequency_level: 4
+  senses:
+    - sense_key: erase_board
+      pos: phrase
+      definitions:
+        zh: 把黑板上的粉笔字去掉。
+        vi: Làm sạch chữ phấn trên bảng.
+        en: To wipe the chalk off a blackboard.
+      equivalents: {vi: [lau bảng, xóa bảng], en: [erase the blackboard]}
+      examples:
+        - zh: 先别擦黑板，我还没抄完呢。
+          reading: Xiān bié cā hēibǎn, wǒ hái méi chāowán ne.
+          vi: Khoan hãy xóa bảng, tớ chưa chép xong.
+          en: Don't erase the board yet. I haven't finished copying.
+  relations:
+    related: [擦, 黑板]
+- headword: 副校长
+  traditional: 副校長
+  reading: fù xiào zhǎng
+  sino_vietnamese: phó hiệu trưởng
+  frequency_level: 4
+  senses:
+    - sense_key: vice_principal
+      pos: phrase
+      definitions:
+        zh: 帮助校长管理学校的人。
+        vi: Người giúp hiệu trưởng điều hành nhà trường.
+        en: The person second in charge of a school.
+      equivalents: {vi: [phó hiệu trưởng, hiệu phó], en: [vice principal]}
+      examples:
+        - zh: 转学的事得找副校长签字。
+          reading: Zhuǎnxué de shì děi zhǎo fùxiàozhǎng qiānzì.
+          vi: Việc chuyển trường phải xin chữ ký của phó hiệu trưởng.
+          en: You need the vice principal's signature to transfer schools.
+  relations:
+    related: [校长]
+- headword: 高中同学
+  traditional: 高中同學
+  reading: gāo zhōng tóng xué
+  sino_vietnamese: cao trung đồng học
+  frequency_level: 4
+  senses:
+    - sense_key: high_school_classmate
+      pos: phrase
+      definitions:
+        zh: 高中时在一起上学的人。
+        vi: Người học cùng mình thời trung học phổ thông.
+        en: Someone one went to high school with.
+      equivalents: {vi: [bạn cấp ba], en: [high school classmate]}
+      examples:
+        - zh: 没想到新来的经理是我高中同学。
+          reading: Méi xiǎngdào xīn lái de jīnglǐ shì wǒ gāozhōng tóngxué.
+          vi: Không ngờ giám đốc mới lại là bạn cấp ba của tôi.
+          en: The new manager turned out to be a high school classmate of mine.
+  relations:
+    related: [高中, 同学]
+- headword: 英文名字
+  traditional: 英文名字
+  reading: Yīng wén míng zi
+  sino_vietnamese: Anh văn danh tự
+  frequency_level: 4
+  senses:
+    - sense_key: english_name
+      pos: phrase
+      definitions:
+        zh: 说英语时用的名字。
+        vi: Tên dùng khi giao tiếp bằng tiếng Anh.
+        en: The name that a person or thing goes by in English.
+      equivalents: {vi: [tên tiếng Anh], en: [English name]}
+      examples:
+        - zh: 我的英文名字是小学老师给我起的。
+          reading: Wǒ de Yīngwén míngzi shì xiǎoxué lǎoshī gěi wǒ qǐ de.
+          vi: Tên tiếng Anh của tôi là do cô giáo tiểu học đặt cho.
+          en: My elementary school teacher gave me my English name.
+  relations:
+    related: [英文, 名字]

@@ -2741,3 +2741,193 @@
           vi: Lại còn mang quà đến nữa, bác khách sáo quá!
           en: You brought a present too? You're too kind!
   relations: {related: [太, 客气]}
+- headword: 该
+  traditional: 該
+  reading: gāi
+  sino_vietnamese: cai
+  frequency_level: 2
+  senses:
+    - sense_key: should
+      pos: auxiliary
+      definitions:
+        zh: 按道理或者按时间，需要这样做了。
+        vi: Theo lẽ thường hoặc theo giờ giấc thì cần làm như vậy.
+        en: Says that something is the right thing to do, or that the time for it has come.
+      equivalents: {vi: [nên, phải, đến lúc], en: [should, ought to]}
+      examples:
+        - zh: 都十一点了，我该走了。
+          reading: Dōu shíyī diǎn le, wǒ gāi zǒu le.
+          vi: Mười một giờ rồi, tôi phải về thôi.
+          en: It's already eleven. I should get going.
+        - zh: 你不该当着孩子的面说这些。
+          reading: Nǐ bù gāi dāngzhe háizi de miàn shuō zhèxiē.
+          vi: Anh không nên nói những chuyện này trước mặt con.
+          en: You shouldn't say these things in front of the kids.
+    - sense_key: be_turn_of
+      pos: verb
+      definitions:
+        zh: 按顺序轮到某个人。
+        vi: Theo thứ tự thì tới phiên một người nào đó.
+        en: To come round to a person in a fixed order.
+      equivalents: {vi: [đến lượt], en: [be someone's turn]}
+      examples:
+        - zh: 昨天是我洗的碗，今天该你了。
+          reading: Zuótiān shì wǒ xǐ de wǎn, jīntiān gāi nǐ le.
+          vi: Hôm qua em rửa bát rồi, hôm nay đến lượt anh.
+          en: I did the dishes yesterday, so it's your turn today.
+    - sense_key: probably
+      pos: auxiliary
+      definitions:
+        zh: 表示根据情况推想会有某种结果。
+        vi: Nêu kết quả có thể đoán trước từ tình hình.
+        en: Says what is likely to happen, given the situation.
+      equivalents: {vi: [chắc sẽ, thế nào cũng], en: [will probably]}
+      examples:
+        - zh: 再不回去，妈妈该担心了。
+          reading: Zài bù huíqu, māma gāi dānxīn le.
+          vi: Còn không về thì thế nào mẹ cũng lo.
+          en: Mom will start to worry if we don't head back.
+    - sense_key: aforementioned
+      pos: determiner
+      definitions:
+        zh: 书面语里指前面提到过的人或事物。
+        vi: Trong văn viết, chỉ người hoặc vật vừa được nhắc tới.
+        en: In formal writing, points to the person or thing just mentioned.
+      equivalents: {vi: [này, nói trên], en: [this, the said]}
+      examples:
+        - zh: 该产品已停止销售。
+          reading: Gāi chǎnpǐn yǐ tíngzhǐ xiāoshòu.
+          vi: Sản phẩm này đã ngừng bán.
+          en: This product is no longer sold.
+  relations:
+    synonym: [应该]
+    related: [必须, 得]
+- headword: 急
+  traditional: 急
+  reading: jí
+  sino_vietnamese: cấp
+  frequency_level: 2
+  senses:
+    - sense_key: anxious
+      pos: adjective
+      definitions:
+        zh: 想马上做到某事，心里不安。
+        vi: Nóng lòng, không yên vì muốn việc xong ngay.
+        en: Uneasy and wanting something to happen at once.
+      equivalents: {vi: [vội, sốt ruột], en: [anxious, in a hurry, impatient]}
+      examples:
+        - zh: 别急，慢慢说，到底怎么了？
+          reading: Bié jí, mànmàn shuō, dàodǐ zěnme le?
+          vi: Đừng vội, cứ từ từ nói, rốt cuộc là có chuyện gì?
+          en: Take it easy and tell me slowly. What happened?
+    - sense_key: urgent
+      pos: adjective
+      definitions:
+        zh: 需要马上处理，不能等。
+        vi: Cần xử lý ngay, không chờ được.
+        en: Needing to be dealt with right away.
+      equivalents: {vi: [gấp], en: [urgent]}
+      examples:
+        - zh: 这份文件很急，今天必须寄出去。
+          reading: Zhè fèn wénjiàn hěn jí, jīntiān bìxū jì chuqu.
+          vi: Tài liệu này gấp lắm, hôm nay phải gửi đi.
+          en: This document is urgent and has to go out today.
+    - sense_key: rapid
+      pos: adjective
+      definitions:
+        zh: 水、雨等又快又猛。
+        vi: "Nói về nước hoặc mưa: nhanh và mạnh."
+        en: Fast and forceful, as water or rain can be.
+      equivalents: {vi: [xiết, dồn dập], en: [rapid, swift]}
+      examples:
+        - zh: 这儿的水很急，千万别下去游泳。
+          reading: Zhèr de shuǐ hěn jí, qiānwàn bié xiàqu yóuyǒng.
+          vi: Nước ở đây chảy xiết lắm, tuyệt đối đừng xuống bơi.
+          en: The current is fast here, so don't even think of swimming.
+  relations:
+    collocation: [有急事]
+    synonym: [着急]
+    related: [赶紧]
+- headword: 感到
+  traditional: 感到
+  reading: gǎn dào
+  sino_vietnamese: cảm đáo
+  frequency_level: 3
+  senses:
+    - sense_key: feel
+      pos: verb
+      definitions:
+        zh: 心里或身体上有某种感觉。
+        vi: Có một cảm giác nào đó trong lòng hoặc trong người.
+        en: To have a certain emotion or bodily sensation.
+      equivalents: {vi: [cảm thấy], en: [feel]}
+      examples:
+        - zh: 吃药以后如果感到头晕，就不要开车。
+          reading: Chī yào yǐhòu rúguǒ gǎndào tóuyūn, jiù bùyào kāichē.
+          vi: Uống thuốc xong nếu cảm thấy chóng mặt thì đừng lái xe.
+          en: Don't drive if you feel dizzy after taking the medicine.
+  relations:
+    collocation: [感到意外]
+    synonym: [觉得, 感觉]
+- headword: 愉快
+  traditional: 愉快
+  reading: yú kuài
+  sino_vietnamese: du khoái
+  frequency_level: 3
+  senses:
+    - sense_key: pleasant
+      pos: adjective
+      definitions:
+        zh: 心情好，觉得轻松舒服，常用在祝愿的话里。
+        vi: Có tâm trạng tốt, dễ chịu; hay dùng trong lời chúc.
+        en: Cheerful and at ease; often used in good wishes.
+      equivalents: {vi: [vui vẻ], en: [pleasant, happy, enjoyable]}
+      examples:
+        - zh: 这是您的登机牌，祝您旅途愉快！
+          reading: Zhè shì nín de dēngjīpái, zhù nín lǚtú yúkuài!
+          vi: Đây là thẻ lên máy bay của chị, chúc chị chuyến đi vui vẻ!
+          en: Here's your boarding pass. Have a pleasant trip!
+  relations:
+    collocation: [周末愉快, 合作愉快]
+    synonym: [快乐, 开心]
+    antonym: [难过]
+- headword: 有急事
+  traditional: 有急事
+  reading: yǒu jí shì
+  sino_vietnamese: hữu cấp sự
+  frequency_level: 3
+  senses:
+    - sense_key: have_urgent_matter
+      pos: phrase
+      definitions:
+        zh: 有必须马上去办的事。
+        vi: Có chuyện phải đi giải quyết ngay.
+        en: To have a matter that cannot wait.
+      equivalents: {vi: [có việc gấp], en: [have something urgent]}
+      examples:
+        - zh: 我家里有急事，得先走一步。
+          reading: Wǒ jiāli yǒu jíshì, děi xiān zǒu yī bù.
+          vi: Nhà tôi có việc gấp, tôi phải về trước.
+          en: Something urgent has come up at home, so I have to leave early.
+  relations:
+    related: [有, 急, 事]
+- headword: 感到意外
+  traditional: 感到意外
+  reading: gǎn dào yì wài
+  sino_vietnamese: cảm đáo ý ngoại
+  frequency_level: 4
+  senses:
+    - sense_key: feel_surprised
+      pos: phrase
+      definitions:
+        zh: 因为事先没想到而吃惊。
+        vi: Ngạc nhiên vì không lường trước.
+        en: To be struck by something one did not expect.
+      equivalents: {vi: [thấy bất ngờ], en: [be surprised]}
+      examples:
+        - zh: 她突然辞职，大家都感到意外。
+          reading: Tā tūrán cízhí, dàjiā dōu gǎndào yìwài.
+          vi: Chị ấy đột ngột nghỉ việc, ai cũng thấy bất ngờ.
+          en: Everyone was surprised when she suddenly quit.
+  relations:
+    related: [感到, 吃惊]

@@ -2150,7 +2150,7 @@
           reading: Āyí, nín dùn de jītāng hǎohē jí le!
           vi: Cô ơi, canh gà cô hầm ngon tuyệt!
           en: Auntie, your chicken soup is absolutely delicious!
-  relations: {related: [好喝]}
+  relations: {related: [好喝, 极]}
 - headword: 甜食
   traditional: 甜食
   reading: tián shí
@@ -2265,3 +2265,87 @@
           vi: Ăn no mới có sức làm việc.
           en: You need a full stomach to have the strength to work.
   relations: {related: [吃, 饱]}
+- headword: 食物
+  traditional: 食物
+  reading: shí wù
+  sino_vietnamese: thực vật
+  frequency_level: 3
+  senses:
+    - sense_key: food
+      pos: noun
+      classifier: 种
+      definitions:
+        zh: 人或动物可以吃的东西。
+        vi: Những thứ người hoặc động vật ăn được.
+        en: Things that people or animals eat.
+      equivalents: {vi: [thức ăn, đồ ăn], en: [food]}
+      examples:
+        - zh: 您对什么食物过敏吗？
+          reading: Nín duì shénme shíwù guòmǐn ma?
+          vi: Anh có dị ứng với loại thức ăn nào không ạ?
+          en: Are you allergic to any foods?
+  relations:
+    collocation: [食物中毒]
+    related: [吃, 菜, 饮料]
+- headword: 橙子
+  traditional: 橙子
+  reading: chéng zi
+  sino_vietnamese: tranh tử
+  frequency_level: 3
+  senses:
+    - sense_key: orange
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 圆形的水果，皮比橘子厚，汁多，味道酸甜。
+        vi: Quả tròn, vỏ dày hơn vỏ quýt, nhiều nước, vị chua ngọt.
+        en: A round, juicy citrus fruit with a thicker peel than a tangerine.
+      equivalents: {vi: [cam], en: [orange]}
+      examples:
+        - zh: 橙子不好剥，还是用刀切吧。
+          reading: Chéngzi bù hǎo bāo, háishi yòng dāo qiē ba.
+          vi: Cam khó bóc lắm, lấy dao bổ đi.
+          en: Oranges are hard to peel. Just cut it with a knife.
+  relations:
+    collocation: [橙子皮]
+    related: [橘子, 水果]
+- headword: 食物中毒
+  traditional: 食物中毒
+  reading: shí wù zhòng dú
+  sino_vietnamese: thực vật trúng độc
+  frequency_level: 4
+  senses:
+    - sense_key: food_poisoning
+      pos: phrase
+      definitions:
+        zh: 吃了不干净或有毒的东西而生病。
+        vi: Bị bệnh do ăn phải đồ bẩn hoặc có độc.
+        en: Illness caused by eating something spoiled or toxic.
+      equivalents: {vi: [ngộ độc thực phẩm], en: [food poisoning]}
+      examples:
+        - zh: 他吃完海鲜就一直吐，可能是食物中毒。
+          reading: Tā chīwán hǎixiān jiù yīzhí tù, kěnéng shì shíwù zhòngdú.
+          vi: Anh ấy ăn hải sản xong cứ nôn mãi, có thể là ngộ độc thực phẩm.
+          en: He's been throwing up since he ate the seafood. It may be food poisoning.
+  relations:
+    related: [食物]
+- headword: 橙子皮
+  traditional: 橙子皮
+  reading: chéng zi pí
+  sino_vietnamese: tranh tử bì
+  frequency_level: 5
+  senses:
+    - sense_key: orange_peel
+      pos: phrase
+      definitions:
+        zh: 橙子外面有香味的那一层。
+        vi: Lớp ngoài có mùi thơm của quả cam.
+        en: The fragrant outer layer of an orange.
+      equivalents: {vi: [vỏ cam], en: [orange peel]}
+      examples:
+        - zh: 橙子皮别扔，放冰箱里可以去味儿。
+          reading: Chéngzi pí bié rēng, fàng bīngxiāng li kěyǐ qù wèir.
+          vi: Đừng vứt vỏ cam, để vào tủ lạnh khử mùi được đấy.
+          en: Don't throw out the orange peel. It gets rid of smells in the fridge.
+  relations:
+    related: [橙子]

@@ -1568,7 +1568,7 @@
           reading: Nǐ shuō wǒ zǒngshì wàng shì, nà nǐ jǔ ge lìzi.
           vi: Em bảo anh hay quên, vậy em cho ví dụ xem nào.
           en: You say I'm always forgetting things, so give me an example.
-  relations: {related: [举, 比如]}
+  relations: {related: [举, 比如, 例子]}
 - headword: 抬头
   traditional: 抬頭
   reading: tái tóu
@@ -1796,7 +1796,7 @@
           reading: Wǒ méi chāduì, wǒ gāngcái jiù zhàn zài zhèr.
           vi: Tôi không chen ngang, tôi đứng đây từ nãy mà.
           en: I didn't cut in line. I was standing here all along.
-  relations: {related: [插, 排队]}
+  relations: {related: [插, 排队, 队]}
 - headword: 剪头发
   traditional: 剪頭髮
   reading: jiǎn tóu fa
@@ -2309,7 +2309,7 @@
           reading: Zài guówài yùdào kùnnan, kěyǐ zhǎo dàshǐguǎn.
           vi: Gặp khó khăn ở nước ngoài thì có thể tìm đến đại sứ quán.
           en: If you run into difficulty abroad, you can turn to the embassy.
-  relations: {related: [遇到, 难]}
+  relations: {related: [遇到, 难, 困难]}
 - headword: 碰到熟人
   traditional: 碰到熟人
   reading: pèng dào shú rén
@@ -2423,7 +2423,7 @@
           reading: Xiànzài rùchǎng de shì Yuènán dàibiǎoduì.
           vi: Đang tiến vào sân là đội tuyển Việt Nam.
           en: Now entering the stadium is the team from Vietnam.
-  relations: {related: [代表, 比赛]}
+  relations: {related: [代表, 比赛, 队]}
 - headword: 值得一看
   traditional: 值得一看
   reading: zhí de yī kàn

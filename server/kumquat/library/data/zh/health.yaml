@@ -2559,7 +2559,7 @@
           reading: Jìzhàng bù nán, yǎngchéng xíguàn jiù hǎo le.
           vi: Ghi chép chi tiêu không khó, thành thói quen là được.
           en: Tracking expenses isn't hard once you form the habit.
-  relations: {related: [习惯]}
+  relations: {related: [习惯, 养]}
 - headword: 坏习惯
   traditional: 壞習慣
   reading: huài xí guàn

@@ -1404,7 +1404,7 @@
           reading: Zhōngqiū Jié nà tiān, fángdōng tàitai gěi wǒ sòngláile yuèbing.
           vi: Hôm Trung thu, bà chủ nhà mang bánh nướng sang cho tôi.
           en: My landlady brought me mooncakes for the Mid-Autumn Festival.
-  relations: {related: [房东]}
+  relations: {related: [房东, 太太]}
 - headword: 交房租
   traditional: 交房租
   reading: jiāo fáng zū
@@ -1499,7 +1499,7 @@
           reading: Cái sān céng, pá lóutī bǐ děng diàntī hái kuài.
           vi: Có ba tầng thôi, leo cầu thang còn nhanh hơn đợi thang máy.
           en: It's only three floors, so taking the stairs is faster than waiting for the elevator.
-  relations: {related: [楼梯]}
+  relations: {related: [楼梯, 爬]}
 - headword: 海景阳台
   traditional: 海景陽臺
   reading: hǎi jǐng yáng tái
@@ -2253,3 +2253,98 @@
           vi: Từ ký túc xá nhân viên đi bộ đến xưởng chỉ mất năm phút.
           en: It's only a five-minute walk from the staff dormitory to the factory floor.
   relations: {related: [员工, 宿舍]}
+- headword: 响
+  traditional: 響
+  reading: xiǎng
+  sino_vietnamese: hưởng
+  frequency_level: 3
+  senses:
+    - sense_key: make_sound
+      pos: verb
+      definitions:
+        zh: 发出声音。
+        vi: Phát ra tiếng.
+        en: To give out a sound.
+      equivalents: {vi: [reo, kêu, vang], en: [ring, sound]}
+      examples:
+        - zh: 你的手机响了半天了，怎么不接？
+          reading: Nǐ de shǒujī xiǎngle bàntiān le, zěnme bù jiē?
+          vi: Điện thoại của cậu reo nãy giờ, sao không nghe?
+          en: Your phone has been ringing for ages. Why don't you answer it?
+    - sense_key: loud
+      pos: adjective
+      definitions:
+        zh: 声音很大。
+        vi: Có âm thanh lớn.
+        en: Making a lot of sound.
+      equivalents: {vi: [to, vang], en: [loud]}
+      examples:
+        - zh: 电视开得太响，邻居都来敲门了。
+          reading: Diànshì kāi de tài xiǎng, línjū dōu lái qiāo mén le.
+          vi: Ti vi mở to quá, hàng xóm phải sang gõ cửa.
+          en: The TV was so loud that the neighbors came knocking.
+  relations:
+    collocation: [闹钟响了]
+    related: [声音, 吵]
+- headword: 公寓
+  traditional: 公寓
+  reading: gōng yù
+  sino_vietnamese: công ngụ
+  frequency_level: 3
+  senses:
+    - sense_key: apartment
+      pos: noun
+      classifier: 套
+      definitions:
+        zh: 分成许多套住房的楼，也指其中的一套。
+        vi: Tòa nhà chia thành nhiều nơi ở riêng, cũng chỉ một nơi ở trong đó.
+        en: A building divided into separate homes, or one of those homes.
+      equivalents: {vi: [căn hộ, chung cư], en: [apartment, apartment building]}
+      examples:
+        - zh: 她在公司附近租了一套小公寓。
+          reading: Tā zài gōngsī fùjìn zūle yī tào xiǎo gōngyù.
+          vi: Cô ấy thuê một căn hộ nhỏ gần công ty.
+          en: She rented a small apartment near her office.
+  relations:
+    collocation: [学生公寓]
+    related: [房子, 宿舍, 租]
+- headword: 闹钟响了
+  traditional: 鬧鐘響了
+  reading: nào zhōng xiǎng le
+  sino_vietnamese: náo chung hưởng liễu
+  frequency_level: 4
+  senses:
+    - sense_key: alarm_went_off
+      pos: phrase
+      definitions:
+        zh: 到了定好的时间，闹钟发出声音。
+        vi: Đồng hồ đổ chuông khi đến giờ đã hẹn.
+        en: The clock sounded at the time it was set for.
+      equivalents: {vi: [chuông báo thức reo], en: [the alarm went off]}
+      examples:
+        - zh: 闹钟响了三遍，他还在睡。
+          reading: Nàozhōng xiǎngle sān biàn, tā hái zài shuì.
+          vi: Chuông báo thức reo ba lần rồi mà nó vẫn ngủ.
+          en: The alarm has gone off three times and he's still asleep.
+  relations:
+    related: [响, 钟]
+- headword: 学生公寓
+  traditional: 學生公寓
+  reading: xué sheng gōng yù
+  sino_vietnamese: học sinh công ngụ
+  frequency_level: 4
+  senses:
+    - sense_key: student_housing
+      pos: phrase
+      definitions:
+        zh: 专门给学生住的楼。
+        vi: Tòa nhà dành riêng cho sinh viên ở.
+        en: A building set aside for students to live in.
+      equivalents: {vi: [ký túc xá], en: [student housing]}
+      examples:
+        - zh: 学生公寓两人一间，带卫生间。
+          reading: Xuésheng gōngyù liǎng rén yī jiān, dài wèishēngjiān.
+          vi: Ký túc xá hai người một phòng, có nhà vệ sinh riêng.
+          en: Student housing is two to a room, with a private bathroom.
+  relations:
+    related: [学生, 公寓]

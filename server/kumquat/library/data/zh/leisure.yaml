@@ -2327,3 +2327,57 @@
           en: I've stayed so many days and put you to a lot of trouble.
   relations:
     related: [麻烦]
+- headword: 队
+  traditional: 隊
+  reading: duì
+  sino_vietnamese: đội
+  frequency_level: 3
+  senses:
+    - sense_key: team
+      pos: noun
+      classifier: 支
+      definitions:
+        zh: 为了比赛或工作组织起来的一群人。
+        vi: Nhóm người được tổ chức để thi đấu hoặc làm việc.
+        en: A group organized to play or work together.
+      equivalents: {vi: [đội], en: [team]}
+      examples:
+        - zh: 今晚的比赛你支持哪个队？
+          reading: Jīnwǎn de bǐsài nǐ zhīchí nǎge duì?
+          vi: Trận tối nay cậu cổ vũ đội nào?
+          en: Which team are you rooting for tonight?
+    - sense_key: line
+      pos: noun
+      definitions:
+        zh: 一个跟着一个排起来的人。
+        vi: Dãy người đứng nối tiếp nhau.
+        en: People standing one behind another.
+      equivalents: {vi: [hàng], en: [line, queue]}
+      examples:
+        - zh: 队这么长，咱们换一家吧。
+          reading: Duì zhème cháng, zánmen huàn yī jiā ba.
+          vi: Hàng dài thế này, mình sang quán khác đi.
+          en: The line is so long. Let's try somewhere else.
+  relations:
+    collocation: [插队, 代表队]
+    related: [排队, 比赛]
+- headword: 晚安
+  traditional: 晚安
+  reading: wǎn ān
+  sino_vietnamese: vãn an
+  frequency_level: 3
+  senses:
+    - sense_key: good_night
+      pos: interjection
+      definitions:
+        zh: 晚上睡觉前或分别时说的话。
+        vi: Lời nói trước khi đi ngủ hoặc khi chia tay vào buổi tối.
+        en: Said at bedtime or on parting late in the evening.
+      equivalents: {vi: [chúc ngủ ngon], en: [good night]}
+      examples:
+        - zh: 我先睡了，明天再聊，晚安！
+          reading: Wǒ xiān shuì le, míngtiān zài liáo, wǎn'ān!
+          vi: Tớ ngủ trước đây, mai nói tiếp nhé, ngủ ngon!
+          en: I'm off to bed. Talk tomorrow. Good night!
+  relations:
+    related: [早上好, 再见, 睡觉]

@@ -2044,7 +2044,7 @@
           reading: Zìcóng yǎng māo, wǒ jiù bù chuān hēi yīfu le.
           vi: Từ ngày nuôi mèo, tôi không mặc đồ đen nữa.
           en: I've stopped wearing black since getting a cat.
-  relations: {related: [猫]}
+  relations: {related: [猫, 养]}
 - headword: 鸟叫
   traditional: 鳥叫
   reading: niǎo jiào
@@ -2158,7 +2158,7 @@
           reading: Sìliào zhǎngjià, yǎng zhū bù zhuànqián le.
           vi: Cám lên giá, nuôi lợn không còn lãi nữa.
           en: With feed prices up, raising pigs no longer pays.
-  relations: {related: [猪]}
+  relations: {related: [猪, 养]}
 - headword: 喂鸡
   traditional: 餵雞
   reading: wèi jī
@@ -2273,3 +2273,97 @@
           vi: Cắm trại là cách hay để gần gũi với thiên nhiên.
           en: Camping is a good way to get close to nature.
   relations: {related: [大, 自然]}
+- headword: 阳光
+  traditional: 陽光
+  reading: yáng guāng
+  sino_vietnamese: dương quang
+  frequency_level: 3
+  senses:
+    - sense_key: sunlight
+      pos: noun
+      definitions:
+        zh: 太阳发出的光。
+        vi: Ánh sáng do mặt trời chiếu xuống.
+        en: The light that comes from the sun.
+      equivalents: {vi: [nắng, ánh nắng], en: [sunshine, sunlight]}
+      examples:
+        - zh: 今天阳光真好，把被子拿出去晒晒吧。
+          reading: Jīntiān yángguāng zhēn hǎo, bǎ bèizi ná chuqu shàishai ba.
+          vi: Hôm nay nắng đẹp quá, mang chăn ra phơi đi.
+          en: There's lovely sunshine today. Let's put the quilts out to air.
+    - sense_key: cheerful
+      pos: adjective
+      definitions:
+        zh: 形容人开朗、有活力。
+        vi: Nói về người cởi mở, tràn đầy sức sống.
+        en: Open, upbeat and full of life.
+      equivalents: {vi: [tươi tắn, lạc quan], en: [cheerful, sunny]}
+      examples:
+        - zh: 他是个很阳光的男孩，见谁都笑。
+          reading: Tā shì ge hěn yángguāng de nánhái, jiàn shéi dōu xiào.
+          vi: Cậu ấy rất tươi tắn, gặp ai cũng cười.
+          en: He's a cheerful boy with a smile for everyone.
+  relations:
+    collocation: [阳光充足]
+    related: [太阳, 晴, 晒]
+- headword: 温度
+  traditional: 溫度
+  reading: wēn dù
+  sino_vietnamese: ôn độ
+  frequency_level: 3
+  senses:
+    - sense_key: temperature
+      pos: noun
+      definitions:
+        zh: 冷或热的程度。
+        vi: Mức nóng hay lạnh.
+        en: How hot or cold something is.
+      equivalents: {vi: [nhiệt độ], en: [temperature]}
+      examples:
+        - zh: 我有点儿冷，能把空调温度调高一点儿吗？
+          reading: Wǒ yǒudiǎnr lěng, néng bǎ kōngtiáo wēndù tiáogāo yīdiǎnr ma?
+          vi: Tôi hơi lạnh, tăng nhiệt độ điều hòa lên một chút được không?
+          en: I'm a bit cold. Could you raise the temperature on the air conditioner?
+  relations:
+    collocation: [最高温度]
+    related: [度, 天气]
+- headword: 阳光充足
+  traditional: 陽光充足
+  reading: yáng guāng chōng zú
+  sino_vietnamese: dương quang sung túc
+  frequency_level: 4
+  senses:
+    - sense_key: plenty_of_sun
+      pos: phrase
+      definitions:
+        zh: 能晒到很多太阳。
+        vi: Được mặt trời chiếu vào nhiều.
+        en: Getting plenty of light from the sun.
+      equivalents: {vi: [nhiều nắng], en: [sunny]}
+      examples:
+        - zh: 这间卧室朝南，阳光充足。
+          reading: Zhè jiān wòshì cháo nán, yángguāng chōngzú.
+          vi: Phòng ngủ này hướng nam, nhiều nắng.
+          en: This bedroom faces south and gets plenty of sun.
+  relations:
+    related: [阳光]
+- headword: 最高温度
+  traditional: 最高溫度
+  reading: zuì gāo wēn dù
+  sino_vietnamese: tối cao ôn độ
+  frequency_level: 4
+  senses:
+    - sense_key: highest_temperature
+      pos: phrase
+      definitions:
+        zh: 一段时间里最热时的度数。
+        vi: Số độ đo được vào lúc nóng nhất.
+        en: The reading at the hottest point of a period.
+      equivalents: {vi: [nhiệt độ cao nhất], en: [maximum temperature, high]}
+      examples:
+        - zh: 明天最高温度三十八度，尽量少出门。
+          reading: Míngtiān zuì gāo wēndù sānshíbā dù, jǐnliàng shǎo chūmén.
+          vi: Ngày mai nhiệt độ cao nhất là ba mươi tám độ, nên hạn chế ra ngoài.
+          en: Tomorrow's high is thirty-eight degrees, so stay in if you can.
+  relations:
+    related: [最, 高, 温度]

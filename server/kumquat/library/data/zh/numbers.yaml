@@ -1934,3 +1934,150 @@
           en: Don't enter the wrong passport number when you book.
   relations:
     related: [护照, 号码]
+- headword: 十一
+  traditional: 十一
+  reading: shí yī
+  sino_vietnamese: thập nhất
+  frequency_level: 2
+  senses:
+    - sense_key: eleven
+      pos: numeral
+      definitions:
+        zh: 十加一得到的数。
+        vi: Số bằng mười cộng một.
+        en: The number that is ten plus one.
+      equivalents: {vi: [mười một], en: [eleven]}
+      examples:
+        - zh: 最后一班地铁是晚上十一点。
+          reading: Zuìhòu yī bān dìtiě shì wǎnshang shíyī diǎn.
+          vi: Chuyến tàu điện ngầm cuối cùng chạy lúc mười một giờ đêm.
+          en: The last subway train is at eleven at night.
+    - sense_key: national_day
+      pos: proper_noun
+      reading: Shí yī
+      definitions:
+        zh: 十月一日，中国的国庆节。
+        vi: Ngày 1 tháng 10, ngày lễ lập quốc của Trung Quốc.
+        en: October 1, the national holiday of China.
+      equivalents: {vi: [Quốc khánh Trung Quốc], en: [National Day]}
+      examples:
+        - zh: 十一放七天假，你打算去哪儿？
+          reading: Shíyī fàng qī tiān jià, nǐ dǎsuàn qù nǎr?
+          vi: Quốc khánh được nghỉ bảy ngày, bạn định đi đâu?
+          en: We get seven days off for National Day. Where are you going?
+  relations:
+    related: [十, 一, 十二]
+- headword: 十二
+  traditional: 十二
+  reading: shí èr
+  sino_vietnamese: thập nhị
+  frequency_level: 2
+  senses:
+    - sense_key: twelve
+      pos: numeral
+      definitions:
+        zh: 十一后面的数，也是一年里月份的数目。
+        vi: Số liền sau mười một, bằng số tháng trong một năm.
+        en: The number after eleven, and the number of months in a year.
+      equivalents: {vi: [mười hai], en: [twelve]}
+      examples:
+        - zh: 请在中午十二点以前退房。
+          reading: Qǐng zài zhōngwǔ shí'èr diǎn yǐqián tuìfáng.
+          vi: Xin quý khách trả phòng trước mười hai giờ trưa.
+          en: Please check out before twelve noon.
+  relations:
+    related: [十, 二, 十一, 二十]
+- headword: 二十
+  traditional: 二十
+  reading: èr shí
+  sino_vietnamese: nhị thập
+  frequency_level: 2
+  senses:
+    - sense_key: twenty
+      pos: numeral
+      definitions:
+        zh: 两个十合起来的数。
+        vi: Số bằng hai lần mười.
+        en: The number made of two tens.
+      equivalents: {vi: [hai mươi, hai chục], en: [twenty]}
+      examples:
+        - zh: 从我家骑车到学校要二十分钟。
+          reading: Cóng wǒ jiā qí chē dào xuéxiào yào èrshí fēnzhōng.
+          vi: Đạp xe từ nhà tôi đến trường mất hai mươi phút.
+          en: It takes twenty minutes to bike from my house to school.
+  relations:
+    collocation: [二十四小时]
+    related: [二, 十, 十二]
+- headword: 第二
+  traditional: 第二
+  reading: dì èr
+  sino_vietnamese: đệ nhị
+  frequency_level: 2
+  senses:
+    - sense_key: second
+      pos: numeral
+      definitions:
+        zh: 次序紧接在第一后面的。
+        vi: Ở vị trí ngay sau vị trí đầu tiên.
+        en: Coming right after the first in order.
+      equivalents: {vi: [thứ hai, thứ nhì], en: [second]}
+      examples:
+        - zh: 这是我第二次来上海。
+          reading: Zhè shì wǒ dì-èr cì lái Shànghǎi.
+          vi: Đây là lần thứ hai tôi đến Thượng Hải.
+          en: This is my second time in Shanghai.
+  relations:
+    collocation: [第二天]
+    related: [第, 二, 第一]
+- headword: 首
+  traditional: 首
+  reading: shǒu
+  sino_vietnamese: thủ
+  frequency_level: 3
+  senses:
+    - sense_key: songs_and_poems
+      pos: classifier
+      definitions:
+        zh: 用来数歌和诗。
+        vi: Dùng để đếm ca khúc và thơ.
+        en: Counts songs and poems.
+      equivalents: {vi: [bài], en: [piece]}
+      examples:
+        - zh: 这首歌我小时候就会唱。
+          reading: Zhè shǒu gē wǒ xiǎoshíhou jiù huì chàng.
+          vi: Bài này tôi biết hát từ hồi bé.
+          en: I've been able to sing this song since I was little.
+    - sense_key: first
+      pos: determiner
+      definitions:
+        zh: 书面语里表示第一或最早的。
+        vi: Trong văn viết, chỉ cái đứng đầu hoặc có sớm nhất.
+        en: In formal use, marks the earliest of its kind.
+      equivalents: {vi: [đầu, đầu tiên], en: [first]}
+      examples:
+        - zh: 首次登录需要修改密码。
+          reading: Shǒu cì dēnglù xūyào xiūgǎi mìmǎ.
+          vi: Cần đổi mật khẩu khi đăng nhập lần đầu.
+          en: You need to change your password the first time you log in.
+  relations:
+    related: [歌, 首先, 首都]
+- headword: 一个
+  traditional: 一個
+  reading: yī ge
+  sino_vietnamese: nhất cá
+  frequency_level: 2
+  senses:
+    - sense_key: one_item
+      pos: phrase
+      definitions:
+        zh: 数目“一”加上最常用的量词，指单个的人或东西。
+        vi: Số một đi với lượng từ thông dụng nhất, chỉ một người hoặc một vật.
+        en: The number one with the most common classifier, for a single person or thing.
+      equivalents: {vi: [một, một cái], en: [one, a]}
+      examples:
+        - zh: 冰箱里只剩一个鸡蛋了。
+          reading: Bīngxiāng li zhǐ shèng yī ge jīdàn le.
+          vi: Trong tủ lạnh chỉ còn một quả trứng.
+          en: There's only one egg left in the fridge.
+  relations:
+    related: [一, 个]

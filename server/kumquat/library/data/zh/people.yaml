@@ -2613,3 +2613,59 @@
           en: Asking about salary at a first meeting isn't really appropriate.
   relations:
     related: [见面, 次]
+- headword: 太太
+  traditional: 太太
+  reading: tài tai
+  sino_vietnamese: thái thái
+  frequency_level: 3
+  senses:
+    - sense_key: wife
+      pos: noun
+      classifier: 位
+      definitions:
+        zh: 对自己或别人妻子的比较客气的叫法。
+        vi: Cách gọi lịch sự người vợ của mình hoặc của người khác.
+        en: A polite word for the woman someone is married to.
+      equivalents: {vi: [vợ, bà xã], en: [wife]}
+      examples:
+        - zh: 我来介绍一下，这是我太太。
+          reading: Wǒ lái jièshào yīxià, zhè shì wǒ tàitai.
+          vi: Để tôi giới thiệu, đây là vợ tôi.
+          en: Let me introduce you. This is my wife.
+    - sense_key: mrs
+      pos: noun
+      definitions:
+        zh: 对已婚女人的称呼，前面常加丈夫的姓。
+        vi: Từ gọi phụ nữ đã có chồng, thường đi với họ của chồng.
+        en: A title for a married woman, usually after her husband's surname.
+      equivalents: {vi: [bà], en: [Mrs]}
+      examples:
+        - zh: 王太太，您的快递放在门口了。
+          reading: Wáng tàitai, nín de kuàidì fàng zài ménkǒu le.
+          vi: Bà Vương ơi, hàng của bà để ở cửa rồi nhé.
+          en: Mrs. Wang, I've left your package at the door.
+  relations:
+    collocation: [房东太太]
+    synonym: [妻子, 老婆]
+    related: [先生, 女士]
+- headword: 个子
+  traditional: 個子
+  reading: gè zi
+  sino_vietnamese: cá tử
+  frequency_level: 3
+  senses:
+    - sense_key: height
+      pos: noun
+      definitions:
+        zh: 人的身体的高矮。
+        vi: Tầm cao thấp của thân người.
+        en: How tall or short a person is.
+      equivalents: {vi: [vóc dáng, chiều cao], en: [height, stature]}
+      examples:
+        - zh: 半年没见，你个子又长高了！
+          reading: Bàn nián méi jiàn, nǐ gèzi yòu zhǎnggāo le!
+          vi: Nửa năm không gặp, cháu lại cao lên rồi!
+          en: You've grown taller again in the six months since I saw you!
+  relations:
+    collocation: [个子矮]
+    related: [高, 矮, 身体]

@@ -1883,7 +1883,7 @@
           reading: Wǒ zhàngfu shì běifāng rén, dùndùn dōu xiǎng chī mántou.
           vi: Chồng tôi là người miền Bắc, bữa nào cũng muốn ăn màn thầu.
           en: My husband is a northerner and wants steamed bread at every meal.
-  relations: {related: [北, 人]}
+  relations: {related: [北, 人, 北方]}
 - headword: 最上面
   traditional: 最上面
   reading: zuì shàng miàn
@@ -2492,3 +2492,149 @@
           vi: Bớt dùng một túi ni lông cũng là bảo vệ môi trường.
           en: Even one less plastic bag helps protect the environment.
   relations: {related: [环境]}
+- headword: 首都
+  traditional: 首都
+  reading: shǒu dū
+  sino_vietnamese: thủ đô
+  frequency_level: 3
+  senses:
+    - sense_key: capital
+      pos: noun
+      definitions:
+        zh: 一个国家的中央政府所在的城市。
+        vi: Thành phố nơi đặt chính phủ trung ương của một nước.
+        en: The city where a country's central government is based.
+      equivalents: {vi: [thủ đô], en: [capital]}
+      examples:
+        - zh: 很多人以为悉尼是澳大利亚的首都。
+          reading: Hěn duō rén yǐwéi Xīní shì Àodàlìyà de shǒudū.
+          vi: Nhiều người tưởng Sydney là thủ đô của Úc.
+          en: Many people think Sydney is the capital of Australia.
+  relations:
+    collocation: [首都机场]
+    related: [国家, 北京, 河内]
+- headword: 老家
+  traditional: 老家
+  reading: lǎo jiā
+  sino_vietnamese: lão gia
+  frequency_level: 3
+  senses:
+    - sense_key: hometown
+      pos: noun
+      definitions:
+        zh: 自己出生长大或家里上一辈住的地方。
+        vi: Nơi mình sinh ra, lớn lên hoặc nơi ông bà, cha mẹ từng sống.
+        en: The place where one grew up or where one's family comes from.
+      equivalents: {vi: [quê, quê nhà], en: [hometown]}
+      examples:
+        - zh: 听你的口音，老家是四川的吧？
+          reading: Tīng nǐ de kǒuyīn, lǎojiā shì Sìchuān de ba?
+          vi: Nghe giọng anh thì chắc quê ở Tứ Xuyên nhỉ?
+          en: From your accent, I'd guess you're from Sichuan.
+  relations:
+    collocation: [回老家]
+    related: [家, 农村]
+- headword: 北方
+  traditional: 北方
+  reading: běi fāng
+  sino_vietnamese: bắc phương
+  frequency_level: 3
+  senses:
+    - sense_key: north
+      pos: noun
+      definitions:
+        zh: 一个国家靠北的地区，也指北这个方向。
+        vi: Vùng nằm ở phần bắc của một nước; cũng chỉ hướng bắc.
+        en: The northern part of a country; also the direction itself.
+      equivalents: {vi: [miền Bắc, phương bắc], en: [north]}
+      examples:
+        - zh: 北方的冬天虽然冷，可是屋里有暖气。
+          reading: Běifāng de dōngtiān suīrán lěng, kěshì wū li yǒu nuǎnqì.
+          vi: Mùa đông ở miền Bắc tuy lạnh nhưng trong nhà có hệ thống sưởi.
+          en: Winters in the north are cold, but the homes are heated.
+  relations:
+    collocation: [北方人]
+    antonym: [南方]
+    related: [北, 北边]
+- headword: 南方
+  traditional: 南方
+  reading: nán fāng
+  sino_vietnamese: nam phương
+  frequency_level: 3
+  senses:
+    - sense_key: south
+      pos: noun
+      definitions:
+        zh: 南这个方向，或靠南的地区；在中国多指长江一带和更南的地方。
+        vi: Hướng nam hoặc vùng ở hướng đó; ở Trung Quốc thường tính từ lưu vực Trường Giang trở xuống.
+        en: The southern direction or region; in China, usually the Yangtze valley and beyond.
+      equivalents: {vi: [miền Nam, phương nam], en: [south]}
+      examples:
+        - zh: 搬到南方以后，我最不习惯的是衣服总晾不干。
+          reading: Bāndào nánfāng yǐhòu, wǒ zuì bù xíguàn de shì yīfu zǒng liàng bu gān.
+          vi: Chuyển vào miền Nam, điều tôi khó quen nhất là quần áo phơi mãi không khô.
+          en: Since moving south, the hardest thing to get used to is that laundry never dries.
+  relations:
+    collocation: [南方口音]
+    antonym: [北方]
+    related: [南, 南边]
+- headword: 日本
+  traditional: 日本
+  reading: Rì běn
+  sino_vietnamese: Nhật Bản
+  frequency_level: 2
+  senses:
+    - sense_key: japan
+      pos: proper_noun
+      definitions:
+        zh: 亚洲东部的岛国，首都是东京。
+        vi: Đảo quốc ở Đông Á, có thủ đô là Tokyo.
+        en: An island country in East Asia whose capital is Tokyo.
+      equivalents: {vi: [Nhật Bản, Nhật], en: [Japan]}
+      examples:
+        - zh: 我们打算明年春天去日本看樱花。
+          reading: Wǒmen dǎsuàn míngnián chūntiān qù Rìběn kàn yīnghuā.
+          vi: Chúng tôi định mùa xuân năm sau đi Nhật ngắm hoa anh đào.
+          en: We're planning to go to Japan next spring to see the cherry blossoms.
+  relations:
+    related: [亚洲, 国家]
+- headword: 首都机场
+  traditional: 首都機場
+  reading: Shǒu dū Jī chǎng
+  sino_vietnamese: thủ đô cơ trường
+  frequency_level: 4
+  senses:
+    - sense_key: capital_airport
+      pos: phrase
+      definitions:
+        zh: 北京东北部的国际机场。
+        vi: Sân bay quốc tế ở phía đông bắc Bắc Kinh.
+        en: The international airport in the northeast of Beijing.
+      equivalents: {vi: [sân bay Thủ đô Bắc Kinh], en: [Beijing Capital Airport]}
+      examples:
+        - zh: 师傅，去首都机场三号航站楼。
+          reading: Shīfu, qù Shǒudū Jīchǎng sān hào hángzhànlóu.
+          vi: Bác tài, cho tôi ra nhà ga số ba sân bay Thủ đô.
+          en: Capital Airport, Terminal 3, please.
+  relations:
+    related: [首都, 机场, 北京]
+- headword: 南方口音
+  traditional: 南方口音
+  reading: nán fāng kǒu yīn
+  sino_vietnamese: nam phương khẩu âm
+  frequency_level: 4
+  senses:
+    - sense_key: southern_accent
+      pos: phrase
+      definitions:
+        zh: 南方人说话时特有的发音。
+        vi: Cách phát âm riêng của người miền Nam.
+        en: The way that people from the south pronounce words.
+      equivalents: {vi: [giọng miền Nam], en: [southern accent]}
+      examples:
+        - zh: 他在北京住了十年，说话还带着南方口音。
+          reading: Tā zài Běijīng zhùle shí nián, shuōhuà hái dàizhe nánfāng kǒuyīn.
+          vi: Anh ấy sống ở Bắc Kinh mười năm mà vẫn nói giọng miền Nam.
+          en: He's lived in Beijing for ten years and still has a southern accent.
+  relations:
+    related: [南方, 发音]

@@ -1812,7 +1812,7 @@
           reading: Wǒ gèzi ǎi, mǎi de kùzi zǒngshì tài cháng.
           vi: Tôi thấp người nên mua quần lúc nào cũng bị dài.
           en: I'm short, so the pants I buy are always too long.
-  relations: {related: [矮]}
+  relations: {related: [矮, 个子]}
 - headword: 多重
   traditional: 多重
   reading: duō zhòng
@@ -2794,3 +2794,79 @@
           vi: Tớ vẫn như cũ, đi làm, về nhà, chăm con.
           en: I'm the same as ever, just work, home and the kids.
   relations: {related: [老, 样子]}
+- headword: 困难
+  traditional: 困難
+  reading: kùn nan
+  sino_vietnamese: khốn nan
+  frequency_level: 3
+  senses:
+    - sense_key: difficulty
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 不容易解决的问题。
+        vi: Vấn đề không dễ vượt qua.
+        en: A problem that is hard to overcome.
+      equivalents: {vi: [khó khăn], en: [difficulty, trouble]}
+      examples:
+        - zh: 刚来这儿，有什么困难就跟我说。
+          reading: Gāng lái zhèr, yǒu shénme kùnnan jiù gēn wǒ shuō.
+          vi: Em mới đến, có khó khăn gì cứ nói với anh.
+          en: You're new here, so tell me if you have any trouble.
+    - sense_key: difficult
+      pos: adjective
+      definitions:
+        zh: 做起来很不容易，也指生活缺钱。
+        vi: Không dễ làm; cũng chỉ cảnh sống thiếu thốn.
+        en: Hard to do; also, short of money to live on.
+      equivalents: {vi: [khó khăn, khó], en: [difficult, hard]}
+      examples:
+        - zh: 爷爷腿不好，上下楼很困难。
+          reading: Yéye tuǐ bù hǎo, shàng xià lóu hěn kùnnan.
+          vi: Chân ông yếu nên lên xuống cầu thang rất khó khăn.
+          en: Grandpa has bad legs, so stairs are difficult for him.
+  relations:
+    collocation: [遇到困难]
+    antonym: [容易]
+    related: [难, 问题]
+- headword: 好听
+  traditional: 好聽
+  reading: hǎo tīng
+  sino_vietnamese: hảo thính
+  frequency_level: 2
+  senses:
+    - sense_key: pleasant_to_hear
+      pos: adjective
+      definitions:
+        zh: 声音或话让人听着舒服。
+        vi: Nói về âm thanh hoặc lời nói khiến người nghe thấy thích.
+        en: Pleasing to the ear, as music, a voice or words can be.
+      equivalents: {vi: [hay, dễ nghe], en: [nice-sounding, beautiful]}
+      examples:
+        - zh: 你的名字真好听，是谁起的？
+          reading: Nǐ de míngzi zhēn hǎotīng, shì shéi qǐ de?
+          vi: Tên bạn hay quá, ai đặt cho vậy?
+          en: What a lovely name! Who chose it?
+  relations:
+    collocation: [说得好听]
+    related: [听, 好看, 声音]
+- headword: 说得好听
+  traditional: 說得好聽
+  reading: shuō de hǎo tīng
+  sino_vietnamese: thuyết đắc hảo thính
+  frequency_level: 4
+  senses:
+    - sense_key: talk_without_acting
+      pos: phrase
+      definitions:
+        zh: 话说得很漂亮，却不一定做得到。
+        vi: Lời lẽ rất đẹp nhưng chưa chắc đã làm.
+        en: To say fine things that may never be acted on.
+      equivalents: {vi: [nói thì hay], en: [talk a good game]}
+      examples:
+        - zh: 你就是说得好听，哪次真帮过忙？
+          reading: Nǐ jiùshì shuō de hǎotīng, nǎ cì zhēn bāngguo máng?
+          vi: Anh chỉ nói thì hay, có lần nào giúp thật đâu?
+          en: You talk a good game, but when have you ever actually helped?
+  relations:
+    related: [说, 好听]

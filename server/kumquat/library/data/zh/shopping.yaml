@@ -2483,3 +2483,128 @@
           en: Do you have enough money? Tell me if you don't, dear.
   relations:
     related: [够, 用]
+- headword: 商场
+  traditional: 商場
+  reading: shāng chǎng
+  sino_vietnamese: thương trường
+  frequency_level: 2
+  senses:
+    - sense_key: mall
+      pos: noun
+      classifier: 家
+      definitions:
+        zh: 里面有很多店、卖各种商品的大楼。
+        vi: Tòa nhà lớn có nhiều gian bán đủ loại hàng.
+        en: A large building with many shops selling all kinds of goods.
+      equivalents: {vi: [trung tâm thương mại], en: [mall, department store]}
+      examples:
+        - zh: 电影院就在这家商场的五楼。
+          reading: Diànyǐngyuàn jiù zài zhè jiā shāngchǎng de wǔ lóu.
+          vi: Rạp phim ở ngay tầng năm của trung tâm thương mại này.
+          en: The movie theater is on the fifth floor of this mall.
+  relations:
+    collocation: [逛商场]
+    related: [商店, 超市]
+- headword: 毛衣
+  traditional: 毛衣
+  reading: máo yī
+  sino_vietnamese: mao y
+  frequency_level: 3
+  senses:
+    - sense_key: sweater
+      pos: noun
+      classifier: 件
+      definitions:
+        zh: 用毛线织成的暖和的上衣。
+        vi: Áo đan bằng sợi len để giữ ấm.
+        en: A warm top knitted from yarn.
+      equivalents: {vi: [áo len], en: [sweater]}
+      examples:
+        - zh: 这件毛衣不能用热水洗，会缩水。
+          reading: Zhè jiàn máoyī bù néng yòng rè shuǐ xǐ, huì suōshuǐ.
+          vi: Cái áo len này không giặt nước nóng được, sẽ bị co.
+          en: Don't wash this sweater in hot water or it'll shrink.
+  relations:
+    collocation: [织毛衣]
+    related: [衣服, 外套]
+- headword: 美元
+  traditional: 美元
+  reading: měi yuán
+  sino_vietnamese: Mỹ nguyên
+  frequency_level: 3
+  senses:
+    - sense_key: us_dollar
+      pos: noun
+      definitions:
+        zh: 美国使用的货币。
+        vi: Đơn vị tiền của nước Mỹ.
+        en: The currency of the United States.
+      equivalents: {vi: [đô la, đô la Mỹ], en: [dollar, US dollar]}
+      examples:
+        - zh: 签证费是二十五美元，只收现金。
+          reading: Qiānzhèngfèi shì èrshíwǔ měiyuán, zhǐ shōu xiànjīn.
+          vi: Phí thị thực là hai mươi lăm đô la, chỉ nhận tiền mặt.
+          en: The visa fee is twenty-five dollars, cash only.
+  relations:
+    collocation: [换美元]
+    related: [人民币, 元, 钱]
+- headword: 逛商场
+  traditional: 逛商場
+  reading: guàng shāng chǎng
+  sino_vietnamese: cuống thương trường
+  frequency_level: 4
+  senses:
+    - sense_key: browse_mall
+      pos: phrase
+      definitions:
+        zh: 在商场里边走边看，不一定买东西。
+        vi: Đi lòng vòng xem hàng trong khu mua sắm, không nhất thiết phải mua.
+        en: To wander around a shopping center, with or without buying.
+      equivalents: {vi: [dạo trung tâm thương mại], en: [walk around the mall]}
+      examples:
+        - zh: 外面太热了，咱们去逛商场吧。
+          reading: Wàimiàn tài rè le, zánmen qù guàng shāngchǎng ba.
+          vi: Ngoài trời nóng quá, mình đi dạo trung tâm thương mại đi.
+          en: It's too hot outside. Let's go walk around the mall.
+  relations:
+    related: [逛, 商场]
+- headword: 织毛衣
+  traditional: 織毛衣
+  reading: zhī máo yī
+  sino_vietnamese: chức mao y
+  frequency_level: 4
+  senses:
+    - sense_key: knit_sweater
+      pos: phrase
+      definitions:
+        zh: 用针和毛线做毛衣。
+        vi: Dùng que và sợi len để làm thành áo.
+        en: To make a sweater with needles and yarn.
+      equivalents: {vi: [đan áo len], en: [knit a sweater]}
+      examples:
+        - zh: 外婆喜欢一边看电视一边织毛衣。
+          reading: Wàipó xǐhuan yībiān kàn diànshì yībiān zhī máoyī.
+          vi: Bà ngoại thích vừa xem ti vi vừa đan áo len.
+          en: Grandma likes to knit sweaters while she watches TV.
+  relations:
+    related: [毛衣]
+- headword: 换美元
+  traditional: 換美元
+  reading: huàn měi yuán
+  sino_vietnamese: hoán Mỹ nguyên
+  frequency_level: 4
+  senses:
+    - sense_key: exchange_for_dollars
+      pos: phrase
+      definitions:
+        zh: 把别的货币换成美国的钱。
+        vi: Đổi tiền nước khác lấy tiền Mỹ.
+        en: To trade another currency for American money.
+      equivalents: {vi: [đổi đô la], en: [change money into dollars]}
+      examples:
+        - zh: 去银行换美元要带护照吗？
+          reading: Qù yínháng huàn měiyuán yào dài hùzhào ma?
+          vi: Ra ngân hàng đổi đô la có cần mang hộ chiếu không?
+          en: Do I need my passport to get dollars at the bank?
+  relations:
+    related: [换, 美元]

@@ -1778,7 +1778,7 @@
           reading: Páwán shān, dì-èr tiān tuǐ téng de xià bu liǎo lóu.
           vi: Leo núi xong, hôm sau chân đau không xuống nổi cầu thang.
           en: The day after the hike, my legs hurt too much to go downstairs.
-  relations: {related: [第, 二, 天]}
+  relations: {related: [第, 二, 天, 第二]}
 - headword: 这几天
   traditional: 這幾天
   reading: zhè jǐ tiān
@@ -1892,7 +1892,7 @@
           reading: Wǒ xiān zǒu le, dàjiā zhōumò yúkuài!
           vi: Tôi về trước đây, chúc mọi người cuối tuần vui vẻ!
           en: I'm off. Have a nice weekend, everyone!
-  relations: {related: [周末]}
+  relations: {related: [周末, 愉快]}
 - headword: 星期一早上
   traditional: 星期一早上
   reading: xīng qī yī zǎo shang
@@ -2386,7 +2386,7 @@
           reading: Dàjiā jiǔ diǎnzhōng zài dàtīng jíhé.
           vi: Chín giờ mọi người tập trung ở sảnh.
           en: Everyone meet in the lobby at nine o'clock.
-  relations: {related: [点]}
+  relations: {related: [点, 钟]}
 - headword: 点头
   traditional: 點頭
   reading: diǎn tóu
@@ -2462,7 +2462,7 @@
           reading: Lóu xià de biànlìdiàn èrshísì xiǎoshí yíngyè.
           vi: Cửa hàng tiện lợi dưới nhà mở suốt ngày đêm.
           en: The convenience store downstairs is open around the clock.
-  relations: {related: [小时]}
+  relations: {related: [小时, 二十]}
 - headword: 小时工
   traditional: 小時工
   reading: xiǎo shí gōng
@@ -2500,7 +2500,7 @@
           reading: Dùchuán měi gé yī kè zhōng kāi yī bān.
           vi: Cứ mười lăm phút có một chuyến phà.
           en: The ferry leaves every quarter of an hour.
-  relations: {related: [一, 刻]}
+  relations: {related: [一, 刻, 钟]}
 - headword: 有时间
   traditional: 有時間
   reading: yǒu shí jiān
@@ -2843,3 +2843,38 @@
           vi: Về sau tôi mới biết hôm đó chính anh ấy đã trả tiền giúp tôi.
           en: I found out only later that he had paid for me that day.
   relations: {related: [后来, 才, 知道]}
+- headword: 钟
+  traditional: 鐘
+  reading: zhōng
+  sino_vietnamese: chung
+  frequency_level: 3
+  senses:
+    - sense_key: clock
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 挂在墙上或放在桌上、用来看时间的东西。
+        vi: Vật treo tường hoặc để bàn dùng để xem giờ.
+        en: A device on a wall or table that shows the time.
+      equivalents: {vi: [đồng hồ], en: [clock]}
+      examples:
+        - zh: 墙上的钟慢了五分钟。
+          reading: Qiáng shang de zhōng mànle wǔ fēnzhōng.
+          vi: Đồng hồ trên tường chậm năm phút.
+          en: The clock on the wall is five minutes slow.
+    - sense_key: bell
+      pos: noun
+      classifier: 口
+      definitions:
+        zh: 用金属做的、中间空的大东西，一敲就响。
+        vi: Vật lớn bằng kim loại, rỗng ruột, đánh vào thì ngân vang.
+        en: A large hollow metal object that rings when struck.
+      equivalents: {vi: [chuông], en: [bell]}
+      examples:
+        - zh: 寺里的这口钟有五百年的历史了。
+          reading: Sì li de zhè kǒu zhōng yǒu wǔbǎi nián de lìshǐ le.
+          vi: Quả chuông này trong chùa đã có năm trăm năm tuổi.
+          en: This temple bell is five hundred years old.
+  relations:
+    collocation: [点钟, 一刻钟]
+    related: [手表, 分钟]

@@ -2184,7 +2184,7 @@
           vi: Anh ấy bỏ việc, về quê trồng chè rồi.
           en: He quit his job and went back to his hometown to grow tea.
   relations:
-    related: [回, 家]
+    related: [回, 家, 老家]
 - headword: 马上回来
   traditional: 馬上回來
   reading: mǎ shàng huí lai

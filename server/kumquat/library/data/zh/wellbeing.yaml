@@ -1942,7 +1942,7 @@
           reading: Cài zài hǎochī, fúwù tàidu bù hǎo wǒ yě bù huì zài lái.
           vi: Món ngon đến mấy mà thái độ phục vụ kém thì tôi cũng không quay lại.
           en: However good the food is, I won't come back if the service is rude.
-  relations: {related: [态度, 服务员]}
+  relations: {related: [态度, 服务员, 服务]}
 - headword: 失去耐心
   traditional: 失去耐心
   reading: shī qù nài xīn

@@ -2244,7 +2244,7 @@
           reading: Guò ānjiǎn shí qǐng bǎ bǐjìběn diànnǎo ná chūlai.
           vi: Khi qua cửa an ninh xin lấy máy tính xách tay ra.
           en: Please take out your laptop at security.
-  relations: {related: [电脑]}
+  relations: {related: [电脑, 笔记本]}
 - headword: 平板电脑
   traditional: 平板電腦
   reading: píng bǎn diàn nǎo
@@ -2587,3 +2587,87 @@
           vi: Không ít nông dân bán trái cây nhờ video ngắn.
           en: Quite a few farmers sell their fruit through short videos.
   relations: {related: [短, 视频]}
+- headword: 农民
+  traditional: 農民
+  reading: nóng mín
+  sino_vietnamese: nông dân
+  frequency_level: 3
+  senses:
+    - sense_key: farmer
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 在农村靠种地生活的人。
+        vi: Người sống ở nông thôn bằng nghề trồng trọt.
+        en: A person who makes a living by working the land.
+      equivalents: {vi: [nông dân], en: [farmer]}
+      examples:
+        - zh: 我父母都是农民，种了一辈子水稻。
+          reading: Wǒ fùmǔ dōu shì nóngmín, zhòngle yībèizi shuǐdào.
+          vi: Bố mẹ tôi đều là nông dân, cả đời trồng lúa.
+          en: My parents are farmers who have grown rice all their lives.
+  relations:
+    collocation: [农民工]
+    related: [农村, 工人]
+- headword: 机器
+  traditional: 機器
+  reading: jī qì
+  sino_vietnamese: cơ khí
+  frequency_level: 3
+  senses:
+    - sense_key: machine
+      pos: noun
+      classifier: 台
+      definitions:
+        zh: 用电等动力来代替人工作的装置。
+        vi: Thiết bị chạy bằng điện hoặc động cơ để làm việc thay người.
+        en: A powered device that does work for people.
+      equivalents: {vi: [máy, máy móc], en: [machine]}
+      examples:
+        - zh: 这台机器不收现金，只能扫码。
+          reading: Zhè tái jīqì bù shōu xiànjīn, zhǐ néng sǎo mǎ.
+          vi: Máy này không nhận tiền mặt, chỉ quét mã được thôi.
+          en: This machine doesn't take cash. You have to scan the code.
+  relations:
+    collocation: [机器人]
+    related: [电脑, 修]
+- headword: 农民工
+  traditional: 農民工
+  reading: nóng mín gōng
+  sino_vietnamese: nông dân công
+  frequency_level: 4
+  senses:
+    - sense_key: migrant_worker
+      pos: phrase
+      definitions:
+        zh: 从农村到城市打工的人。
+        vi: Người từ nông thôn lên thành phố làm thuê.
+        en: A person from the countryside who takes a job in a city.
+      equivalents: {vi: [lao động nhập cư], en: [migrant worker]}
+      examples:
+        - zh: 春节前，火车站里全是回家的农民工。
+          reading: Chūnjié qián, huǒchēzhàn li quán shì huí jiā de nóngmíngōng.
+          vi: Trước Tết, nhà ga toàn là lao động nhập cư về quê.
+          en: Before the Spring Festival, the station is full of migrant workers going home.
+  relations:
+    related: [农民, 工人]
+- headword: 机器人
+  traditional: 機器人
+  reading: jī qì rén
+  sino_vietnamese: cơ khí nhân
+  frequency_level: 4
+  senses:
+    - sense_key: robot
+      pos: phrase
+      definitions:
+        zh: 能自动做事的机器，有的样子像人。
+        vi: Máy tự động làm việc, có loại mang hình dáng con người.
+        en: A machine that acts on its own, sometimes shaped like a person.
+      equivalents: {vi: [người máy, rô bốt], en: [robot]}
+      examples:
+        - zh: 这家餐厅用机器人送菜。
+          reading: Zhè jiā cāntīng yòng jīqìrén sòng cài.
+          vi: Nhà hàng này dùng người máy để bưng món.
+          en: This restaurant uses robots to bring the food.
+  relations:
+    related: [机器, 人]

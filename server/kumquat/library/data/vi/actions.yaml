@@ -2490,3 +2490,152 @@
           zh: 我喊了一声“阿玲”，三个姑娘一起回了头。
           en: I called out “Linh!” and all three women turned around.
   relations: {related: [quay, lại, về]}
+- headword: cố
+  frequency_level: 2
+  senses:
+    - sense_key: make_effort
+      pos: verb
+      definitions:
+        vi: Bỏ thêm sức để làm cho được một việc khó.
+        zh: 多用力气，争取把难事做到。
+        en: To put in extra effort to get something hard done.
+      equivalents: {zh: [努力, 尽量], en: [try, make an effort]}
+      examples:
+        - vi: Tối nay anh sẽ cố về sớm.
+          zh: 今晚我尽量早点儿回来。
+          en: I'll try to get home early tonight.
+    - sense_key: deceased
+      pos: adjective
+      definitions:
+        vi: Đặt trước chức danh để nói trang trọng về người đã mất.
+        zh: 放在头衔前面，郑重地指已经去世的人。
+        en: Placed before a title to refer formally to someone who has died.
+      equivalents: {zh: [已故], en: [late]}
+      examples:
+        - vi: Đây là bài hát của cố nhạc sĩ Trịnh Công Sơn.
+          zh: 这是已故音乐家郑公山的歌。
+          en: This is a song by the late composer Trinh Cong Son.
+  relations:
+    collocation: [cố lên]
+    synonym: [cố gắng]
+    related: [sức]
+- headword: tiếp
+  frequency_level: 2
+  senses:
+    - sense_key: continue
+      pos: adverb
+      definitions:
+        vi: Đứng sau động từ, cho biết làm nối vào phần đang dở.
+        zh: 放在动词后面，表示接着做没做完的事。
+        en: After a verb, says that the action carries on from where it stopped.
+      equivalents: {zh: [继续, 接着], en: [on, further]}
+      examples:
+        - vi: Rồi sao nữa? Bà kể tiếp đi!
+          zh: 然后呢？奶奶，接着讲啊！
+          en: And then what? Go on with the story, Grandma!
+    - sense_key: receive_guest
+      pos: verb
+      definitions:
+        vi: Gặp và nói chuyện với người đến thăm hoặc đến làm việc.
+        zh: 会见来访或来办事的人。
+        en: To meet and attend to a visitor.
+      equivalents: {zh: [接待], en: [receive, see]}
+      examples:
+        - vi: Giám đốc đang họp nên chưa tiếp anh được.
+          zh: 经理正在开会，暂时不能接待您。
+          en: The director is in a meeting and can't see you yet.
+  relations:
+    collocation: [tiếp theo]
+    related: [tiếp tục, nữa, khách]
+- headword: gồm
+  frequency_level: 3
+  senses:
+    - sense_key: consist_of
+      pos: verb
+      definitions:
+        vi: Có những phần nào đó hợp lại mà thành.
+        zh: 由某些部分组成。
+        en: To be made up of certain parts.
+      equivalents: {zh: [包括, 包含], en: [consist of, include]}
+      examples:
+        - vi: Một suất gồm cơm, canh và hai món mặn.
+          zh: 一份套餐包括米饭、汤和两个荤菜。
+          en: A set meal consists of rice, soup and two main dishes.
+  relations:
+    collocation: [bao gồm]
+    related: [kể cả, phần]
+- headword: hộ
+  frequency_level: 3
+  senses:
+    - sense_key: on_behalf
+      pos: preposition
+      definitions:
+        vi: Đứng sau động từ, cho biết làm thay hoặc làm giúp ai; miền Nam hay nói giùm.
+        zh: 放在动词后面，表示替别人做。
+        en: After a verb, says that it is done as a favor for someone.
+      equivalents: {zh: [替, 帮], en: [for, on behalf of]}
+      examples:
+        - vi: Cầm hộ tớ cái túi một lát.
+          zh: 帮我拿一下包。
+          en: Hold my bag for me a second.
+    - sense_key: household
+      pos: noun
+      definitions:
+        vi: Những người cùng sống trong một nhà, được tính là một đơn vị.
+        zh: 住在一起、算作一个单位的一家人。
+        en: The people of one home, counted as a unit.
+      equivalents: {zh: [户, 住户], en: [household]}
+      examples:
+        - vi: Tầng này có tám hộ, nhà nào cũng quen nhau.
+          zh: 这层楼有八户，家家都认识。
+          en: There are eight households on this floor, and they all know each other.
+  relations:
+    related: [giúp, nhờ, căn hộ]
+- headword: cố lên
+  frequency_level: 3
+  senses:
+    - sense_key: keep_going
+      pos: phrase
+      definitions:
+        vi: Lời động viên người khác đừng bỏ cuộc.
+        zh: 鼓励别人不要放弃的话。
+        en: Said to encourage someone not to give up.
+      equivalents: {zh: [加油], en: [come on, keep going]}
+      examples:
+        - vi: Cố lên, sắp tới đỉnh núi rồi!
+          zh: 加油，快到山顶了！
+          en: Keep going, we're almost at the top!
+  relations:
+    related: [cố, lên]
+- headword: tiếp theo
+  frequency_level: 2
+  senses:
+    - sense_key: next
+      pos: phrase
+      definitions:
+        vi: Đến ngay sau cái hiện tại.
+        zh: 紧跟在现在这个后面的。
+        en: Coming right after the present one.
+      equivalents: {zh: [下一个, 接下来], en: [next, following]}
+      examples:
+        - vi: Xin mời bệnh nhân tiếp theo vào khám.
+          zh: 请下一位病人进来。
+          en: Next patient, please come in.
+  relations:
+    related: [tiếp, theo, sau]
+- headword: bao gồm
+  frequency_level: 3
+  senses:
+    - sense_key: include
+      pos: phrase
+      definitions:
+        vi: Có tính cả thứ nào đó ở bên trong.
+        zh: 把某样东西也算在里面。
+        en: To count something as part of the whole.
+      equivalents: {zh: [包括], en: [include]}
+      examples:
+        - vi: Giá phòng đã bao gồm thuế chưa?
+          zh: 房价包括税了吗？
+          en: Does the room rate include tax?
+  relations:
+    related: [gồm, kể cả]

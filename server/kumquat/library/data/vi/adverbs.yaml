@@ -2166,3 +2166,31 @@
           en: When will the builders finish the roof?
   relations:
     related: [làm, xong]
+- headword: nhất định
+  frequency_level: 3
+  senses:
+    - sense_key: definitely
+      pos: adverb
+      definitions:
+        vi: Cho biết điều gì chắc chắn xảy ra, hoặc ai đó quyết không đổi ý.
+        zh: 表示事情必然发生，或某人坚决不改主意。
+        en: Says that something is sure to happen or that someone is set on it.
+      equivalents: {zh: [一定], en: [definitely, certainly]}
+      examples:
+        - vi: Lần sau ra Hà Nội, nhất định tôi sẽ ghé thăm anh.
+          zh: 下次去河内，我一定去看你。
+          en: Next time I'm in Hanoi, I'll definitely come and see you.
+    - sense_key: particular
+      pos: adjective
+      definitions:
+        vi: Ở một mức hoặc một thời điểm đã được xác định.
+        zh: 已经确定的某种程度或时间。
+        en: Fixed at some particular level or time.
+      equivalents: {zh: [一定的, 固定], en: [certain, fixed]}
+      examples:
+        - vi: Nên đi ngủ vào một giờ nhất định.
+          zh: 最好在固定的时间睡觉。
+          en: It's best to go to bed at a fixed time.
+  relations:
+    synonym: [chắc chắn]
+    related: [phải]

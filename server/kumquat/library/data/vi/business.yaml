@@ -2143,3 +2143,47 @@
           en: Those two smokestacks across the river belong to the power plant.
   relations:
     related: [nhà máy, điện]
+- headword: phục vụ
+  frequency_level: 3
+  senses:
+    - sense_key: serve
+      pos: verb
+      definitions:
+        vi: Làm việc để đáp ứng nhu cầu của khách hoặc của mọi người.
+        zh: 为满足顾客或大家的需要而工作。
+        en: To work to meet the needs of customers or the public.
+      equivalents: {zh: [服务, 供应], en: [serve]}
+      examples:
+        - vi: Khách sạn phục vụ bữa sáng từ sáu giờ đến chín giờ.
+          zh: 酒店六点到九点供应早餐。
+          en: The hotel serves breakfast from six to nine.
+    - sense_key: server
+      pos: noun
+      definitions:
+        vi: Người bưng bê và tiếp khách trong quán ăn, quán nước.
+        zh: 在餐馆或咖啡馆端菜、招呼客人的人。
+        en: A person who waits on customers in a restaurant or cafe.
+      equivalents: {zh: [服务员], en: [waiter, server]}
+      examples:
+        - vi: Hồi sinh viên tôi làm phục vụ ở một quán cà phê.
+          zh: 上大学时我在一家咖啡馆当服务员。
+          en: In college I worked as a server at a cafe.
+  relations:
+    collocation: [nhân viên phục vụ]
+    related: [dịch vụ, khách hàng]
+- headword: nhân viên phục vụ
+  frequency_level: 3
+  senses:
+    - sense_key: service_staff
+      pos: phrase
+      definitions:
+        vi: Người được thuê để tiếp và giúp khách ở nhà hàng, khách sạn.
+        zh: 餐厅或酒店里负责接待客人的员工。
+        en: An employee who attends to guests in a restaurant or hotel.
+      equivalents: {zh: [服务员], en: [waiter, waitress, attendant]}
+      examples:
+        - vi: Quán đông thế mà chỉ có hai nhân viên phục vụ.
+          zh: 店里这么多人，却只有两个服务员。
+          en: The place is packed and there are only two waiters.
+  relations:
+    related: [nhân viên, phục vụ]

@@ -1489,7 +1489,7 @@
           zh: 阿明在全班面前话不多，小组讨论时却很活跃。
           en: Minh is quiet in front of the class but lively in group discussions.
   relations:
-    related: [thảo luận, làm việc nhóm]
+    related: [thảo luận, làm việc nhóm, nhóm]
 - headword: hướng dẫn viên
   frequency_level: 3
   senses:
@@ -2066,7 +2066,7 @@
           zh: 猫养腻了就扔到街上，真不负责任！
           en: Dumping a cat on the street when you tire of it is so irresponsible!
   relations:
-    related: [trách nhiệm]
+    related: [trách nhiệm, vô]
 - headword: học bổng chính phủ
   frequency_level: 4
   senses:
@@ -2131,3 +2131,37 @@
           en: Dao women embroider their traditional dress by hand.
   relations:
     related: [truyền thống, áo dài]
+- headword: trò chuyện
+  frequency_level: 3
+  senses:
+    - sense_key: chat
+      pos: verb
+      definitions:
+        vi: Nói qua lại với nhau một cách thân mật, thong thả.
+        zh: 亲切、随意地互相说话。
+        en: To talk together in a relaxed, friendly way.
+      equivalents: {zh: [聊天, 交谈], en: [chat, talk]}
+      examples:
+        - vi: Lâu ngày gặp lại, hai ông ngồi trò chuyện đến tận khuya.
+          zh: 久别重逢，两位老人一直聊到深夜。
+          en: Meeting again after so long, the two old men sat chatting late into the night.
+  relations:
+    collocation: [cuộc trò chuyện]
+    synonym: [nói chuyện]
+    related: [kể]
+- headword: cuộc trò chuyện
+  frequency_level: 3
+  senses:
+    - sense_key: conversation
+      pos: phrase
+      definitions:
+        vi: Một lần hai hay nhiều người nói chuyện với nhau.
+        zh: 两个或更多人之间的一次说话。
+        en: One occasion of people talking together.
+      equivalents: {zh: [谈话, 对话], en: [conversation]}
+      examples:
+        - vi: Sau cuộc trò chuyện ấy, tôi hiểu bố hơn nhiều.
+          zh: 那次谈话以后，我更理解爸爸了。
+          en: After that conversation I understood my father much better.
+  relations:
+    related: [cuộc, trò chuyện]

@@ -1525,7 +1525,7 @@
         - vi: Thành phố mở lớp bơi miễn phí cho học sinh tiểu học.
           zh: 市里为小学生开设了免费游泳班。
           en: The city runs free swimming classes for elementary school students.
-  relations: {related: [học sinh]}
+  relations: {related: [học sinh, tiểu học]}
 - headword: du học sinh
   frequency_level: 3
   senses:
@@ -2242,3 +2242,197 @@
           zh: 用温水泡脚真舒服。
           en: Soaking your feet in warm water is so pleasant.
   relations: {related: [dễ, khó chịu]}
+- headword: tiểu học
+  frequency_level: 3
+  senses:
+    - sense_key: elementary_school
+      pos: noun
+      definitions:
+        vi: Bậc học đầu tiên của phổ thông, ở Việt Nam gồm lớp một đến lớp năm.
+        zh: 基础教育的第一阶段，在越南是一到五年级。
+        en: The first stage of schooling, grades one to five in Vietnam.
+      equivalents: {zh: [小学], en: [elementary school, primary school]}
+      examples:
+        - vi: Hai đứa tôi chơi với nhau từ hồi tiểu học.
+          zh: 我们俩从小学起就是好朋友。
+          en: The two of us have been friends since elementary school.
+  relations:
+    collocation: [học sinh tiểu học]
+    related: [trung học, trường]
+- headword: trung học
+  frequency_level: 3
+  senses:
+    - sense_key: secondary_school
+      pos: noun
+      definitions:
+        vi: Bậc học sau tiểu học và trước đại học, từ lớp sáu đến lớp mười hai.
+        zh: 小学之后、大学之前的阶段，从六年级到十二年级。
+        en: The stage between elementary school and college, grades six to twelve.
+      equivalents: {zh: [中学], en: [secondary school, high school]}
+      examples:
+        - vi: Bố tôi dạy toán ở một trường trung học gần nhà.
+          zh: 我爸爸在家附近的一所中学教数学。
+          en: My father teaches math at a secondary school near our house.
+  relations:
+    collocation: [trung học phổ thông]
+    related: [tiểu học, đại học]
+- headword: ký túc xá
+  frequency_level: 3
+  senses:
+    - sense_key: dormitory
+      pos: noun
+      definitions:
+        vi: Khu nhà của trường cho sinh viên ở chung.
+        zh: 学校里供学生合住的楼。
+        en: A school's building where students share rooms.
+      equivalents: {zh: [宿舍], en: [dormitory, dorm]}
+      examples:
+        - vi: Về nhanh lên, mười một giờ là ký túc xá đóng cổng.
+          zh: 快回去吧，宿舍十一点就关门了。
+          en: Hurry back. The dorm locks its gate at eleven.
+  relations:
+    collocation: [ở ký túc xá]
+    related: [sinh viên, đại học]
+- headword: tiết
+  frequency_level: 3
+  senses:
+    - sense_key: class_period
+      pos: noun
+      definitions:
+        vi: Khoảng thời gian của một giờ học, thường là bốn mươi lăm phút.
+        zh: 一堂课的时间，一般是四十五分钟。
+        en: The length of one lesson, usually forty-five minutes.
+      equivalents: {zh: [节, 课时], en: [period, class]}
+      examples:
+        - vi: Sáng nay lớp em có hai tiết toán liền.
+          zh: 今天上午我们班连着上两节数学课。
+          en: We have two periods of math in a row this morning.
+    - sense_key: animal_blood
+      pos: noun
+      definitions:
+        vi: Máu của gà, vịt, lợn dùng làm thức ăn.
+        zh: 用来做菜的鸡、鸭、猪的血。
+        en: The blood of poultry or pigs used as food.
+      equivalents: {zh: [血], en: [blood]}
+      examples:
+        - vi: Cho cháu một bát bún bò, đừng cho tiết nhé.
+          zh: 给我来一碗牛肉米线，不要放猪血。
+          en: One bowl of beef noodle soup, please, without the blood cubes.
+  relations:
+    collocation: [tiết học]
+    related: [môn, giờ]
+- headword: dấu
+  frequency_level: 3
+  senses:
+    - sense_key: written_mark
+      pos: noun
+      definitions:
+        vi: Ký hiệu viết kèm chữ để chỉ thanh điệu, cách đọc hoặc chỗ ngắt câu.
+        zh: 和字母写在一起，表示声调、读音或停顿的符号。
+        en: A written sign that shows a tone, a sound or a break in a sentence.
+      equivalents: {zh: [声调符号, 符号], en: [tone mark, accent, punctuation mark]}
+      examples:
+        - vi: Cậu nhắn tin không có dấu, tớ đọc mãi mới hiểu.
+          zh: 你发的短信没有声调符号，我看了半天才懂。
+          en: You texted without tone marks, and it took me ages to understand.
+    - sense_key: trace
+      pos: noun
+      definitions:
+        vi: Vết để lại hoặc được vạch ra để nhận biết.
+        zh: 留下的痕迹，或为了辨认而做的记号。
+        en: A trace left behind, or a sign made to identify something.
+      equivalents: {zh: [痕迹, 记号], en: [mark, trace]}
+      examples:
+        - vi: Trên cát còn nguyên dấu chân của bọn trẻ.
+          zh: 沙滩上还留着孩子们的脚印。
+          en: The children's footprints are still there in the sand.
+    - sense_key: seal
+      pos: noun
+      classifier: con
+      definitions:
+        vi: Hình in bằng mực lên giấy tờ để xác nhận, hoặc vật dùng để in hình đó.
+        zh: 盖在文件上表示确认的印记，也指盖印的工具。
+        en: An inked design that makes a paper official, or the tool that prints it.
+      equivalents: {zh: [印章, 章], en: [stamp, seal]}
+      examples:
+        - vi: Giấy này phải có dấu của trường mới hợp lệ.
+          zh: 这份证明要有学校的章才有效。
+          en: This paper isn't valid without the school's stamp.
+  relations:
+    collocation: [dấu hỏi]
+    related: [chữ, phát âm]
+- headword: trung học phổ thông
+  frequency_level: 4
+  senses:
+    - sense_key: high_school
+      pos: phrase
+      definitions:
+        vi: Ba năm học từ lớp mười đến lớp mười hai, còn gọi là cấp ba.
+        zh: 十年级到十二年级的三年。
+        en: The three school years from tenth to twelfth grade.
+      equivalents: {zh: [高中], en: [high school]}
+      examples:
+        - vi: Tốt nghiệp trung học phổ thông xong, anh ấy đi học nghề.
+          zh: 高中毕业后，他去学了一门手艺。
+          en: After finishing high school he went to learn a trade.
+  relations:
+    related: [trung học]
+- headword: ở ký túc xá
+  frequency_level: 4
+  senses:
+    - sense_key: live_in_dorm
+      pos: phrase
+      definitions:
+        vi: Sống trong khu nhà dành cho sinh viên của trường.
+        zh: 住在学校给学生安排的房间里。
+        en: To live in a school's student housing.
+      equivalents: {zh: [住宿舍], en: [live in a dorm]}
+      examples:
+        - vi: Năm đầu em ở ký túc xá cho đỡ tốn tiền.
+          zh: 第一年我住宿舍，好省点儿钱。
+          en: I'm living in the dorm my first year to save money.
+  relations:
+    related: [ở, ký túc xá]
+- headword: tiết học
+  frequency_level: 3
+  senses:
+    - sense_key: lesson
+      pos: phrase
+      definitions:
+        vi: Một giờ dạy và học trên lớp.
+        zh: 课堂上的一段教学时间。
+        en: One session of teaching in a classroom.
+      equivalents: {zh: [课, 一节课], en: [lesson, class]}
+      examples:
+        - vi: Tiết học vừa bắt đầu thì mất điện.
+          zh: 刚开始上课就停电了。
+          en: The lesson had just started when the power went out.
+  relations:
+    related: [tiết, học]
+- headword: dấu hỏi
+  frequency_level: 4
+  senses:
+    - sense_key: hook_tone_mark
+      pos: phrase
+      definitions:
+        vi: Dấu hình móc nhỏ đặt trên nguyên âm, như trong chữ "phở".
+        zh: 写在元音上方的小钩形声调符号。
+        en: The small hook written above a vowel to mark the dipping tone.
+      equivalents: {zh: [问声符号], en: [hook above]}
+      examples:
+        - vi: Chữ "nghỉ" trong "nghỉ ngơi" viết dấu hỏi hay dấu ngã?
+          zh: 表示“休息”的那个字标问声还是跌声？
+          en: Is the word for "rest" written with the hook or the tilde?
+    - sense_key: question_mark
+      pos: phrase
+      definitions:
+        vi: Dấu đặt ở cuối câu hỏi.
+        zh: 写在问句末尾的标点。
+        en: The sign written at the end of a question.
+      equivalents: {zh: [问号], en: [question mark]}
+      examples:
+        - vi: Chỗ nào chưa hiểu thì em đánh dấu hỏi bên lề.
+          zh: 哪里不懂，就在旁边打个问号。
+          en: Put a question mark in the margin wherever you don't understand.
+  relations:
+    related: [dấu, hỏi]

@@ -1826,7 +1826,7 @@
           zh: 拔智齿没有你想的那么可怕。
           en: Having a wisdom tooth out isn't as scary as you think.
   relations:
-    related: [sợ]
+    related: [sợ, đáng]
 - headword: đừng lo
   frequency_level: 3
   senses:
@@ -2018,7 +2018,7 @@
           zh: 令人惊讶的是，这个男孩从没学过音乐。
           en: The surprising thing is that the boy has never studied music.
   relations:
-    related: [ngạc nhiên]
+    related: [ngạc nhiên, đáng]
 - headword: mức độ hài lòng
   frequency_level: 4
   senses:
@@ -2050,7 +2050,7 @@
           zh: 那只可恶的蚊子一直在我耳边嗡嗡叫。
           en: That annoying mosquito keeps buzzing in my ear.
   relations:
-    related: [ghét]
+    related: [ghét, đáng]
 - headword: rất tiếc
   frequency_level: 3
   senses:
@@ -2355,3 +2355,48 @@
           en: Hearing their mother come home, the boys hurriedly switched off the TV.
   relations:
     related: [vội]
+- headword: mừng
+  frequency_level: 2
+  senses:
+    - sense_key: glad
+      pos: adjective
+      definitions:
+        vi: Thấy vui vì có điều tốt lành xảy ra.
+        zh: 因为有好事而高兴。
+        en: Happy because something good has happened.
+      equivalents: {zh: [高兴, 欣慰], en: [glad, happy]}
+      examples:
+        - vi: Nghe tin con đỗ đại học, mẹ mừng đến phát khóc.
+          zh: 听说孩子考上了大学，妈妈高兴得哭了。
+          en: She was so glad to hear her son got into college that she cried.
+    - sense_key: celebrate
+      pos: verb
+      definitions:
+        vi: Bày tỏ niềm vui nhân một dịp bằng lời chúc, quà hoặc tiệc.
+        zh: 用祝福、礼物或宴会来表示高兴。
+        en: To mark a happy occasion with wishes, gifts or a party.
+      equivalents: {zh: [庆祝, 祝贺], en: [celebrate, congratulate]}
+      examples:
+        - vi: Tối nay cả phòng mở tiệc mừng chị Lan lên chức.
+          zh: 今晚全办公室聚餐，庆祝兰姐升职。
+          en: The whole office is throwing a party tonight to celebrate Lan's promotion.
+  relations:
+    collocation: [mừng tuổi]
+    synonym: [vui]
+    related: [chúc mừng, chào mừng]
+- headword: mừng tuổi
+  frequency_level: 4
+  senses:
+    - sense_key: give_lucky_money
+      pos: phrase
+      definitions:
+        vi: Tặng tiền lấy may cho trẻ em hoặc người già vào dịp Tết.
+        zh: 过年时给孩子或老人钱，表示祝福。
+        en: To give children or elders money for luck at the Lunar New Year.
+      equivalents: {zh: [给压岁钱], en: [give lucky money]}
+      examples:
+        - vi: Sáng mùng một, ông bà mừng tuổi cho từng đứa cháu.
+          zh: 大年初一早上，爷爷奶奶给每个孙子孙女压岁钱。
+          en: On New Year's morning the grandparents give each grandchild lucky money.
+  relations:
+    related: [mừng, tuổi, Tết]

@@ -2179,3 +2179,51 @@
           en: Don't run around on a full stomach.
   relations:
     related: [ăn, no]
+- headword: bữa trưa
+  frequency_level: 2
+  senses:
+    - sense_key: lunch
+      pos: phrase
+      definitions:
+        vi: Bữa ăn vào giữa ngày.
+        zh: 中午吃的那顿饭。
+        en: The meal eaten in the middle of the day.
+      equivalents: {zh: [午饭, 午餐], en: [lunch]}
+      examples:
+        - vi: Bữa trưa tôi thường mang cơm từ nhà đi.
+          zh: 午饭我一般从家里带。
+          en: I usually bring my lunch from home.
+  relations:
+    related: [bữa, trưa, bữa sáng, bữa tối]
+- headword: bữa tối
+  frequency_level: 2
+  senses:
+    - sense_key: dinner
+      pos: phrase
+      definitions:
+        vi: Bữa ăn chính cuối cùng trong ngày.
+        zh: 一天中最后一顿正餐。
+        en: The last main meal of the day.
+      equivalents: {zh: [晚饭, 晚餐], en: [dinner, supper]}
+      examples:
+        - vi: Cả ngày chỉ có bữa tối là nhà tôi đông đủ.
+          zh: 一天里只有吃晚饭时我们全家才到齐。
+          en: Dinner is the only time of day my whole family is together.
+  relations:
+    related: [bữa, tối, bữa trưa]
+- headword: thịt gà
+  frequency_level: 2
+  senses:
+    - sense_key: chicken_meat
+      pos: phrase
+      definitions:
+        vi: Phần thịt của con gà dùng làm thức ăn.
+        zh: 作为食物的鸡的肉。
+        en: The meat of a chicken as food.
+      equivalents: {zh: [鸡肉], en: [chicken]}
+      examples:
+        - vi: Thịt gà luộc phải có lá chanh mới đúng vị.
+          zh: 白切鸡要配青柠叶才够味。
+          en: Boiled chicken doesn't taste right without lime leaves.
+  relations:
+    related: [thịt, gà, thịt bò]

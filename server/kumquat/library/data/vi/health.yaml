@@ -1337,7 +1337,7 @@
           zh: 人睡着的时候，体温会稍微下降。
           en: Your body temperature drops a little while you sleep.
   relations:
-    related: [cơ thể, sốt]
+    related: [cơ thể, sốt, nhiệt độ]
 - headword: đau đầu
   frequency_level: 3
   senses:
@@ -2218,3 +2218,20 @@
           en: Biting my nails is a bad habit I've never managed to break.
   relations:
     related: [thói quen, xấu]
+- headword: sức
+  frequency_level: 2
+  senses:
+    - sense_key: strength
+      pos: noun
+      definitions:
+        vi: Khả năng làm việc, chịu đựng của cơ thể, hoặc độ mạnh của một tác động.
+        zh: 身体做事、承受的能力，或某种作用的强度。
+        en: The body's power to work and endure, or the force of something.
+      equivalents: {zh: [力气, 力量], en: [strength, energy, power]}
+      examples:
+        - vi: Ăn thêm bát nữa cho có sức mà làm.
+          zh: 再吃一碗，才有力气干活。
+          en: Have another bowl so you have the strength to work.
+  relations:
+    collocation: [cố gắng hết sức]
+    related: [sức khỏe, mạnh, khỏe]

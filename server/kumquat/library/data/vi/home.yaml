@@ -2144,3 +2144,38 @@
           zh: 游泳池暂停开放，进行维修。
           en: The pool is temporarily closed for repairs.
   relations: {related: [sửa]}
+- headword: thức dậy
+  frequency_level: 2
+  senses:
+    - sense_key: wake_up
+      pos: verb
+      definitions:
+        vi: Thôi ngủ và tỉnh lại.
+        zh: 从睡眠中醒过来。
+        en: To stop sleeping.
+      equivalents: {zh: [醒来, 起床], en: [wake up, get up]}
+      examples:
+        - vi: Sáng nay thức dậy, tôi thấy đau họng.
+          zh: 今天早上醒来，我觉得嗓子疼。
+          en: I woke up with a sore throat this morning.
+  relations:
+    collocation: [thức dậy sớm]
+    synonym: [dậy]
+    antonym: [ngủ]
+    related: [thức]
+- headword: thức dậy sớm
+  frequency_level: 4
+  senses:
+    - sense_key: wake_early
+      pos: phrase
+      definitions:
+        vi: Tỉnh giấc khi trời vừa sáng hoặc trước giờ thường lệ.
+        zh: 天刚亮或比平时早的时候醒来。
+        en: To stop sleeping at dawn or before the usual time.
+      equivalents: {zh: [早起], en: [wake up early]}
+      examples:
+        - vi: Muốn đi chợ nổi thì phải thức dậy sớm.
+          zh: 想逛水上市场就得早起。
+          en: You have to wake up early to see the floating market.
+  relations:
+    related: [thức dậy, sớm]

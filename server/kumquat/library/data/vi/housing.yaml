@@ -1407,7 +1407,7 @@
           zh: 把椅子抬起来，别拖，会把木地板刮花的。
           en: Lift the chair instead of dragging it, or you'll scratch the wooden floor.
   relations:
-    related: [sàn]
+    related: [sàn, gỗ]
 - headword: nhà sàn
   frequency_level: 4
   senses:
@@ -2317,3 +2317,20 @@
           en: The pedicab driver picked up foreign languages from his passengers.
   relations:
     related: [ngoại, ngôn ngữ]
+- headword: gỗ
+  frequency_level: 3
+  senses:
+    - sense_key: wood
+      pos: noun
+      definitions:
+        vi: Phần cứng của thân cây, dùng để làm nhà và đồ đạc.
+        zh: 树干坚硬的部分，用来盖房子、做家具。
+        en: The hard material of a tree trunk, used for building and furniture.
+      equivalents: {zh: [木头, 木材], en: [wood, timber]}
+      examples:
+        - vi: Cái tủ này bằng gỗ thật nên nặng lắm.
+          zh: 这个柜子是实木的，所以很重。
+          en: This cabinet is real wood, so it's very heavy.
+  relations:
+    collocation: [sàn gỗ]
+    related: [cây, bàn]

@@ -1947,7 +1947,7 @@
           zh: 这里的牛油果奶昔浓得要用勺子舀。
           en: The avocado smoothies here are so thick you need a spoon.
   relations:
-    related: [sinh tố]
+    related: [sinh tố, bơ]
 - headword: đồ ăn vặt
   frequency_level: 3
   senses:
@@ -2119,3 +2119,122 @@
           en: Marinate the ribs with two tablespoons of honey for half an hour.
   relations:
     related: [muỗng, canh]
+- headword: lê
+  frequency_level: 3
+  senses:
+    - sense_key: pear
+      pos: noun
+      classifier: quả
+      definitions:
+        vi: Quả vỏ mỏng màu vàng hoặc nâu nhạt, ruột trắng, giòn và mọng nước.
+        zh: 皮薄、黄色或浅褐色，果肉白而脆、水分多的水果。
+        en: A crisp, juicy fruit with white flesh and thin yellow or light brown skin.
+      equivalents: {zh: [梨], en: [pear]}
+      examples:
+        - vi: Để mẹ gọt cho con quả lê ăn cho mát.
+          zh: 妈妈给你削个梨吃，去去火。
+          en: Let me peel you a pear. It'll cool you down.
+    - sense_key: drag_feet
+      pos: verb
+      definitions:
+        vi: Di chuyển mà không nhấc hẳn chân hoặc vật lên khỏi mặt đất.
+        zh: 脚或东西不离开地面地移动。
+        en: To move without lifting the feet or a load off the ground.
+      equivalents: {zh: [拖, 拖着走], en: [drag, shuffle]}
+      examples:
+        - vi: Leo núi xong, tôi lê từng bước về khách sạn.
+          zh: 爬完山，我拖着腿一步一步走回酒店。
+          en: After the climb I dragged myself back to the hotel step by step.
+  relations:
+    collocation: [lê hấp đường phèn, dép lê]
+    related: [táo, trái cây]
+- headword: bơ
+  frequency_level: 3
+  senses:
+    - sense_key: butter
+      pos: noun
+      definitions:
+        vi: Chất béo màu vàng nhạt làm từ sữa, dùng để phết bánh hoặc nấu ăn.
+        zh: 从牛奶中提取的淡黄色油脂，用来抹面包或做菜。
+        en: A pale yellow fat made from milk, spread on bread or used in cooking.
+      equivalents: {zh: [黄油], en: [butter]}
+      examples:
+        - vi: Cho chút bơ vào chảo rồi mới đập trứng nhé.
+          zh: 先往锅里放点儿黄油，再打鸡蛋。
+          en: Put a little butter in the pan before you crack the eggs.
+    - sense_key: avocado
+      pos: noun
+      classifier: quả
+      definitions:
+        vi: Quả vỏ xanh, có một hạt to, thịt mềm và béo.
+        zh: 绿皮、有一个大核、果肉软而油润的水果。
+        en: A green-skinned fruit with one large pit and soft, rich flesh.
+      equivalents: {zh: [牛油果], en: [avocado]}
+      examples:
+        - vi: Quả bơ này còn cứng, hai hôm nữa mới ăn được.
+          zh: 这个牛油果还很硬，过两天才能吃。
+          en: This avocado is still hard. It needs two more days.
+    - sense_key: ignore
+      pos: verb
+      definitions:
+        vi: (Khẩu ngữ) Cố tình làm như không thấy, không nghe ai đó.
+        zh: （口语）故意装作没看见、没听见某人。
+        en: (Informal) To act on purpose as though someone were not there.
+      equivalents: {zh: [不理], en: [ignore]}
+      examples:
+        - vi: Tớ chào mà nó bơ tớ luôn.
+          zh: 我跟他打招呼，他竟然不理我。
+          en: I said hi and he totally ignored me.
+  relations:
+    collocation: [sinh tố bơ]
+    related: [sữa, trái cây]
+- headword: chay
+  frequency_level: 3
+  senses:
+    - sense_key: vegetarian
+      pos: adjective
+      definitions:
+        vi: Không dùng thịt, cá trong món ăn.
+        zh: 饭菜里不用肉和鱼的。
+        en: Made or eaten without meat or fish.
+      equivalents: {zh: [素], en: [vegetarian]}
+      examples:
+        - vi: Quán mình có món chay không em?
+          zh: 你们店里有素菜吗？
+          en: Do you have any vegetarian dishes?
+  relations:
+    collocation: [ăn chay]
+    antonym: [mặn]
+    related: [rau, đậu phụ]
+- headword: lê hấp đường phèn
+  frequency_level: 5
+  senses:
+    - sense_key: steamed_pear
+      pos: phrase
+      definitions:
+        vi: Món lê chưng với đường kết tinh, hay dùng để dịu cơn ho.
+        zh: 梨加冰糖蒸成的甜品，常用来缓解咳嗽。
+        en: Pear cooked over steam with sugar crystals, a home remedy for coughs.
+      equivalents: {zh: [冰糖蒸梨], en: [steamed pear with rock sugar]}
+      examples:
+        - vi: Hễ tôi ho là bà lại làm lê hấp đường phèn.
+          zh: 我一咳嗽，奶奶就做冰糖蒸梨。
+          en: Whenever I have a cough, Grandma steams a pear with rock sugar.
+  relations:
+    related: [lê, hấp, đường]
+- headword: ăn chay
+  frequency_level: 3
+  senses:
+    - sense_key: eat_vegetarian
+      pos: phrase
+      definitions:
+        vi: Không ăn thịt, cá, vì tôn giáo hoặc sức khỏe.
+        zh: 因为信仰或健康而不吃肉和鱼。
+        en: To go without meat and fish, for religion or health.
+      equivalents: {zh: [吃素], en: [be vegetarian]}
+      examples:
+        - vi: Mẹ tôi ăn chay vào ngày rằm và mùng một.
+          zh: 我妈妈每逢农历初一和十五吃素。
+          en: My mother eats no meat on the first and fifteenth of the lunar month.
+  relations:
+    related: [ăn, chay]

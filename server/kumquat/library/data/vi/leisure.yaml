@@ -1961,3 +1961,172 @@
           zh: 把旧公交车改成图书馆，真是个绝妙的主意。
           en: Turning the old bus into a library was a great idea.
   relations: {related: [tuyệt vời]}
+- headword: tuyệt
+  frequency_level: 2
+  senses:
+    - sense_key: great
+      pos: adjective
+      definitions:
+        vi: Hay, đẹp hoặc ngon đến mức khó có gì hơn.
+        zh: 好得很难再超过。
+        en: So good that it could hardly be better.
+      equivalents: {zh: [棒, 好极了], en: [great, wonderful]}
+      examples:
+        - vi: Mai được nghỉ à? Tuyệt quá!
+          zh: 明天放假？太棒了！
+          en: We have tomorrow off? That's great!
+  relations:
+    collocation: [ngon tuyệt]
+    synonym: [tuyệt vời]
+    antonym: [tệ]
+- headword: âm nhạc
+  frequency_level: 3
+  senses:
+    - sense_key: music
+      pos: noun
+      definitions:
+        vi: Nghệ thuật dùng giai điệu và nhịp điệu để diễn tả tình cảm.
+        zh: 用旋律和节奏表达感情的艺术。
+        en: The art of expressing feeling through melody and rhythm.
+      equivalents: {zh: [音乐], en: [music]}
+      examples:
+        - vi: Con bé có năng khiếu âm nhạc từ nhỏ.
+          zh: 这孩子从小就有音乐天赋。
+          en: She's had a gift for music since she was little.
+  relations:
+    collocation: [âm nhạc truyền thống]
+    synonym: [nhạc]
+    related: [bài hát, nghệ thuật]
+- headword: âm thanh
+  frequency_level: 3
+  senses:
+    - sense_key: sound
+      pos: noun
+      definitions:
+        vi: Những gì tai nghe được.
+        zh: 耳朵能听到的东西。
+        en: Anything that the ear can hear.
+      equivalents: {zh: [声音], en: [sound, audio]}
+      examples:
+        - vi: Tôi thấy hình rồi nhưng không có âm thanh.
+          zh: 我看到画面了，可是没有声音。
+          en: I can see the picture, but there's no sound.
+  relations:
+    collocation: [chất lượng âm thanh]
+    synonym: [tiếng]
+    related: [nghe, giọng]
+- headword: tạp chí
+  frequency_level: 3
+  senses:
+    - sense_key: magazine
+      pos: noun
+      classifier: cuốn
+      definitions:
+        vi: Ấn phẩm ra hằng tuần hoặc hằng tháng, có nhiều bài viết và hình ảnh.
+        zh: 每周或每月出版、有很多文章和图片的读物。
+        en: A weekly or monthly publication with articles and pictures.
+      equivalents: {zh: [杂志], en: [magazine, journal]}
+      examples:
+        - vi: Trong lúc chờ cắt tóc, tôi đọc hết cả cuốn tạp chí.
+          zh: 等理发的时候，我把一整本杂志都看完了。
+          en: I read a whole magazine while waiting for my haircut.
+  relations:
+    collocation: [tạp chí thời trang]
+    related: [báo, sách]
+- headword: diễn viên
+  frequency_level: 3
+  senses:
+    - sense_key: actor
+      pos: noun
+      definitions:
+        vi: Người đóng vai trong phim hoặc biểu diễn trên sân khấu.
+        zh: 在影视中扮演角色或在舞台上表演的人。
+        en: A person who plays roles on screen or performs on stage.
+      equivalents: {zh: [演员], en: [actor, actress, performer]}
+      examples:
+        - vi: Diễn viên này trông quen quá mà tôi không nhớ tên.
+          zh: 这个演员很眼熟，可我想不起名字了。
+          en: This actor looks so familiar, but I can't remember his name.
+  relations:
+    collocation: [diễn viên chính]
+    related: [phim, ca sĩ]
+- headword: ngon tuyệt
+  frequency_level: 4
+  senses:
+    - sense_key: delicious
+      pos: phrase
+      definitions:
+        vi: Có vị ngon ở mức cao nhất.
+        zh: 味道好到了极点。
+        en: Tasting as good as can be.
+      equivalents: {zh: [好吃极了], en: [absolutely delicious]}
+      examples:
+        - vi: Quán nhỏ thôi nhưng bún chả thì ngon tuyệt.
+          zh: 店虽然小，烤肉米线却好吃极了。
+          en: It's just a small place, but the grilled pork with noodles is absolutely delicious.
+  relations:
+    related: [ngon, tuyệt]
+- headword: âm nhạc truyền thống
+  frequency_level: 4
+  senses:
+    - sense_key: traditional_music
+      pos: phrase
+      definitions:
+        vi: Các lối đàn hát của một dân tộc được truyền qua nhiều đời.
+        zh: 一个民族世代流传的演奏和歌唱。
+        en: A people's ways of playing and singing, handed down for generations.
+      equivalents: {zh: [传统音乐], en: [traditional music]}
+      examples:
+        - vi: Đến Huế, bạn nên đi thuyền nghe âm nhạc truyền thống.
+          zh: 到了顺化，你应该坐船听听传统音乐。
+          en: When you're in Hue, take a boat ride and listen to the traditional music.
+  relations:
+    related: [âm nhạc, truyền thống]
+- headword: chất lượng âm thanh
+  frequency_level: 4
+  senses:
+    - sense_key: sound_quality
+      pos: phrase
+      definitions:
+        vi: Độ rõ và độ hay của tiếng phát ra từ thiết bị.
+        zh: 设备发出的声音清楚、好听的程度。
+        en: How clear and pleasing a device sounds.
+      equivalents: {zh: [音质], en: [sound quality]}
+      examples:
+        - vi: Tai nghe này rẻ mà chất lượng âm thanh khá ổn.
+          zh: 这副耳机很便宜，音质却不错。
+          en: These headphones are cheap, but the sound quality is pretty good.
+  relations:
+    related: [chất lượng, âm thanh]
+- headword: tạp chí thời trang
+  frequency_level: 4
+  senses:
+    - sense_key: fashion_magazine
+      pos: phrase
+      definitions:
+        vi: Tạp chí viết về quần áo và cách ăn mặc.
+        zh: 介绍服装和穿着的杂志。
+        en: A magazine about clothes and style.
+      equivalents: {zh: [时尚杂志], en: [fashion magazine]}
+      examples:
+        - vi: Chị ấy từng chụp ảnh cho một tạp chí thời trang.
+          zh: 她曾经给一家时尚杂志拍过照片。
+          en: She used to take photos for a fashion magazine.
+  relations:
+    related: [tạp chí, quần áo]
+- headword: diễn viên chính
+  frequency_level: 4
+  senses:
+    - sense_key: lead_actor
+      pos: phrase
+      definitions:
+        vi: Người đóng vai quan trọng nhất.
+        zh: 扮演最重要角色的人。
+        en: The person who plays the most important role.
+      equivalents: {zh: [主演], en: [lead actor]}
+      examples:
+        - vi: Phim không hay lắm, được cái diễn viên chính đóng tốt.
+          zh: 电影不怎么样，好在主演演得不错。
+          en: The movie isn't great, but at least the lead actor is good.
+  relations:
+    related: [diễn viên, chính]

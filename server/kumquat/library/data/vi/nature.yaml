@@ -1979,7 +1979,7 @@
           zh: 柴这么湿，怎么生火？
           en: How can we light a fire with wood this wet?
   relations:
-    related: [lửa]
+    related: [lửa, nhóm]
 - headword: đồi cát
   frequency_level: 4
   senses:
@@ -2172,3 +2172,154 @@
           en: The bait is gone, but the mousetrap is still empty.
   relations:
     related: [chuột]
+- headword: mặt trăng
+  frequency_level: 3
+  senses:
+    - sense_key: moon
+      pos: noun
+      definitions:
+        vi: Thiên thể quay quanh Trái Đất, thường thấy sáng vào ban đêm.
+        zh: 绕着地球转、夜里看起来很亮的天体。
+        en: The body that circles the Earth and shines at night.
+      equivalents: {zh: [月亮, 月球], en: [moon]}
+      examples:
+        - vi: Bố ơi, sao mặt trăng cứ đi theo mình thế?
+          zh: 爸爸，月亮为什么老跟着我们走？
+          en: Dad, why does the moon keep following us?
+  relations:
+    collocation: [lên mặt trăng]
+    synonym: [trăng]
+    related: [mặt trời, ngôi sao]
+- headword: thiên nhiên
+  frequency_level: 3
+  senses:
+    - sense_key: nature
+      pos: noun
+      definitions:
+        vi: Núi sông, cây cỏ, muông thú và mọi thứ không do con người làm ra.
+        zh: 山河、草木、动物等一切不是人造的东西。
+        en: Land, water, plants, animals and all that people did not make.
+      equivalents: {zh: [大自然, 自然], en: [nature]}
+      examples:
+        - vi: Cuối tuần tôi hay đưa con về quê cho gần gũi với thiên nhiên.
+          zh: 周末我常带孩子回乡下，让他们亲近大自然。
+          en: On weekends I often take the kids to the country to be close to nature.
+  relations:
+    collocation: [bảo vệ thiên nhiên]
+    related: [môi trường, rừng]
+- headword: nhiệt độ
+  frequency_level: 3
+  senses:
+    - sense_key: temperature
+      pos: noun
+      definitions:
+        vi: Số đo cho biết nóng hay lạnh đến mức nào.
+        zh: 表示冷热程度的数值。
+        en: A measure of how hot or cold something is.
+      equivalents: {zh: [温度, 气温], en: [temperature]}
+      examples:
+        - vi: Đêm nay nhiệt độ ở Sa Pa có thể xuống dưới năm độ.
+          zh: 今晚沙坝的气温可能降到五度以下。
+          en: The temperature in Sa Pa may drop below five degrees tonight.
+  relations:
+    collocation: [nhiệt độ cơ thể]
+    related: [độ, thời tiết]
+- headword: khí hậu
+  frequency_level: 3
+  senses:
+    - sense_key: climate
+      pos: noun
+      definitions:
+        vi: Kiểu thời tiết thường thấy ở một vùng qua nhiều năm.
+        zh: 一个地区多年来常见的天气情况。
+        en: The usual weather of a region over many years.
+      equivalents: {zh: [气候], en: [climate]}
+      examples:
+        - vi: Đà Lạt có khí hậu mát mẻ quanh năm.
+          zh: 大叻的气候四季凉爽。
+          en: Da Lat has a cool climate all year round.
+  relations:
+    collocation: [biến đổi khí hậu]
+    related: [thời tiết, mùa]
+- headword: hổ
+  frequency_level: 3
+  senses:
+    - sense_key: tiger
+      pos: noun
+      classifier: con
+      definitions:
+        vi: Thú dữ lớn họ mèo, lông vàng có vằn đen; miền Nam gọi là cọp.
+        zh: 毛黄色、有黑色条纹的大型猫科猛兽。
+        en: A large wild cat with orange fur and black stripes.
+      equivalents: {zh: [老虎], en: [tiger]}
+      examples:
+        - vi: Trời nóng quá nên con hổ trong sở thú chỉ nằm ngủ.
+          zh: 天太热了，动物园里的老虎只顾躺着睡觉。
+          en: It was so hot that the tiger at the zoo just lay there sleeping.
+  relations:
+    collocation: [hổ con]
+    related: [mèo, rừng, động vật]
+- headword: lên mặt trăng
+  frequency_level: 5
+  senses:
+    - sense_key: go_to_moon
+      pos: phrase
+      definitions:
+        vi: Bay từ Trái Đất tới mặt trăng.
+        zh: 从地球飞到月球上。
+        en: To travel from the Earth to the moon.
+      equivalents: {zh: [登月], en: [go to the moon]}
+      examples:
+        - vi: Hồi bé tôi mơ được bay lên mặt trăng.
+          zh: 小时候我梦想能飞上月球。
+          en: As a child I dreamed of flying to the moon.
+  relations:
+    related: [lên, mặt trăng]
+- headword: bảo vệ thiên nhiên
+  frequency_level: 4
+  senses:
+    - sense_key: protect_nature
+      pos: phrase
+      definitions:
+        vi: Giữ cho rừng, biển và các loài vật không bị tàn phá.
+        zh: 使森林、海洋和动物不受破坏。
+        en: To keep forests, seas and wildlife from harm.
+      equivalents: {zh: [保护大自然], en: [protect nature]}
+      examples:
+        - vi: Hòn đảo này cấm túi ni lông để bảo vệ thiên nhiên.
+          zh: 为了保护大自然，这座岛禁用塑料袋。
+          en: This island bans plastic bags to protect nature.
+  relations:
+    related: [bảo vệ, thiên nhiên]
+- headword: biến đổi khí hậu
+  frequency_level: 4
+  senses:
+    - sense_key: climate_change
+      pos: phrase
+      definitions:
+        vi: Sự thay đổi lâu dài của nhiệt độ và thời tiết trên Trái Đất.
+        zh: 地球上气温和天气的长期改变。
+        en: The long-term shift in the Earth's temperatures and weather.
+      equivalents: {zh: [气候变化], en: [climate change]}
+      examples:
+        - vi: Do biến đổi khí hậu, mùa khô ở miền Tây ngày càng kéo dài.
+          zh: 由于气候变化，湄公河三角洲的旱季越来越长。
+          en: Because of climate change, the dry season in the Mekong Delta keeps getting longer.
+  relations:
+    related: [khí hậu, môi trường]
+- headword: hổ con
+  frequency_level: 5
+  senses:
+    - sense_key: tiger_cub
+      pos: phrase
+      definitions:
+        vi: Con hổ còn nhỏ.
+        zh: 还没长大的老虎。
+        en: A tiger that is still young.
+      equivalents: {zh: [小老虎], en: [tiger cub]}
+      examples:
+        - vi: Hổ con mới sinh trông chẳng khác gì con mèo.
+          zh: 刚出生的小老虎看起来跟猫没什么两样。
+          en: A newborn tiger cub looks just like a cat.
+  relations:
+    related: [hổ, con]

@@ -1811,3 +1811,52 @@
           zh: 您有零钱吗？我找不开。
           en: Do you have anything smaller? I don't have enough change.
   relations: {related: [tiền, lẻ]}
+- headword: đứa
+  frequency_level: 2
+  senses:
+    - sense_key: children_and_peers
+      pos: classifier
+      definitions:
+        vi: Dùng để đếm hoặc chỉ trẻ em, người ít tuổi hơn hay bạn thân; không dùng cho người trên.
+        zh: 用来数或指小孩、晚辈或好朋友，不用于长辈。
+        en: Counts or points to children, juniors or close friends, never elders.
+      equivalents: {zh: [个], en: [kid, one]}
+      examples:
+        - vi: Anh chị tôi có hai đứa con, đứa lớn đang học lớp ba.
+          zh: 我哥嫂有两个孩子，大的在上三年级。
+          en: My brother and his wife have two kids. The older one is in third grade.
+  relations:
+    collocation: [đứa trẻ]
+    related: [người, con, trẻ con]
+- headword: đứa trẻ
+  frequency_level: 2
+  senses:
+    - sense_key: child
+      pos: phrase
+      definitions:
+        vi: Một người còn nhỏ tuổi.
+        zh: 一个年纪小的人。
+        en: One young boy or girl.
+      equivalents: {zh: [孩子, 小孩], en: [child]}
+      examples:
+        - vi: Có một đứa trẻ bị lạc đang khóc ở cổng chợ.
+          zh: 有个走丢的孩子在市场门口哭。
+          en: There's a lost child crying at the market gate.
+  relations:
+    related: [đứa, trẻ, trẻ em]
+- headword: một ít
+  frequency_level: 2
+  senses:
+    - sense_key: small_amount
+      pos: phrase
+      definitions:
+        vi: Một lượng nhỏ của thứ gì đó.
+        zh: 某样东西的很小的量。
+        en: A small quantity of something.
+      equivalents: {zh: [一点儿, 一些], en: [a little, some]}
+      examples:
+        - vi: Mẹ em gửi lên một ít cam, chị cầm về ăn nhé.
+          zh: 我妈寄来一些橙子，你拿回去吃吧。
+          en: My mom sent up some oranges. Take a few home with you.
+  relations:
+    related: [một, ít, một chút]

@@ -2342,3 +2342,272 @@
           zh: 请问，这是平先生家吗？
           en: May I ask if this is Mr. Binh's house?
   relations: {related: [xin, hỏi]}
+- headword: trẻ con
+  frequency_level: 2
+  senses:
+    - sense_key: children
+      pos: noun
+      classifier: đứa
+      definitions:
+        vi: Những người còn nhỏ tuổi, theo cách nói thường ngày.
+        zh: 年纪小的人，日常说法。
+        en: The everyday word for people who are very young.
+      equivalents: {zh: [小孩, 孩子], en: [child, kid]}
+      examples:
+        - vi: Chiều nào trẻ con trong xóm cũng ra đây đá bóng.
+          zh: 每天下午，村里的小孩都来这儿踢球。
+          en: The neighborhood kids come here to play soccer every afternoon.
+    - sense_key: childish
+      pos: adjective
+      definitions:
+        vi: Có cách nghĩ, cách cư xử chưa chín chắn.
+        zh: 想法和行为不成熟。
+        en: Thinking or behaving in an immature way.
+      equivalents: {zh: [幼稚, 孩子气], en: [childish]}
+      examples:
+        - vi: Có thế mà cũng dỗi, anh trẻ con quá!
+          zh: 这点儿事也赌气，你太幼稚了！
+          en: Sulking over a thing like that? You're so childish!
+  relations:
+    collocation: [tính trẻ con]
+    synonym: [trẻ em]
+    antonym: [người lớn]
+    related: [đứa]
+- headword: bạn trai
+  frequency_level: 2
+  senses:
+    - sense_key: boyfriend
+      pos: noun
+      definitions:
+        vi: Người nam đang có quan hệ yêu đương với một người.
+        zh: 正在和某人谈恋爱的男子。
+        en: The man someone is in a romantic relationship with.
+      equivalents: {zh: [男朋友], en: [boyfriend]}
+      examples:
+        - vi: Tết này chị tôi dẫn bạn trai về ra mắt bố mẹ.
+          zh: 今年春节，我姐姐要带男朋友回家见父母。
+          en: My sister is bringing her boyfriend home to meet our parents this Tet.
+    - sense_key: boy
+      pos: noun
+      definitions:
+        vi: Bạn là nam, thường nói về học sinh.
+        zh: 男性的同伴，多指学生。
+        en: A male friend or classmate, usually at school.
+      equivalents: {zh: [男生], en: [boy, male friend]}
+      examples:
+        - vi: Các bạn trai xếp hàng bên trái cô nhé.
+          zh: 男生在老师左边排队。
+          en: Boys, line up on my left.
+  relations:
+    collocation: [bạn trai cũ]
+    synonym: [người yêu]
+    related: [bạn gái]
+- headword: bạn gái
+  frequency_level: 2
+  senses:
+    - sense_key: girlfriend
+      pos: noun
+      definitions:
+        vi: Cô gái mà một người đang yêu và hẹn hò.
+        zh: 某人正在交往的女子。
+        en: The woman someone is dating.
+      equivalents: {zh: [女朋友], en: [girlfriend]}
+      examples:
+        - vi: Sắp sinh nhật bạn gái rồi mà tôi chưa biết tặng gì.
+          zh: 女朋友快过生日了，我还不知道送什么。
+          en: My girlfriend's birthday is coming up and I don't know what to get her.
+    - sense_key: girl
+      pos: noun
+      definitions:
+        vi: Người bạn hoặc bạn học là nữ.
+        zh: 女性的朋友或同学。
+        en: A female friend or classmate.
+      equivalents: {zh: [女生, 女性朋友], en: [girl, female friend]}
+      examples:
+        - vi: Lớp cơ khí của tôi chỉ có ba bạn gái.
+          zh: 我们机械班只有三个女生。
+          en: There are only three girls in my mechanical engineering class.
+  relations:
+    collocation: [có bạn gái]
+    synonym: [người yêu]
+    related: [bạn trai]
+- headword: độc thân
+  frequency_level: 3
+  senses:
+    - sense_key: single
+      pos: adjective
+      definitions:
+        vi: Chưa có hoặc không có vợ, chồng hay người yêu.
+        zh: 没有结婚，或没有恋人。
+        en: Not married or not in a relationship.
+      equivalents: {zh: [单身], en: [single, unmarried]}
+      examples:
+        - vi: Anh đã lập gia đình hay vẫn còn độc thân?
+          zh: 你成家了还是仍然单身？
+          en: Are you married or still single?
+  relations:
+    collocation: [sống độc thân]
+    related: [kết hôn, lập gia đình]
+- headword: thưa
+  frequency_level: 2
+  senses:
+    - sense_key: polite_address
+      pos: particle
+      definitions:
+        vi: Đặt trước từ xưng hô để mở lời một cách kính trọng.
+        zh: 放在称呼前面，表示恭敬地开口说话。
+        en: Placed before a title to address someone respectfully.
+      equivalents: {zh: [尊敬的], en: [dear, sir, ma'am]}
+      examples:
+        - vi: Thưa cô, cho em vào lớp ạ.
+          zh: 老师，请问我可以进教室吗？
+          en: Excuse me, ma'am, may I come in?
+    - sense_key: tell_respectfully
+      pos: verb
+      definitions:
+        vi: Nói hoặc đáp lời với người trên một cách lễ phép.
+        zh: 有礼貌地对长辈说话或应答。
+        en: To speak to or answer an elder politely.
+      equivalents: {zh: [禀告, 应声], en: [tell, answer]}
+      examples:
+        - vi: Con có chuyện này muốn thưa với bố mẹ.
+          zh: 爸、妈，我有件事想跟你们说。
+          en: Mom, Dad, there's something I'd like to tell you.
+    - sense_key: sparse
+      pos: adjective
+      definitions:
+        vi: Ít và cách xa nhau.
+        zh: 数量少，彼此隔得远。
+        en: Few and far apart.
+      equivalents: {zh: [稀, 稀疏], en: [sparse, thin]}
+      examples:
+        - vi: Mới bốn mươi mà tóc anh ấy đã thưa rồi.
+          zh: 他才四十岁，头发就稀了。
+          en: He's only forty and his hair is already thin.
+  relations:
+    related: [dạ, ạ, vâng]
+- headword: chào mừng
+  frequency_level: 3
+  senses:
+    - sense_key: welcome
+      pos: verb
+      definitions:
+        vi: Tỏ ý vui khi đón người mới đến hoặc một dịp quan trọng.
+        zh: 高兴地迎接来的人或重要的日子。
+        en: To greet a newcomer or an important occasion with pleasure.
+      equivalents: {zh: [欢迎, 庆祝], en: [welcome, celebrate]}
+      examples:
+        - vi: Chào mừng các bạn đến với Đà Nẵng!
+          zh: 欢迎大家来到岘港！
+          en: Welcome to Da Nang, everyone!
+  relations:
+    collocation: [nhiệt liệt chào mừng]
+    related: [chào, đón, chúc mừng]
+- headword: vui lòng
+  frequency_level: 3
+  senses:
+    - sense_key: please
+      pos: adverb
+      definitions:
+        vi: Đặt trước động từ để yêu cầu một cách lịch sự, trang trọng.
+        zh: 放在动词前，客气而正式地提出要求。
+        en: Placed before a verb to make a polite, formal request.
+      equivalents: {zh: [请], en: [please, kindly]}
+      examples:
+        - vi: Quý khách vui lòng thắt dây an toàn.
+          zh: 请各位乘客系好安全带。
+          en: Please fasten your seat belts.
+    - sense_key: pleased
+      pos: adjective
+      definitions:
+        vi: Cảm thấy vừa ý về việc người khác làm.
+        zh: 对别人做的事感到满意。
+        en: Happy with what someone has done.
+      equivalents: {zh: [高兴, 满意], en: [pleased]}
+      examples:
+        - vi: Anh ấy học ngành y chỉ để bố mẹ vui lòng.
+          zh: 他学医只是为了让父母高兴。
+          en: He studied medicine only to please his parents.
+  relations:
+    synonym: [làm ơn, hài lòng]
+    related: [xin]
+- headword: tính trẻ con
+  frequency_level: 4
+  senses:
+    - sense_key: childishness
+      pos: phrase
+      definitions:
+        vi: Tính nết chưa chín chắn dù đã lớn.
+        zh: 长大了却还不成熟的性格。
+        en: An immature streak in someone who is grown.
+      equivalents: {zh: [孩子气], en: [childishness]}
+      examples:
+        - vi: Ba mươi tuổi rồi mà nó vẫn chưa bỏ được tính trẻ con.
+          zh: 他都三十岁了，还是改不了孩子气。
+          en: He's thirty and still hasn't outgrown his childishness.
+  relations:
+    related: [trẻ con, tính cách]
+- headword: bạn trai cũ
+  frequency_level: 4
+  senses:
+    - sense_key: ex_boyfriend
+      pos: phrase
+      definitions:
+        vi: Người nam từng yêu mình nhưng đã chia tay.
+        zh: 以前交往过、已经分手的男子。
+        en: A man one used to date.
+      equivalents: {zh: [前男友], en: [ex-boyfriend]}
+      examples:
+        - vi: Đi ăn cưới, tôi bị xếp ngồi cùng bàn với bạn trai cũ.
+          zh: 去喝喜酒，我被安排和前男友坐一桌。
+          en: At the wedding they seated me at the same table as my ex-boyfriend.
+  relations:
+    related: [bạn trai, cũ]
+- headword: có bạn gái
+  frequency_level: 4
+  senses:
+    - sense_key: have_girlfriend
+      pos: phrase
+      definitions:
+        vi: Đang yêu và hẹn hò với một cô gái.
+        zh: 正在和一个女子谈恋爱。
+        en: To be in a relationship with a woman.
+      equivalents: {zh: [有女朋友], en: [have a girlfriend]}
+      examples:
+        - vi: Dạo này nó ăn diện thế, chắc có bạn gái rồi.
+          zh: 他最近这么爱打扮，大概是有女朋友了。
+          en: He's been dressing up so much lately that he must have a girlfriend.
+  relations:
+    related: [có, bạn gái]
+- headword: sống độc thân
+  frequency_level: 4
+  senses:
+    - sense_key: stay_single
+      pos: phrase
+      definitions:
+        vi: Sống mà không lấy vợ, lấy chồng.
+        zh: 不结婚，一个人过日子。
+        en: To live without marrying.
+      equivalents: {zh: [过单身生活], en: [stay single]}
+      examples:
+        - vi: Dì tôi chọn sống độc thân và chưa bao giờ hối hận.
+          zh: 我姨妈选择过单身生活，从来没后悔过。
+          en: My aunt chose to stay single and has never regretted it.
+  relations:
+    related: [sống, độc thân]
+- headword: nhiệt liệt chào mừng
+  frequency_level: 5
+  senses:
+    - sense_key: warmly_welcome
+      pos: phrase
+      definitions:
+        vi: Lời đón tiếp trang trọng, hay thấy trên băng rôn và trong diễn văn.
+        zh: 隆重的迎接用语，常见于横幅和致辞。
+        en: A ceremonial greeting seen on banners and heard in speeches.
+      equivalents: {zh: [热烈欢迎], en: [warmly welcome]}
+      examples:
+        - vi: Nhà trường nhiệt liệt chào mừng các em tân sinh viên.
+          zh: 学校热烈欢迎各位新生。
+          en: The university warmly welcomes its new students.
+  relations:
+    related: [chào mừng]

@@ -2117,3 +2117,196 @@
           en: The cafe uses bamboo straws to protect the environment.
   relations:
     related: [môi trường]
+- headword: bên ngoài
+  frequency_level: 2
+  senses:
+    - sense_key: outside
+      pos: noun
+      definitions:
+        vi: Phía không nằm trong một nơi hay một vật.
+        zh: 不在某个地方或东西里面的那一边。
+        en: The space that is not within a place or thing.
+      equivalents: {zh: [外面, 外边], en: [outside]}
+      examples:
+        - vi: Bên ngoài đang mưa to, anh ngồi thêm lát nữa đi.
+          zh: 外面正下大雨，你再坐一会儿吧。
+          en: It's pouring outside. Stay a little longer.
+  relations:
+    collocation: [vẻ bên ngoài]
+    antonym: [bên trong]
+    related: [ngoài, bên]
+- headword: cạnh
+  frequency_level: 2
+  senses:
+    - sense_key: next_to
+      pos: preposition
+      definitions:
+        vi: Ở sát một bên của người hay vật nào đó.
+        zh: 紧挨在某人或某物的一边。
+        en: Right at the side of someone or something.
+      equivalents: {zh: [旁边, 挨着], en: [next to, beside]}
+      examples:
+        - vi: Cho tôi một chỗ cạnh cửa sổ nhé.
+          zh: 请给我一个靠窗的位子。
+          en: I'd like a seat next to the window, please.
+    - sense_key: edge
+      pos: noun
+      definitions:
+        vi: Đường rìa của một vật hoặc một hình.
+        zh: 物体或图形的边缘线。
+        en: The line where an object or a shape ends.
+      equivalents: {zh: [边, 棱], en: [edge, side]}
+      examples:
+        - vi: Cạnh bàn này sắc lắm, coi chừng em bé va vào.
+          zh: 这张桌子的边很锋利，小心别让宝宝撞到。
+          en: The edge of this table is sharp. Don't let the baby bump into it.
+  relations:
+    synonym: [bên cạnh]
+    related: [gần, góc]
+- headword: quốc gia
+  frequency_level: 3
+  senses:
+    - sense_key: nation
+      pos: noun
+      definitions:
+        vi: Một nước có lãnh thổ và chính quyền riêng; đứng sau danh từ khác thì chỉ cấp cả nước.
+        zh: 有自己领土和政府的国家；放在别的名词后面表示全国一级的。
+        en: A state with its own land and government; after another noun, it means national.
+      equivalents: {zh: [国家], en: [country, nation, national]}
+      examples:
+        - vi: Sinh viên trường tôi đến từ hơn ba mươi quốc gia.
+          zh: 我们学校的学生来自三十多个国家。
+          en: The students at my university come from more than thirty countries.
+  relations:
+    collocation: [vườn quốc gia]
+    synonym: [đất nước, nước]
+    related: [quốc tế, quốc tịch]
+- headword: quốc tịch
+  frequency_level: 3
+  senses:
+    - sense_key: nationality
+      pos: noun
+      definitions:
+        vi: Tư cách là công dân của một nước.
+        zh: 作为某个国家公民的身份。
+        en: The status of being a citizen of a country.
+      equivalents: {zh: [国籍], en: [nationality, citizenship]}
+      examples:
+        - vi: Anh ghi họ tên và quốc tịch vào đây giúp em.
+          zh: 请在这里写上姓名和国籍。
+          en: Please write your full name and nationality here.
+  relations:
+    collocation: [nhập quốc tịch]
+    related: [hộ chiếu, quốc gia]
+- headword: Pháp
+  frequency_level: 3
+  senses:
+    - sense_key: france
+      pos: proper_noun
+      definitions:
+        vi: Nước ở Tây Âu, có thủ đô là Paris.
+        zh: 西欧的国家，首都是巴黎。
+        en: A country in western Europe whose capital is Paris.
+      equivalents: {zh: [法国], en: [France]}
+      examples:
+        - vi: Nhà hát này do người Pháp xây từ hơn một trăm năm trước.
+          zh: 这座剧院是法国人一百多年前建的。
+          en: The French built this theater more than a hundred years ago.
+  relations:
+    related: [châu Âu, nước Anh]
+- headword: Nhật Bản
+  frequency_level: 3
+  senses:
+    - sense_key: japan
+      pos: proper_noun
+      definitions:
+        vi: Nước gồm nhiều đảo ở Đông Á, thường gọi tắt là Nhật.
+        zh: 东亚由许多岛组成的国家。
+        en: A country made up of many islands in East Asia.
+      equivalents: {zh: [日本], en: [Japan]}
+      examples:
+        - vi: Em trai tôi sang Nhật Bản làm việc được ba năm rồi.
+          zh: 我弟弟去日本工作三年了。
+          en: My younger brother has been working in Japan for three years.
+  relations:
+    related: [châu Á, Hàn Quốc]
+- headword: Hàn Quốc
+  frequency_level: 3
+  senses:
+    - sense_key: south_korea
+      pos: proper_noun
+      definitions:
+        vi: Nước ở nửa phía nam bán đảo Triều Tiên.
+        zh: 位于朝鲜半岛南半部的国家。
+        en: The country on the southern half of the Korean Peninsula.
+      equivalents: {zh: [韩国], en: [South Korea, Korea]}
+      examples:
+        - vi: Tối nào mẹ tôi cũng xem phim Hàn Quốc.
+          zh: 我妈妈每天晚上都看韩剧。
+          en: My mother watches Korean dramas every evening.
+  relations:
+    related: [châu Á, Nhật Bản]
+- headword: vẻ bên ngoài
+  frequency_level: 4
+  senses:
+    - sense_key: appearance
+      pos: phrase
+      definitions:
+        vi: Dáng dấp mà người khác nhìn thấy được.
+        zh: 别人能看到的样子。
+        en: The way that someone or something looks to others.
+      equivalents: {zh: [外表], en: [appearance]}
+      examples:
+        - vi: Đừng đánh giá người khác qua vẻ bên ngoài.
+          zh: 不要凭外表评价别人。
+          en: Don't judge people by their appearance.
+  relations:
+    related: [bên ngoài]
+- headword: vườn quốc gia
+  frequency_level: 4
+  senses:
+    - sense_key: national_park
+      pos: phrase
+      definitions:
+        vi: Vùng thiên nhiên rộng được nhà nước bảo vệ.
+        zh: 由国家保护的大片自然区域。
+        en: A large natural area protected by the state.
+      equivalents: {zh: [国家公园], en: [national park]}
+      examples:
+        - vi: Tháng tư đi vườn quốc gia Cúc Phương sẽ thấy rất nhiều bướm.
+          zh: 四月去菊芳国家公园能看到很多蝴蝶。
+          en: Go to Cuc Phuong National Park in April and you'll see lots of butterflies.
+  relations:
+    related: [vườn, quốc gia]
+- headword: nhập quốc tịch
+  frequency_level: 5
+  senses:
+    - sense_key: naturalize
+      pos: phrase
+      definitions:
+        vi: Chính thức trở thành công dân của một nước khác.
+        zh: 正式成为另一个国家的公民。
+        en: To officially become a citizen of another country.
+      equivalents: {zh: [入籍], en: [become a citizen]}
+      examples:
+        - vi: Sống ở Úc mười năm, chú tôi mới nhập quốc tịch.
+          zh: 我叔叔在澳大利亚住了十年才入籍。
+          en: My uncle lived in Australia for ten years before he became a citizen.
+  relations:
+    related: [quốc tịch]
+- headword: nước Anh
+  frequency_level: 3
+  senses:
+    - sense_key: britain
+      pos: phrase
+      definitions:
+        vi: Đảo quốc ở tây bắc châu Âu, có thủ đô là Luân Đôn.
+        zh: 欧洲西北部的岛国，首都是伦敦。
+        en: The island country in northwestern Europe whose capital is London.
+      equivalents: {zh: [英国], en: [Britain, United Kingdom, England]}
+      examples:
+        - vi: Nghe nói nước Anh mưa quanh năm, có đúng không?
+          zh: 听说英国一年到头都下雨，是真的吗？
+          en: I hear it rains all year in Britain. Is that true?
+  relations:
+    related: [nước, tiếng Anh, châu Âu]

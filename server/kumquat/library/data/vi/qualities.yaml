@@ -2224,7 +2224,7 @@
           zh: 积水退了，交通正在恢复正常。
           en: The water has gone down and traffic is returning to normal.
   relations:
-    related: [bình thường, lại]
+    related: [bình thường, lại, trở lại]
 - headword: tiện đường
   frequency_level: 3
   senses:
@@ -2449,3 +2449,71 @@
           en: Modern life means families eat together less often.
   relations:
     related: [cuộc sống, hiện đại]
+- headword: kỹ
+  frequency_level: 3
+  senses:
+    - sense_key: thorough
+      pos: adjective
+      definitions:
+        vi: Cẩn thận đến từng chi tiết, không bỏ sót.
+        zh: 细心到每个细节，没有遗漏。
+        en: Attentive to every detail and missing nothing.
+      equivalents: {zh: [仔细], en: [careful, thorough]}
+      examples:
+        - vi: Anh đọc kỹ hợp đồng rồi hãy ký.
+          zh: 你仔细看完合同再签。
+          en: Read the contract carefully before you sign.
+  relations:
+    collocation: [tính toán kỹ]
+    synonym: [cẩn thận]
+- headword: đáng
+  frequency_level: 2
+  senses:
+    - sense_key: worth
+      pos: verb
+      definitions:
+        vi: Có giá trị hoặc lý do đủ để nhận một việc, một thái độ nào đó.
+        zh: 有足够的价值或理由得到某种对待。
+        en: To have enough value or cause to merit something.
+      equivalents: {zh: [值得, 值], en: [be worth, deserve]}
+      examples:
+        - vi: Phim hơi dài nhưng rất đáng xem.
+          zh: 电影有点儿长，但很值得看。
+          en: The movie is a bit long but well worth seeing.
+  relations:
+    collocation: [đáng sợ, đáng ngạc nhiên, đáng ghét]
+    related: [nên, giá]
+- headword: chính xác
+  frequency_level: 3
+  senses:
+    - sense_key: exact
+      pos: adjective
+      definitions:
+        vi: Đúng hoàn toàn, không sai lệch chút nào.
+        zh: 完全正确，没有一点儿偏差。
+        en: Completely right, with no error at all.
+      equivalents: {zh: [准确, 正确], en: [exact, accurate, correct]}
+      examples:
+        - vi: Anh cho em địa chỉ chính xác để em giao hàng ạ.
+          zh: 请给我准确的地址，我好送货。
+          en: Could you give me the exact address for the delivery?
+  relations:
+    collocation: [độ chính xác]
+    synonym: [đúng]
+    antonym: [sai]
+- headword: độ chính xác
+  frequency_level: 4
+  senses:
+    - sense_key: accuracy
+      pos: phrase
+      definitions:
+        vi: Mức đúng của một phép đo hay một kết quả.
+        zh: 测量或结果正确的程度。
+        en: How close a measurement or a result is to the truth.
+      equivalents: {zh: [准确度], en: [accuracy]}
+      examples:
+        - vi: Cân điện tử có độ chính xác cao hơn cân lò xo.
+          zh: 电子秤的准确度比弹簧秤高。
+          en: A digital scale is more accurate than a spring scale.
+  relations:
+    related: [độ, chính xác]

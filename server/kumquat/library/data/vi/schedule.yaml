@@ -1721,7 +1721,7 @@
           zh: 孩子，贷款买车可得仔细盘算。
           en: Think it through before you borrow money for a car, son.
   relations:
-    related: [tính toán, cẩn thận]
+    related: [tính toán, cẩn thận, kỹ]
 - headword: hoàn thành nhiệm vụ
   frequency_level: 4
   senses:

@@ -1864,7 +1864,7 @@
         - vi: Đến cơ quan tôi mới biết mình vẫn đi dép lê.
           zh: 到了单位我才发现自己还穿着拖鞋。
           en: Only at the office did I realize I was still in my slippers.
-  relations: {related: [dép]}
+  relations: {related: [dép, lê]}
 - headword: mũ bảo hiểm
   frequency_level: 3
   senses:
@@ -2131,3 +2131,177 @@
           zh: 工人按成熟度给芒果分类。
           en: The workers sort the mangoes by ripeness.
   relations: {related: [loại]}
+- headword: tất
+  frequency_level: 3
+  senses:
+    - sense_key: sock
+      pos: noun
+      classifier: đôi
+      definitions:
+        vi: (Miền Bắc) Đồ dệt mềm đi vào bàn chân; miền Nam gọi là vớ.
+        zh: （北方）穿在脚上的柔软织物。
+        en: (Northern) A soft knitted covering for the foot.
+      equivalents: {zh: [袜子], en: [sock]}
+      examples:
+        - vi: Sao con đi mỗi chân một chiếc tất khác màu thế?
+          zh: 你怎么两只脚穿的袜子颜色不一样？
+          en: Why are you wearing a different color sock on each foot?
+    - sense_key: all
+      pos: pronoun
+      definitions:
+        vi: (Khẩu ngữ) Toàn bộ, không chừa lại gì.
+        zh: （口语）全部，一点儿不剩。
+        en: (Informal) The whole lot, with nothing left out.
+      equivalents: {zh: [全部, 都], en: [all, everything]}
+      examples:
+        - vi: Còn mấy bó rau này, cô lấy tất cho.
+          zh: 剩下这几把菜，我全要了。
+          en: I'll take all of these last few bunches of greens.
+  relations:
+    collocation: [đi tất]
+    related: [giày, chân, tất cả]
+- headword: xám
+  frequency_level: 3
+  senses:
+    - sense_key: gray
+      pos: adjective
+      definitions:
+        vi: Có màu như tro, ở giữa đen và trắng.
+        zh: 像灰那样，颜色介于黑白之间。
+        en: Having the color of ash, between black and white.
+      equivalents: {zh: [灰色, 灰], en: [gray]}
+      examples:
+        - vi: Trời xám thế kia, chắc sắp mưa rồi.
+          zh: 天这么灰，大概快下雨了。
+          en: The sky is so gray that it must be about to rain.
+  relations:
+    collocation: [màu xám]
+    related: [đen, trắng]
+- headword: đô la
+  frequency_level: 3
+  senses:
+    - sense_key: dollar
+      pos: noun
+      definitions:
+        vi: Đơn vị tiền của Mỹ và một số nước khác, hay nói tắt là đô.
+        zh: 美国等一些国家的货币单位。
+        en: The unit of money in the United States and some other countries.
+      equivalents: {zh: [美元], en: [dollar]}
+      examples:
+        - vi: Một trăm đô la đổi được bao nhiêu tiền Việt?
+          zh: 一百美元能换多少越南盾？
+          en: How much Vietnamese money do I get for a hundred dollars?
+  relations:
+    collocation: [đô la Mỹ]
+    related: [đồng, tiền]
+- headword: nón
+  frequency_level: 3
+  senses:
+    - sense_key: conical_hat
+      pos: noun
+      classifier: chiếc
+      definitions:
+        vi: Đồ đội đầu hình chóp, làm bằng lá, để che nắng mưa.
+        zh: 用叶子编的尖顶帽子，用来遮阳挡雨。
+        en: A cone-shaped head covering of leaves that keeps off sun and rain.
+      equivalents: {zh: [斗笠], en: [conical hat]}
+      examples:
+        - vi: Bà bỏ nón ra, ngồi quạt dưới gốc cây.
+          zh: 老奶奶摘下斗笠，坐在树下扇风。
+          en: The old woman took off her conical hat and sat fanning herself under a tree.
+    - sense_key: hat
+      pos: noun
+      classifier: cái
+      definitions:
+        vi: (Miền Nam) Đồ đội đầu nói chung.
+        zh: （南方）各种戴在头上的东西。
+        en: (Southern) Any kind of covering worn on the head.
+      equivalents: {zh: [帽子], en: [hat, cap]}
+      examples:
+        - vi: Nắng lắm, đội nón vô đi con.
+          zh: 太阳很大，孩子，把帽子戴上。
+          en: It's really sunny. Put your hat on, sweetie.
+  relations:
+    collocation: [nón lá]
+    synonym: [mũ]
+    related: [đội]
+- headword: đi tất
+  frequency_level: 4
+  senses:
+    - sense_key: wear_socks
+      pos: phrase
+      definitions:
+        vi: (Miền Bắc) Xỏ hoặc mang tất ở chân.
+        zh: （北方）把袜子套在脚上。
+        en: (Northern) To put socks on or have them on.
+      equivalents: {zh: [穿袜子], en: [wear socks, put on socks]}
+      examples:
+        - vi: Sàn lạnh lắm, đi tất vào kẻo ốm.
+          zh: 地上很凉，穿上袜子，别着凉了。
+          en: The floor is freezing. Put some socks on before you get sick.
+  relations:
+    related: [đi, tất]
+- headword: màu xám
+  frequency_level: 3
+  senses:
+    - sense_key: gray_color
+      pos: phrase
+      definitions:
+        vi: Màu có được khi pha đen với trắng.
+        zh: 黑色和白色调在一起的颜色。
+        en: The color made by mixing black and white.
+      equivalents: {zh: [灰色], en: [gray]}
+      examples:
+        - vi: Lấy cái ghế màu xám đi, đỡ lộ vết bẩn.
+          zh: 买灰色的那把椅子吧，比较耐脏。
+          en: Get the gray chair. It won't show the dirt as much.
+  relations:
+    related: [màu, xám]
+- headword: xanh dương
+  frequency_level: 3
+  senses:
+    - sense_key: blue
+      pos: phrase
+      definitions:
+        vi: Có màu xanh của nước biển, phân biệt với màu xanh của lá.
+        zh: 像海水那样的颜色，区别于叶子的绿色。
+        en: Having the color of the sea, as opposed to the green of leaves.
+      equivalents: {zh: [蓝色, 蓝], en: [blue]}
+      examples:
+        - vi: Chị muốn áo xanh dương hay xanh lá cây?
+          zh: 你要蓝色的还是绿色的上衣？
+          en: Would you like the blue shirt or the green one?
+  relations:
+    related: [xanh, xanh lá cây, màu]
+- headword: đô la Mỹ
+  frequency_level: 4
+  senses:
+    - sense_key: us_dollar
+      pos: phrase
+      definitions:
+        vi: Đồng tiền do nước Mỹ phát hành.
+        zh: 美国发行的货币。
+        en: The currency issued by the United States.
+      equivalents: {zh: [美元], en: [US dollar]}
+      examples:
+        - vi: Giá trong hợp đồng được tính bằng đô la Mỹ.
+          zh: 合同里的价格按美元计算。
+          en: The prices in the contract are in US dollars.
+  relations:
+    related: [đô la, Mỹ]
+- headword: nón lá
+  frequency_level: 4
+  senses:
+    - sense_key: leaf_hat
+      pos: phrase
+      definitions:
+        vi: Loại nón truyền thống của Việt Nam, khâu bằng lá cọ trên khung tre.
+        zh: 越南传统的帽子，用棕榈叶缝在竹架上做成。
+        en: The traditional Vietnamese hat of palm leaves sewn onto a bamboo frame.
+      equivalents: {zh: [斗笠], en: [conical hat]}
+      examples:
+        - vi: Tôi mua một chiếc nón lá ở Huế về làm quà.
+          zh: 我在顺化买了一顶斗笠带回去当礼物。
+          en: I bought a conical hat in Hue to take home as a gift.
+  relations:
+    related: [nón, lá, áo dài]

@@ -2424,3 +2424,155 @@
           zh: 雾很浓，所有的车都得慢行。
           en: The fog was so thick that every car had to go slowly.
   relations: {related: [đi, chậm]}
+- headword: trở lại
+  frequency_level: 2
+  senses:
+    - sense_key: return
+      pos: verb
+      definitions:
+        vi: Về nơi đã rời đi hoặc về trạng thái trước đó.
+        zh: 回到离开过的地方或原来的状态。
+        en: To go back to a place or an earlier state.
+      equivalents: {zh: [回到, 返回], en: [return, come back, go back]}
+      examples:
+        - vi: Tôi rất muốn trở lại Hội An một lần nữa.
+          zh: 我很想再回会安一次。
+          en: I'd love to go back to Hoi An one more time.
+    - sense_key: again
+      pos: adverb
+      definitions:
+        vi: Đứng sau động từ, cho biết việc tiếp diễn sau một thời gian ngừng.
+        zh: 放在动词后面，表示停了一段时间后又开始。
+        en: After a verb, says that something resumes after a pause.
+      equivalents: {zh: [重新, 恢复], en: [again]}
+      examples:
+        - vi: Quán sẽ mở cửa trở lại vào mùng sáu Tết.
+          zh: 本店正月初六恢复营业。
+          en: We will open again on the sixth day of Tet.
+  relations:
+    collocation: [trở lại bình thường]
+    related: [về, quay, lại]
+- headword: vô
+  frequency_level: 3
+  senses:
+    - sense_key: enter
+      pos: verb
+      definitions:
+        vi: (Miền Nam, miền Trung) Đi từ ngoài đến bên trong, hoặc đi về phía nam.
+        zh: （南方、中部）从外面到里面，或往南方去。
+        en: (Southern, Central) To go inside, or to travel south.
+      equivalents: {zh: [进, 进去], en: [enter, go in, come in]}
+      examples:
+        - vi: Vô nhà uống miếng nước đã con.
+          zh: 孩子，先进屋喝口水吧。
+          en: Come in and have a drink of water first, dear.
+    - sense_key: without
+      pos: particle
+      definitions:
+        vi: Đứng trước một từ Hán Việt, có nghĩa là không có.
+        zh: 放在汉越词前面，表示没有。
+        en: Before a word of Chinese origin, says that the thing is lacking.
+      equivalents: {zh: [无], en: [without]}
+      examples:
+        - vi: Không có mạng thì cái máy này vô dụng.
+          zh: 没有网络，这台机器就没用了。
+          en: Without the internet this device is useless.
+    - sense_key: cheers
+      pos: interjection
+      definitions:
+        vi: Tiếng hô khi cùng nâng cốc, thường phát âm là "dô".
+        zh: 一起举杯时喊的话。
+        en: Shouted when raising glasses together.
+      equivalents: {zh: [干杯], en: [cheers]}
+      examples:
+        - vi: Nâng ly lên nào, một, hai, ba, vô!
+          zh: 大家举杯，一、二、三，干杯！
+          en: Glasses up! One, two, three, cheers!
+  relations:
+    collocation: [vô trách nhiệm]
+    synonym: [vào]
+    antonym: [ra]
+- headword: xe ôm
+  frequency_level: 3
+  senses:
+    - sense_key: motorbike_taxi
+      pos: noun
+      definitions:
+        vi: Xe máy chở khách lấy tiền, khách ngồi sau người lái.
+        zh: 收费载客的摩托车，乘客坐在司机后面。
+        en: A motorcycle that carries a paying passenger behind the driver.
+      equivalents: {zh: [摩的], en: [motorbike taxi]}
+      examples:
+        - vi: Giờ này tắc đường, đi xe ôm nhanh hơn taxi.
+          zh: 这个点儿堵车，坐摩的比打车快。
+          en: With the traffic at this hour, a motorbike taxi is faster than a cab.
+  relations:
+    collocation: [xe ôm công nghệ]
+    related: [xe máy, taxi]
+- headword: xe hơi
+  frequency_level: 3
+  senses:
+    - sense_key: car
+      pos: noun
+      classifier: chiếc
+      definitions:
+        vi: (Miền Nam) Xe bốn bánh có động cơ, chở được vài người.
+        zh: （南方）有发动机、能坐几个人的四轮车。
+        en: (Southern) A four-wheeled motor vehicle for a few people.
+      equivalents: {zh: [汽车], en: [car]}
+      examples:
+        - vi: Hẻm nhỏ lắm, xe hơi không vô được đâu.
+          zh: 巷子很窄，汽车开不进去。
+          en: The alley is too narrow for a car to get in.
+  relations:
+    collocation: [lái xe hơi]
+    synonym: [ô tô]
+    related: [xe máy]
+- headword: xe ôm công nghệ
+  frequency_level: 4
+  senses:
+    - sense_key: app_motorbike_taxi
+      pos: phrase
+      definitions:
+        vi: Xe ôm được gọi qua ứng dụng trên điện thoại.
+        zh: 用手机软件叫的载客摩托车。
+        en: A motorcycle ride booked through a phone app.
+      equivalents: {zh: [网约摩的], en: [ride-hailing motorbike]}
+      examples:
+        - vi: Ngoài giờ học, cậu ấy chạy xe ôm công nghệ kiếm thêm.
+          zh: 课余时间他跑网约摩的赚点儿外快。
+          en: Outside class he earns extra money driving for a motorbike ride app.
+  relations:
+    related: [xe ôm, ứng dụng]
+- headword: lái xe hơi
+  frequency_level: 4
+  senses:
+    - sense_key: drive_car
+      pos: phrase
+      definitions:
+        vi: (Miền Nam) Điều khiển ô tô chạy trên đường.
+        zh: （南方）驾驶汽车上路。
+        en: (Southern) To be at the wheel of a car.
+      equivalents: {zh: [开汽车], en: [drive a car]}
+      examples:
+        - vi: Ba tôi năm mươi tuổi mới học lái xe hơi.
+          zh: 我爸爸五十岁才学开汽车。
+          en: My dad didn't learn to drive a car until he was fifty.
+  relations:
+    related: [lái, xe hơi]
+- headword: tàu điện ngầm
+  frequency_level: 3
+  senses:
+    - sense_key: subway
+      pos: phrase
+      definitions:
+        vi: Tàu chở khách trong thành phố, chạy bằng điện dưới lòng đất.
+        zh: 在城市地下行驶的电动载客列车。
+        en: An electric city train that runs underground.
+      equivalents: {zh: [地铁], en: [subway, metro]}
+      examples:
+        - vi: Ở Thượng Hải, đi đâu tôi cũng đi tàu điện ngầm.
+          zh: 在上海，我去哪儿都坐地铁。
+          en: In Shanghai I take the subway everywhere.
+  relations:
+    related: [tàu, điện, ga]

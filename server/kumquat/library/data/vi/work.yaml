@@ -1381,7 +1381,7 @@
           zh: 打篮球能让孩子们学会团队合作。
           en: Playing basketball teaches kids teamwork.
   relations:
-    related: [làm việc]
+    related: [làm việc, nhóm]
 - headword: làm việc chăm chỉ
   frequency_level: 3
   senses:
@@ -1856,7 +1856,7 @@
           zh: 输了也没关系，你们已经尽力了。
           en: It's all right to lose. You did your best.
   relations:
-    related: [cố gắng, hết]
+    related: [cố gắng, hết, sức]
 - headword: đăng ký tham gia
   frequency_level: 4
   senses:
@@ -2241,3 +2241,65 @@
           en: Why did you buy a car without consulting me?
   relations:
     related: [hỏi, ý kiến]
+- headword: cảnh sát
+  frequency_level: 3
+  senses:
+    - sense_key: police
+      pos: noun
+      definitions:
+        vi: Lực lượng giữ trật tự và chống tội phạm, hoặc người thuộc lực lượng đó.
+        zh: 维持秩序、打击犯罪的队伍或其中的人员。
+        en: The force that keeps order and fights crime, or one of its members.
+      equivalents: {zh: [警察], en: [police, police officer]}
+      examples:
+        - vi: Anh không đi ngay là tôi gọi cảnh sát đấy.
+          zh: 你再不走，我就叫警察了。
+          en: If you don't leave right now, I'm calling the police.
+  relations:
+    collocation: [cảnh sát giao thông]
+    synonym: [công an]
+    related: [trộm]
+- headword: nhóm
+  frequency_level: 2
+  senses:
+    - sense_key: group
+      pos: noun
+      definitions:
+        vi: Một số người hoặc vật được gộp lại với nhau.
+        zh: 合在一起的若干人或事物。
+        en: A number of people or things put together.
+      equivalents: {zh: [组, 小组, 群], en: [group, team]}
+      examples:
+        - vi: Cả lớp chia thành bốn nhóm, mỗi nhóm năm người.
+          zh: 全班分成四组，每组五个人。
+          en: The class splits into four groups of five.
+    - sense_key: kindle
+      pos: verb
+      definitions:
+        vi: Làm cho lửa bén vào củi hoặc than.
+        zh: 使柴或炭烧起来。
+        en: To get wood or coal burning.
+      equivalents: {zh: [生火], en: [light, kindle]}
+      examples:
+        - vi: Bà dậy từ năm giờ để nhóm bếp than.
+          zh: 奶奶五点就起来生煤炉。
+          en: Grandma gets up at five to light the coal stove.
+  relations:
+    collocation: [làm việc nhóm, thảo luận nhóm, nhóm lửa]
+    related: [đội, lớp]
+- headword: cảnh sát giao thông
+  frequency_level: 3
+  senses:
+    - sense_key: traffic_police
+      pos: phrase
+      definitions:
+        vi: Người điều khiển xe cộ và xử phạt vi phạm trên đường.
+        zh: 在路上指挥车辆、处罚违章的警察。
+        en: Officers who direct vehicles and fine drivers who break the rules.
+      equivalents: {zh: [交警], en: [traffic police]}
+      examples:
+        - vi: Nó quên đội mũ bảo hiểm nên bị cảnh sát giao thông chặn lại.
+          zh: 他忘了戴头盔，被交警拦住了。
+          en: He forgot his helmet and got stopped by the traffic police.
+  relations:
+    related: [cảnh sát, giao thông]

@@ -3177,3 +3177,49 @@
           zh: 洞内不允许用闪光灯拍照。
           vi: Trong hang không được phép bật đèn flash khi chụp ảnh.
   relations: {related: [not, allow]}
+- headword: belong
+  reading: bɪˈlɔŋ
+  frequency_level: 3
+  senses:
+    - sense_key: be_owned
+      pos: verb
+      definitions:
+        en: To be someone's property or part of a group; followed by "to".
+        zh: 是某人的东西或某个团体的一员，后面接 to。
+        vi: Là của ai đó hoặc là một phần của nhóm nào đó; theo sau là "to".
+      equivalents: {zh: [属于], vi: [thuộc về, của]}
+      examples:
+        - en: The laptop belongs to the company, so I have to give it back.
+          zh: 这台笔记本电脑是公司的，我得还回去。
+          vi: Cái máy tính này là của công ty nên tôi phải trả lại.
+    - sense_key: have_right_place
+      pos: verb
+      definitions:
+        en: To be in the right place, or to feel at home somewhere.
+        zh: 处在该在的位置，或在某处觉得自在。
+        vi: Ở đúng chỗ của mình, hoặc thấy gắn bó với một nơi.
+      equivalents: {zh: [该放在, 有归属感], vi: [đúng chỗ, thuộc về]}
+      examples:
+        - en: Put the scissors back where they belong.
+          zh: 把剪刀放回原处。
+          vi: Cất kéo lại đúng chỗ đi.
+  relations:
+    collocation: [belong to]
+    related: [own, member]
+- headword: belong to
+  reading: bɪˈlɔŋ tu
+  frequency_level: 3
+  senses:
+    - sense_key: be_owned_by
+      pos: phrase
+      definitions:
+        en: To be owned by a person, or to be a member of a group.
+        zh: 归某人所有，或是某个团体的成员。
+        vi: Do ai đó sở hữu, hoặc là thành viên của một nhóm.
+      equivalents: {zh: [属于], vi: [thuộc về, thuộc]}
+      examples:
+        - en: Who does this umbrella belong to?
+          zh: 这把伞是谁的？
+          vi: Cái ô này là của ai vậy?
+  relations:
+    related: [belong, to]

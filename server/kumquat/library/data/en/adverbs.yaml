@@ -1949,3 +1949,20 @@
           vi: Xe hỏng rồi, nhưng ít ra không ai bị thương.
   relations:
     related: [at, least]
+- headword: anymore
+  reading: ˌɛniˈmɔr
+  frequency_level: 2
+  senses:
+    - sense_key: no_longer
+      pos: adverb
+      definitions:
+        en: In negatives and questions, speaks of something that was once true and has stopped.
+        zh: 用于否定句和疑问句，表示过去如此而现在不再如此。
+        vi: Dùng trong câu phủ định và câu hỏi, nói về điều trước kia có mà nay đã thôi.
+      equivalents: {zh: [再, 不再], vi: [nữa]}
+      examples:
+        - en: These pants don't fit me anymore.
+          zh: 这条裤子我已经穿不下了。
+          vi: Cái quần này tôi không mặc vừa nữa.
+  relations:
+    related: [still, again, used to]

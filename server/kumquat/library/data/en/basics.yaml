@@ -2438,7 +2438,7 @@
         - en: Will you be able to come on Saturday?
           zh: 你星期六能来吗？
           vi: Thứ Bảy bạn có thể đến được không?
-  relations: {related: [be]}
+  relations: {related: [be, able]}
 - headword: be going to
   reading: bi ˈɡoʊɪŋ tu
   frequency_level: 3

@@ -1436,7 +1436,7 @@
           zh: 工人们请了律师来讨回被拖欠的工资。
           vi: Công nhân thuê luật sư để đòi số lương bị nợ.
   relations:
-    related: [hire, law]
+    related: [hire, law, lawyer]
 - headword: retire early
   reading: rɪˈtaɪɚ ˈɝli
   frequency_level: 4

@@ -1451,7 +1451,7 @@
           zh: 已经有人送我了，不过还是谢谢你。
           vi: Mình có người chở rồi, dù sao cũng cảm ơn cậu.
   relations:
-    related: [thank, anyway]
+    related: [thank, anyway, thanks]
 - headword: or otherwise
   reading: ɔr ˈʌðɚˌwaɪz
   frequency_level: 4

@@ -1557,7 +1557,7 @@
         - en: Not every good job requires a university degree.
           zh: 不是所有好工作都要求大学学位。
           vi: Không phải công việc tốt nào cũng đòi hỏi bằng đại học.
-  relations: {related: [university]}
+  relations: {related: [university, degree]}
 - headword: take a class
   reading: teɪk ə ˈklæs
   frequency_level: 3
@@ -2037,7 +2037,7 @@
         - en: Names of countries begin with a capital letter.
           zh: 国名以大写字母开头。
           vi: Tên các nước bắt đầu bằng chữ hoa.
-  relations: {related: [letter]}
+  relations: {related: [letter, capital]}
 - headword: use a dictionary
   reading: juz ə ˈdɪkʃəˌnɛri
   frequency_level: 4
@@ -2529,3 +2529,355 @@
           zh: 司机都遵守规则，道路就更安全。
           vi: Đường sá an toàn hơn khi mọi tài xế tuân thủ quy định.
   relations: {related: [follow, rule]}
+- headword: notebook
+  reading: ˈnoʊtˌbʊk
+  frequency_level: 3
+  senses:
+    - sense_key: writing_book
+      pos: noun
+      definitions:
+        en: A book of blank or lined pages for writing in.
+        zh: 由空白页或横线页订成、用来写字的册子。
+        vi: Tập giấy trắng hoặc có dòng kẻ dùng để ghi chép.
+      equivalents: {zh: [笔记本, 本子], vi: [vở, sổ tay]}
+      examples:
+        - en: I keep a separate notebook for each subject.
+          zh: 我每门课都单独用一个笔记本。
+          vi: Mỗi môn tôi dùng một quyển vở riêng.
+  relations:
+    collocation: [spiral notebook]
+    related: [note, pen, page]
+- headword: classmate
+  reading: ˈklæsˌmeɪt
+  frequency_level: 3
+  senses:
+    - sense_key: fellow_student
+      pos: noun
+      definitions:
+        en: Someone who is in the same class as you at school.
+        zh: 和自己在同一个班上学的人。
+        vi: Người học cùng lớp với mình.
+      equivalents: {zh: [同学], vi: [bạn cùng lớp, bạn học]}
+      examples:
+        - en: If you miss a lesson, borrow a classmate's notes.
+          zh: 要是缺了课，就借同学的笔记看看。
+          vi: Nếu nghỉ buổi nào thì mượn vở của bạn cùng lớp nhé.
+  relations:
+    collocation: [former classmate]
+    related: [class, student, friend]
+- headword: grade
+  reading: ɡreɪd
+  frequency_level: 2
+  senses:
+    - sense_key: school_year
+      pos: noun
+      definitions:
+        en: One of the yearly stages of school, in American English.
+        zh: 美式英语中指学校里按年划分的阶段。
+        vi: Trong tiếng Anh Mỹ, mỗi bậc kéo dài một năm ở trường phổ thông.
+      equivalents: {zh: [年级], vi: [lớp]}
+      examples:
+        - en: My daughter starts second grade in the fall.
+          zh: 我女儿秋天上二年级。
+          vi: Mùa thu này con gái tôi lên lớp hai.
+    - sense_key: mark
+      pos: noun
+      definitions:
+        en: A letter or number that shows how good a student's work is.
+        zh: 表示学生学得怎么样的字母或数字。
+        vi: Chữ cái hoặc con số cho biết bài của học sinh tốt đến đâu.
+      equivalents: {zh: [成绩, 分数], vi: [điểm]}
+      examples:
+        - en: What grade did you get on the history test?
+          zh: 你历史考试得了多少分？
+          vi: Bài kiểm tra sử cậu được mấy điểm?
+    - sense_key: assess
+      pos: verb
+      definitions:
+        en: To read a student's work and give it a mark.
+        zh: 看学生的作业或试卷并给分。
+        vi: Đọc bài của học sinh rồi cho điểm.
+      equivalents: {zh: [批改, 打分], vi: [chấm, chấm điểm]}
+      examples:
+        - en: I have forty essays to grade this weekend.
+          zh: 这个周末我有四十篇作文要批改。
+          vi: Cuối tuần này tôi phải chấm bốn mươi bài luận.
+  relations:
+    collocation: [get good grades]
+    related: [class, test, level]
+- headword: level
+  reading: ˈlɛvəl
+  frequency_level: 2
+  senses:
+    - sense_key: standard
+      pos: noun
+      definitions:
+        en: How advanced someone's skill is, or how hard something is.
+        zh: 能力的高低，或事情的难易。
+        vi: Mức cao thấp của năng lực hoặc mức khó của một việc.
+      equivalents: {zh: [水平, 级别], vi: [trình độ, cấp độ]}
+      examples:
+        - en: Take this short test so we can find a class at your level.
+          zh: 做一下这个小测验，我们好找适合你水平的班。
+          vi: Bạn làm bài kiểm tra ngắn này để chúng tôi xếp lớp đúng trình độ.
+    - sense_key: height_or_amount
+      pos: noun
+      definitions:
+        en: The height or amount that something has reached.
+        zh: 某事物达到的高度或数量。
+        vi: Độ cao hoặc lượng mà một thứ đạt tới.
+      equivalents: {zh: [高度, 程度], vi: [mức, mực]}
+      examples:
+        - en: The water level rose a meter overnight.
+          zh: 水位一夜之间涨了一米。
+          vi: Mực nước dâng thêm một mét chỉ sau một đêm.
+    - sense_key: floor
+      pos: noun
+      definitions:
+        en: One floor of a large building.
+        zh: 大型建筑里的一层。
+        vi: Một tầng của tòa nhà lớn.
+      equivalents: {zh: [层], vi: [tầng]}
+      examples:
+        - en: We parked on level three.
+          zh: 我们把车停在了三层。
+          vi: Chúng tôi đỗ xe ở tầng ba.
+    - sense_key: flat
+      pos: adjective
+      definitions:
+        en: Flat, with no part higher than another.
+        zh: 平的，没有高低差别。
+        vi: Phẳng, không chỗ nào cao hơn chỗ nào.
+      equivalents: {zh: [平, 平坦], vi: [bằng phẳng]}
+      examples:
+        - en: Find some level ground for the tent.
+          zh: 找块平地搭帐篷吧。
+          vi: Tìm chỗ đất bằng phẳng để dựng lều đi.
+  relations:
+    collocation: [sea level]
+    related: [skill, grade]
+- headword: translate
+  reading: ˈtrænzˌleɪt
+  frequency_level: 3
+  senses:
+    - sense_key: change_language
+      pos: verb
+      definitions:
+        en: To put speech or writing into another language.
+        zh: 把话或文字换成另一种语言。
+        vi: Chuyển lời nói hoặc chữ viết sang một ngôn ngữ khác.
+      equivalents: {zh: [翻译], vi: [dịch]}
+      examples:
+        - en: Could you translate this sign for me?
+          zh: 你能帮我翻译一下这块牌子吗？
+          vi: Bạn dịch giúp tôi tấm biển này được không?
+  relations:
+    collocation: [translate into]
+    related: [language, meaning, dictionary]
+- headword: pronounce
+  reading: prəˈnaʊns
+  frequency_level: 3
+  senses:
+    - sense_key: say_sounds
+      pos: verb
+      definitions:
+        en: To make the sounds of a word or letter.
+        zh: 发出一个词或字母的音。
+        vi: Đọc thành tiếng một từ hoặc một chữ cái.
+      equivalents: {zh: [发音, 读], vi: [phát âm, đọc]}
+      examples:
+        - en: How do you pronounce your last name?
+          zh: 你的姓怎么读？
+          vi: Họ của bạn phát âm thế nào?
+    - sense_key: declare
+      pos: verb
+      definitions:
+        en: To state something officially.
+        zh: 正式地说出某个决定或结论。
+        vi: Chính thức nói ra một điều.
+      equivalents: {zh: [宣布], vi: [tuyên bố]}
+      examples:
+        - en: I now pronounce you husband and wife.
+          zh: 我现在宣布你们结为夫妻。
+          vi: Tôi tuyên bố từ nay hai người là vợ chồng.
+  relations:
+    collocation: [hard to pronounce]
+    related: [say, spell, sound]
+- headword: grammar
+  reading: ˈɡræmɚ
+  frequency_level: 3
+  senses:
+    - sense_key: language_rules
+      pos: noun
+      definitions:
+        en: The rules for changing words and joining them into sentences.
+        zh: 词形变化和组词成句的规则。
+        vi: Các quy tắc biến đổi từ và ghép từ thành câu.
+      equivalents: {zh: [语法], vi: [ngữ pháp]}
+      examples:
+        - en: Her grammar isn't perfect, but everyone understands her.
+          zh: 她的语法不算完美，但大家都听得懂。
+          vi: Ngữ pháp của cô ấy chưa chuẩn hẳn nhưng ai cũng hiểu.
+  relations:
+    collocation: [grammar rule]
+    related: [sentence, language]
+- headword: fail
+  reading: feɪl
+  frequency_level: 2
+  senses:
+    - sense_key: not_pass
+      pos: verb
+      definitions:
+        en: To get too low a result in a test or course.
+        zh: 考试或课程的成绩没达到要求。
+        vi: Có kết quả quá thấp trong một kỳ thi hoặc môn học.
+      equivalents: {zh: [不及格, 没通过], vi: [trượt, rớt]}
+      examples:
+        - en: I failed my driving test twice.
+          zh: 我驾照考试两次都没通过。
+          vi: Tôi thi bằng lái trượt hai lần.
+    - sense_key: not_succeed
+      pos: verb
+      definitions:
+        en: To try without success, or not do what is expected.
+        zh: 努力了却没成功，或没做到该做的事。
+        vi: Cố gắng mà không thành, hoặc không làm được điều cần làm.
+      equivalents: {zh: [失败, 没能], vi: [thất bại]}
+      examples:
+        - en: His first business failed, but he tried again.
+          zh: 他第一次创业失败了，但他又从头再来。
+          vi: Lần kinh doanh đầu tiên thất bại nhưng anh ấy đã làm lại.
+    - sense_key: stop_working
+      pos: verb
+      definitions:
+        en: To stop working, as a machine or a part of the body can.
+        zh: 机器或身体器官不再起作用。
+        vi: "Nói về máy móc hoặc bộ phận cơ thể: không hoạt động nữa."
+      equivalents: {zh: [失灵, 出故障], vi: [hỏng]}
+      examples:
+        - en: The brakes failed on the way down the hill.
+          zh: 下坡的时候刹车失灵了。
+          vi: Đang xuống dốc thì phanh bị hỏng.
+  relations:
+    collocation: [fail an exam]
+    antonym: [pass]
+    related: [test, success]
+- headword: spiral notebook
+  reading: ˈspaɪrəl ˈnoʊtˌbʊk
+  frequency_level: 5
+  senses:
+    - sense_key: wire_bound_book
+      pos: phrase
+      definitions:
+        en: A notebook whose pages are held together by a coil of wire.
+        zh: 用螺旋形金属圈装订的本子。
+        vi: Sổ có các trang được giữ bằng một vòng dây xoắn.
+      equivalents: {zh: [线圈本], vi: [sổ lò xo]}
+      examples:
+        - en: He tore a page out of his spiral notebook and drew us a map.
+          zh: 他从线圈本上撕下一页，给我们画了张地图。
+          vi: Anh ấy xé một trang trong cuốn sổ lò xo rồi vẽ bản đồ cho chúng tôi.
+  relations:
+    related: [notebook]
+- headword: former classmate
+  reading: ˈfɔrmɚ ˈklæsˌmeɪt
+  frequency_level: 4
+  senses:
+    - sense_key: past_fellow_student
+      pos: phrase
+      definitions:
+        en: Someone who was in your class in the past.
+        zh: 过去和自己同班的人。
+        vi: Người trước đây học cùng lớp với mình.
+      equivalents: {zh: [老同学], vi: [bạn học cũ]}
+      examples:
+        - en: I heard about the job from a former classmate.
+          zh: 这份工作我是从一个老同学那儿听说的。
+          vi: Tôi biết đến công việc này qua một người bạn học cũ.
+  relations:
+    related: [classmate]
+- headword: get good grades
+  reading: ˈɡɛt ˈɡʊd ˈɡreɪdz
+  frequency_level: 4
+  senses:
+    - sense_key: do_well_at_school
+      pos: phrase
+      definitions:
+        en: To receive high marks for schoolwork.
+        zh: 在学习上得到高分。
+        vi: Đạt kết quả cao trong học tập.
+      equivalents: {zh: [取得好成绩], vi: [được điểm cao]}
+      examples:
+        - en: She gets good grades without seeming to study.
+          zh: 她看起来不怎么学习，成绩却很好。
+          vi: Cô bé có vẻ chẳng học mấy mà vẫn được điểm cao.
+  relations:
+    related: [get, good, grade]
+- headword: translate into
+  reading: ˈtrænzˌleɪt ˌɪntu
+  frequency_level: 4
+  senses:
+    - sense_key: render_in_language
+      pos: phrase
+      definitions:
+        en: To express a text in the language that is named next.
+        zh: 用后面所说的那种语言把内容表达出来。
+        vi: Diễn đạt một văn bản bằng thứ tiếng được nêu ngay sau đó.
+      equivalents: {zh: [翻译成], vi: [dịch sang]}
+      examples:
+        - en: Her novel has been translated into twelve languages.
+          zh: 她的小说已经被翻译成十二种语言。
+          vi: Tiểu thuyết của bà đã được dịch sang mười hai thứ tiếng.
+  relations:
+    related: [translate, into]
+- headword: hard to pronounce
+  reading: ˈhɑrd tə prəˈnaʊns
+  frequency_level: 4
+  senses:
+    - sense_key: difficult_to_say
+      pos: phrase
+      definitions:
+        en: Having sounds that are difficult to say correctly.
+        zh: 含有不容易读准的音。
+        vi: Có những âm không dễ đọc cho đúng.
+      equivalents: {zh: [难发音, 拗口], vi: [khó phát âm]}
+      examples:
+        - en: I find the word "sixth" really hard to pronounce.
+          zh: 我觉得英语里“第六”这个词特别难发音。
+          vi: Tôi thấy từ "sixth" rất khó phát âm.
+  relations:
+    related: [hard, pronounce]
+- headword: grammar rule
+  reading: ˈɡræmɚ ˌrul
+  frequency_level: 4
+  senses:
+    - sense_key: language_rule
+      pos: phrase
+      definitions:
+        en: A statement of how words must be formed or ordered.
+        zh: 说明词该怎样变化或排列的一条规定。
+        vi: Điều quy định từ phải biến đổi hoặc sắp xếp thế nào.
+      equivalents: {zh: [语法规则], vi: [quy tắc ngữ pháp]}
+      examples:
+        - en: Why does every grammar rule have an exception?
+          zh: 为什么每条语法规则都有例外？
+          vi: Sao quy tắc ngữ pháp nào cũng có ngoại lệ thế?
+  relations:
+    related: [grammar, rule]
+- headword: fail an exam
+  reading: ˈfeɪl ən ɪɡˈzæm
+  frequency_level: 4
+  senses:
+    - sense_key: not_pass_exam
+      pos: phrase
+      definitions:
+        en: To score below the passing mark in an exam.
+        zh: 考试分数低于及格线。
+        vi: Có điểm thi thấp hơn mức đỗ.
+      equivalents: {zh: [考试不及格], vi: [thi trượt]}
+      examples:
+        - en: If you fail an exam, you can take it again in August.
+          zh: 考试不及格的话，可以八月份补考。
+          vi: Nếu thi trượt, em có thể thi lại vào tháng Tám.
+  relations:
+    related: [fail, exam]

@@ -1473,7 +1473,7 @@
         - en: All our living room furniture is secondhand.
           zh: 我们的客厅家具全是二手的。
           vi: Nội thất phòng khách nhà tôi toàn là đồ cũ mua lại.
-  relations: {related: [living room, sofa]}
+  relations: {related: [living room, sofa, furniture]}
 - headword: toilet paper
   reading: ˈtɔɪlət ˌpeɪpɚ
   frequency_level: 3
@@ -2274,3 +2274,150 @@
           zh: 我来开一会儿，你休息一下。
           vi: Để tôi lái một lúc cho anh nghỉ ngơi chút.
   relations: {related: [get, rest]}
+- headword: TV
+  reading: ˌtiˈvi
+  frequency_level: 2
+  senses:
+    - sense_key: device
+      pos: noun
+      definitions:
+        en: The usual short name for a television set.
+        zh: 电视机的常用简称。
+        vi: Tên gọi tắt thông dụng của máy thu hình.
+      equivalents: {zh: [电视, 电视机], vi: [ti vi]}
+      examples:
+        - en: Dad fell asleep in front of the TV again.
+          zh: 爸爸又在电视机前睡着了。
+          vi: Bố lại ngủ quên trước ti vi rồi.
+    - sense_key: programs
+      pos: noun
+      definitions:
+        en: The programs that are broadcast for people to watch.
+        zh: 播出来供人收看的节目。
+        vi: Các chương trình được phát cho mọi người xem.
+      equivalents: {zh: [电视, 电视节目], vi: [truyền hình, ti vi]}
+      examples:
+        - en: Come quick, our school is on TV!
+          zh: 快来，我们学校上电视了！
+          vi: Ra đây nhanh lên, trường mình lên ti vi kìa!
+  relations:
+    collocation: [watch TV]
+    synonym: [television]
+    related: [program, screen]
+- headword: refrigerator
+  reading: rɪˈfrɪdʒəˌreɪtɚ
+  frequency_level: 3
+  senses:
+    - sense_key: appliance
+      pos: noun
+      definitions:
+        en: An electric cabinet that keeps food cold and fresh.
+        zh: 用电使食物保持低温、新鲜的柜子。
+        vi: Tủ chạy điện giữ cho thức ăn lạnh và tươi.
+      equivalents: {zh: [冰箱], vi: [tủ lạnh]}
+      examples:
+        - en: Keep this medicine in the refrigerator after opening.
+          zh: 这种药开封后要放在冰箱里。
+          vi: Sau khi mở, hãy bảo quản thuốc này trong tủ lạnh.
+  relations:
+    collocation: [refrigerator magnet]
+    synonym: [fridge]
+    related: [kitchen, freeze]
+- headword: restroom
+  reading: ˈrɛstˌrum
+  frequency_level: 3
+  senses:
+    - sense_key: public_toilet
+      pos: noun
+      definitions:
+        en: In American English, a room with toilets in a public building.
+        zh: 美式英语中指公共场所里的厕所。
+        vi: Trong tiếng Anh Mỹ, phòng vệ sinh ở nơi công cộng.
+      equivalents: {zh: [洗手间, 卫生间], vi: [nhà vệ sinh]}
+      examples:
+        - en: The restroom is down the hall, past the elevators.
+          zh: 洗手间在走廊那头，过了电梯就是。
+          vi: Nhà vệ sinh ở cuối hành lang, qua chỗ thang máy.
+  relations:
+    collocation: [use the restroom]
+    synonym: [bathroom, toilet]
+- headword: fan
+  reading: fæn
+  frequency_level: 3
+  senses:
+    - sense_key: air_mover
+      pos: noun
+      definitions:
+        en: A machine or a handheld object that moves air to cool you.
+        zh: 使空气流动、让人凉快的机器或手持用具。
+        vi: Máy hoặc vật cầm tay tạo ra gió cho mát.
+      equivalents: {zh: [风扇, 扇子], vi: [quạt]}
+      examples:
+        - en: I can't sleep in summer without the fan on.
+          zh: 夏天不开风扇我就睡不着。
+          vi: Mùa hè không bật quạt là tôi không ngủ được.
+    - sense_key: admirer
+      pos: noun
+      definitions:
+        en: Someone who greatly likes a team, a performer or an activity.
+        zh: 非常喜欢某个队、某位表演者或某项活动的人。
+        vi: Người rất yêu thích một đội, một nghệ sĩ hoặc một hoạt động.
+      equivalents: {zh: [粉丝, 迷], vi: [người hâm mộ]}
+      examples:
+        - en: Hundreds of fans waited for the band at the airport.
+          zh: 几百名粉丝在机场等这支乐队。
+          vi: Hàng trăm người hâm mộ chờ ban nhạc ở sân bay.
+  relations:
+    collocation: [ceiling fan, football fan]
+    related: [air conditioner, cool]
+- headword: refrigerator magnet
+  reading: rɪˈfrɪdʒəˌreɪtɚ ˌmæɡnət
+  frequency_level: 5
+  senses:
+    - sense_key: door_magnet
+      pos: phrase
+      definitions:
+        en: A small decoration that sticks to the door of a refrigerator.
+        zh: 能吸在冰箱门上的小装饰品。
+        vi: Vật trang trí nhỏ hít được vào cửa tủ lạnh.
+      equivalents: {zh: [冰箱贴], vi: [nam châm tủ lạnh]}
+      examples:
+        - en: She brings back a refrigerator magnet from every trip.
+          zh: 她每次旅行都带一个冰箱贴回来。
+          vi: Chuyến đi nào cô ấy cũng mang về một cái nam châm tủ lạnh.
+  relations:
+    related: [refrigerator]
+- headword: use the restroom
+  reading: ˈjuz ðə ˈrɛstˌrum
+  frequency_level: 4
+  senses:
+    - sense_key: go_to_toilet
+      pos: phrase
+      definitions:
+        en: A polite way to speak of going to the toilet.
+        zh: 上厕所的礼貌说法。
+        vi: Cách nói lịch sự về việc vào nhà vệ sinh.
+      equivalents: {zh: [上洗手间], vi: [đi vệ sinh]}
+      examples:
+        - en: Does anyone need to use the restroom before we board?
+          zh: 登机前有人要上洗手间吗？
+          vi: Có ai cần đi vệ sinh trước khi lên máy bay không?
+  relations:
+    related: [use, restroom]
+- headword: air conditioner
+  reading: ˈɛr kənˌdɪʃənɚ
+  frequency_level: 3
+  senses:
+    - sense_key: cooling_machine
+      pos: phrase
+      definitions:
+        en: A machine that cools and dries the air in a room.
+        zh: 使房间里的空气变凉、变干的机器。
+        vi: Máy làm mát và làm khô không khí trong phòng.
+      equivalents: {zh: [空调], vi: [máy lạnh, điều hòa]}
+      examples:
+        - en: Please shut the window while the air conditioner is running.
+          zh: 开着空调的时候请关上窗户。
+          vi: Khi đang bật điều hòa thì đóng cửa sổ lại nhé.
+  relations:
+    related: [air, fan, cool]

@@ -1466,7 +1466,7 @@
           zh: 吊扇把我的文件吹得满屋都是。
           vi: Quạt trần thổi giấy tờ của tôi bay khắp phòng.
   relations:
-    related: [ceiling]
+    related: [ceiling, fan]
 - headword: top shelf
   reading: ˈtɑp ˈʃɛlf
   frequency_level: 4
@@ -2228,3 +2228,21 @@
           vi: Nhà tôi ra cửa hàng thú cưng mua thức ăn cho cá, thế mà lại ôm về một con thỏ.
   relations:
     related: [pet, store]
+- headword: furniture
+  reading: ˈfɝnɪtʃɚ
+  frequency_level: 3
+  senses:
+    - sense_key: household_items
+      pos: noun
+      definitions:
+        en: Large movable things in a room, such as tables and beds; the word has no plural.
+        zh: 房间里桌子、床等可以搬动的大件用具；这个词没有复数。
+        vi: Những đồ lớn di chuyển được trong phòng như bàn, giường; từ này không có số nhiều.
+      equivalents: {zh: [家具], vi: [đồ nội thất, đồ đạc]}
+      examples:
+        - en: Does the apartment come with furniture?
+          zh: 这套公寓带家具吗？
+          vi: Căn hộ này có sẵn đồ nội thất không?
+  relations:
+    collocation: [living room furniture]
+    related: [table, sofa, bed]

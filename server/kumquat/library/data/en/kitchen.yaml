@@ -2206,3 +2206,73 @@
           vi: Lúc trả phòng nhớ để lại tiền boa cho cô dọn phòng nhé.
   relations:
     related: [leave, tip]
+- headword: pear
+  reading: pɛr
+  frequency_level: 3
+  senses:
+    - sense_key: fruit
+      pos: noun
+      definitions:
+        en: A sweet, juicy fruit that is usually narrow at the top and round at the bottom.
+        zh: 一种甜而多汁的水果，通常上窄下圆。
+        vi: Loại quả ngọt, nhiều nước, thường thon ở phía cuống và phình ở dưới.
+      equivalents: {zh: [梨], vi: [lê]}
+      examples:
+        - en: These pears are still hard, so give them a few days.
+          zh: 这些梨还很硬，再放几天吧。
+          vi: Mấy quả lê này còn cứng, để thêm vài hôm nữa đi.
+  relations:
+    collocation: [ripe pear]
+    related: [apple, fruit]
+- headword: watermelon
+  reading: ˈwɔtɚˌmɛlən
+  frequency_level: 3
+  senses:
+    - sense_key: fruit
+      pos: noun
+      definitions:
+        en: A very large fruit with hard green skin and sweet, watery red flesh.
+        zh: 个儿很大的水果，皮绿而硬，瓤红，又甜水分又多。
+        vi: Loại quả rất to, vỏ xanh cứng, ruột đỏ, ngọt và nhiều nước.
+      equivalents: {zh: [西瓜], vi: [dưa hấu]}
+      examples:
+        - en: Grandpa always knocks on a watermelon before he buys it.
+          zh: 爷爷买西瓜前总要先敲一敲。
+          vi: Ông tôi lúc nào cũng gõ thử quả dưa hấu rồi mới mua.
+  relations:
+    collocation: [slice of watermelon]
+    related: [fruit, mango]
+- headword: ripe pear
+  reading: ˈraɪp ˈpɛr
+  frequency_level: 5
+  senses:
+    - sense_key: ready_to_eat
+      pos: phrase
+      definitions:
+        en: A pear that has become soft and sweet enough to eat.
+        zh: 已经变软变甜、可以吃的梨。
+        vi: Quả lê đã mềm và ngọt, ăn được rồi.
+      equivalents: {zh: [熟梨], vi: [lê chín]}
+      examples:
+        - en: A ripe pear goes really well with this cheese.
+          zh: 熟透的梨配这种奶酪特别好吃。
+          vi: Lê chín ăn với loại phô mai này hợp lắm.
+  relations:
+    related: [pear]
+- headword: slice of watermelon
+  reading: ˈslaɪs əv ˈwɔtɚˌmɛlən
+  frequency_level: 5
+  senses:
+    - sense_key: cut_piece
+      pos: phrase
+      definitions:
+        en: A piece cut from a watermelon for one person to eat.
+        zh: 从西瓜上切下来供一个人吃的一块。
+        vi: Phần bổ ra từ quả dưa hấu, vừa cho một người ăn.
+      equivalents: {zh: [一块西瓜], vi: [miếng dưa hấu]}
+      examples:
+        - en: Nothing beats a cold slice of watermelon after a swim.
+          zh: 游完泳吃一块冰西瓜，再舒服不过了。
+          vi: Bơi xong mà có miếng dưa hấu lạnh thì không gì bằng.
+  relations:
+    related: [watermelon, piece]

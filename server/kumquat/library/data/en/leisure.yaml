@@ -1640,7 +1640,7 @@
         - en: No real football fan would miss the World Cup.
           zh: 真正的球迷是不会错过世界杯的。
           vi: Người hâm mộ bóng đá thực thụ chẳng ai bỏ lỡ World Cup.
-  relations: {related: [football]}
+  relations: {related: [football, fan]}
 - headword: basketball court
   reading: ˈbæskɪtˌbɔl kɔrt
   frequency_level: 4
@@ -1704,7 +1704,7 @@
         - en: Is the swimming pool heated?
           zh: 游泳池是温水的吗？
           vi: Bể bơi có nước ấm không?
-  relations: {related: [swim]}
+  relations: {related: [swim, pool]}
 - headword: climb a mountain
   reading: klaɪm ə ˈmaʊntən
   frequency_level: 4
@@ -1880,7 +1880,7 @@
         - en: She volunteers as an interpreter at the film festival.
           zh: 她在电影节上当志愿翻译。
           vi: Cô ấy làm phiên dịch tình nguyện ở liên hoan phim.
-  relations: {related: [film]}
+  relations: {related: [film, festival]}
 - headword: show up
   reading: ʃoʊ ˈʌp
   frequency_level: 3
@@ -1955,7 +1955,7 @@
         - en: We aren't allowed to watch TV during meals.
           zh: 我们吃饭时不准看电视。
           vi: Chúng tôi không được xem ti vi trong bữa ăn.
-  relations: {related: [watch, television]}
+  relations: {related: [watch, television, TV]}
 - headword: listen carefully
   reading: ˈlɪsən ˈkɛrfəli
   frequency_level: 3
@@ -2388,3 +2388,257 @@
           zh: 每到结婚纪念日，我们都出去吃晚饭。
           vi: Cứ đến kỷ niệm ngày cưới là chúng tôi ra ngoài ăn tối.
   relations: {related: [go out, dinner]}
+- headword: activity
+  reading: ækˈtɪvəti
+  frequency_level: 2
+  senses:
+    - sense_key: thing_to_do
+      pos: noun
+      definitions:
+        en: Something that people do for fun or for a purpose.
+        zh: 为了娱乐或某种目的而做的事。
+        vi: Việc người ta làm để giải trí hoặc nhằm một mục đích.
+      equivalents: {zh: [活动], vi: [hoạt động]}
+      examples:
+        - en: The hotel has lots of activities for children.
+          zh: 这家酒店有很多适合孩子的活动。
+          vi: Khách sạn có nhiều hoạt động cho trẻ em.
+    - sense_key: busy_movement
+      pos: noun
+      definitions:
+        en: A state in which a lot is moving or happening.
+        zh: 很多人在动、很多事在发生的状态。
+        vi: Tình trạng có nhiều người đi lại, nhiều việc diễn ra.
+      equivalents: {zh: [热闹, 繁忙], vi: [sự nhộn nhịp]}
+      examples:
+        - en: By five in the morning the market is full of activity.
+          zh: 早上五点，市场就已经很热闹了。
+          vi: Mới năm giờ sáng chợ đã nhộn nhịp.
+  relations:
+    collocation: [outdoor activity]
+    related: [hobby, event]
+- headword: program
+  reading: ˈproʊˌɡræm
+  frequency_level: 2
+  senses:
+    - sense_key: broadcast
+      pos: noun
+      definitions:
+        en: A show on television or radio.
+        zh: 电视或广播里播出的内容。
+        vi: Nội dung được phát trên truyền hình hoặc đài.
+      equivalents: {zh: [节目], vi: [chương trình]}
+      examples:
+        - en: Did you see that program about whales last night?
+          zh: 你昨晚看那个讲鲸鱼的节目了吗？
+          vi: Tối qua bạn có xem chương trình về cá voi không?
+    - sense_key: planned_course
+      pos: noun
+      definitions:
+        en: An organized set of courses or activities.
+        zh: 有组织的一系列课程或活动。
+        vi: Một loạt khóa học hoặc hoạt động có tổ chức.
+      equivalents: {zh: [项目, 课程], vi: [chương trình]}
+      examples:
+        - en: She spent a year in Canada on an exchange program.
+          zh: 她通过交换项目在加拿大待了一年。
+          vi: Cô ấy ở Canada một năm theo chương trình trao đổi.
+    - sense_key: software
+      pos: noun
+      definitions:
+        en: A set of instructions that a computer follows.
+        zh: 让电脑执行的一组指令。
+        vi: Tập hợp các lệnh để máy tính thực hiện.
+      equivalents: {zh: [程序], vi: [chương trình, phần mềm]}
+      examples:
+        - en: Save your work before you close the program.
+          zh: 关闭程序前先保存文件。
+          vi: Hãy lưu bài trước khi đóng chương trình.
+    - sense_key: write_code
+      pos: verb
+      definitions:
+        en: To write instructions for a computer or a machine.
+        zh: 给电脑或机器编写指令。
+        vi: Viết lệnh cho máy tính hoặc máy móc.
+      equivalents: {zh: [编程], vi: [lập trình]}
+      examples:
+        - en: He taught himself to program at thirteen.
+          zh: 他十三岁就自学了编程。
+          vi: Cậu ấy tự học lập trình từ năm mười ba tuổi.
+  relations:
+    collocation: [training program]
+    synonym: [show]
+    related: [TV, app]
+- headword: singer
+  reading: ˈsɪŋɚ
+  frequency_level: 3
+  senses:
+    - sense_key: person_who_sings
+      pos: noun
+      definitions:
+        en: A person who sings, especially as a job.
+        zh: 唱歌的人，尤指以唱歌为职业的人。
+        vi: Người hát, nhất là người làm nghề ca hát.
+      equivalents: {zh: [歌手], vi: [ca sĩ]}
+      examples:
+        - en: I know the song, but who's the singer?
+          zh: 这首歌我听过，可是歌手是谁？
+          vi: Bài này tôi biết, nhưng ca sĩ là ai nhỉ?
+  relations:
+    collocation: [lead singer]
+    related: [sing, song, actor]
+- headword: actor
+  reading: ˈæktɚ
+  frequency_level: 3
+  senses:
+    - sense_key: performer
+      pos: noun
+      definitions:
+        en: A person who plays a part in a movie, a show or a play.
+        zh: 在电影、电视剧或话剧里扮演角色的人。
+        vi: Người đóng vai trong phim hoặc kịch.
+      equivalents: {zh: [演员], vi: [diễn viên]}
+      examples:
+        - en: The same actor plays both brothers.
+          zh: 兄弟俩是同一个演员演的。
+          vi: Cùng một diễn viên đóng cả hai anh em.
+  relations:
+    collocation: [voice actor]
+    related: [movie, singer]
+- headword: festival
+  reading: ˈfɛstəvəl
+  frequency_level: 3
+  senses:
+    - sense_key: celebration
+      pos: noun
+      definitions:
+        en: A day or period when a community celebrates something.
+        zh: 大家一起庆祝某件事的日子。
+        vi: Ngày hoặc dịp cả cộng đồng cùng tổ chức ăn mừng.
+      equivalents: {zh: [节日], vi: [lễ hội, ngày lễ]}
+      examples:
+        - en: During the festival, the whole town is lit with lanterns.
+          zh: 节日期间，全城都点起了灯笼。
+          vi: Vào dịp lễ hội, cả thị trấn rực ánh đèn lồng.
+    - sense_key: arts_event
+      pos: noun
+      definitions:
+        en: A series of concerts, movies or other shows held in one place.
+        zh: 在一个地方集中举行的一系列音乐会、电影放映或其他演出。
+        vi: Loạt buổi hòa nhạc, chiếu phim hoặc biểu diễn tổ chức ở cùng một nơi.
+      equivalents: {zh: [节, 艺术节], vi: [liên hoan, lễ hội]}
+      examples:
+        - en: We met at a music festival three summers ago.
+          zh: 我们是三年前的夏天在音乐节上认识的。
+          vi: Chúng tôi quen nhau ở một lễ hội âm nhạc mùa hè ba năm trước.
+  relations:
+    collocation: [film festival]
+    related: [holiday, celebrate]
+- headword: pool
+  reading: pul
+  frequency_level: 3
+  senses:
+    - sense_key: swimming_place
+      pos: noun
+      definitions:
+        en: A large basin of water built for swimming.
+        zh: 为游泳而建的大水池。
+        vi: Chỗ chứa nước lớn được xây để bơi.
+      equivalents: {zh: [游泳池], vi: [bể bơi, hồ bơi]}
+      examples:
+        - en: The kids spent all afternoon in the pool.
+          zh: 孩子们在游泳池里玩了一下午。
+          vi: Bọn trẻ ngâm mình trong bể bơi suốt cả buổi chiều.
+    - sense_key: puddle
+      pos: noun
+      definitions:
+        en: A small area of liquid lying on a surface.
+        zh: 积在表面上的一小片液体。
+        vi: Một đám chất lỏng nhỏ đọng trên bề mặt.
+      equivalents: {zh: [一摊, 水洼], vi: [vũng]}
+      examples:
+        - en: There's a pool of water under the washing machine.
+          zh: 洗衣机下面有一摊水。
+          vi: Có một vũng nước dưới máy giặt.
+    - sense_key: table_game
+      pos: noun
+      definitions:
+        en: A game of hitting balls into holes at the edge of a table with a long stick.
+        zh: 用长杆把球打进桌边洞里的游戏。
+        vi: Trò chơi dùng gậy dài đánh bi vào các lỗ ở mép bàn.
+      equivalents: {zh: [台球], vi: [bi-a]}
+      examples:
+        - en: Do you want to play pool after work?
+          zh: 下班后想去打台球吗？
+          vi: Tan làm đi chơi bi-a không?
+  relations:
+    collocation: [swimming pool]
+    related: [swim, water]
+- headword: outdoor activity
+  reading: ˈaʊtˌdɔr ækˈtɪvəti
+  frequency_level: 4
+  senses:
+    - sense_key: open_air_pastime
+      pos: phrase
+      definitions:
+        en: Something done for fun or exercise in the open air.
+        zh: 在室外进行的娱乐或锻炼。
+        vi: Việc vui chơi hoặc vận động ở bên ngoài nhà.
+      equivalents: {zh: [户外活动], vi: [hoạt động ngoài trời]}
+      examples:
+        - en: Hiking is my favorite outdoor activity.
+          zh: 徒步是我最喜欢的户外活动。
+          vi: Đi bộ đường dài là hoạt động ngoài trời tôi thích nhất.
+  relations:
+    related: [activity, outside]
+- headword: training program
+  reading: ˈtreɪnɪŋ ˌproʊɡræm
+  frequency_level: 4
+  senses:
+    - sense_key: skills_course
+      pos: phrase
+      definitions:
+        en: A planned series of lessons or exercises that builds a skill.
+        zh: 为了掌握某种技能而安排的一系列课程或练习。
+        vi: Loạt bài học hoặc bài tập được sắp xếp để rèn một kỹ năng.
+      equivalents: {zh: [培训课程, 训练计划], vi: [chương trình đào tạo]}
+      examples:
+        - en: All new staff go through a two-week training program.
+          zh: 所有新员工都要参加两周的培训课程。
+          vi: Mọi nhân viên mới đều trải qua chương trình đào tạo hai tuần.
+  relations:
+    related: [program, course]
+- headword: lead singer
+  reading: ˈlid ˈsɪŋɚ
+  frequency_level: 4
+  senses:
+    - sense_key: main_vocalist
+      pos: phrase
+      definitions:
+        en: The main person who sings in a band.
+        zh: 乐队里主要负责唱歌的人。
+        vi: Người đảm nhận phần hát chủ yếu trong ban nhạc.
+      equivalents: {zh: [主唱], vi: [ca sĩ chính]}
+      examples:
+        - en: The band broke up after the lead singer left.
+          zh: 主唱离开后，乐队就解散了。
+          vi: Ban nhạc tan rã sau khi ca sĩ chính rời đi.
+  relations:
+    related: [lead, singer]
+- headword: voice actor
+  reading: ˈvɔɪs ˌæktɚ
+  frequency_level: 5
+  senses:
+    - sense_key: unseen_performer
+      pos: phrase
+      definitions:
+        en: A performer who speaks for a character without being seen.
+        zh: 不露面、只用声音扮演角色的人。
+        vi: Người chỉ dùng giọng nói để thể hiện nhân vật mà không lộ mặt.
+      equivalents: {zh: [配音演员], vi: [diễn viên lồng tiếng]}
+      examples:
+        - en: She works as a voice actor for cartoons.
+          zh: 她是给动画片配音的演员。
+          vi: Chị ấy làm diễn viên lồng tiếng cho phim hoạt hình.
+  relations:
+    related: [voice, actor]

@@ -1873,7 +1873,7 @@
           zh: 三角洲的大部分地区只比海平面高一米。
           vi: Phần lớn vùng đồng bằng chỉ cao hơn mực nước biển một mét.
   relations:
-    related: [sea]
+    related: [sea, level]
 - headword: sandy beach
   reading: ˌsændi ˈbitʃ
   frequency_level: 4
@@ -2276,3 +2276,132 @@
           vi: Hàng xóm nhà tôi trồng rau trong thùng trên sân thượng.
   relations:
     related: [grow, vegetable]
+- headword: degree
+  reading: dɪˈɡri
+  frequency_level: 2
+  senses:
+    - sense_key: unit
+      pos: noun
+      definitions:
+        en: A unit for measuring temperature or angles.
+        zh: 计量温度或角的单位。
+        vi: Đơn vị đo nhiệt độ hoặc đo góc.
+      equivalents: {zh: [度], vi: [độ]}
+      examples:
+        - en: It's ten degrees colder up in the mountains.
+          zh: 山上的气温要低十度。
+          vi: Trên núi lạnh hơn mười độ.
+    - sense_key: qualification
+      pos: noun
+      definitions:
+        en: The title given for finishing a course at a university.
+        zh: 完成大学课程后获得的资格。
+        vi: Văn bằng được cấp khi học xong một chương trình đại học.
+      equivalents: {zh: [学位], vi: [bằng, bằng cấp]}
+      examples:
+        - en: She has a degree in economics.
+          zh: 她有经济学学位。
+          vi: Chị ấy có bằng đại học ngành kinh tế.
+    - sense_key: extent
+      pos: noun
+      definitions:
+        en: How much of a quality there is.
+        zh: 某种性质达到的地步。
+        vi: Mức nhiều hay ít của một tính chất.
+      equivalents: {zh: [程度], vi: [mức độ]}
+      examples:
+        - en: I agree with you to some degree.
+          zh: 我在一定程度上同意你的看法。
+          vi: Tôi đồng ý với anh ở một mức độ nào đó.
+  relations:
+    collocation: [university degree]
+    related: [temperature, university]
+- headword: ocean
+  reading: ˈoʊʃən
+  frequency_level: 3
+  senses:
+    - sense_key: large_sea
+      pos: noun
+      definitions:
+        en: The salt water that covers most of the earth, or one of its five great parts.
+        zh: 覆盖地球大部分表面的咸水，或其五大部分之一。
+        vi: Vùng nước mặn phủ phần lớn Trái Đất, hoặc một trong năm phần lớn của nó.
+      equivalents: {zh: [海洋, 大海], vi: [đại dương, biển]}
+      examples:
+        - en: I was twenty when I first saw the ocean.
+          zh: 我二十岁时才第一次见到大海。
+          vi: Năm hai mươi tuổi tôi mới lần đầu thấy biển.
+  relations:
+    collocation: [ocean view]
+    synonym: [sea]
+    related: [beach, island]
+- headword: rabbit
+  reading: ˈræbət
+  frequency_level: 3
+  senses:
+    - sense_key: animal
+      pos: noun
+      definitions:
+        en: A small furry animal with long ears that moves by hopping.
+        zh: 耳朵长、跳着走的毛茸茸的小动物。
+        vi: Con vật nhỏ, lông mềm, tai dài, di chuyển bằng cách nhảy.
+      equivalents: {zh: [兔子], vi: [thỏ]}
+      examples:
+        - en: A rabbit has been eating the lettuce in our garden.
+          zh: 有只兔子老来吃我们园子里的生菜。
+          vi: Có con thỏ cứ vào ăn xà lách trong vườn nhà tôi.
+  relations:
+    collocation: [pet rabbit]
+    related: [animal, carrot]
+- headword: tiger
+  reading: ˈtaɪɡɚ
+  frequency_level: 3
+  senses:
+    - sense_key: animal
+      pos: noun
+      definitions:
+        en: A large wild cat of Asia with orange fur and black stripes.
+        zh: 生活在亚洲、毛橙黄色带黑条纹的大型猫科动物。
+        vi: Thú lớn họ mèo sống ở châu Á, lông màu cam có vằn đen.
+      equivalents: {zh: [老虎], vi: [hổ, cọp]}
+      examples:
+        - en: Unlike most cats, tigers love to swim.
+          zh: 和大多数猫科动物不同，老虎很爱游泳。
+          vi: Khác với phần lớn họ mèo, hổ rất thích bơi.
+  relations:
+    collocation: [Year of the Tiger]
+    related: [cat, zoo]
+- headword: pet rabbit
+  reading: ˈpɛt ˈræbət
+  frequency_level: 5
+  senses:
+    - sense_key: kept_rabbit
+      pos: phrase
+      definitions:
+        en: A rabbit kept at home for company.
+        zh: 养在家里做伴的兔子。
+        vi: Thỏ được nuôi trong nhà để làm bạn.
+      equivalents: {zh: [宠物兔], vi: [thỏ cảnh]}
+      examples:
+        - en: Our pet rabbit chewed through my phone cable.
+          zh: 我们家的宠物兔把我的手机线咬断了。
+          vi: Con thỏ cảnh nhà tôi gặm đứt dây sạc điện thoại rồi.
+  relations:
+    related: [pet, rabbit]
+- headword: Year of the Tiger
+  reading: ˈjɪr əv ðə ˈtaɪɡɚ
+  frequency_level: 5
+  senses:
+    - sense_key: zodiac_year
+      pos: phrase
+      definitions:
+        en: The third year in the twelve-year cycle of the lunar calendar.
+        zh: 农历十二生肖中的第三个年份。
+        vi: Năm thứ ba trong chu kỳ mười hai con giáp.
+      equivalents: {zh: [虎年], vi: [năm Dần]}
+      examples:
+        - en: My brother was born in the Year of the Tiger.
+          zh: 我弟弟是虎年出生的。
+          vi: Em trai tôi sinh năm Dần.
+  relations:
+    related: [year, tiger]

@@ -1738,3 +1738,38 @@
           zh: 你随时都可以依靠我。
           vi: Bạn luôn có thể trông cậy vào tôi.
   relations: {related: [count]}
+- headword: kilometer
+  reading: kəˈlɑmətɚ
+  frequency_level: 3
+  senses:
+    - sense_key: distance_unit
+      pos: noun
+      definitions:
+        en: A unit of distance equal to a thousand meters.
+        zh: 距离单位，等于一千米。
+        vi: Đơn vị đo khoảng cách, bằng một nghìn mét.
+      equivalents: {zh: [公里, 千米], vi: [cây số, ki-lô-mét]}
+      examples:
+        - en: The beach is less than a kilometer from the hotel.
+          zh: 海滩离酒店不到一公里。
+          vi: Bãi biển cách khách sạn chưa đến một cây số.
+  relations:
+    collocation: [kilometers per hour]
+    related: [meter, mile, distance]
+- headword: kilometers per hour
+  reading: kəˈlɑmətɚz pɚ ˈaʊɚ
+  frequency_level: 4
+  senses:
+    - sense_key: speed_unit
+      pos: phrase
+      definitions:
+        en: A measure of speed by the number of kilometers covered in one hour.
+        zh: 按一小时走多少公里来计算的速度单位。
+        vi: Đơn vị tốc độ tính bằng số cây số đi được trong một giờ.
+      equivalents: {zh: [公里每小时], vi: [ki-lô-mét trên giờ]}
+      examples:
+        - en: This train can go three hundred kilometers per hour.
+          zh: 这列火车每小时能跑三百公里。
+          vi: Đoàn tàu này chạy được ba trăm cây số một giờ.
+  relations:
+    related: [kilometer, per, hour]

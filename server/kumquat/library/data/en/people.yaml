@@ -1319,7 +1319,7 @@
         - en: One family member may stay with the patient.
           zh: 可以留一位家属陪病人。
           vi: Một người nhà được ở lại với bệnh nhân.
-  relations: {related: [family]}
+  relations: {related: [family, member]}
 - headword: start a family
   reading: stɑrt ə ˈfæməli
   frequency_level: 4
@@ -1383,7 +1383,7 @@
         - en: As a single mother, she works two jobs.
           zh: 她是单亲妈妈，打着两份工。
           vi: Là mẹ đơn thân, chị ấy làm hai công việc.
-  relations: {related: [mother, single parent]}
+  relations: {related: [mother, single parent, single]}
 - headword: Mother's Day
   reading: ˈmʌðɚz deɪ
   frequency_level: 4
@@ -1479,7 +1479,7 @@
         - en: Being a single parent leaves little free time.
           zh: 做单亲家长很少有空闲时间。
           vi: Làm cha mẹ đơn thân thì chẳng mấy khi rảnh.
-  relations: {related: [parent]}
+  relations: {related: [parent, single]}
 - headword: younger brother
   reading: ˈjʌŋɡɚ ˈbrʌðɚ
   frequency_level: 3
@@ -2312,3 +2312,485 @@
           zh: 不客气，一点儿也不麻烦。
           vi: Không có gì, chẳng phiền chút nào đâu.
   relations: {related: [welcome, thank you]}
+- headword: OK
+  reading: oʊˈkeɪ
+  frequency_level: 1
+  senses:
+    - sense_key: agreement
+      pos: interjection
+      definitions:
+        en: Said to accept something, or to ask whether someone accepts it; also spelled "okay".
+        zh: 表示接受，或问对方是否接受；也写作 okay。
+        vi: Lời tỏ ý chấp nhận hoặc hỏi người nghe có chấp nhận không; cũng viết là "okay".
+      equivalents: {zh: [好, 行], vi: [được, ừ]}
+      examples:
+        - en: OK, let's meet outside the station at six.
+          zh: 好，那我们六点在车站外面见。
+          vi: Được, sáu giờ mình gặp nhau ở ngoài ga nhé.
+        - en: Call me when you get home, OK?
+          zh: 到家给我打个电话，好吗？
+          vi: Về đến nhà thì gọi cho mẹ, được không?
+    - sense_key: well
+      pos: adjective
+      definitions:
+        en: Not hurt, sick or upset.
+        zh: 没有受伤、生病或难过。
+        vi: Không bị đau, ốm hay buồn phiền.
+      equivalents: {zh: [没事], vi: [ổn, không sao]}
+      examples:
+        - en: Are you OK? You've hardly touched your food.
+          zh: 你没事吧？饭都没怎么吃。
+          vi: Bạn có sao không? Nãy giờ bạn chẳng ăn được mấy.
+    - sense_key: acceptable
+      pos: adjective
+      definitions:
+        en: Allowed, or good enough without being very good.
+        zh: 被允许的，或不算很好但过得去的。
+        vi: Được phép, hoặc không hay lắm nhưng chấp nhận được.
+      equivalents: {zh: [可以, 还行], vi: [được, tạm được]}
+      examples:
+        - en: Is it OK if I bring a friend?
+          zh: 我带个朋友来可以吗？
+          vi: Tôi dẫn theo một người bạn có được không?
+  relations:
+    synonym: [okay, all right, fine]
+    related: [yes]
+- headword: Mr
+  reading: ˈmɪstɚ
+  frequency_level: 2
+  senses:
+    - sense_key: title
+      pos: noun
+      definitions:
+        en: A polite title before a man's family name or full name; American English adds a period.
+        zh: 放在男子的姓或全名前的尊称，美式英语在后面加句点。
+        vi: Từ lịch sự đặt trước họ hoặc họ tên của nam giới; tiếng Anh Mỹ viết thêm dấu chấm.
+      equivalents: {zh: [先生], vi: [ông, anh, thầy]}
+      examples:
+        - en: Good morning, I have an appointment with Mr. Davis.
+          zh: 早上好，我和戴维斯先生约好了。
+          vi: Chào chị, tôi có hẹn với ông Davis.
+  relations:
+    collocation: [Mr and Mrs]
+    related: [Mrs, Ms, sir]
+- headword: Mrs
+  reading: ˈmɪsɪz
+  frequency_level: 2
+  senses:
+    - sense_key: title
+      pos: noun
+      definitions:
+        en: A polite title before a married woman's family name or full name; American English adds a period.
+        zh: 放在已婚女子的姓或全名前的尊称，美式英语在后面加句点。
+        vi: Từ lịch sự đặt trước họ hoặc họ tên của phụ nữ đã có chồng; tiếng Anh Mỹ viết thêm dấu chấm.
+      equivalents: {zh: [太太, 夫人], vi: [bà, cô]}
+      examples:
+        - en: Mrs. Baker next door feeds our cat when we're away.
+          zh: 我们不在家时，隔壁的贝克太太帮我们喂猫。
+          vi: Khi chúng tôi đi vắng, bà Baker nhà bên cho mèo ăn giúp.
+  relations:
+    collocation: [Mr and Mrs]
+    related: [Mr, Ms, wife]
+- headword: Ms
+  reading: mɪz
+  frequency_level: 3
+  senses:
+    - sense_key: title
+      pos: noun
+      definitions:
+        en: A polite title before a woman's family name or full name that does not show whether she is married.
+        zh: 放在女子的姓或全名前的尊称，不表明是否已婚。
+        vi: Từ lịch sự đặt trước họ hoặc họ tên của phụ nữ, không cho biết đã có chồng hay chưa.
+      equivalents: {zh: [女士], vi: [cô, chị, bà]}
+      examples:
+        - en: Ms. Rivera is on another call. Can I take a message?
+          zh: 里韦拉女士正在接别的电话，您要留言吗？
+          vi: Chị Rivera đang bận cuộc gọi khác. Anh có nhắn gì không ạ?
+  relations:
+    collocation: [Dear Ms]
+    related: [Mr, Mrs]
+- headword: sir
+  reading: sɝ
+  frequency_level: 2
+  senses:
+    - sense_key: polite_address
+      pos: noun
+      definitions:
+        en: A respectful way to address a man, used without his name.
+        zh: 对男子的尊敬称呼，不和姓名连用。
+        vi: Từ gọi nam giới một cách kính trọng, không kèm tên.
+      equivalents: {zh: [先生], vi: [ông, ngài, thưa ông]}
+      examples:
+        - en: Excuse me, sir, you dropped your ticket.
+          zh: 先生，您的票掉了。
+          vi: Ông ơi, ông đánh rơi vé kìa.
+  relations:
+    collocation: [yes sir]
+    related: [Mr, man]
+- headword: oh
+  reading: oʊ
+  frequency_level: 1
+  senses:
+    - sense_key: reaction
+      pos: interjection
+      definitions:
+        en: Said on learning something, or to show surprise, pleasure or disappointment.
+        zh: 得知某事时说的话，也表示惊讶、高兴或失望。
+        vi: Tiếng thốt ra khi vừa biết điều gì, hoặc khi ngạc nhiên, vui hay thất vọng.
+      equivalents: {zh: [哦, 啊, 哎呀], vi: [ồ, à, ôi]}
+      examples:
+        - en: Oh, I didn't know you two were sisters.
+          zh: 哦，我不知道你们俩是姐妹。
+          vi: Ồ, tôi không biết hai bạn là chị em đấy.
+        - en: Oh, what a beautiful garden!
+          zh: 啊，多漂亮的花园！
+          vi: Ôi, khu vườn đẹp quá!
+  relations:
+    collocation: [oh no]
+    related: [hey, surprised]
+- headword: hey
+  reading: heɪ
+  frequency_level: 2
+  senses:
+    - sense_key: get_attention
+      pos: interjection
+      definitions:
+        en: Called out to make someone notice, or to protest.
+        zh: 用来引起别人注意或表示不满。
+        vi: Tiếng gọi để người khác chú ý hoặc để phản đối.
+      equivalents: {zh: [喂, 嘿], vi: [này, ê]}
+      examples:
+        - en: Hey, that's my seat!
+          zh: 喂，那是我的座位！
+          vi: Này, đó là chỗ của tôi mà!
+    - sense_key: greeting
+      pos: interjection
+      definitions:
+        en: An informal greeting between people who know each other.
+        zh: 熟人之间随便的招呼语。
+        vi: Lời chào thân mật giữa những người quen nhau.
+      equivalents: {zh: [嗨], vi: [chào]}
+      examples:
+        - en: Hey, Sam, how was your weekend?
+          zh: 嗨，萨姆，周末过得怎么样？
+          vi: Chào Sam, cuối tuần của cậu thế nào?
+  relations:
+    synonym: [hi]
+    related: [hello, excuse me]
+- headword: yeah
+  reading: jæ
+  frequency_level: 2
+  senses:
+    - sense_key: informal_yes
+      pos: interjection
+      definitions:
+        en: The everyday spoken way to agree or confirm.
+        zh: 日常口语里表示同意或肯定的说法。
+        vi: Cách nói thân mật hằng ngày để đồng ý hoặc xác nhận.
+      equivalents: {zh: [嗯, 对, 是啊], vi: [ừ, ờ]}
+      examples:
+        - en: Yeah, I've seen that movie twice.
+          zh: 嗯，那部电影我看过两遍。
+          vi: Ừ, phim đó tớ xem hai lần rồi.
+  relations:
+    synonym: [yes]
+    antonym: [no]
+    related: [OK]
+- headword: bye
+  reading: baɪ
+  frequency_level: 2
+  senses:
+    - sense_key: farewell
+      pos: interjection
+      definitions:
+        en: An informal word said when leaving or ending a call.
+        zh: 离开或挂电话时说的比较随便的话。
+        vi: Lời chào thân mật khi ra về hoặc khi kết thúc cuộc gọi.
+      equivalents: {zh: [再见, 拜拜], vi: [tạm biệt, chào nhé]}
+      examples:
+        - en: That's my bus. Bye, see you Monday!
+          zh: 我的车来了。拜拜，周一见！
+          vi: Xe buýt của tớ tới rồi. Chào nhé, thứ Hai gặp lại!
+  relations:
+    synonym: [goodbye]
+    antonym: [hi]
+- headword: thanks
+  reading: θæŋks
+  frequency_level: 1
+  senses:
+    - sense_key: informal_thank_you
+      pos: interjection
+      definitions:
+        en: An informal way to tell someone that you are grateful.
+        zh: 向别人表示感谢的比较随便的说法。
+        vi: Cách nói thân mật để tỏ lòng biết ơn.
+      equivalents: {zh: [谢谢], vi: [cảm ơn]}
+      examples:
+        - en: Thanks for the ride!
+          zh: 谢谢你开车送我！
+          vi: Cảm ơn đã cho tớ đi nhờ nhé!
+        - en: No thanks, I've already eaten.
+          zh: 不用了，谢谢，我已经吃过了。
+          vi: Thôi, cảm ơn, tôi ăn rồi.
+    - sense_key: gratitude
+      pos: noun
+      definitions:
+        en: Words or actions that show you are grateful.
+        zh: 表示感激的话或行动。
+        vi: Lời nói hoặc việc làm thể hiện sự biết ơn.
+      equivalents: {zh: [感谢, 谢意], vi: [lời cảm ơn]}
+      examples:
+        - en: He took the money and left without a word of thanks.
+          zh: 他拿了钱就走，连一句感谢的话都没有。
+          vi: Anh ta cầm tiền rồi đi, không một lời cảm ơn.
+  relations:
+    collocation: [thanks anyway, thanks to]
+    synonym: [thank you]
+    related: [thank]
+- headword: dear
+  reading: dɪr
+  frequency_level: 2
+  senses:
+    - sense_key: letter_greeting
+      pos: adjective
+      definitions:
+        en: Put before a name to begin a letter or an email.
+        zh: 写信或邮件时放在开头的称呼前面。
+        vi: Đặt trước tên người nhận để mở đầu thư.
+      equivalents: {zh: [亲爱的, 尊敬的], vi: [thân mến, kính gửi]}
+      examples:
+        - en: Dear Anna, I'm sorry it took me so long to write.
+          zh: 亲爱的安娜：很抱歉这么久才给你写信。
+          vi: Anna thân mến, xin lỗi vì lâu quá mình mới viết thư cho bạn.
+    - sense_key: loved
+      pos: adjective
+      definitions:
+        en: Loved or valued very much.
+        zh: 深受喜爱或十分珍惜的。
+        vi: Được yêu mến hoặc quý trọng nhiều.
+      equivalents: {zh: [珍贵, 亲密], vi: [thân yêu, quý giá]}
+      examples:
+        - en: This old watch is very dear to me.
+          zh: 这块旧手表对我来说非常珍贵。
+          vi: Chiếc đồng hồ cũ này rất quý giá đối với tôi.
+    - sense_key: mild_dismay
+      pos: interjection
+      definitions:
+        en: Said, usually after "oh", to show mild worry or sympathy.
+        zh: 常跟在 oh 后面，表示有些担心或同情。
+        vi: Thường đi sau "oh", tỏ ý hơi lo hoặc thương cảm.
+      equivalents: {zh: [哎呀], vi: [ôi chao, trời ơi]}
+      examples:
+        - en: Oh dear, you're completely wet!
+          zh: 哎呀，你全身都湿透了！
+          vi: Trời ơi, cháu ướt hết cả rồi!
+  relations:
+    collocation: [dear friend, Dear Ms]
+    related: [letter, love]
+- headword: introduce
+  reading: ˌɪntrəˈdus
+  frequency_level: 2
+  senses:
+    - sense_key: present_person
+      pos: verb
+      definitions:
+        en: To tell people each other's names when they first meet.
+        zh: 在人们初次见面时告诉他们彼此的名字。
+        vi: Cho những người mới gặp lần đầu biết tên nhau.
+      equivalents: {zh: [介绍], vi: [giới thiệu]}
+      examples:
+        - en: Come on, I'll introduce you to my parents.
+          zh: 来，我把你介绍给我父母。
+          vi: Lại đây, anh giới thiệu em với bố mẹ anh.
+    - sense_key: bring_in
+      pos: verb
+      definitions:
+        en: To bring something into use for the first time.
+        zh: 第一次开始使用或实行某事物。
+        vi: Lần đầu đưa một thứ vào sử dụng.
+      equivalents: {zh: [推出, 引进], vi: [đưa vào, áp dụng]}
+      examples:
+        - en: The city introduced electric buses last year.
+          zh: 这座城市去年引进了电动公交车。
+          vi: Năm ngoái thành phố đã đưa xe buýt điện vào hoạt động.
+  relations:
+    collocation: [introduce yourself]
+    related: [meet, name]
+- headword: single
+  reading: ˈsɪŋɡəl
+  frequency_level: 2
+  senses:
+    - sense_key: unmarried
+      pos: adjective
+      definitions:
+        en: Not married or not in a relationship.
+        zh: 没有结婚或没有恋人的。
+        vi: Chưa kết hôn hoặc không có người yêu.
+      equivalents: {zh: [单身], vi: [độc thân]}
+      examples:
+        - en: Your brother seems nice. Is he single?
+          zh: 你哥哥人好像不错，他是单身吗？
+          vi: Anh trai cậu có vẻ dễ mến. Anh ấy còn độc thân không?
+    - sense_key: only_one
+      pos: adjective
+      definitions:
+        en: Only one, often said for emphasis.
+        zh: 只有一个的，常用来强调。
+        vi: Chỉ có một, thường dùng để nhấn mạnh.
+      equivalents: {zh: [单个, 唯一], vi: [duy nhất, một]}
+      examples:
+        - en: I didn't understand a single word.
+          zh: 我一个字都没听懂。
+          vi: Tôi không hiểu lấy một chữ.
+    - sense_key: for_one_person
+      pos: adjective
+      definitions:
+        en: Made for one person to use.
+        zh: 供一个人使用的。
+        vi: Dành cho một người dùng.
+      equivalents: {zh: [单人], vi: [đơn]}
+      examples:
+        - en: I'd like a single room for two nights.
+          zh: 我要一个单人间，住两晚。
+          vi: Tôi muốn thuê một phòng đơn trong hai đêm.
+  relations:
+    collocation: [single parent, single mother]
+    antonym: [married]
+    related: [alone, one]
+- headword: member
+  reading: ˈmɛmbɚ
+  frequency_level: 2
+  senses:
+    - sense_key: person_in_group
+      pos: noun
+      definitions:
+        en: A person who belongs to a group, club or family.
+        zh: 属于某个团体、俱乐部或家庭的人。
+        vi: Người thuộc về một nhóm, câu lạc bộ hoặc gia đình.
+      equivalents: {zh: [成员, 会员], vi: [thành viên, hội viên]}
+      examples:
+        - en: Do I have to be a member to use the pool?
+          zh: 必须是会员才能用游泳池吗？
+          vi: Có phải là hội viên mới được dùng bể bơi không?
+  relations:
+    collocation: [family member, team member]
+    related: [club, group, join]
+- headword: Mr and Mrs
+  reading: ˈmɪstɚ ən ˈmɪsɪz
+  frequency_level: 4
+  senses:
+    - sense_key: married_couple
+      pos: phrase
+      definitions:
+        en: The titles used together before the family name of a husband and wife.
+        zh: 放在姓前面、合称一对夫妻的尊称。
+        vi: Cách gọi chung hai vợ chồng, đặt trước họ của họ.
+      equivalents: {zh: [夫妇], vi: [ông bà, vợ chồng]}
+      examples:
+        - en: The invitation was addressed to Mr and Mrs Clark.
+          zh: 请柬是写给克拉克夫妇的。
+          vi: Thiệp mời đề gửi ông bà Clark.
+  relations:
+    related: [Mr, Mrs]
+- headword: Dear Ms
+  reading: ˈdɪr ˈmɪz
+  frequency_level: 4
+  senses:
+    - sense_key: letter_opening
+      pos: phrase
+      definitions:
+        en: The opening of a formal letter to a woman, followed by her family name.
+        zh: 给女士写正式信件时的开头语，后面接她的姓。
+        vi: Lời mở đầu thư trang trọng gửi một phụ nữ, theo sau là họ của người đó.
+      equivalents: {zh: [尊敬的女士], vi: [kính gửi bà]}
+      examples:
+        - en: Dear Ms Patel, thank you for your application.
+          zh: 尊敬的帕特尔女士：感谢您的申请。
+          vi: Kính gửi bà Patel, cảm ơn bà đã nộp hồ sơ.
+  relations:
+    related: [dear, Ms]
+- headword: yes sir
+  reading: ˈjɛs ˈsɝ
+  frequency_level: 4
+  senses:
+    - sense_key: respectful_agreement
+      pos: phrase
+      definitions:
+        en: A respectful answer to a man's order or question.
+        zh: 对男子的命令或问话表示恭敬的回答。
+        vi: Lời đáp kính trọng trước mệnh lệnh hay câu hỏi của một người đàn ông.
+      equivalents: {zh: [是的先生, 遵命], vi: [vâng thưa ông]}
+      examples:
+        - en: Yes sir, I'll bring your bags up right away.
+          zh: 好的，先生，我马上把您的行李送上去。
+          vi: Vâng thưa ông, tôi sẽ mang hành lý lên ngay.
+  relations:
+    related: [yes, sir]
+- headword: oh no
+  reading: ˈoʊ ˈnoʊ
+  frequency_level: 2
+  senses:
+    - sense_key: dismay
+      pos: phrase
+      definitions:
+        en: Said on finding that something bad has happened.
+        zh: 发现出了坏事时说的话。
+        vi: Lời thốt ra khi nhận thấy có chuyện không hay.
+      equivalents: {zh: [糟糕, 哎呀], vi: [ôi không, thôi chết]}
+      examples:
+        - en: Oh no, I left my phone in the taxi!
+          zh: 糟糕，我把手机落在出租车上了！
+          vi: Thôi chết, tôi để quên điện thoại trên taxi rồi!
+  relations:
+    related: [oh, no]
+- headword: thanks to
+  reading: ˈθæŋks tu
+  frequency_level: 3
+  senses:
+    - sense_key: because_of
+      pos: phrase
+      definitions:
+        en: As a result of someone's help or of something good.
+        zh: 由于某人的帮助或某个有利条件。
+        vi: Do có sự giúp đỡ của ai hoặc một điều thuận lợi.
+      equivalents: {zh: [多亏], vi: [nhờ, nhờ có]}
+      examples:
+        - en: Thanks to your map, we found the house easily.
+          zh: 多亏了你的地图，我们很容易就找到了那栋房子。
+          vi: Nhờ có bản đồ của bạn, chúng tôi tìm ra ngôi nhà rất dễ.
+  relations:
+    related: [thanks, to, because]
+- headword: dear friend
+  reading: ˈdɪr ˈfrɛnd
+  frequency_level: 4
+  senses:
+    - sense_key: close_friend
+      pos: phrase
+      definitions:
+        en: A friend whom one cares about deeply.
+        zh: 感情很深的朋友。
+        vi: Người bạn mà mình rất quý mến.
+      equivalents: {zh: [好友, 挚友], vi: [bạn thân]}
+      examples:
+        - en: The painting was a gift from a dear friend.
+          zh: 这幅画是一位好友送的。
+          vi: Bức tranh này là quà của một người bạn thân.
+  relations:
+    related: [dear, friend]
+- headword: introduce yourself
+  reading: ˌɪntrəˈdus jɚˈsɛlf
+  frequency_level: 3
+  senses:
+    - sense_key: say_who_you_are
+      pos: phrase
+      definitions:
+        en: To tell people your name and a little about who you are.
+        zh: 告诉别人自己的名字和基本情况。
+        vi: Nói cho người khác biết tên và đôi nét về mình.
+      equivalents: {zh: [自我介绍], vi: [tự giới thiệu]}
+      examples:
+        - en: Since you're new, could you introduce yourself to the class?
+          zh: 你是新来的，能向全班做个自我介绍吗？
+          vi: Em là học sinh mới, em tự giới thiệu với cả lớp nhé?
+  relations:
+    related: [introduce, yourself]

@@ -2077,7 +2077,7 @@
           zh: 车站？在反方向呢。
           vi: Nhà ga à? Ở hướng ngược lại cơ.
   relations:
-    related: [opposite, way]
+    related: [opposite, way, direction]
 - headword: straight ahead
   reading: ˌstreɪt əˈhɛd
   frequency_level: 3
@@ -2230,7 +2230,7 @@
           zh: 整个东亚都用酱油。
           vi: Nước tương được dùng ở khắp Đông Á.
   relations:
-    related: [east, China]
+    related: [east, China, Asia]
 - headword: West Coast
   reading: wɛst ˈkoʊst
   frequency_level: 4
@@ -2434,7 +2434,7 @@
           zh: 很多人误以为悉尼是澳大利亚的首都。
           vi: Nhiều người tưởng nhầm Sydney là thủ đô của Úc.
   relations:
-    related: [city, country]
+    related: [city, country, capital]
 - headword: old town
   reading: ˈoʊld taʊn
   frequency_level: 4
@@ -2639,3 +2639,195 @@
           vi: Bảy mươi tuổi, bà mới đi nước ngoài lần đầu.
   relations:
     related: [go, abroad]
+- headword: capital
+  reading: ˈkæpətəl
+  frequency_level: 3
+  senses:
+    - sense_key: seat_of_government
+      pos: noun
+      definitions:
+        en: The city where the government of a country or state is based.
+        zh: 国家或州的政府所在的城市。
+        vi: Thành phố nơi đặt chính quyền của một nước hoặc một bang.
+      equivalents: {zh: [首都, 首府], vi: [thủ đô, thủ phủ]}
+      examples:
+        - en: Hue was once the capital of Vietnam.
+          zh: 顺化曾经是越南的首都。
+          vi: Huế từng là kinh đô của Việt Nam.
+    - sense_key: uppercase_letter
+      pos: noun
+      definitions:
+        en: The large form of a letter, used to begin a name or a sentence.
+        zh: 字母的大的写法，用在名字或句子的开头。
+        vi: Dạng lớn của chữ cái, dùng ở đầu tên riêng hoặc đầu câu.
+      equivalents: {zh: [大写字母], vi: [chữ hoa, chữ in hoa]}
+      examples:
+        - en: Please write your name in capitals.
+          zh: 请用大写字母写您的姓名。
+          vi: Vui lòng viết tên bằng chữ in hoa.
+    - sense_key: business_money
+      pos: noun
+      definitions:
+        en: Money used to start or grow a business.
+        zh: 用来开办或扩大生意的钱。
+        vi: Tiền dùng để mở hoặc phát triển việc kinh doanh.
+      equivalents: {zh: [资金, 资本], vi: [vốn]}
+      examples:
+        - en: They don't have enough capital to open a second shop.
+          zh: 他们没有足够的资金开第二家店。
+          vi: Họ không đủ vốn để mở cửa hàng thứ hai.
+  relations:
+    collocation: [capital city, capital letter]
+    related: [city, government]
+- headword: countryside
+  reading: ˈkʌntriˌsaɪd
+  frequency_level: 3
+  senses:
+    - sense_key: rural_land
+      pos: noun
+      definitions:
+        en: Land outside towns and cities, with farms, fields and woods.
+        zh: 城镇以外有农场、田野和树林的地方。
+        vi: Vùng ngoài thành thị, có nông trại, đồng ruộng và rừng cây.
+      equivalents: {zh: [乡下, 农村], vi: [nông thôn, miền quê]}
+      examples:
+        - en: Take the day train if you want to see the countryside.
+          zh: 想看乡村风景，就坐白天的火车。
+          vi: Muốn ngắm cảnh miền quê thì nên đi chuyến tàu ban ngày.
+  relations:
+    collocation: [in the countryside]
+    antonym: [city]
+    related: [village, farm]
+- headword: Europe
+  reading: ˈjʊrəp
+  frequency_level: 3
+  senses:
+    - sense_key: continent
+      pos: proper_noun
+      definitions:
+        en: The continent west of Asia and north of Africa.
+        zh: 位于亚洲以西、非洲以北的大洲。
+        vi: Châu lục nằm ở phía tây châu Á và phía bắc châu Phi.
+      equivalents: {zh: [欧洲], vi: [châu Âu]}
+      examples:
+        - en: They spent the summer traveling around Europe by train.
+          zh: 他们整个夏天都在坐火车游欧洲。
+          vi: Họ dành cả mùa hè đi tàu vòng quanh châu Âu.
+  relations:
+    related: [Asia, England, world]
+- headword: Asia
+  reading: ˈeɪʒə
+  frequency_level: 3
+  senses:
+    - sense_key: continent
+      pos: proper_noun
+      definitions:
+        en: The largest continent, which includes China, India and Vietnam.
+        zh: 最大的洲，包括中国、印度和越南等国。
+        vi: Châu lục lớn nhất, trong đó có Trung Quốc, Ấn Độ và Việt Nam.
+      equivalents: {zh: [亚洲], vi: [châu Á]}
+      examples:
+        - en: In many parts of Asia, people take off their shoes at the door.
+          zh: 在亚洲很多地方，人们进门要脱鞋。
+          vi: Ở nhiều nơi tại châu Á, người ta cởi giày trước khi vào nhà.
+  relations:
+    collocation: [East Asia]
+    related: [Europe, China, Vietnam]
+- headword: England
+  reading: ˈɪŋɡlənd
+  frequency_level: 3
+  senses:
+    - sense_key: country
+      pos: proper_noun
+      definitions:
+        en: The largest of the four countries of the United Kingdom, where London is.
+        zh: 英国四个组成部分中最大的一个，伦敦就在那里。
+        vi: Xứ lớn nhất trong bốn xứ của Vương quốc Anh, nơi có Luân Đôn.
+      equivalents: {zh: [英格兰], vi: [nước Anh]}
+      examples:
+        - en: My teacher comes from a small town in the north of England.
+          zh: 我的老师来自英格兰北部的一个小镇。
+          vi: Thầy tôi đến từ một thị trấn nhỏ ở miền bắc nước Anh.
+  relations:
+    related: [English, Europe]
+- headword: United States
+  reading: juˌnaɪtɪd ˈsteɪts
+  frequency_level: 2
+  senses:
+    - sense_key: country
+      pos: proper_noun
+      definitions:
+        en: The country of fifty states in North America; the name takes "the".
+        zh: 北美洲由五十个州组成的国家，名称前要加 the。
+        vi: Quốc gia gồm năm mươi bang ở Bắc Mỹ; tên này đi với "the".
+      equivalents: {zh: [美国], vi: [Mỹ, Hoa Kỳ]}
+      examples:
+        - en: Do I need a visa to change planes in the United States?
+          zh: 在美国转机需要签证吗？
+          vi: Quá cảnh ở Mỹ thì tôi có cần thị thực không?
+  relations:
+    synonym: [America]
+    related: [American, country]
+- headword: American
+  reading: əˈmɛrɪkən
+  frequency_level: 2
+  senses:
+    - sense_key: of_united_states
+      pos: adjective
+      definitions:
+        en: From the United States or connected with it.
+        zh: 来自美国或与美国有关的。
+        vi: Đến từ nước Mỹ hoặc liên quan đến nước này.
+      equivalents: {zh: [美国的], vi: [Mỹ]}
+      examples:
+        - en: I learned most of my English from American movies.
+          zh: 我的英语大多是看美国电影学的。
+          vi: Tôi học tiếng Anh chủ yếu qua phim Mỹ.
+    - sense_key: person
+      pos: noun
+      definitions:
+        en: A person from the United States.
+        zh: 来自美国的人。
+        vi: Người đến từ nước Mỹ.
+      equivalents: {zh: [美国人], vi: [người Mỹ]}
+      examples:
+        - en: There were two Americans on our tour.
+          zh: 我们团里有两个美国人。
+          vi: Trong đoàn chúng tôi có hai người Mỹ.
+  relations:
+    collocation: [American accent]
+    related: [America, United States]
+- headword: in the countryside
+  reading: ɪn ðə ˈkʌntriˌsaɪd
+  frequency_level: 3
+  senses:
+    - sense_key: in_rural_area
+      pos: phrase
+      definitions:
+        en: In an area of farms and villages, away from cities.
+        zh: 在远离城市、有田地和村庄的地方。
+        vi: Ở vùng có ruộng vườn và làng mạc, xa thành phố.
+      equivalents: {zh: [在乡下], vi: [ở quê, ở nông thôn]}
+      examples:
+        - en: You can see so many more stars in the countryside.
+          zh: 在乡下能看到的星星多多了。
+          vi: Ở quê nhìn thấy nhiều sao hơn hẳn.
+  relations:
+    related: [in, countryside]
+- headword: American accent
+  reading: əˈmɛrɪkən ˈækˌsɛnt
+  frequency_level: 4
+  senses:
+    - sense_key: us_pronunciation
+      pos: phrase
+      definitions:
+        en: The way that people from the United States pronounce English.
+        zh: 美国人说英语时的发音特点。
+        vi: Cách người Mỹ phát âm tiếng Anh.
+      equivalents: {zh: [美国口音], vi: [giọng Mỹ]}
+      examples:
+        - en: She came back from Texas with an American accent.
+          zh: 她从得克萨斯回来，带上了一口美国口音。
+          vi: Từ Texas về, cô ấy nói đặc giọng Mỹ.
+  relations:
+    related: [American, pronounce]

@@ -1846,3 +1846,54 @@
           zh: 这个农场种热带水果，比如芒果。
           vi: Trang trại này trồng trái cây nhiệt đới, chẳng hạn như xoài.
   relations: {related: [such, as]}
+- headword: how many
+  reading: ˌhaʊ ˈmɛni
+  frequency_level: 1
+  senses:
+    - sense_key: ask_number
+      pos: phrase
+      definitions:
+        en: Asks for the number of people or things that can be counted.
+        zh: 询问可数的人或东西的数目。
+        vi: Dùng để hỏi số lượng người hoặc vật đếm được.
+      equivalents: {zh: [多少, 几], vi: [bao nhiêu, mấy]}
+      examples:
+        - en: How many people are coming to dinner?
+          zh: 有多少人来吃晚饭？
+          vi: Có bao nhiêu người đến ăn tối?
+        - en: I can't remember how many eggs we have left.
+          zh: 我不记得还剩几个鸡蛋了。
+          vi: Tôi không nhớ nhà còn mấy quả trứng.
+  relations:
+    related: [how, many, how much]
+- headword: how much
+  reading: ˌhaʊ ˈmʌtʃ
+  frequency_level: 1
+  senses:
+    - sense_key: ask_price
+      pos: phrase
+      definitions:
+        en: Asks what something costs.
+        zh: 询问东西的价钱。
+        vi: Dùng để hỏi giá của một thứ.
+      equivalents: {zh: [多少钱], vi: [bao nhiêu tiền]}
+      examples:
+        - en: How much is this scarf?
+          zh: 这条围巾多少钱？
+          vi: Cái khăn quàng này bao nhiêu tiền?
+        - en: How much did you pay for the tickets?
+          zh: 这些票你花了多少钱？
+          vi: Bạn mua mấy vé này hết bao nhiêu tiền?
+    - sense_key: ask_amount
+      pos: phrase
+      definitions:
+        en: Asks for the amount or degree of something that cannot be counted.
+        zh: 询问不可数事物的量或程度。
+        vi: Dùng để hỏi lượng hoặc mức độ của thứ không đếm được.
+      equivalents: {zh: [多少], vi: [bao nhiêu]}
+      examples:
+        - en: How much time do we have before the train leaves?
+          zh: 火车开之前我们还有多少时间？
+          vi: Mình còn bao nhiêu thời gian trước khi tàu chạy?
+  relations:
+    related: [how, much, how many, price]

@@ -2802,3 +2802,162 @@
           vi: Dù sống ở đâu, Huế vẫn mãi là nhà của tôi.
   relations:
     related: [no, matter]
+- headword: noisy
+  reading: ˈnɔɪzi
+  frequency_level: 3
+  senses:
+    - sense_key: full_of_noise
+      pos: adjective
+      definitions:
+        en: Making or filled with loud, unpleasant sound.
+        zh: 发出或充满又大又烦人的声音的。
+        vi: Gây ra hoặc đầy những tiếng động lớn, khó chịu.
+      equivalents: {zh: [吵, 吵闹], vi: [ồn, ồn ào]}
+      examples:
+        - en: It's too noisy in here. I'll call you back from outside.
+          zh: 这里太吵了，我出去再给你回电话。
+          vi: Trong này ồn quá, để tôi ra ngoài rồi gọi lại.
+  relations:
+    collocation: [noisy neighbor]
+    synonym: [loud]
+    antonym: [quiet]
+    related: [noise]
+- headword: thick
+  reading: θɪk
+  frequency_level: 3
+  senses:
+    - sense_key: not_thin
+      pos: adjective
+      definitions:
+        en: Measuring a lot from one side through to the other.
+        zh: 从一面到另一面的距离大的。
+        vi: Có khoảng cách lớn từ mặt này sang mặt kia.
+      equivalents: {zh: [厚, 粗], vi: [dày]}
+      examples:
+        - en: Bring a thick coat, because it gets cold at night.
+          zh: 带件厚外套，晚上会很冷。
+          vi: Mang áo khoác dày nhé, ban đêm trời lạnh đấy.
+    - sense_key: not_watery
+      pos: adjective
+      definitions:
+        en: Containing little water and flowing slowly.
+        zh: 水分少、流动慢的。
+        vi: Ít nước và chảy chậm.
+      equivalents: {zh: [稠, 浓], vi: [đặc, sánh]}
+      examples:
+        - en: Keep stirring until the sauce is thick.
+          zh: 不停地搅，直到酱汁变稠。
+          vi: Khuấy đều tay cho đến khi nước xốt đặc lại.
+    - sense_key: dense
+      pos: adjective
+      definitions:
+        en: Packed closely together, or hard to see through.
+        zh: 排得很密，或很难看透的。
+        vi: Mọc sít nhau, hoặc khó nhìn xuyên qua.
+      equivalents: {zh: [浓, 浓密], vi: [dày đặc, rậm]}
+      examples:
+        - en: The fog was so thick that our flight was delayed.
+          zh: 雾太浓，我们的航班延误了。
+          vi: Sương mù dày đặc đến mức chuyến bay của chúng tôi bị hoãn.
+  relations:
+    collocation: [thick hair]
+    antonym: [thin]
+    related: [wide]
+- headword: common
+  reading: ˈkɑmən
+  frequency_level: 2
+  senses:
+    - sense_key: frequent
+      pos: adjective
+      definitions:
+        en: Happening often or found in many places.
+        zh: 经常发生或到处都有的。
+        vi: Hay xảy ra hoặc có ở nhiều nơi.
+      equivalents: {zh: [常见, 普遍], vi: [phổ biến, thường gặp]}
+      examples:
+        - en: Nguyen is the most common family name in Vietnam.
+          zh: 阮是越南最常见的姓。
+          vi: Nguyễn là họ phổ biến nhất ở Việt Nam.
+    - sense_key: shared
+      pos: adjective
+      definitions:
+        en: Belonging to or used by two or more people.
+        zh: 属于两个或更多人的，或大家一起用的。
+        vi: Thuộc về hoặc được dùng bởi hai người trở lên.
+      equivalents: {zh: [共同], vi: [chung]}
+      examples:
+        - en: English is our only common language.
+          zh: 英语是我们唯一都会说的语言。
+          vi: Tiếng Anh là ngôn ngữ chung duy nhất của chúng tôi.
+  relations:
+    collocation: [in common]
+    related: [normal, popular, share]
+- headword: able
+  reading: ˈeɪbəl
+  frequency_level: 2
+  senses:
+    - sense_key: having_ability
+      pos: adjective
+      definitions:
+        en: Having the skill, strength or chance to do something; followed by "to".
+        zh: 有本领、力气或机会做某事的，后面接 to。
+        vi: Có khả năng, sức lực hoặc cơ hội làm việc gì; theo sau là "to".
+      equivalents: {zh: [能, 能够], vi: [có thể, có khả năng]}
+      examples:
+        - en: Were you able to get any sleep on the plane?
+          zh: 你在飞机上睡着了吗？
+          vi: Trên máy bay anh có ngủ được chút nào không?
+  relations:
+    collocation: [be able to]
+    related: [can, possible]
+- headword: noisy neighbor
+  reading: ˈnɔɪzi ˈneɪbɚ
+  frequency_level: 4
+  senses:
+    - sense_key: loud_neighbor
+      pos: phrase
+      definitions:
+        en: Someone living nearby who disturbs you with loud sounds.
+        zh: 住在附近、声音大得打扰别人的人。
+        vi: Người sống gần nhà hay gây tiếng động làm phiền mình.
+      equivalents: {zh: [吵闹的邻居], vi: [hàng xóm ồn ào]}
+      examples:
+        - en: Our noisy neighbors sing karaoke until two in the morning.
+          zh: 我们的邻居很吵，唱歌能唱到凌晨两点。
+          vi: Hàng xóm nhà tôi ồn lắm, hát karaoke đến tận hai giờ sáng.
+  relations:
+    related: [noisy, neighbor]
+- headword: thick hair
+  reading: ˈθɪk ˈhɛr
+  frequency_level: 4
+  senses:
+    - sense_key: dense_hair
+      pos: phrase
+      definitions:
+        en: Hair that grows closely and in large amounts.
+        zh: 长得又多又密的头发。
+        vi: Tóc mọc nhiều và sít nhau.
+      equivalents: {zh: [浓密的头发], vi: [tóc dày]}
+      examples:
+        - en: Thick hair like mine takes forever to dry.
+          zh: 像我这么浓密的头发，半天都干不了。
+          vi: Tóc dày như tóc tôi thì mãi mới khô.
+  relations:
+    related: [thick, hair]
+- headword: in common
+  reading: ɪn ˈkɑmən
+  frequency_level: 3
+  senses:
+    - sense_key: shared_traits
+      pos: phrase
+      definitions:
+        en: Shared as an interest, an experience or a quality.
+        zh: 在兴趣、经历或特点上相同。
+        vi: Giống nhau về sở thích, trải nghiệm hoặc đặc điểm.
+      equivalents: {zh: [有共同点], vi: [có điểm chung]}
+      examples:
+        - en: You'll like my cousin. You two have a lot in common.
+          zh: 你会喜欢我表姐的，你们俩有很多共同点。
+          vi: Cậu sẽ quý chị họ tớ cho xem, hai người có nhiều điểm chung lắm.
+  relations:
+    related: [in, common]

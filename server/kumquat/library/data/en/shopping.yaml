@@ -2123,3 +2123,108 @@
           zh: 他的零花钱全用来买贴纸了。
           vi: Bao nhiêu tiền tiêu vặt cậu bé đều đem mua hình dán.
   relations: {related: [pocket, money]}
+- headword: T-shirt
+  reading: ˈtiˌʃɝt
+  frequency_level: 3
+  senses:
+    - sense_key: casual_top
+      pos: noun
+      definitions:
+        en: A soft, casual top with short sleeves and no collar or buttons.
+        zh: 短袖、没有领子和扣子的柔软休闲上衣。
+        vi: Áo vải mềm mặc thường ngày, ngắn tay, không có cổ bẻ và cúc.
+      equivalents: {zh: [T恤, 短袖], vi: [áo phông, áo thun]}
+      examples:
+        - en: It's just a barbecue, so jeans and a T-shirt are fine.
+          zh: 只是吃烧烤，穿牛仔裤和T恤就行。
+          vi: Chỉ là tiệc nướng thôi, mặc quần jean với áo phông là được.
+  relations:
+    collocation: [cotton T-shirt]
+    related: [shirt, jeans, clothes]
+- headword: purple
+  reading: ˈpɝpəl
+  frequency_level: 3
+  senses:
+    - sense_key: color
+      pos: adjective
+      definitions:
+        en: Having the color made by mixing red and blue.
+        zh: 红色和蓝色混合而成的颜色的。
+        vi: Có màu tạo ra khi pha đỏ với xanh dương.
+      equivalents: {zh: [紫色, 紫], vi: [tím]}
+      examples:
+        - en: The grape juice turned his tongue purple.
+          zh: 葡萄汁把他的舌头染成了紫色。
+          vi: Nước nho làm lưỡi thằng bé tím cả lên.
+  relations:
+    collocation: [dark purple]
+    related: [color, red, blue]
+- headword: wallet
+  reading: ˈwɑlət
+  frequency_level: 3
+  senses:
+    - sense_key: money_holder
+      pos: noun
+      definitions:
+        en: A small, flat folding case for money and cards.
+        zh: 装钱和卡的可折叠的小扁包。
+        vi: Vật nhỏ, dẹt, gập lại được, dùng đựng tiền và thẻ.
+      equivalents: {zh: [钱包], vi: [ví, bóp]}
+      examples:
+        - en: Can you pay? I left my wallet in my other jacket.
+          zh: 你能先付一下吗？我把钱包落在另一件外套里了。
+          vi: Cậu trả giúp được không? Tớ để quên ví trong cái áo khoác kia rồi.
+  relations:
+    collocation: [digital wallet]
+    related: [money, card, pocket]
+- headword: cotton T-shirt
+  reading: ˈkɑtən ˈtiˌʃɝt
+  frequency_level: 5
+  senses:
+    - sense_key: cotton_top
+      pos: phrase
+      definitions:
+        en: A T-shirt made of cloth from the cotton plant.
+        zh: 用棉布做的短袖圆领上衣。
+        vi: Áo phông may bằng vải sợi bông.
+      equivalents: {zh: [纯棉T恤], vi: [áo phông cotton]}
+      examples:
+        - en: I usually sleep in an old cotton T-shirt.
+          zh: 我一般穿一件旧的纯棉T恤睡觉。
+          vi: Tôi thường mặc một cái áo phông cotton cũ đi ngủ.
+  relations:
+    related: [T-shirt]
+- headword: dark purple
+  reading: ˈdɑrk ˈpɝpəl
+  frequency_level: 4
+  senses:
+    - sense_key: deep_shade
+      pos: phrase
+      definitions:
+        en: A deep shade of purple that is close to black.
+        zh: 很深的、接近黑色的紫色。
+        vi: Sắc tím đậm, gần với màu đen.
+      equivalents: {zh: [深紫色], vi: [tím sẫm]}
+      examples:
+        - en: Pick the plums when they turn dark purple.
+          zh: 李子变成深紫色就可以摘了。
+          vi: Khi mận chuyển sang màu tím sẫm thì hái được.
+  relations:
+    related: [dark, purple]
+- headword: digital wallet
+  reading: ˈdɪdʒətəl ˈwɑlət
+  frequency_level: 5
+  senses:
+    - sense_key: payment_app
+      pos: phrase
+      definitions:
+        en: An app that stores money or card details for making payments.
+        zh: 存放钱或银行卡信息、用来付款的应用。
+        vi: Ứng dụng lưu tiền hoặc thông tin thẻ để thanh toán.
+      equivalents: {zh: [电子钱包], vi: [ví điện tử]}
+      examples:
+        - en: Even the fruit sellers here accept digital wallets.
+          zh: 这里连卖水果的都能用电子钱包收款。
+          vi: Ở đây đến người bán trái cây cũng nhận ví điện tử.
+  relations:
+    related: [wallet, pay]

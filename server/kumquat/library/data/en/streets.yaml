@@ -1747,7 +1747,7 @@
           zh: 只有五楼以上的房间才有海景。
           vi: Chỉ các phòng từ tầng năm trở lên mới nhìn ra biển.
   relations:
-    related: [view, sea]
+    related: [view, sea, ocean]
 - headword: get crowded
   reading: ɡɛt ˈkraʊdɪd
   frequency_level: 4
@@ -2158,3 +2158,50 @@
           vi: Cứ thứ Bảy là nông dân dựng sạp ở quảng trường thị trấn.
   relations:
     related: [town, square]
+- headword: direction
+  reading: dəˈrɛkʃən
+  frequency_level: 2
+  senses:
+    - sense_key: way_facing
+      pos: noun
+      definitions:
+        en: The way that someone or something is moving or facing.
+        zh: 人或物移动或面对的那一边。
+        vi: Phía mà người hay vật đang đi tới hoặc quay về.
+      equivalents: {zh: [方向], vi: [hướng, phía]}
+      examples:
+        - en: Are you sure we're walking in the right direction?
+          zh: 你确定我们走的方向对吗？
+          vi: Cậu có chắc mình đang đi đúng hướng không?
+    - sense_key: instructions
+      pos: noun
+      definitions:
+        en: In the plural, words that tell you how to get somewhere or do something.
+        zh: 用复数时，指告诉人怎么走或怎么做的话。
+        vi: Ở số nhiều, lời chỉ cách đi đến một nơi hoặc cách làm một việc.
+      equivalents: {zh: [路线, 说明], vi: [chỉ dẫn, hướng dẫn]}
+      examples:
+        - en: Read the directions on the box before you start.
+          zh: 开始之前先看看盒子上的说明。
+          vi: Hãy đọc hướng dẫn trên hộp trước khi bắt đầu.
+  relations:
+    collocation: [opposite direction, ask for directions]
+    synonym: [way]
+    related: [map]
+- headword: ask for directions
+  reading: ˈæsk fɚ dəˈrɛkʃənz
+  frequency_level: 3
+  senses:
+    - sense_key: ask_the_way
+      pos: phrase
+      definitions:
+        en: To get someone to tell you the way to a place.
+        zh: 请别人告诉自己去某地怎么走。
+        vi: Nhờ người khác chỉ lối đến một nơi.
+      equivalents: {zh: [问路], vi: [hỏi đường]}
+      examples:
+        - en: We're lost. Let's ask for directions at that gas station.
+          zh: 我们迷路了，去那个加油站问问路吧。
+          vi: Mình lạc rồi, ghé cây xăng kia hỏi đường đi.
+  relations:
+    related: [ask, direction]

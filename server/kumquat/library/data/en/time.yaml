@@ -2309,3 +2309,74 @@
           vi: Đến tuổi già ông mới bắt đầu học vẽ.
   relations:
     related: [old, age]
+- headword: midnight
+  reading: ˈmɪdˌnaɪt
+  frequency_level: 3
+  senses:
+    - sense_key: twelve_at_night
+      pos: noun
+      definitions:
+        en: Twelve o'clock at night.
+        zh: 夜里十二点。
+        vi: Mười hai giờ đêm.
+      equivalents: {zh: [午夜, 半夜], vi: [nửa đêm]}
+      examples:
+        - en: The fireworks start at midnight.
+          zh: 烟花午夜十二点开始放。
+          vi: Pháo hoa bắt đầu bắn lúc nửa đêm.
+  relations:
+    collocation: [midnight snack]
+    antonym: [noon]
+    related: [night]
+- headword: Christmas
+  reading: ˈkrɪsməs
+  frequency_level: 3
+  senses:
+    - sense_key: december_holiday
+      pos: proper_noun
+      definitions:
+        en: The holiday on December 25 that marks the birth of Jesus, and the days around it.
+        zh: 十二月二十五日纪念耶稣诞生的节日，也指它前后的几天。
+        vi: Ngày lễ 25 tháng 12 mừng Chúa Giê-su ra đời, cùng những ngày quanh đó.
+      equivalents: {zh: [圣诞节], vi: [Giáng sinh, Nô-en]}
+      examples:
+        - en: Are you going home for Christmas this year?
+          zh: 今年圣诞节你回家吗？
+          vi: Giáng sinh năm nay bạn có về nhà không?
+  relations:
+    collocation: [Merry Christmas]
+    related: [December, holiday, New Year]
+- headword: midnight snack
+  reading: ˈmɪdˌnaɪt ˈsnæk
+  frequency_level: 4
+  senses:
+    - sense_key: late_night_food
+      pos: phrase
+      definitions:
+        en: A little food eaten very late at night.
+        zh: 深夜吃的少量食物。
+        vi: Chút đồ ăn dùng vào lúc rất khuya.
+      equivalents: {zh: [夜宵], vi: [bữa ăn khuya]}
+      examples:
+        - en: I caught Dad in the kitchen having a midnight snack.
+          zh: 我撞见爸爸在厨房吃夜宵。
+          vi: Tôi bắt gặp bố đang ăn khuya trong bếp.
+  relations:
+    related: [midnight, snack]
+- headword: Merry Christmas
+  reading: ˈmɛri ˈkrɪsməs
+  frequency_level: 3
+  senses:
+    - sense_key: christmas_greeting
+      pos: phrase
+      definitions:
+        en: The greeting that people exchange at Christmas.
+        zh: 圣诞节时互相说的祝福语。
+        vi: Lời chúc mọi người dành cho nhau vào dịp Giáng sinh.
+      equivalents: {zh: [圣诞快乐], vi: [Giáng sinh vui vẻ]}
+      examples:
+        - en: Merry Christmas! This little present is for you.
+          zh: 圣诞快乐！这份小礼物是给你的。
+          vi: Giáng sinh vui vẻ! Món quà nhỏ này là của bạn.
+  relations:
+    related: [Christmas]

@@ -2379,3 +2379,39 @@
           zh: 您先请，我不赶时间。
           vi: Chị cứ đi trước, tôi không vội.
   relations: {related: [hurry]}
+- headword: airplane
+  reading: ˈɛrˌpleɪn
+  frequency_level: 3
+  senses:
+    - sense_key: aircraft
+      pos: noun
+      definitions:
+        en: A vehicle with wings and engines that flies.
+        zh: 有机翼和发动机、能在空中飞的交通工具。
+        vi: Phương tiện có cánh và động cơ, bay được trên trời.
+      equivalents: {zh: [飞机], vi: [máy bay]}
+      examples:
+        - en: My grandmother has never been on an airplane.
+          zh: 我奶奶从来没坐过飞机。
+          vi: Bà tôi chưa đi máy bay bao giờ.
+  relations:
+    collocation: [airplane mode]
+    synonym: [plane]
+    related: [airport, flight]
+- headword: airplane mode
+  reading: ˈɛrˌpleɪn ˌmoʊd
+  frequency_level: 4
+  senses:
+    - sense_key: phone_setting
+      pos: phrase
+      definitions:
+        en: A setting that turns off a phone's wireless signals.
+        zh: 关闭手机无线信号的设置。
+        vi: Cài đặt tắt các kết nối không dây của điện thoại.
+      equivalents: {zh: [飞行模式], vi: [chế độ máy bay]}
+      examples:
+        - en: Sorry I missed your call. My phone was still in airplane mode.
+          zh: 抱歉没接到你的电话，我的手机还开着飞行模式。
+          vi: Xin lỗi đã lỡ cuộc gọi của anh. Điện thoại tôi vẫn để chế độ máy bay.
+  relations:
+    related: [airplane, phone]

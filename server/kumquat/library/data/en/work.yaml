@@ -2414,7 +2414,7 @@
           zh: 请大家欢迎我们团队的新成员。
           vi: Mọi người cùng chào đón thành viên mới của nhóm nào.
   relations:
-    related: [team]
+    related: [team, member]
 - headword: quick fix
   reading: kwɪk ˈfɪks
   frequency_level: 4
@@ -2466,3 +2466,103 @@
           vi: Em trai tôi sửa soạn mất cả tiếng đồng hồ.
   relations:
     related: [get, ready]
+- headword: telephone
+  reading: ˈtɛləˌfoʊn
+  frequency_level: 3
+  senses:
+    - sense_key: device
+      pos: noun
+      definitions:
+        en: A device or system for talking to someone who is far away.
+        zh: 用来和远处的人通话的设备或系统。
+        vi: Thiết bị hoặc hệ thống để nói chuyện với người ở xa.
+      equivalents: {zh: [电话], vi: [điện thoại]}
+      examples:
+        - en: You can book a table online or by telephone.
+          zh: 您可以在网上或打电话订位。
+          vi: Quý khách có thể đặt bàn qua mạng hoặc qua điện thoại.
+    - sense_key: call
+      pos: verb
+      definitions:
+        en: In formal use, to call someone by phone.
+        zh: 给某人打电话的正式说法。
+        vi: Cách nói trang trọng về việc gọi cho ai đó.
+      equivalents: {zh: [打电话, 致电], vi: [gọi điện]}
+      examples:
+        - en: Please telephone the clinic if you cannot come.
+          zh: 如果不能前来，请致电诊所。
+          vi: Nếu không đến được, xin gọi điện cho phòng khám.
+  relations:
+    collocation: [telephone number]
+    synonym: [phone]
+    related: [call]
+- headword: lawyer
+  reading: ˈlɔɪɚ
+  frequency_level: 3
+  senses:
+    - sense_key: legal_adviser
+      pos: noun
+      definitions:
+        en: A person whose job is to advise people about the law and speak for them in court.
+        zh: 提供法律意见、在法庭上替人辩护的专业人员。
+        vi: Người làm nghề tư vấn pháp luật và bào chữa trước tòa.
+      equivalents: {zh: [律师], vi: [luật sư]}
+      examples:
+        - en: Don't sign anything until you've talked to a lawyer.
+          zh: 跟律师谈过之前，什么都别签。
+          vi: Đừng ký gì cho đến khi anh nói chuyện với luật sư.
+  relations:
+    collocation: [hire a lawyer]
+    related: [law, contract]
+- headword: factory
+  reading: ˈfæktəri
+  frequency_level: 3
+  senses:
+    - sense_key: production_building
+      pos: noun
+      definitions:
+        en: A building where goods are made in large numbers with machines.
+        zh: 用机器大量生产商品的地方。
+        vi: Nơi dùng máy móc để sản xuất hàng hóa với số lượng lớn.
+      equivalents: {zh: [工厂], vi: [nhà máy, xưởng]}
+      examples:
+        - en: Half the town works at the shoe factory.
+          zh: 镇上一半的人都在那家鞋厂上班。
+          vi: Một nửa thị trấn làm việc ở nhà máy giày.
+  relations:
+    collocation: [factory worker]
+    related: [machine, product]
+- headword: telephone number
+  reading: ˈtɛləˌfoʊn ˌnʌmbɚ
+  frequency_level: 3
+  senses:
+    - sense_key: number_to_call
+      pos: phrase
+      definitions:
+        en: The digits that you dial to reach a particular phone.
+        zh: 拨通某部电话要按的一串数字。
+        vi: Dãy số cần bấm để gọi đến một máy điện thoại.
+      equivalents: {zh: [电话号码], vi: [số điện thoại]}
+      examples:
+        - en: Write your telephone number on the luggage tag.
+          zh: 把你的电话号码写在行李牌上。
+          vi: Hãy ghi số điện thoại của bạn lên thẻ hành lý.
+  relations:
+    related: [telephone, number]
+- headword: factory worker
+  reading: ˈfæktəri ˌwɝkɚ
+  frequency_level: 4
+  senses:
+    - sense_key: production_employee
+      pos: phrase
+      definitions:
+        en: A person employed to make goods in a factory.
+        zh: 在工厂里做产品的人。
+        vi: Người làm ra hàng hóa trong nhà máy.
+      equivalents: {zh: [工人], vi: [công nhân]}
+      examples:
+        - en: Many factory workers only go home once a year.
+          zh: 很多工人一年只回一次家。
+          vi: Nhiều công nhân mỗi năm chỉ về quê một lần.
+  relations:
+    related: [factory, worker]

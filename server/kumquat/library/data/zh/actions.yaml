@@ -1968,7 +1968,7 @@
           vi: Đọc lại đoạn hai một lượt là em sẽ tìm ra câu trả lời.
           en: Read the second paragraph again and you'll find the answer.
   relations:
-    related: [找到]
+    related: [找到, 答案]
 - headword: 拿出来
   traditional: 拿出來
   reading: ná chū lai

@@ -2242,3 +2242,36 @@
           en: Go ahead and eat. I haven't left work yet.
   relations:
     related: [还, 没, 已经]
+- headword: 通常
+  traditional: 通常
+  reading: tōng cháng
+  sino_vietnamese: thông thường
+  frequency_level: 3
+  senses:
+    - sense_key: usually
+      pos: adverb
+      definitions:
+        zh: 表示大多数时候都是这样。
+        vi: Cho biết phần lớn các lần đều như vậy.
+        en: On most occasions.
+      equivalents: {vi: [thường, thông thường], en: [usually, normally]}
+      examples:
+        - zh: 我通常坐地铁上班，下大雨才打车。
+          reading: Wǒ tōngcháng zuò dìtiě shàngbān, xià dàyǔ cái dǎchē.
+          vi: Tôi thường đi làm bằng tàu điện ngầm, mưa to mới gọi taxi.
+          en: I usually take the subway to work and only get a taxi when it pours.
+    - sense_key: usual
+      pos: adjective
+      definitions:
+        zh: 一般的，不特殊的。
+        vi: Hay gặp, không có gì đặc biệt.
+        en: Of the ordinary kind, not special.
+      equivalents: {vi: [thông thường], en: [usual, normal]}
+      examples:
+        - zh: 通常的做法是先付一半定金。
+          reading: Tōngcháng de zuòfǎ shì xiān fù yībàn dìngjīn.
+          vi: Cách làm thông thường là đặt cọc trước một nửa.
+          en: The usual practice is to pay half up front as a deposit.
+  relations:
+    synonym: [一般]
+    related: [平时, 常常, 往往]

@@ -2053,7 +2053,7 @@
           reading: Ràng wǒmen yòng zhǎngshēng gǎnxiè háizimen de jīngcǎi biǎoyǎn!
           vi: Xin một tràng pháo tay cho màn trình diễn đặc sắc của các em!
           en: Let's give the children a hand for their wonderful performance!
-  relations: {related: [精彩, 节目]}
+  relations: {related: [精彩, 节目, 表演]}
 - headword: 成绩优秀
   traditional: 成績優秀
   reading: chéng jì yōu xiù
@@ -2433,7 +2433,7 @@
           reading: Tiānle jǐ pén lǜsè zhíwù, kètīng kànzhe shūfu duō le.
           vi: Thêm mấy chậu cây xanh, phòng khách trông dễ chịu hơn hẳn.
           en: A few green plants have made the living room look much nicer.
-  relations: {related: [绿色]}
+  relations: {related: [绿色, 植物]}
 - headword: 深灰色
   traditional: 深灰色
   reading: shēn huī sè

@@ -1869,7 +1869,7 @@
           vi: Trò chuyện với tài xế taxi cũng là dịp luyện nói.
           en: Chatting with taxi drivers is another way to practice speaking.
   relations:
-    related: [练习]
+    related: [练习, 口语]
 - headword: 复习生词
   traditional: 複習生詞
   reading: fù xí shēng cí
@@ -2970,3 +2970,359 @@
           en: My elementary school teacher gave me my English name.
   relations:
     related: [英文, 名字]
+- headword: 体育
+  traditional: 體育
+  reading: tǐ yù
+  sino_vietnamese: thể dục
+  frequency_level: 3
+  senses:
+    - sense_key: sports
+      pos: noun
+      definitions:
+        zh: 各种锻炼身体的运动和比赛。
+        vi: Các môn vận động và thi đấu nói chung.
+        en: Physical games and competitions in general.
+      equivalents: {vi: [thể thao], en: [sport]}
+      examples:
+        - zh: 我爸看电视只看体育频道。
+          reading: Wǒ bà kàn diànshì zhǐ kàn tǐyù píndào.
+          vi: Bố tôi xem ti vi chỉ xem kênh thể thao.
+          en: The only thing my dad watches on TV is the sports channel.
+    - sense_key: physical_education
+      pos: noun
+      definitions:
+        zh: 学校里教学生运动、锻炼身体的课程。
+        vi: Môn học rèn luyện thân thể ở trường.
+        en: The school subject in which students exercise and play games.
+      equivalents: {vi: [thể dục], en: [physical education]}
+      examples:
+        - zh: 他别的课都好，就是体育不及格。
+          reading: Tā bié de kè dōu hǎo, jiùshì tǐyù bù jígé.
+          vi: Các môn khác cậu ấy đều giỏi, chỉ trượt mỗi thể dục.
+          en: He does well in every other subject, but he's failing PE.
+  relations:
+    collocation: [体育记者]
+    related: [运动, 锻炼, 比赛]
+- headword: 学期
+  traditional: 學期
+  reading: xué qī
+  sino_vietnamese: học kỳ
+  frequency_level: 3
+  senses:
+    - sense_key: semester
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 一个学年分成的阶段，一般一年有两个。
+        vi: Một phần của năm học, thường mỗi năm có hai phần.
+        en: One of the parts, usually two, into which a school year is divided.
+      equivalents: {vi: [học kỳ], en: [semester, term]}
+      examples:
+        - zh: 这个学期我选了六门课，忙死了。
+          reading: Zhège xuéqī wǒ xuǎnle liù mén kè, máng sǐ le.
+          vi: Học kỳ này tôi đăng ký sáu môn, bận chết đi được.
+          en: I'm taking six courses this semester and I'm swamped.
+  relations:
+    collocation: [下学期]
+    related: [年级, 期末考试, 暑假]
+- headword: 课文
+  traditional: 課文
+  reading: kè wén
+  sino_vietnamese: khóa văn
+  frequency_level: 3
+  senses:
+    - sense_key: lesson_text
+      pos: noun
+      classifier: 篇
+      definitions:
+        zh: 课本里每一课要学的文章或对话。
+        vi: Đoạn văn hoặc hội thoại của mỗi bài trong sách giáo khoa.
+        en: The passage or dialogue that a textbook lesson is built on.
+      equivalents: {vi: [bài khóa, bài đọc], en: [text]}
+      examples:
+        - zh: 这篇课文生词太多，我看了三遍才懂。
+          reading: Zhè piān kèwén shēngcí tài duō, wǒ kànle sān biàn cái dǒng.
+          vi: Bài khóa này nhiều từ mới quá, tôi đọc ba lần mới hiểu.
+          en: This text has so many new words that I had to read it three times to understand it.
+  relations:
+    collocation: [背课文]
+    related: [课本, 生词, 课]
+- headword: 外语
+  traditional: 外語
+  reading: wài yǔ
+  sino_vietnamese: ngoại ngữ
+  frequency_level: 3
+  senses:
+    - sense_key: foreign_language
+      pos: noun
+      classifier: 门
+      definitions:
+        zh: 别的国家的语言。
+        vi: Tiếng của nước khác.
+        en: The language of another country.
+      equivalents: {vi: [ngoại ngữ, tiếng nước ngoài], en: [foreign language]}
+      examples:
+        - zh: 除了英语，你还会什么外语？
+          reading: Chúle Yīngyǔ, nǐ hái huì shénme wàiyǔ?
+          vi: Ngoài tiếng Anh, bạn còn biết ngoại ngữ nào nữa?
+          en: What foreign languages do you speak besides English?
+  relations:
+    collocation: [学外语]
+    related: [语言, 外国, 英语]
+- headword: 男生
+  traditional: 男生
+  reading: nán shēng
+  sino_vietnamese: nam sinh
+  frequency_level: 3
+  senses:
+    - sense_key: male_student
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 男性学生。
+        vi: Học sinh hoặc sinh viên nam.
+        en: A boy or man who is at school or college.
+      equivalents: {vi: [nam sinh], en: [male student, schoolboy]}
+      examples:
+        - zh: 我们班只有五个男生，刚够打篮球。
+          reading: Wǒmen bān zhǐ yǒu wǔ ge nánshēng, gāng gòu dǎ lánqiú.
+          vi: Lớp tôi chỉ có năm nam sinh, vừa đủ một đội bóng rổ.
+          en: There are only five boys in our class, just enough for a basketball team.
+    - sense_key: young_man
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 口语里指年轻的男子。
+        vi: Trong khẩu ngữ, chỉ người nam còn trẻ.
+        en: In casual speech, any young man.
+      equivalents: {vi: [con trai, chàng trai], en: [guy, boy]}
+      examples:
+        - zh: 她喜欢会做饭的男生。
+          reading: Tā xǐhuan huì zuò fàn de nánshēng.
+          vi: Cô ấy thích con trai biết nấu ăn.
+          en: She likes guys who can cook.
+  relations:
+    collocation: [男生宿舍]
+    antonym: [女生]
+    related: [男孩, 学生]
+- headword: 女生
+  traditional: 女生
+  reading: nǚ shēng
+  sino_vietnamese: nữ sinh
+  frequency_level: 3
+  senses:
+    - sense_key: female_student
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 女性学生。
+        vi: Học sinh hoặc sinh viên nữ.
+        en: A girl or woman who is at school or college.
+      equivalents: {vi: [nữ sinh], en: [female student, schoolgirl]}
+      examples:
+        - zh: 这几年学计算机的女生越来越多。
+          reading: Zhè jǐ nián xué jìsuànjī de nǚshēng yuè lái yuè duō.
+          vi: Mấy năm nay ngày càng nhiều nữ sinh học ngành máy tính.
+          en: More and more female students have taken up computer science in recent years.
+    - sense_key: young_woman
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 口语里指年轻的女子。
+        vi: Trong khẩu ngữ, chỉ người nữ còn trẻ.
+        en: In casual speech, any young woman.
+      equivalents: {vi: [cô gái, con gái], en: [girl, young woman]}
+      examples:
+        - zh: 刚才跟你打招呼的那个女生是谁？
+          reading: Gāngcái gēn nǐ dǎ zhāohu de nàge nǚshēng shì shéi?
+          vi: Cô gái vừa chào cậu là ai thế?
+          en: Who was that girl who just said hi to you?
+  relations:
+    collocation: [小女生]
+    antonym: [男生]
+    related: [女孩, 姑娘, 学生]
+- headword: 答案
+  traditional: 答案
+  reading: dá àn
+  sino_vietnamese: đáp án
+  frequency_level: 3
+  senses:
+    - sense_key: answer
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 对问题或题目做出的解答。
+        vi: Lời giải cho một câu hỏi hay bài tập.
+        en: The solution to a question or exercise.
+      equivalents: {vi: [đáp án, câu trả lời], en: [answer]}
+      examples:
+        - zh: 先自己做，做完再看答案。
+          reading: Xiān zìjǐ zuò, zuòwán zài kàn dá'àn.
+          vi: Tự làm trước đã, làm xong hẵng xem đáp án.
+          en: Do it yourself first, and look at the answers when you've finished.
+  relations:
+    collocation: [正确答案, 标准答案, 找到答案]
+    related: [问题, 回答]
+- headword: 口语
+  traditional: 口語
+  reading: kǒu yǔ
+  sino_vietnamese: khẩu ngữ
+  frequency_level: 3
+  senses:
+    - sense_key: spoken_language
+      pos: noun
+      definitions:
+        zh: 说话时用的语言，也指说一种语言的能力。
+        vi: Ngôn ngữ dùng khi nói chuyện; cũng chỉ khả năng nói một thứ tiếng.
+        en: Language as people talk it, or a learner's skill at talking.
+      equivalents: {vi: [khẩu ngữ, văn nói, kỹ năng nói], en: [spoken language, speaking]}
+      examples:
+        - zh: 我阅读还行，就是口语不太好。
+          reading: Wǒ yuèdú hái xíng, jiùshì kǒuyǔ bù tài hǎo.
+          vi: Tôi đọc thì tạm được, chỉ có kỹ năng nói là chưa tốt.
+          en: My reading is okay, but my speaking isn't very good.
+  relations:
+    collocation: [练习口语]
+    related: [发音, 说话, 外语]
+- headword: 暑假
+  traditional: 暑假
+  reading: shǔ jià
+  sino_vietnamese: thử giá
+  frequency_level: 3
+  senses:
+    - sense_key: summer_vacation
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 学校夏天放的长假。
+        vi: Đợt nghỉ dài của trường học vào mùa hè.
+        en: The long break that schools take in summer.
+      equivalents: {vi: [kỳ nghỉ hè], en: [summer vacation]}
+      examples:
+        - zh: 小时候，我的暑假都是在外婆家过的。
+          reading: Xiǎoshíhou, wǒ de shǔjià dōu shì zài wàipó jiā guò de.
+          vi: Hồi nhỏ, kỳ nghỉ hè nào tôi cũng ở nhà bà ngoại.
+          en: As a child I spent every summer vacation at my grandma's.
+  relations:
+    collocation: [放暑假]
+    related: [假期, 夏天, 学期]
+- headword: 下学期
+  traditional: 下學期
+  reading: xià xué qī
+  sino_vietnamese: hạ học kỳ
+  frequency_level: 4
+  senses:
+    - sense_key: next_semester
+      pos: phrase
+      definitions:
+        zh: 这个学期之后的学期，也指一个学年的后一半。
+        vi: Học kỳ tiếp theo học kỳ này; cũng chỉ nửa sau của năm học.
+        en: The term after this one; also the latter half of a school year.
+      equivalents: {vi: [học kỳ sau, học kỳ hai], en: [next semester, second semester]}
+      examples:
+        - zh: 王老师，下学期还是您教我们吗？
+          reading: Wáng lǎoshī, xià xuéqī háishi nín jiāo wǒmen ma?
+          vi: Cô Vương ơi, học kỳ sau cô vẫn dạy chúng em chứ ạ?
+          en: Ms. Wang, will you still be teaching us next semester?
+  relations:
+    related: [下, 学期]
+- headword: 背课文
+  traditional: 背課文
+  reading: bèi kè wén
+  sino_vietnamese: bối khóa văn
+  frequency_level: 4
+  senses:
+    - sense_key: memorize_text
+      pos: phrase
+      definitions:
+        zh: 把课文记住，不看书说出来。
+        vi: Ghi nhớ bài đọc rồi đọc lại mà không nhìn sách.
+        en: To learn a textbook passage and say it without looking.
+      equivalents: {vi: [học thuộc bài khóa, đọc thuộc bài khóa], en: [memorize a text, recite a text]}
+      examples:
+        - zh: 我最怕被老师叫起来背课文。
+          reading: Wǒ zuì pà bèi lǎoshī jiào qilai bèi kèwén.
+          vi: Tôi sợ nhất là bị thầy gọi đứng lên đọc thuộc bài khóa.
+          en: What I dread most is being called on to recite the text.
+  relations:
+    related: [背, 课文]
+- headword: 学外语
+  traditional: 學外語
+  reading: xué wài yǔ
+  sino_vietnamese: học ngoại ngữ
+  frequency_level: 4
+  senses:
+    - sense_key: learn_foreign_language
+      pos: phrase
+      definitions:
+        zh: 学习别的国家的语言。
+        vi: Học tiếng của một nước khác.
+        en: To study the language of another country.
+      equivalents: {vi: [học ngoại ngữ], en: [learn a foreign language]}
+      examples:
+        - zh: 学外语不能怕说错。
+          reading: Xué wàiyǔ bù néng pà shuōcuò.
+          vi: Học ngoại ngữ thì đừng sợ nói sai.
+          en: You can't be afraid of mistakes when you learn a foreign language.
+  relations:
+    related: [学, 外语]
+- headword: 男生宿舍
+  traditional: 男生宿舍
+  reading: nán shēng sù shè
+  sino_vietnamese: nam sinh túc xá
+  frequency_level: 4
+  senses:
+    - sense_key: mens_dormitory
+      pos: phrase
+      definitions:
+        zh: 学校里给男学生住的楼或房间。
+        vi: Khu nhà ở của trường dành cho học sinh, sinh viên nam.
+        en: The building or rooms where a school's male students live.
+      equivalents: {vi: [ký túc xá nam], en: [men's dormitory]}
+      examples:
+        - zh: 一有球赛，男生宿舍就特别吵。
+          reading: Yī yǒu qiúsài, nánshēng sùshè jiù tèbié chǎo.
+          vi: Hễ có trận bóng là ký túc xá nam lại ầm ĩ.
+          en: The men's dorm gets really loud whenever there's a game on.
+  relations:
+    related: [男生, 宿舍]
+- headword: 小女生
+  traditional: 小女生
+  reading: xiǎo nǚ shēng
+  sino_vietnamese: tiểu nữ sinh
+  frequency_level: 4
+  senses:
+    - sense_key: young_girl
+      pos: phrase
+      definitions:
+        zh: 年纪小、还不太成熟的女孩。
+        vi: Cô gái còn ít tuổi, chưa trưởng thành.
+        en: A girl who is not yet grown up.
+      equivalents: {vi: [cô bé], en: [young girl]}
+      examples:
+        - zh: 当年那个爱哭的小女生，现在当上医生了。
+          reading: Dāngnián nàge ài kū de xiǎo nǚshēng, xiànzài dāngshang yīshēng le.
+          vi: Cô bé hay khóc nhè năm nào giờ đã thành bác sĩ.
+          en: The young girl who used to cry so easily is a doctor now.
+  relations:
+    related: [小, 女生]
+- headword: 放暑假
+  traditional: 放暑假
+  reading: fàng shǔ jià
+  sino_vietnamese: phóng thử giá
+  frequency_level: 4
+  senses:
+    - sense_key: break_for_summer
+      pos: phrase
+      definitions:
+        zh: 学校在夏天停课，让学生休息。
+        vi: Trường ngừng dạy vào mùa hè cho học sinh nghỉ.
+        en: To stop classes for the summer.
+      equivalents: {vi: [nghỉ hè], en: [start summer vacation]}
+      examples:
+        - zh: 等孩子放暑假，我们带他去看海。
+          reading: Děng háizi fàng shǔjià, wǒmen dài tā qù kàn hǎi.
+          vi: Đợi con nghỉ hè, chúng mình đưa con đi biển.
+          en: When our son starts summer vacation, we'll take him to see the ocean.
+  relations:
+    related: [放假, 暑假]

@@ -2349,3 +2349,45 @@
           en: Don't throw out the orange peel. It gets rid of smells in the fridge.
   relations:
     related: [橙子]
+- headword: 金橘
+  traditional: 金橘
+  reading: jīn jú
+  sino_vietnamese: kim quất
+  frequency_level: 4
+  senses:
+    - sense_key: kumquat
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 一种橙黄色的小柑橘，皮甜肉酸，可以连皮吃；也写作“金桔”。
+        vi: Quả nhỏ màu vàng cam thuộc họ cam, vỏ ngọt ruột chua, ăn được cả vỏ; cũng viết là 金桔.
+        en: A small orange citrus fruit with sweet, edible peel and sour flesh; also written 金桔.
+      equivalents: {vi: [quất, tắc], en: [kumquat]}
+      examples:
+        - zh: 金橘不用剥皮，洗一洗就能吃。
+          reading: Jīnjú bùyòng bāo pí, xǐ yi xǐ jiù néng chī.
+          vi: Quất không cần bóc vỏ, rửa qua là ăn được.
+          en: You don't need to peel kumquats. Just rinse them and eat them.
+  relations:
+    collocation: [金橘树]
+    related: [橘子, 橙子, 水果]
+- headword: 金橘树
+  traditional: 金橘樹
+  reading: jīn jú shù
+  sino_vietnamese: kim quất thụ
+  frequency_level: 5
+  senses:
+    - sense_key: kumquat_tree
+      pos: phrase
+      definitions:
+        zh: 结金橘的小树，常种在盆里，过年时摆着图吉利。
+        vi: Cây nhỏ cho quả quất, hay trồng trong chậu để bày ngày Tết lấy may.
+        en: The small tree that bears kumquats, often potted and displayed for luck at New Year.
+      equivalents: {vi: [cây quất], en: [kumquat tree]}
+      examples:
+        - zh: 广东人过年喜欢在门口摆两盆金橘树。
+          reading: Guǎngdōngrén guònián xǐhuan zài ménkǒu bǎi liǎng pén jīnjúshù.
+          vi: Người Quảng Đông thích bày hai chậu quất trước cửa vào dịp Tết.
+          en: People in Guangdong like to put two potted kumquat trees by the door at New Year.
+  relations:
+    related: [金橘, 树, 春节]

@@ -2081,7 +2081,7 @@
           reading: Tāmen yào zài liǎng ge rén de jiāxiāng fēnbié jǔxíng hūnlǐ.
           vi: Họ sẽ tổ chức đám cưới ở cả hai quê.
           en: They're going to hold a wedding in each of their hometowns.
-  relations: {related: [举行, 结婚]}
+  relations: {related: [举行, 结婚, 婚礼]}
 - headword: 组织活动
   traditional: 組織活動
   reading: zǔ zhī huó dòng

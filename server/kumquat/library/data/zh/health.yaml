@@ -2198,7 +2198,7 @@
           reading: Shīfu, qù értóng yīyuàn, máfan kuài yīdiǎnr.
           vi: Bác tài ơi, đến bệnh viện nhi, làm ơn nhanh một chút.
           en: Driver, the children's hospital, and please hurry.
-  relations: {related: [医院, 孩子]}
+  relations: {related: [医院, 孩子, 儿童]}
 - headword: 私立医院
   traditional: 私立醫院
   reading: sī lì yī yuàn

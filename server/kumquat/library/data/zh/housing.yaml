@@ -2327,7 +2327,7 @@
           vi: Chuông báo thức reo ba lần rồi mà nó vẫn ngủ.
           en: The alarm has gone off three times and he's still asleep.
   relations:
-    related: [响, 钟]
+    related: [响, 钟, 闹钟]
 - headword: 学生公寓
   traditional: 學生公寓
   reading: xué sheng gōng yù
@@ -2348,3 +2348,25 @@
           en: Student housing is two to a room, with a private bathroom.
   relations:
     related: [学生, 公寓]
+- headword: 闹钟
+  traditional: 鬧鐘
+  reading: nào zhōng
+  sino_vietnamese: náo chung
+  frequency_level: 3
+  senses:
+    - sense_key: alarm_clock
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 到了定好的时间就会响的钟，也指手机上的这种功能。
+        vi: Đồng hồ reo vào giờ đã hẹn; cũng chỉ chức năng ấy trên điện thoại.
+        en: A clock that rings at a set time, or the same feature on a phone.
+      equivalents: {vi: [đồng hồ báo thức, báo thức], en: [alarm clock, alarm]}
+      examples:
+        - zh: 明天要赶飞机，我定了三个闹钟。
+          reading: Míngtiān yào gǎn fēijī, wǒ dìngle sān ge nàozhōng.
+          vi: Mai phải kịp chuyến bay nên tôi đặt ba cái báo thức.
+          en: I have a flight to catch tomorrow, so I've set three alarms.
+  relations:
+    collocation: [闹钟响了]
+    related: [钟, 起床]

@@ -2169,3 +2169,45 @@
           vi: Thị trấn nhỏ lắm, cứ ra khỏi nhà là gặp người quen.
           en: The town is so small that you can't go out without meeting someone you know.
   relations: {related: [熟, 人]}
+- headword: 叉子
+  traditional: 叉子
+  reading: chā zi
+  sino_vietnamese: xoa tử
+  frequency_level: 3
+  senses:
+    - sense_key: fork
+      pos: noun
+      classifier: 把
+      definitions:
+        zh: 一头有几个尖齿、用来扎起食物的餐具。
+        vi: Dụng cụ ăn có mấy răng nhọn ở đầu để xiên thức ăn.
+        en: An eating utensil with prongs for picking up food.
+      equivalents: {vi: [nĩa, dĩa], en: [fork]}
+      examples:
+        - zh: 我不太会用筷子，能给我一把叉子吗？
+          reading: Wǒ bù tài huì yòng kuàizi, néng gěi wǒ yī bǎ chāzi ma?
+          vi: Tôi dùng đũa không thạo, cho tôi xin cái nĩa được không?
+          en: I'm not very good with chopsticks. Could I have a fork?
+  relations:
+    collocation: [塑料叉子]
+    related: [刀, 勺子, 筷子]
+- headword: 塑料叉子
+  traditional: 塑料叉子
+  reading: sù liào chā zi
+  sino_vietnamese: tố liệu xoa tử
+  frequency_level: 5
+  senses:
+    - sense_key: plastic_fork
+      pos: phrase
+      definitions:
+        zh: 用塑料做的叉子，多半用一次就扔。
+        vi: Loại nĩa làm bằng nhựa, thường dùng một lần rồi bỏ.
+        en: A fork made of plastic, usually thrown away after one use.
+      equivalents: {vi: [nĩa nhựa], en: [plastic fork]}
+      examples:
+        - zh: 方便面桶里有塑料叉子，不用带筷子。
+          reading: Fāngbiànmiàn tǒng li yǒu sùliào chāzi, bùyòng dài kuàizi.
+          vi: Trong hộp mì ăn liền có sẵn nĩa nhựa, không cần mang đũa đâu.
+          en: There's a plastic fork in the instant noodle cup, so you don't need to bring chopsticks.
+  relations:
+    related: [叉子, 塑料勺子]

@@ -2381,3 +2381,121 @@
           en: I'm off to bed. Talk tomorrow. Good night!
   relations:
     related: [早上好, 再见, 睡觉]
+- headword: 玩具
+  traditional: 玩具
+  reading: wán jù
+  sino_vietnamese: ngoạn cụ
+  frequency_level: 3
+  senses:
+    - sense_key: toy
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 专门给孩子玩的东西。
+        vi: Đồ vật làm ra cho trẻ em chơi.
+        en: An object made for children to play with.
+      equivalents: {vi: [đồ chơi], en: [toy]}
+      examples:
+        - zh: 把地上的玩具收好再去看电视。
+          reading: Bǎ dì shang de wánjù shōuhǎo zài qù kàn diànshì.
+          vi: Cất hết đồ chơi trên sàn rồi mới được đi xem ti vi.
+          en: Pick your toys up off the floor before you go watch TV.
+  relations:
+    collocation: [毛绒玩具]
+    related: [玩, 游戏, 孩子]
+- headword: 杂志
+  traditional: 雜誌
+  reading: zá zhì
+  sino_vietnamese: tạp chí
+  frequency_level: 3
+  senses:
+    - sense_key: magazine
+      pos: noun
+      classifier: 本
+      definitions:
+        zh: 定期出版、装订成册的读物，里面有文章和图片。
+        vi: Ấn phẩm đóng thành cuốn, ra định kỳ, gồm bài viết và hình ảnh.
+        en: A bound publication of articles and pictures that comes out regularly.
+      equivalents: {vi: [tạp chí], en: [magazine]}
+      examples:
+        - zh: 这家餐厅是我在杂志上看到的。
+          reading: Zhè jiā cāntīng shì wǒ zài zázhì shang kàndào de.
+          vi: Tôi biết nhà hàng này qua một cuốn tạp chí.
+          en: I saw this restaurant in a magazine.
+  relations:
+    collocation: [翻杂志]
+    related: [报纸, 书]
+- headword: 表演
+  traditional: 表演
+  reading: biǎo yǎn
+  sino_vietnamese: biểu diễn
+  frequency_level: 3
+  senses:
+    - sense_key: perform
+      pos: verb
+      definitions:
+        zh: 唱歌、跳舞、演戏等给别人看。
+        vi: Hát, múa, diễn trò cho người khác xem.
+        en: To sing, dance or act for an audience.
+      equivalents: {vi: [biểu diễn], en: [perform]}
+      examples:
+        - zh: 我给大家表演一个小魔术吧。
+          reading: Wǒ gěi dàjiā biǎoyǎn yī ge xiǎo móshù ba.
+          vi: Để tôi biểu diễn một trò ảo thuật nhỏ cho mọi người xem nhé.
+          en: Let me perform a little magic trick for you all.
+    - sense_key: performance
+      pos: noun
+      classifier: 场
+      definitions:
+        zh: 演给观众看的节目。
+        vi: Tiết mục diễn cho khán giả xem.
+        en: An act put on for an audience.
+      equivalents: {vi: [buổi biểu diễn, màn biểu diễn], en: [performance, show]}
+      examples:
+        - zh: 表演马上开始，请关掉手机。
+          reading: Biǎoyǎn mǎshàng kāishǐ, qǐng guāndiào shǒujī.
+          vi: Buổi biểu diễn sắp bắt đầu, xin quý vị tắt điện thoại.
+          en: The performance is about to begin. Please turn off your phones.
+  relations:
+    collocation: [精彩表演]
+    related: [演员, 节目]
+- headword: 毛绒玩具
+  traditional: 毛絨玩具
+  reading: máo róng wán jù
+  sino_vietnamese: mao nhung ngoạn cụ
+  frequency_level: 4
+  senses:
+    - sense_key: stuffed_toy
+      pos: phrase
+      definitions:
+        zh: 外面有软毛、里面塞着棉花的玩具。
+        vi: Đồ chơi bọc vải lông mềm, bên trong nhồi bông.
+        en: A toy with a furry cover and soft filling.
+      equivalents: {vi: [thú bông, thú nhồi bông], en: [stuffed toy]}
+      examples:
+        - zh: 妹妹不抱着毛绒玩具就睡不着。
+          reading: Mèimei bù bàozhe máoróng wánjù jiù shuì bu zháo.
+          vi: Em gái tôi không ôm thú bông là không ngủ được.
+          en: My little sister can't fall asleep without hugging a stuffed toy.
+  relations:
+    related: [玩具]
+- headword: 翻杂志
+  traditional: 翻雜誌
+  reading: fān zá zhì
+  sino_vietnamese: phiên tạp chí
+  frequency_level: 5
+  senses:
+    - sense_key: flip_through_magazine
+      pos: phrase
+      definitions:
+        zh: 一页一页随便看看杂志。
+        vi: Giở từng trang tạp chí xem lướt qua.
+        en: To turn the pages of a magazine without reading closely.
+      equivalents: {vi: [lật xem tạp chí], en: [flip through a magazine]}
+      examples:
+        - zh: 她一边翻杂志，一边等着理发。
+          reading: Tā yībiān fān zázhì, yībiān děngzhe lǐfà.
+          vi: Cô ấy vừa lật xem tạp chí vừa đợi cắt tóc.
+          en: She flipped through a magazine while she waited for her haircut.
+  relations:
+    related: [杂志]

@@ -2367,3 +2367,171 @@
           en: Tomorrow's high is thirty-eight degrees, so stay in if you can.
   relations:
     related: [最, 高, 温度]
+- headword: 森林
+  traditional: 森林
+  reading: sēn lín
+  sino_vietnamese: sâm lâm
+  frequency_level: 3
+  senses:
+    - sense_key: forest
+      pos: noun
+      classifier: 片
+      definitions:
+        zh: 长满树木的一大片土地。
+        vi: Vùng đất rộng có cây cối mọc dày.
+        en: A large area of land covered with trees.
+      equivalents: {vi: [rừng], en: [forest]}
+      examples:
+        - zh: 森林里没有信号，大家别走散了。
+          reading: Sēnlín li méiyǒu xìnhào, dàjiā bié zǒusàn le.
+          vi: Trong rừng không có sóng, mọi người đừng để lạc nhau.
+          en: There's no signal in the forest, so everyone stay together.
+  relations:
+    collocation: [森林公园]
+    related: [树, 山, 植物]
+- headword: 植物
+  traditional: 植物
+  reading: zhí wù
+  sino_vietnamese: thực vật
+  frequency_level: 3
+  senses:
+    - sense_key: plant
+      pos: noun
+      classifier: 种
+      definitions:
+        zh: 花、草、树这一类生物。
+        vi: Nhóm sinh vật gồm hoa, cỏ và cây cối.
+        en: A living thing such as a flower, grass or tree.
+      equivalents: {vi: [thực vật, cây], en: [plant]}
+      examples:
+        - zh: 这种植物很好养，一周浇一次水就行。
+          reading: Zhè zhǒng zhíwù hěn hǎo yǎng, yī zhōu jiāo yī cì shuǐ jiù xíng.
+          vi: Loại cây này dễ trồng lắm, mỗi tuần tưới một lần là được.
+          en: This plant is easy to keep. Just water it once a week.
+  relations:
+    collocation: [绿色植物]
+    related: [动物, 树, 草, 花]
+- headword: 地球
+  traditional: 地球
+  reading: dì qiú
+  sino_vietnamese: địa cầu
+  frequency_level: 3
+  senses:
+    - sense_key: earth
+      pos: noun
+      definitions:
+        zh: 人类居住的这颗行星。
+        vi: Hành tinh nơi loài người sinh sống.
+        en: The planet on which people live.
+      equivalents: {vi: [trái đất, địa cầu], en: [earth]}
+      examples:
+        - zh: 儿子问我，地球一直在转，我们怎么不头晕？
+          reading: Érzi wèn wǒ, dìqiú yīzhí zài zhuàn, wǒmen zěnme bù tóuyūn?
+          vi: Con trai hỏi tôi sao trái đất cứ quay mãi mà mình không chóng mặt.
+          en: My son asked me why we don't get dizzy if the earth is always spinning.
+  relations:
+    collocation: [保护地球]
+    related: [世界, 太阳, 月亮]
+- headword: 大象
+  traditional: 大象
+  reading: dà xiàng
+  sino_vietnamese: đại tượng
+  frequency_level: 3
+  senses:
+    - sense_key: elephant
+      pos: noun
+      classifier: 头
+      definitions:
+        zh: 陆地上最大的动物，鼻子长，耳朵大。
+        vi: Loài vật lớn nhất trên cạn, có vòi dài và tai to.
+        en: The largest land animal, with a long trunk and big ears.
+      equivalents: {vi: [voi], en: [elephant]}
+      examples:
+        - zh: 快看，那头大象在用鼻子喷水！
+          reading: Kuài kàn, nà tóu dàxiàng zài yòng bízi pēn shuǐ!
+          vi: Nhìn kìa, con voi kia đang phun nước bằng vòi!
+          en: Look, that elephant is spraying water with its trunk!
+  relations:
+    collocation: [野生大象]
+    related: [动物, 动物园, 老虎]
+- headword: 气温
+  traditional: 氣溫
+  reading: qì wēn
+  sino_vietnamese: khí ôn
+  frequency_level: 3
+  senses:
+    - sense_key: air_temperature
+      pos: noun
+      definitions:
+        zh: 室外空气冷热的程度。
+        vi: Mức nóng lạnh của không khí ngoài trời.
+        en: How hot or cold the air is outdoors.
+      equivalents: {vi: [nhiệt độ], en: [temperature, air temperature]}
+      examples:
+        - zh: 一场雨过后，气温降了十度。
+          reading: Yī cháng yǔ guòhòu, qìwēn jiàngle shí dù.
+          vi: Sau một trận mưa, nhiệt độ giảm mất mười độ.
+          en: After the rain, the temperature dropped ten degrees.
+  relations:
+    collocation: [最低气温]
+    related: [温度, 天气, 度]
+- headword: 森林公园
+  traditional: 森林公園
+  reading: sēn lín gōng yuán
+  sino_vietnamese: sâm lâm công viên
+  frequency_level: 4
+  senses:
+    - sense_key: forest_park
+      pos: phrase
+      definitions:
+        zh: 受到保护、供人游玩的大片树林。
+        vi: Khu rừng được bảo vệ và mở cửa cho khách tham quan.
+        en: A protected stretch of woodland that is open to visitors.
+      equivalents: {vi: [công viên rừng], en: [forest park]}
+      examples:
+        - zh: 森林公园里不许烧烤。
+          reading: Sēnlín gōngyuán li bùxǔ shāokǎo.
+          vi: Trong công viên rừng không được nướng đồ ăn.
+          en: Barbecues aren't allowed in the forest park.
+  relations:
+    related: [森林, 公园]
+- headword: 保护地球
+  traditional: 保護地球
+  reading: bǎo hù dì qiú
+  sino_vietnamese: bảo hộ địa cầu
+  frequency_level: 4
+  senses:
+    - sense_key: protect_planet
+      pos: phrase
+      definitions:
+        zh: 不让地球的环境受到破坏。
+        vi: Giữ cho môi trường của hành tinh không bị hủy hoại.
+        en: To keep the world's environment from being damaged.
+      equivalents: {vi: [bảo vệ trái đất], en: [protect the planet]}
+      examples:
+        - zh: 保护地球，可以从少用塑料袋做起。
+          reading: Bǎohù dìqiú, kěyǐ cóng shǎo yòng sùliàodài zuòqǐ.
+          vi: Bảo vệ trái đất có thể bắt đầu từ việc bớt dùng túi ni lông.
+          en: Protecting the planet can start with using fewer plastic bags.
+  relations:
+    related: [保护, 地球]
+- headword: 野生大象
+  traditional: 野生大象
+  reading: yě shēng dà xiàng
+  sino_vietnamese: dã sinh đại tượng
+  frequency_level: 5
+  senses:
+    - sense_key: wild_elephant
+      pos: phrase
+      definitions:
+        zh: 生活在大自然里、不是人养的象。
+        vi: Voi sống trong tự nhiên, không do người nuôi.
+        en: An elephant that lives in nature and is not kept by people.
+      equivalents: {vi: [voi rừng, voi hoang dã], en: [wild elephant]}
+      examples:
+        - zh: 在云南，野生大象有时会跑进村子找吃的。
+          reading: Zài Yúnnán, yěshēng dàxiàng yǒushí huì pǎojìn cūnzi zhǎo chī de.
+          vi: Ở Vân Nam, voi rừng đôi khi vào tận làng kiếm ăn.
+          en: In Yunnan, wild elephants sometimes wander into villages looking for food.
+  relations:
+    related: [大象, 森林]

@@ -2081,3 +2081,117 @@
           en: There's only one egg left in the fridge.
   relations:
     related: [一, 个]
+- headword: 十五
+  traditional: 十五
+  reading: shí wǔ
+  sino_vietnamese: thập ngũ
+  frequency_level: 2
+  senses:
+    - sense_key: fifteen
+      pos: numeral
+      definitions:
+        zh: 十加五得到的数。
+        vi: Số bằng mười cộng năm.
+        en: The number that is ten plus five.
+      equivalents: {vi: [mười lăm], en: [fifteen]}
+      examples:
+        - zh: 再等我十五分钟，我快到了。
+          reading: Zài děng wǒ shíwǔ fēnzhōng, wǒ kuài dào le.
+          vi: Đợi tôi thêm mười lăm phút nữa, tôi sắp đến rồi.
+          en: Give me another fifteen minutes. I'm almost there.
+    - sense_key: full_moon_day
+      pos: noun
+      definitions:
+        zh: 农历每个月的第十五天，前后月亮最圆。
+        vi: Ngày giữa tháng âm lịch, vào lúc trăng tròn.
+        en: The middle day of a lunar month, around which the moon is full.
+      equivalents: {vi: [rằm, ngày rằm], en: [fifteenth of the lunar month]}
+      examples:
+        - zh: 奶奶每逢初一、十五都去庙里烧香。
+          reading: Nǎinai měi féng chūyī, shíwǔ dōu qù miào li shāoxiāng.
+          vi: Cứ mùng một và ngày rằm là bà lại lên chùa thắp hương.
+          en: Grandma burns incense at the temple on the first and fifteenth of every lunar month.
+  relations:
+    collocation: [八月十五]
+    related: [十, 五, 五十]
+- headword: 三十
+  traditional: 三十
+  reading: sān shí
+  sino_vietnamese: tam thập
+  frequency_level: 2
+  senses:
+    - sense_key: thirty
+      pos: numeral
+      definitions:
+        zh: 比二十九多一的数。
+        vi: Số đứng ngay sau hai mươi chín.
+        en: The number that comes after twenty-nine.
+      equivalents: {vi: [ba mươi, ba chục], en: [thirty]}
+      examples:
+        - zh: 她不到三十岁就有了自己的公司。
+          reading: Tā bù dào sānshí suì jiù yǒule zìjǐ de gōngsī.
+          vi: Chưa đến ba mươi tuổi, cô ấy đã có công ty riêng.
+          en: She had her own company before she was thirty.
+  relations:
+    collocation: [大年三十]
+    related: [三, 十, 二十, 四十]
+- headword: 四十
+  traditional: 四十
+  reading: sì shí
+  sino_vietnamese: tứ thập
+  frequency_level: 2
+  senses:
+    - sense_key: forty
+      pos: numeral
+      definitions:
+        zh: 十的四倍。
+        vi: Số gấp bốn lần mười.
+        en: The number that is four times ten.
+      equivalents: {vi: [bốn mươi, bốn chục], en: [forty]}
+      examples:
+        - zh: 你说的是十四还是四十？
+          reading: Nǐ shuō de shì shísì háishi sìshí?
+          vi: Bạn nói mười bốn hay bốn mươi?
+          en: Did you say fourteen or forty?
+  relations:
+    related: [四, 十, 三十, 五十]
+- headword: 五十
+  traditional: 五十
+  reading: wǔ shí
+  sino_vietnamese: ngũ thập
+  frequency_level: 2
+  senses:
+    - sense_key: fifty
+      pos: numeral
+      definitions:
+        zh: 一百的一半。
+        vi: Số bằng một nửa của một trăm.
+        en: The number that is half of a hundred.
+      equivalents: {vi: [năm mươi, năm chục], en: [fifty]}
+      examples:
+        - zh: 老板，两件五十块，行不行？
+          reading: Lǎobǎn, liǎng jiàn wǔshí kuài, xíng bu xíng?
+          vi: Ông chủ ơi, hai cái năm mươi tệ được không?
+          en: Would you take fifty yuan for the two?
+  relations:
+    related: [五, 十, 十五, 百]
+- headword: 大年三十
+  traditional: 大年三十
+  reading: dà nián sān shí
+  sino_vietnamese: đại niên tam thập
+  frequency_level: 4
+  senses:
+    - sense_key: lunar_new_years_eve
+      pos: phrase
+      definitions:
+        zh: 农历一年的最后一天。
+        vi: Ngày cuối cùng của năm âm lịch.
+        en: The last day of the lunar year.
+      equivalents: {vi: [ba mươi Tết], en: [Lunar New Year's Eve]}
+      examples:
+        - zh: 不管多忙，大年三十我都要赶回家。
+          reading: Bùguǎn duō máng, dànián sānshí wǒ dōu yào gǎn huí jiā.
+          vi: Dù bận đến mấy, ba mươi Tết tôi cũng phải về nhà cho kịp.
+          en: However busy I am, I always make it home for Lunar New Year's Eve.
+  relations:
+    related: [三十, 年, 春节]

@@ -2669,3 +2669,130 @@
   relations:
     collocation: [个子矮]
     related: [高, 矮, 身体]
+- headword: 姑姑
+  traditional: 姑姑
+  reading: gū gu
+  sino_vietnamese: cô cô
+  frequency_level: 3
+  senses:
+    - sense_key: paternal_aunt
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 爸爸的姐姐或妹妹。
+        vi: Chị gái hoặc em gái của bố.
+        en: Your father's older or younger sister.
+      equivalents: {vi: [cô, bác], en: [aunt]}
+      examples:
+        - zh: 大家都说我长得不像妈妈，像姑姑。
+          reading: Dàjiā dōu shuō wǒ zhǎng de bù xiàng māma, xiàng gūgu.
+          vi: Ai cũng bảo tôi không giống mẹ mà giống cô.
+          en: Everyone says I take after my aunt, not my mom.
+  relations:
+    collocation: [姑姑家]
+    related: [爸爸, 叔叔, 阿姨, 舅舅]
+- headword: 舅舅
+  traditional: 舅舅
+  reading: jiù jiu
+  sino_vietnamese: cữu cữu
+  frequency_level: 3
+  senses:
+    - sense_key: maternal_uncle
+      pos: noun
+      classifier: 个
+      definitions:
+        zh: 妈妈的哥哥或弟弟。
+        vi: Anh trai hoặc em trai của mẹ.
+        en: Your mother's older or younger brother.
+      equivalents: {vi: [cậu, bác], en: [uncle]}
+      examples:
+        - zh: 我游泳是舅舅教的。
+          reading: Wǒ yóuyǒng shì jiùjiu jiāo de.
+          vi: Tôi biết bơi là nhờ cậu tôi dạy.
+          en: It was my uncle who taught me to swim.
+  relations:
+    collocation: [舅舅舅妈]
+    related: [妈妈, 叔叔, 姑姑, 外婆]
+- headword: 儿童
+  traditional: 兒童
+  reading: ér tóng
+  sino_vietnamese: nhi đồng
+  frequency_level: 3
+  senses:
+    - sense_key: children
+      pos: noun
+      definitions:
+        zh: 年纪小的孩子，多用于书面语和告示。
+        vi: Người còn nhỏ tuổi; hay dùng trong văn viết và biển báo.
+        en: Young boys and girls; used mostly in writing and on signs.
+      equivalents: {vi: [trẻ em, nhi đồng], en: [child]}
+      examples:
+        - zh: 六岁以下儿童必须有大人陪同。
+          reading: Liù suì yǐxià értóng bìxū yǒu dàren péitóng.
+          vi: Trẻ em dưới sáu tuổi phải có người lớn đi kèm.
+          en: Children under six must be accompanied by an adult.
+  relations:
+    collocation: [儿童医院]
+    synonym: [孩子, 小孩]
+- headword: 婚礼
+  traditional: 婚禮
+  reading: hūn lǐ
+  sino_vietnamese: hôn lễ
+  frequency_level: 3
+  senses:
+    - sense_key: wedding
+      pos: noun
+      classifier: 场
+      definitions:
+        zh: 两个人结婚时举行的仪式。
+        vi: Buổi lễ tổ chức khi hai người lấy nhau.
+        en: The ceremony at which two people marry.
+      equivalents: {vi: [đám cưới, lễ cưới, hôn lễ], en: [wedding]}
+      examples:
+        - zh: 在姐姐的婚礼上，爸爸偷偷哭了。
+          reading: Zài jiějie de hūnlǐ shang, bàba tōutōu kū le.
+          vi: Trong đám cưới chị tôi, bố đã lén khóc.
+          en: Dad had a quiet cry at my sister's wedding.
+  relations:
+    collocation: [举行婚礼]
+    related: [结婚]
+- headword: 姑姑家
+  traditional: 姑姑家
+  reading: gū gu jiā
+  sino_vietnamese: cô cô gia
+  frequency_level: 4
+  senses:
+    - sense_key: aunts_home
+      pos: phrase
+      definitions:
+        zh: 爸爸的姐妹和她的家人住的地方。
+        vi: Nơi ở của gia đình chị hoặc em gái của bố.
+        en: The home of your father's sister and her family.
+      equivalents: {vi: [nhà cô], en: [aunt's house]}
+      examples:
+        - zh: 刚到上海的时候，我在姑姑家住了两个月。
+          reading: Gāng dào Shànghǎi de shíhou, wǒ zài gūgu jiā zhùle liǎng ge yuè.
+          vi: Hồi mới đến Thượng Hải, tôi ở nhà cô hai tháng.
+          en: When I first got to Shanghai, I stayed at my aunt's for two months.
+  relations:
+    related: [姑姑, 家]
+- headword: 舅舅舅妈
+  traditional: 舅舅舅媽
+  reading: jiù jiu jiù mā
+  sino_vietnamese: cữu cữu cữu ma
+  frequency_level: 5
+  senses:
+    - sense_key: maternal_uncle_and_wife
+      pos: phrase
+      definitions:
+        zh: 妈妈的兄弟和他的妻子。
+        vi: Anh hoặc em trai của mẹ cùng với vợ.
+        en: Your mother's brother and his wife.
+      equivalents: {vi: [cậu mợ], en: [aunt and uncle]}
+      examples:
+        - zh: 外婆现在跟舅舅舅妈一起住。
+          reading: Wàipó xiànzài gēn jiùjiu jiùmā yīqǐ zhù.
+          vi: Bà ngoại giờ sống cùng cậu mợ.
+          en: Grandma lives with my aunt and uncle now.
+  relations:
+    related: [舅舅, 亲戚]

@@ -2638,3 +2638,43 @@
           en: He's lived in Beijing for ten years and still has a southern accent.
   relations:
     related: [南方, 发音]
+- headword: 韩国
+  traditional: 韓國
+  reading: Hán guó
+  sino_vietnamese: Hàn Quốc
+  frequency_level: 3
+  senses:
+    - sense_key: south_korea
+      pos: proper_noun
+      definitions:
+        zh: 朝鲜半岛南部的国家，首都是首尔。
+        vi: Quốc gia ở phía nam bán đảo Triều Tiên, thủ đô là Seoul.
+        en: The country in the south of the Korean Peninsula, whose capital is Seoul.
+      equivalents: {vi: [Hàn Quốc], en: [South Korea]}
+      examples:
+        - zh: 从青岛飞韩国只要一个多小时。
+          reading: Cóng Qīngdǎo fēi Hánguó zhǐ yào yī ge duō xiǎoshí.
+          vi: Bay từ Thanh Đảo sang Hàn Quốc chỉ mất hơn một tiếng.
+          en: It takes only a little over an hour to fly from Qingdao to South Korea.
+  relations:
+    related: [亚洲, 日本, 国家]
+- headword: 法国
+  traditional: 法國
+  reading: Fǎ guó
+  sino_vietnamese: Pháp Quốc
+  frequency_level: 3
+  senses:
+    - sense_key: france
+      pos: proper_noun
+      definitions:
+        zh: 欧洲西部的国家，首都是巴黎。
+        vi: Quốc gia ở Tây Âu, thủ đô là Paris.
+        en: A country in western Europe whose capital is Paris.
+      equivalents: {vi: [Pháp, nước Pháp], en: [France]}
+      examples:
+        - zh: 她的甜点手艺是在法国学的。
+          reading: Tā de tiándiǎn shǒuyì shì zài Fǎguó xué de.
+          vi: Cô ấy học nghề làm bánh ngọt ở Pháp.
+          en: She learned to make desserts in France.
+  relations:
+    related: [欧洲, 英国, 国家]

@@ -1793,7 +1793,7 @@
           reading: Jīntiān yèli zuì dī qìwēn zhǐ yǒu sān dù.
           vi: Đêm nay nhiệt độ thấp nhất chỉ ba độ.
           en: Tonight's low will be just three degrees.
-  relations: {related: [最, 低, 度]}
+  relations: {related: [最, 低, 度, 气温]}
 - headword: 个子矮
   traditional: 個子矮
   reading: gè zi ǎi
@@ -2223,7 +2223,7 @@
           reading: Bǎ kǎpiàn fān guòlai jiù néng kàndào zhèngquè dá'àn.
           vi: Lật thẻ lại là thấy đáp án đúng.
           en: Flip the card over to see the correct answer.
-  relations: {related: [正确, 回答]}
+  relations: {related: [正确, 回答, 答案]}
 - headword: 假新闻
   traditional: 假新聞
   reading: jiǎ xīn wén

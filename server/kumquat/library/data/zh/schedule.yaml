@@ -1347,7 +1347,7 @@
           reading: Xiǎng kàn bīngdēng, zuìhǎo yī yuèfèn qù Hā'ěrbīn.
           vi: Muốn xem đèn băng thì nên đi Cáp Nhĩ Tân vào tháng Một.
           en: If you want to see the ice lanterns, it's best to visit Harbin in January.
-  relations: {related: [一, 月份]}
+  relations: {related: [一, 月份, 一月]}
 - headword: 生产日期
   traditional: 生產日期
   reading: shēng chǎn rì qī
@@ -1994,3 +1994,57 @@
           vi: Thi xong môn cuối, tớ sẽ đi ăn một bữa no nê.
           en: Once my last exam is over, I'm going out for a feast.
   relations: {related: [吃, 顿]}
+- headword: 未来
+  traditional: 未來
+  reading: wèi lái
+  sino_vietnamese: vị lai
+  frequency_level: 3
+  senses:
+    - sense_key: future
+      pos: noun
+      definitions:
+        zh: 现在以后的时间，也指那时的情况。
+        vi: Thời gian về sau và những gì sẽ xảy ra khi ấy.
+        en: The time after now, and what it will bring.
+      equivalents: {vi: [tương lai], en: [future]}
+      examples:
+        - zh: 谁也不知道未来会怎么样。
+          reading: Shéi yě bù zhīdào wèilái huì zěnmeyàng.
+          vi: Chẳng ai biết tương lai sẽ ra sao.
+          en: Nobody knows what the future holds.
+    - sense_key: coming
+      pos: adjective
+      definitions:
+        zh: 马上就要到来的一段时间的。
+        vi: Thuộc khoảng thời gian ngay sau lúc này.
+        en: Of the period that starts now.
+      equivalents: {vi: [tới, sắp tới], en: [next, coming]}
+      examples:
+        - zh: 未来三天，南方大部分地区都有雨。
+          reading: Wèilái sān tiān, nánfāng dà bùfen dìqū dōu yǒu yǔ.
+          vi: Ba ngày tới, phần lớn khu vực phía nam đều có mưa.
+          en: Most of the south will see rain over the next three days.
+  relations:
+    collocation: [美好的未来]
+    synonym: [将来]
+    antonym: [过去]
+- headword: 美好的未来
+  traditional: 美好的未來
+  reading: měi hǎo de wèi lái
+  sino_vietnamese: mỹ hảo đích vị lai
+  frequency_level: 4
+  senses:
+    - sense_key: bright_future
+      pos: phrase
+      definitions:
+        zh: 今后幸福、顺利的生活。
+        vi: Cuộc sống hạnh phúc, thuận lợi sau này.
+        en: A happy and successful life ahead.
+      equivalents: {vi: [tương lai tươi đẹp], en: [bright future]}
+      examples:
+        - zh: 祝各位毕业生都有一个美好的未来！
+          reading: Zhù gèwèi bìyèshēng dōu yǒu yī ge měihǎo de wèilái!
+          vi: Chúc tất cả các em tốt nghiệp hôm nay có một tương lai tươi đẹp!
+          en: I wish all of you graduates a bright future!
+  relations:
+    related: [未来]

@@ -2342,7 +2342,7 @@
           vi: Chú rể mặc com lê đen đứng đón khách ở cửa.
           en: The groom, in a black suit, greeted guests at the door.
   relations:
-    related: [黑色]
+    related: [黑色, 西装]
 - headword: 新朋友
   traditional: 新朋友
   reading: xīn péng you
@@ -2608,3 +2608,67 @@
           en: Do I need my passport to get dollars at the bank?
   relations:
     related: [换, 美元]
+- headword: 大衣
+  traditional: 大衣
+  reading: dà yī
+  sino_vietnamese: đại y
+  frequency_level: 3
+  senses:
+    - sense_key: overcoat
+      pos: noun
+      classifier: 件
+      definitions:
+        zh: 天冷时穿在最外面的长外套。
+        vi: Áo dáng dài mặc ngoài cùng khi trời lạnh.
+        en: A long outer garment for cold weather.
+      equivalents: {vi: [áo khoác dài, áo măng tô], en: [coat, overcoat]}
+      examples:
+        - zh: 屋里热，把大衣脱了吧。
+          reading: Wū li rè, bǎ dàyī tuōle ba.
+          vi: Trong nhà nóng đấy, cởi áo khoác ra đi.
+          en: It's warm in here. Take your coat off.
+  relations:
+    collocation: [羊毛大衣]
+    related: [外套, 毛衣, 衣服]
+- headword: 西装
+  traditional: 西裝
+  reading: xī zhuāng
+  sino_vietnamese: tây trang
+  frequency_level: 3
+  senses:
+    - sense_key: suit
+      pos: noun
+      classifier: 套
+      definitions:
+        zh: 正式场合穿的西式上衣和配套的裤子或裙子。
+        vi: Bộ trang phục kiểu Âu mặc trong dịp trang trọng.
+        en: A Western-style jacket with matching pants or skirt, for formal occasions.
+      equivalents: {vi: [com lê, vest], en: [suit]}
+      examples:
+        - zh: 明天面试要不要穿西装？
+          reading: Míngtiān miànshì yào bu yào chuān xīzhuāng?
+          vi: Mai đi phỏng vấn có cần mặc com lê không?
+          en: Should I wear a suit to tomorrow's interview?
+  relations:
+    collocation: [黑色西装]
+    related: [衬衫, 衣服]
+- headword: 羊毛大衣
+  traditional: 羊毛大衣
+  reading: yáng máo dà yī
+  sino_vietnamese: dương mao đại y
+  frequency_level: 5
+  senses:
+    - sense_key: wool_coat
+      pos: phrase
+      definitions:
+        zh: 用羊毛料子做的长外套。
+        vi: Áo khoác dài may bằng vải lông cừu.
+        en: A long coat made of woolen cloth.
+      equivalents: {vi: [áo khoác dạ], en: [wool coat]}
+      examples:
+        - zh: 这件羊毛大衣只能干洗。
+          reading: Zhè jiàn yángmáo dàyī zhǐ néng gānxǐ.
+          vi: Chiếc áo khoác dạ này chỉ giặt khô được thôi.
+          en: This wool coat is dry-clean only.
+  relations:
+    related: [羊, 大衣]

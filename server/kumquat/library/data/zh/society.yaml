@@ -1393,7 +1393,7 @@
           reading: Dāng tǐyù jìzhě de hǎochù shì kàn qiú bùyòng mǎi piào.
           vi: Làm phóng viên thể thao có cái lợi là xem bóng không mất vé.
           en: One perk of being a sports reporter is getting into games for free.
-  relations: {related: [记者, 运动]}
+  relations: {related: [记者, 运动, 体育]}
 - headword: 喜剧演员
   traditional: 喜劇演員
   reading: xǐ jù yǎn yuán
@@ -2134,7 +2134,7 @@
           reading: Shénme shì xìngfú? Zhège wèntí méiyǒu biāozhǔn dá'àn.
           vi: Hạnh phúc là gì? Câu hỏi này không có đáp án chuẩn.
           en: What is happiness? There's no one right answer to that.
-  relations: {related: [标准, 回答]}
+  relations: {related: [标准, 回答, 答案]}
 - headword: 主要内容
   traditional: 主要內容
   reading: zhǔ yào nèi róng
@@ -2306,3 +2306,68 @@
           vi: Đừng lo chuyện chuyển trường, trẻ con có khả năng thích nghi tốt hơn người lớn.
           en: Don't worry about changing schools. Children are more adaptable than adults.
   relations: {related: [适应, 能力]}
+- headword: 进步
+  traditional: 進步
+  reading: jìn bù
+  sino_vietnamese: tiến bộ
+  frequency_level: 3
+  senses:
+    - sense_key: improve
+      pos: verb
+      definitions:
+        zh: 变得比原来好。
+        vi: Trở nên khá hơn trước.
+        en: To become better than before.
+      equivalents: {vi: [tiến bộ], en: [improve, make progress]}
+      examples:
+        - zh: 半年不见，你的中文进步了不少。
+          reading: Bàn nián bù jiàn, nǐ de Zhōngwén jìnbùle bù shǎo.
+          vi: Nửa năm không gặp, tiếng Trung của bạn tiến bộ nhiều đấy.
+          en: Your Chinese has improved a lot in the six months since I saw you.
+    - sense_key: progress
+      pos: noun
+      definitions:
+        zh: 向好的方向发生的变化。
+        vi: Sự thay đổi theo hướng tốt lên.
+        en: Change for the better.
+      equivalents: {vi: [sự tiến bộ], en: [progress, advance]}
+      examples:
+        - zh: 医学的进步让人们活得更久了。
+          reading: Yīxué de jìnbù ràng rénmen huó de gèng jiǔ le.
+          vi: Sự tiến bộ của y học giúp con người sống lâu hơn.
+          en: Progress in medicine has helped people live longer.
+    - sense_key: progressive
+      pos: adjective
+      definitions:
+        zh: 走在时代前面、对社会发展有好处的。
+        vi: Đi trước thời đại, có lợi cho sự phát triển của xã hội.
+        en: Ahead of the times and good for society.
+      equivalents: {vi: [tiến bộ], en: [progressive]}
+      examples:
+        - zh: 让女孩上学，在当时是很进步的想法。
+          reading: Ràng nǚhái shàngxué, zài dāngshí shì hěn jìnbù de xiǎngfǎ.
+          vi: Cho con gái đi học là một tư tưởng rất tiến bộ vào thời đó.
+          en: Sending girls to school was a very progressive idea at the time.
+  relations:
+    collocation: [取得进步]
+    related: [提高, 发展]
+- headword: 取得进步
+  traditional: 取得進步
+  reading: qǔ dé jìn bù
+  sino_vietnamese: thủ đắc tiến bộ
+  frequency_level: 4
+  senses:
+    - sense_key: make_progress
+      pos: phrase
+      definitions:
+        zh: 经过努力，水平比以前高了。
+        vi: Nhờ cố gắng mà đạt trình độ cao hơn trước.
+        en: To reach a higher level through effort.
+      equivalents: {vi: [đạt được tiến bộ], en: [make progress]}
+      examples:
+        - zh: 看到学生取得进步，老师比谁都高兴。
+          reading: Kàndào xuésheng qǔdé jìnbù, lǎoshī bǐ shéi dōu gāoxìng.
+          vi: Thấy học sinh tiến bộ, thầy cô vui hơn ai hết.
+          en: Nobody is happier than the teacher when students make progress.
+  relations:
+    related: [进步, 得到]

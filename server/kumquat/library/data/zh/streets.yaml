@@ -1523,7 +1523,7 @@
           reading: Kèhù xiǎng xiān cānguān gōngchǎng, zài juédìng xià bu xià dān.
           vi: Khách muốn tham quan nhà máy trước rồi mới quyết định có đặt hàng không.
           en: The client wants to tour the factory before deciding whether to order.
-  relations: {related: [参观, 工人]}
+  relations: {related: [参观, 工人, 工厂]}
 - headword: 拐弯
   traditional: 拐彎
   reading: guǎi wān

@@ -2878,3 +2878,475 @@
   relations:
     collocation: [点钟, 一刻钟]
     related: [手表, 分钟]
+- headword: 一月
+  traditional: 一月
+  reading: yī yuè
+  sino_vietnamese: nhất nguyệt
+  frequency_level: 2
+  senses:
+    - sense_key: january
+      pos: noun
+      definitions:
+        zh: 一年开头的那个月；表示时间长短要说“一个月”。
+        vi: Tháng mở đầu của năm; khác với 一个月 là khoảng thời gian một tháng.
+        en: The month that opens the year; a period of one month is 一个月.
+      equivalents: {vi: [tháng Một], en: [January]}
+      examples:
+        - zh: 新规定从明年一月开始实行。
+          reading: Xīn guīdìng cóng míngnián yīyuè kāishǐ shíxíng.
+          vi: Quy định mới được áp dụng từ tháng Một năm sau.
+          en: The new rules take effect next January.
+  relations:
+    collocation: [一月份]
+    related: [月, 十二月, 二月]
+- headword: 二月
+  traditional: 二月
+  reading: èr yuè
+  sino_vietnamese: nhị nguyệt
+  frequency_level: 2
+  senses:
+    - sense_key: february
+      pos: noun
+      definitions:
+        zh: 一年的第二个月，公历只有二十八或二十九天。
+        vi: Tháng thứ hai của năm, theo dương lịch chỉ có 28 hoặc 29 ngày.
+        en: The second month of the year, with only 28 or 29 days.
+      equivalents: {vi: [tháng Hai], en: [February]}
+      examples:
+        - zh: 他是二月二十九号出生的，四年才过一次生日。
+          reading: Tā shì èryuè èrshíjiǔ hào chūshēng de, sì nián cái guò yī cì shēngrì.
+          vi: Cậu ấy sinh ngày 29 tháng Hai, bốn năm mới có một lần sinh nhật.
+          en: He was born on February 29, so he only has a birthday every four years.
+  relations:
+    collocation: [二月底]
+    related: [月, 一月, 三月]
+- headword: 三月
+  traditional: 三月
+  reading: sān yuè
+  sino_vietnamese: tam nguyệt
+  frequency_level: 2
+  senses:
+    - sense_key: march
+      pos: noun
+      definitions:
+        zh: 一年的第三个月，中国大部分地方开始变暖。
+        vi: Tháng thứ ba của năm, khi phần lớn Trung Quốc ấm dần lên.
+        en: The third month of the year, when most of China starts to warm up.
+      equivalents: {vi: [tháng Ba], en: [March]}
+      examples:
+        - zh: 都三月了，怎么还下雪？
+          reading: Dōu sānyuè le, zěnme hái xià xuě?
+          vi: Đã tháng Ba rồi mà sao vẫn còn tuyết rơi?
+          en: It's already March. Why is it still snowing?
+  relations:
+    collocation: [三月初]
+    related: [月, 二月, 四月]
+- headword: 四月
+  traditional: 四月
+  reading: sì yuè
+  sino_vietnamese: tứ nguyệt
+  frequency_level: 2
+  senses:
+    - sense_key: april
+      pos: noun
+      definitions:
+        zh: 一年的第四个月，清明节在这个月。
+        vi: Tháng thứ tư của năm, có tết Thanh minh.
+        en: The fourth month of the year, in which Tomb-Sweeping Day falls.
+      equivalents: {vi: [tháng Tư], en: [April]}
+      examples:
+        - zh: 你四月来杭州吧，正好能喝上新茶。
+          reading: Nǐ sìyuè lái Hángzhōu ba, zhènghǎo néng hēshang xīn chá.
+          vi: Tháng Tư bạn đến Hàng Châu đi, vừa kịp uống trà đầu mùa.
+          en: Come to Hangzhou in April. You'll be just in time for the new tea.
+  relations:
+    collocation: [四月中旬]
+    related: [月, 三月, 五月]
+- headword: 五月
+  traditional: 五月
+  reading: wǔ yuè
+  sino_vietnamese: ngũ nguyệt
+  frequency_level: 2
+  senses:
+    - sense_key: may
+      pos: noun
+      definitions:
+        zh: 一年的第五个月，在春末夏初。
+        vi: Tháng thứ năm của năm, vào cuối xuân đầu hè.
+        en: The fifth month of the year, when spring turns to summer.
+      equivalents: {vi: [tháng Năm], en: [May]}
+      examples:
+        - zh: 五月结婚的人多，酒店得早点儿订。
+          reading: Wǔyuè jiéhūn de rén duō, jiǔdiàn děi zǎo diǎnr dìng.
+          vi: Tháng Năm nhiều người cưới lắm, phải đặt khách sạn sớm.
+          en: Lots of people get married in May, so you have to book the hotel early.
+  relations:
+    collocation: [五月一日]
+    related: [月, 四月, 六月]
+- headword: 六月
+  traditional: 六月
+  reading: liù yuè
+  sino_vietnamese: lục nguyệt
+  frequency_level: 2
+  senses:
+    - sense_key: june
+      pos: noun
+      definitions:
+        zh: 上半年的最后一个月。
+        vi: Tháng cuối cùng của nửa đầu năm.
+        en: The month that ends the first half of the year.
+      equivalents: {vi: [tháng Sáu], en: [June]}
+      examples:
+        - zh: 我六月就毕业了，工作还没找到。
+          reading: Wǒ liùyuè jiù bìyè le, gōngzuò hái méi zhǎodào.
+          vi: Tháng Sáu là tôi tốt nghiệp rồi mà vẫn chưa tìm được việc.
+          en: I graduate in June and I still haven't found a job.
+  relations:
+    collocation: [六月一日]
+    related: [月, 五月, 七月]
+- headword: 七月
+  traditional: 七月
+  reading: qī yuè
+  sino_vietnamese: thất nguyệt
+  frequency_level: 2
+  senses:
+    - sense_key: july
+      pos: noun
+      definitions:
+        zh: 一年的第七个月，中国的学校一般在这时放暑假。
+        vi: Tháng thứ bảy của năm, khi trường học Trung Quốc thường bắt đầu nghỉ hè.
+        en: The seventh month of the year, when Chinese schools usually break for summer.
+      equivalents: {vi: [tháng Bảy], en: [July]}
+      examples:
+        - zh: 七月的重庆热得像火炉。
+          reading: Qīyuè de Chóngqìng rè de xiàng huǒlú.
+          vi: Trùng Khánh tháng Bảy nóng như lò lửa.
+          en: Chongqing in July is as hot as a furnace.
+  relations:
+    collocation: [七月初七]
+    related: [月, 六月, 八月]
+- headword: 八月
+  traditional: 八月
+  reading: bā yuè
+  sino_vietnamese: bát nguyệt
+  frequency_level: 2
+  senses:
+    - sense_key: august
+      pos: noun
+      definitions:
+        zh: 一年的第八个月，夏天快要结束。
+        vi: Tháng thứ tám của năm, lúc mùa hè sắp hết.
+        en: The eighth month of the year, toward the end of summer.
+      equivalents: {vi: [tháng Tám], en: [August]}
+      examples:
+        - zh: 八月台风多，去海边要先看天气预报。
+          reading: Bāyuè táifēng duō, qù hǎibiān yào xiān kàn tiānqì yùbào.
+          vi: Tháng Tám hay có bão, đi biển phải xem dự báo thời tiết trước.
+          en: Typhoons are common in August, so check the forecast before you go to the coast.
+  relations:
+    collocation: [八月十五]
+    related: [月, 七月, 九月]
+- headword: 九月
+  traditional: 九月
+  reading: jiǔ yuè
+  sino_vietnamese: cửu nguyệt
+  frequency_level: 2
+  senses:
+    - sense_key: september
+      pos: noun
+      definitions:
+        zh: 一年的第九个月，新学年从这时开始。
+        vi: Tháng thứ chín của năm, khi năm học mới bắt đầu.
+        en: The ninth month of the year, when the school year begins.
+      equivalents: {vi: [tháng Chín], en: [September]}
+      examples:
+        - zh: 一到九月，早晚就凉快多了。
+          reading: Yī dào jiǔyuè, zǎowǎn jiù liángkuai duō le.
+          vi: Cứ sang tháng Chín là sáng sớm và chiều tối mát hẳn.
+          en: Once September comes, the mornings and evenings are much cooler.
+  relations:
+    collocation: [九月开学]
+    related: [月, 八月, 十月]
+- headword: 十月
+  traditional: 十月
+  reading: shí yuè
+  sino_vietnamese: thập nguyệt
+  frequency_level: 2
+  senses:
+    - sense_key: october
+      pos: noun
+      definitions:
+        zh: 一年的第十个月，正是秋天。
+        vi: Tháng thứ mười của năm, đang giữa mùa thu.
+        en: The tenth month of the year, in the middle of fall.
+      equivalents: {vi: [tháng Mười], en: [October]}
+      examples:
+        - zh: 山上的叶子要到十月才会变红。
+          reading: Shān shang de yèzi yào dào shíyuè cái huì biàn hóng.
+          vi: Phải đến tháng Mười lá trên núi mới chuyển đỏ.
+          en: The leaves on the mountain won't turn red until October.
+  relations:
+    collocation: [十月一日]
+    related: [月, 九月, 十一月]
+- headword: 十一月
+  traditional: 十一月
+  reading: shí yī yuè
+  sino_vietnamese: thập nhất nguyệt
+  frequency_level: 2
+  senses:
+    - sense_key: november
+      pos: noun
+      definitions:
+        zh: 一年里倒数第二个月，在秋末冬初。
+        vi: Tháng áp chót của năm, vào cuối thu đầu đông.
+        en: The next-to-last month of the year, when fall turns to winter.
+      equivalents: {vi: [tháng Mười Một], en: [November]}
+      examples:
+        - zh: 北京一般十一月十五号来暖气。
+          reading: Běijīng yībān shíyīyuè shíwǔ hào lái nuǎnqì.
+          vi: Bắc Kinh thường bắt đầu cấp sưởi vào ngày 15 tháng Mười Một.
+          en: In Beijing the heating is usually turned on around November 15.
+  relations:
+    collocation: [十一月下旬]
+    related: [月, 十月, 十二月]
+- headword: 十二月
+  traditional: 十二月
+  reading: shí èr yuè
+  sino_vietnamese: thập nhị nguyệt
+  frequency_level: 2
+  senses:
+    - sense_key: december
+      pos: noun
+      definitions:
+        zh: 一年的最后一个月。
+        vi: Tháng khép lại một năm.
+        en: The last month of the year.
+      equivalents: {vi: [tháng Mười Hai], en: [December]}
+      examples:
+        - zh: 我的签证十二月到期，得赶紧去办延期。
+          reading: Wǒ de qiānzhèng shí'èryuè dàoqī, děi gǎnjǐn qù bàn yánqī.
+          vi: Thị thực của tôi hết hạn vào tháng Mười Hai, phải đi gia hạn ngay thôi.
+          en: My visa expires in December, so I need to hurry and extend it.
+  relations:
+    collocation: [十二月上旬]
+    related: [月, 十一月, 一月]
+- headword: 二月底
+  traditional: 二月底
+  reading: èr yuè dǐ
+  sino_vietnamese: nhị nguyệt để
+  frequency_level: 4
+  senses:
+    - sense_key: end_of_february
+      pos: phrase
+      definitions:
+        zh: 二月的最后几天。
+        vi: Mấy ngày sau cùng của tháng Hai.
+        en: The last few days of February.
+      equivalents: {vi: [cuối tháng Hai], en: [end of February]}
+      examples:
+        - zh: 房东让我们二月底以前搬走。
+          reading: Fángdōng ràng wǒmen èryuè dǐ yǐqián bānzǒu.
+          vi: Chủ nhà bảo chúng tôi dọn đi trước cuối tháng Hai.
+          en: The landlord wants us out by the end of February.
+  relations:
+    related: [二月, 月底]
+- headword: 三月初
+  traditional: 三月初
+  reading: sān yuè chū
+  sino_vietnamese: tam nguyệt sơ
+  frequency_level: 4
+  senses:
+    - sense_key: early_march
+      pos: phrase
+      definitions:
+        zh: 三月刚开始的几天。
+        vi: Mấy ngày khi vừa sang tháng Ba.
+        en: The first few days of March.
+      equivalents: {vi: [đầu tháng Ba], en: [early March]}
+      examples:
+        - zh: 考试成绩三月初就能查了。
+          reading: Kǎoshì chéngjì sānyuè chū jiù néng chá le.
+          vi: Đầu tháng Ba là tra được điểm thi rồi.
+          en: You'll be able to look up your exam results in early March.
+  relations:
+    related: [三月]
+- headword: 四月中旬
+  traditional: 四月中旬
+  reading: sì yuè zhōng xún
+  sino_vietnamese: tứ nguyệt trung tuần
+  frequency_level: 4
+  senses:
+    - sense_key: mid_april
+      pos: phrase
+      definitions:
+        zh: 四月十一日到二十日这十天。
+        vi: Khoảng từ ngày 11 đến ngày 20 tháng Tư.
+        en: The ten days from April 11 to April 20.
+      equivalents: {vi: [giữa tháng Tư, trung tuần tháng Tư], en: [mid-April]}
+      examples:
+        - zh: 洛阳的牡丹四月中旬开得最好。
+          reading: Luòyáng de mǔdan sìyuè zhōngxún kāi de zuì hǎo.
+          vi: Mẫu đơn Lạc Dương nở đẹp nhất vào giữa tháng Tư.
+          en: The peonies in Luoyang are at their best in mid-April.
+  relations:
+    related: [四月]
+- headword: 五月一日
+  traditional: 五月一日
+  reading: wǔ yuè yī rì
+  sino_vietnamese: ngũ nguyệt nhất nhật
+  frequency_level: 4
+  senses:
+    - sense_key: may_first
+      pos: phrase
+      definitions:
+        zh: 国际劳动节的日期，简称“五一”。
+        vi: Ngày Quốc tế Lao động, gọi tắt là 五一.
+        en: The date of International Workers' Day, 五一 for short.
+      equivalents: {vi: [mùng một tháng Năm], en: [May first, May Day]}
+      examples:
+        - zh: 五月一日的火车票已经卖完了。
+          reading: Wǔyuè yī rì de huǒchēpiào yǐjīng màiwán le.
+          vi: Vé tàu ngày mùng một tháng Năm đã bán hết rồi.
+          en: Train tickets for May first are already sold out.
+  relations:
+    related: [五月, 日, 节日]
+- headword: 六月一日
+  traditional: 六月一日
+  reading: liù yuè yī rì
+  sino_vietnamese: lục nguyệt nhất nhật
+  frequency_level: 4
+  senses:
+    - sense_key: june_first
+      pos: phrase
+      definitions:
+        zh: 六月的头一天，是孩子们的节日。
+        vi: Ngày đầu tiên của tháng Sáu, là ngày Quốc tế Thiếu nhi.
+        en: The first day of June, celebrated as Children's Day.
+      equivalents: {vi: [mùng một tháng Sáu], en: [June first]}
+      examples:
+        - zh: 六月一日当天，儿童可以免费入园。
+          reading: Liùyuè yī rì dàngtiān, értóng kěyǐ miǎnfèi rù yuán.
+          vi: Riêng ngày mùng một tháng Sáu, trẻ em được vào công viên miễn phí.
+          en: On June first, children get into the park for free.
+  relations:
+    related: [六月, 日, 儿童]
+- headword: 七月初七
+  traditional: 七月初七
+  reading: qī yuè chū qī
+  sino_vietnamese: thất nguyệt sơ thất
+  frequency_level: 5
+  senses:
+    - sense_key: qixi
+      pos: phrase
+      definitions:
+        zh: 农历七月的第七天，传说牛郎和织女在这天相会。
+        vi: Mùng bảy tháng Bảy âm lịch, tương truyền là ngày Ngưu Lang gặp Chức Nữ.
+        en: The seventh day of the seventh lunar month, when the Cowherd and the Weaver Girl of legend meet.
+      equivalents: {vi: [Thất tịch], en: [Qixi Festival]}
+      examples:
+        - zh: 每年七月初七，玫瑰花都会涨价。
+          reading: Měi nián qīyuè chūqī, méiguihuā dōu huì zhǎngjià.
+          vi: Năm nào đến ngày Thất tịch hoa hồng cũng lên giá.
+          en: The price of roses goes up every year on the Qixi Festival.
+  relations:
+    related: [七月, 七, 节日]
+- headword: 八月十五
+  traditional: 八月十五
+  reading: bā yuè shí wǔ
+  sino_vietnamese: bát nguyệt thập ngũ
+  frequency_level: 4
+  senses:
+    - sense_key: mid_autumn
+      pos: phrase
+      definitions:
+        zh: 农历八月的第十五天，也就是中秋节。
+        vi: Ngày mười lăm tháng Tám âm lịch, tức tết Trung thu.
+        en: The fifteenth day of the eighth lunar month, when families gather under the full moon.
+      equivalents: {vi: [rằm tháng Tám, Trung thu], en: [Mid-Autumn Festival]}
+      examples:
+        - zh: 快到八月十五了，给爸妈寄盒月饼吧。
+          reading: Kuài dào bāyuè shíwǔ le, gěi bà mā jì hé yuèbing ba.
+          vi: Sắp đến rằm tháng Tám rồi, gửi cho bố mẹ hộp bánh trung thu đi.
+          en: It's almost the Mid-Autumn Festival. Let's send Mom and Dad a box of mooncakes.
+  relations:
+    related: [八月, 十五, 月亮]
+- headword: 九月开学
+  traditional: 九月開學
+  reading: jiǔ yuè kāi xué
+  sino_vietnamese: cửu nguyệt khai học
+  frequency_level: 4
+  senses:
+    - sense_key: school_starts_in_september
+      pos: phrase
+      definitions:
+        zh: 暑假结束后，学校在九月开始上课。
+        vi: Trường bắt đầu dạy lại vào tháng Chín, sau kỳ nghỉ hè.
+        en: To begin classes in September, after the summer break.
+      equivalents: {vi: [khai giảng vào tháng Chín], en: [start school in September]}
+      examples:
+        - zh: 等九月开学，女儿就上三年级了。
+          reading: Děng jiǔyuè kāixué, nǚ'ér jiù shàng sān niánjí le.
+          vi: Đến tháng Chín khai giảng là con gái tôi lên lớp ba.
+          en: When school starts in September, my daughter will be in third grade.
+  relations:
+    related: [九月, 学期]
+- headword: 十月一日
+  traditional: 十月一日
+  reading: shí yuè yī rì
+  sino_vietnamese: thập nguyệt nhất nhật
+  frequency_level: 4
+  senses:
+    - sense_key: october_first
+      pos: phrase
+      definitions:
+        zh: 中国国庆节的日期，通常从这天起放一周假。
+        vi: Ngày Quốc khánh Trung Quốc, thường mở đầu kỳ nghỉ một tuần.
+        en: The date of China's National Day, which usually starts a week off.
+      equivalents: {vi: [mùng một tháng Mười], en: [October first]}
+      examples:
+        - zh: 本店十月一日至三日暂停营业。
+          reading: Běn diàn shíyuè yī rì zhì sān rì zàntíng yíngyè.
+          vi: Cửa hàng tạm nghỉ từ mùng một đến mùng ba tháng Mười.
+          en: This store will be closed from October first through third.
+  relations:
+    related: [十月, 日, 放假]
+- headword: 十一月下旬
+  traditional: 十一月下旬
+  reading: shí yī yuè xià xún
+  sino_vietnamese: thập nhất nguyệt hạ tuần
+  frequency_level: 5
+  senses:
+    - sense_key: late_november
+      pos: phrase
+      definitions:
+        zh: 十一月二十一日到月底的那段时间。
+        vi: Quãng từ ngày 21 đến hết tháng Mười Một.
+        en: The period from November 21 to the end of the month.
+      equivalents: {vi: [cuối tháng Mười Một], en: [late November]}
+      examples:
+        - zh: 这批货最快也要十一月下旬才能到。
+          reading: Zhè pī huò zuì kuài yě yào shíyīyuè xiàxún cái néng dào.
+          vi: Lô hàng này nhanh nhất cũng phải cuối tháng Mười Một mới về.
+          en: This shipment won't arrive until late November at the earliest.
+  relations:
+    related: [十一月]
+- headword: 十二月上旬
+  traditional: 十二月上旬
+  reading: shí èr yuè shàng xún
+  sino_vietnamese: thập nhị nguyệt thượng tuần
+  frequency_level: 5
+  senses:
+    - sense_key: early_december
+      pos: phrase
+      definitions:
+        zh: 十二月的头十天。
+        vi: Mười ngày đầu của tháng Mười Hai.
+        en: The first ten days of December.
+      equivalents: {vi: [đầu tháng Mười Hai], en: [early December]}
+      examples:
+        - zh: 滑雪场预计十二月上旬开放。
+          reading: Huáxuěchǎng yùjì shí'èryuè shàngxún kāifàng.
+          vi: Khu trượt tuyết dự kiến mở cửa vào đầu tháng Mười Hai.
+          en: The ski resort expects to open in early December.
+  relations:
+    related: [十二月]

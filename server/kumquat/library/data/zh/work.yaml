@@ -2671,3 +2671,25 @@
           en: This restaurant uses robots to bring the food.
   relations:
     related: [机器, 人]
+- headword: 工厂
+  traditional: 工廠
+  reading: gōng chǎng
+  sino_vietnamese: công xưởng
+  frequency_level: 3
+  senses:
+    - sense_key: factory
+      pos: noun
+      classifier: 家
+      definitions:
+        zh: 用机器大量生产东西的地方。
+        vi: Nơi dùng máy móc sản xuất hàng hóa với số lượng lớn.
+        en: A place where machines are used to make goods in large numbers.
+      equivalents: {vi: [nhà máy, xưởng], en: [factory, plant]}
+      examples:
+        - zh: 这家工厂做的鞋大多卖到欧洲。
+          reading: Zhè jiā gōngchǎng zuò de xié dàduō màidào Ōuzhōu.
+          vi: Giày của nhà máy này phần lớn bán sang châu Âu.
+          en: Most of the shoes this factory makes are sold to Europe.
+  relations:
+    collocation: [参观工厂]
+    related: [工人, 机器, 公司]

@@ -2639,3 +2639,81 @@
           en: Does the room rate include tax?
   relations:
     related: [gồm, kể cả]
+- headword: xuất hiện
+  frequency_level: 3
+  senses:
+    - sense_key: come_into_view
+      pos: verb
+      definitions:
+        vi: Hiện ra hoặc có mặt để người khác nhìn thấy.
+        zh: 显露出来或到场，让人看见。
+        en: To come into sight or turn up.
+      equivalents: {zh: [出现, 露面], en: [appear, show up]}
+      examples:
+        - vi: Cô dâu vừa xuất hiện, mọi người đã vỗ tay rào rào.
+          zh: 新娘一出现，大家就热烈鼓掌。
+          en: Everyone burst into applause as soon as the bride appeared.
+    - sense_key: come_into_existence
+      pos: verb
+      definitions:
+        vi: Bắt đầu có, trước đó chưa từng có.
+        zh: 从没有到有，开始存在。
+        en: To begin to exist.
+      equivalents: {zh: [出现, 产生], en: [emerge, appear]}
+      examples:
+        - vi: Phở xuất hiện vào khoảng đầu thế kỷ hai mươi.
+          zh: 越南河粉大约出现在二十世纪初。
+          en: Pho first appeared around the start of the twentieth century.
+  relations:
+    collocation: [bất ngờ xuất hiện]
+    related: [có mặt, xảy ra]
+- headword: giùm
+  frequency_level: 3
+  senses:
+    - sense_key: as_a_favor
+      pos: verb
+      definitions:
+        vi: (Miền Nam) Làm giúp người khác; đứng sau động từ, hay dùng khi nhờ vả. Miền Bắc nói “hộ”.
+        zh: （南方）帮别人做，放在动词后，常用于请人帮忙，北方说“hộ”。
+        en: (Southern) Follows a verb to show that it is done as a favor, often in requests; the North says “hộ”.
+      equivalents: {zh: [帮, 替], en: [for, on behalf of]}
+      examples:
+        - vi: Anh coi chừng cái xe giùm em chút nha.
+          zh: 你帮我看一下车好吗？
+          en: Could you keep an eye on my bike for me for a moment?
+  relations:
+    collocation: [mua giùm]
+    synonym: [hộ, giúp]
+    related: [nhờ]
+- headword: bất ngờ xuất hiện
+  frequency_level: 4
+  senses:
+    - sense_key: appear_unexpectedly
+      pos: phrase
+      definitions:
+        vi: Hiện ra vào lúc không ai nghĩ tới.
+        zh: 在谁也没想到的时候露面。
+        en: To turn up when nobody expects it.
+      equivalents: {zh: [突然出现], en: [appear unexpectedly]}
+      examples:
+        - vi: Anh tôi bảo Tết không về, thế mà tối ba mươi lại bất ngờ xuất hiện.
+          zh: 我哥说过年不回来，结果三十晚上突然出现了。
+          en: My brother said he wasn't coming home for Tet, then turned up out of the blue on New Year's Eve.
+  relations:
+    related: [xuất hiện, đột nhiên]
+- headword: mua giùm
+  frequency_level: 4
+  senses:
+    - sense_key: buy_for_someone
+      pos: phrase
+      definitions:
+        vi: (Miền Nam) Mua thứ gì thay cho người nhờ mình.
+        zh: （南方）受人之托替他买东西。
+        en: (Southern) To buy something as an errand for another person.
+      equivalents: {zh: [帮忙买, 代买], en: [buy for, pick up for]}
+      examples:
+        - vi: Con đi ngang chợ thì mua giùm má bó rau nha.
+          zh: 你路过菜市场的话，帮妈买把青菜。
+          en: If you pass the market, pick up a bunch of greens for me, dear.
+  relations:
+    related: [mua, giùm]

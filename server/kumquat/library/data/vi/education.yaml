@@ -2106,7 +2106,7 @@
         - vi: Khóa học cung cấp kiến thức cơ bản về sơ cứu.
           zh: 这门课讲授急救的基础知识。
           en: The course covers the basics of first aid.
-  relations: {related: [kiến thức]}
+  relations: {related: [kiến thức, cơ bản]}
 - headword: lễ tốt nghiệp
   frequency_level: 4
   senses:
@@ -2436,3 +2436,36 @@
           en: Put a question mark in the margin wherever you don't understand.
   relations:
     related: [dấu, hỏi]
+- headword: học kỳ
+  frequency_level: 3
+  senses:
+    - sense_key: semester
+      pos: noun
+      definitions:
+        vi: Một phần của năm học, thường là một nửa; cũng viết là “học kì”.
+        zh: 一个学年中的一段，通常是半个学年。
+        en: One part of a school year, usually half of it.
+      equivalents: {zh: [学期], en: [semester, term]}
+      examples:
+        - vi: Học kỳ vừa rồi điểm cao nên em được học bổng.
+          zh: 上个学期成绩好，所以我拿到了奖学金。
+          en: My grades were high last semester, so I got a scholarship.
+  relations:
+    collocation: [thi học kỳ]
+    related: [học, trường, môn]
+- headword: thi học kỳ
+  frequency_level: 4
+  senses:
+    - sense_key: take_finals
+      pos: phrase
+      definitions:
+        vi: Làm bài thi các môn vào cuối mỗi học kỳ.
+        zh: 在学期结束时参加各科的考试。
+        en: To take the tests that end a school term.
+      equivalents: {zh: [期末考试], en: [take final exams]}
+      examples:
+        - vi: Tuần sau thi học kỳ rồi mà con vẫn ngồi chơi điện tử à?
+          zh: 下周就期末考试了，你还在打游戏？
+          en: Your finals are next week and you're still playing video games?
+  relations:
+    related: [thi, học kỳ]

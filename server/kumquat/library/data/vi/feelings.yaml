@@ -2400,3 +2400,31 @@
           en: On New Year's morning the grandparents give each grandchild lucky money.
   relations:
     related: [mừng, tuổi, Tết]
+- headword: ước mơ
+  frequency_level: 3
+  senses:
+    - sense_key: dream
+      pos: noun
+      definitions:
+        vi: Điều tốt đẹp mà mình rất mong đạt được trong tương lai.
+        zh: 非常希望将来能实现的美好愿望。
+        en: Something that you long to achieve one day.
+      equivalents: {zh: [梦想], en: [dream]}
+      examples:
+        - vi: Ước mơ của chị ấy là mở một tiệm bánh nhỏ.
+          zh: 她的梦想是开一家小面包店。
+          en: Her dream is to open a little bakery.
+    - sense_key: dream_of
+      pos: verb
+      definitions:
+        vi: Tha thiết mong có được điều gì sau này.
+        zh: 热切地盼望将来得到什么。
+        en: To long for something in the future.
+      equivalents: {zh: [梦想], en: [dream of]}
+      examples:
+        - vi: Hồi bé tôi ước mơ được làm phi công.
+          zh: 小时候我梦想当飞行员。
+          en: As a child I dreamed of being a pilot.
+  relations:
+    collocation: [thực hiện ước mơ]
+    related: [mơ, hy vọng, tương lai]

@@ -2235,3 +2235,54 @@
   relations:
     collocation: [cố gắng hết sức]
     related: [sức khỏe, mạnh, khỏe]
+- headword: mập
+  frequency_level: 3
+  senses:
+    - sense_key: fat
+      pos: adjective
+      definitions:
+        vi: (Miền Nam) Có thân hình to tròn, nhiều thịt; miền Bắc nói “béo”.
+        zh: （南方）身体圆、肉多，北方说“béo”。
+        en: (Southern) Having a round, heavy body; the North says “béo”.
+      equivalents: {zh: [胖], en: [fat, chubby]}
+      examples:
+        - vi: Con mèo này mập quá, nhảy lên ghế cũng không nổi.
+          zh: 这只猫太胖了，连椅子都跳不上去。
+          en: This cat is so fat it can't even jump onto a chair.
+  relations:
+    collocation: [mập lên]
+    synonym: [béo]
+    antonym: [ốm, gầy]
+- headword: mồ hôi
+  frequency_level: 3
+  senses:
+    - sense_key: sweat
+      pos: noun
+      definitions:
+        vi: Nước tiết ra qua da khi nóng, vận động hoặc lo sợ.
+        zh: 热、运动或紧张时从皮肤排出的液体。
+        en: The liquid that the skin gives off with heat, effort or fear.
+      equivalents: {zh: [汗], en: [sweat]}
+      examples:
+        - vi: Mới đi bộ một đoạn mà áo đã ướt đẫm mồ hôi.
+          zh: 才走了一小段路，衣服就被汗湿透了。
+          en: I've only walked a little way and my shirt is already soaked with sweat.
+  relations:
+    collocation: [đổ mồ hôi]
+    related: [nóng, da]
+- headword: mập lên
+  frequency_level: 4
+  senses:
+    - sense_key: gain_weight
+      pos: phrase
+      definitions:
+        vi: (Miền Nam) Trở nên nặng cân hơn trước.
+        zh: （南方）体重比以前增加。
+        en: (Southern) To become heavier than before.
+      equivalents: {zh: [长胖], en: [put on weight]}
+      examples:
+        - vi: Về quê có một tuần mà tui mập lên hai ký.
+          zh: 回老家才一个星期，我就胖了两公斤。
+          en: I was only back home for a week and I put on two kilos.
+  relations:
+    related: [mập, lên]

@@ -1420,7 +1420,7 @@
         - vi: Quanh hồ mới xây thêm ba nhà vệ sinh công cộng.
           zh: 湖边新建了三座公共厕所。
           en: Three more public restrooms have been built around the lake.
-  relations: {related: [nhà vệ sinh]}
+  relations: {related: [nhà vệ sinh, công cộng]}
 - headword: mở cửa
   frequency_level: 3
   senses:
@@ -2179,3 +2179,37 @@
           en: You have to wake up early to see the floating market.
   relations:
     related: [thức dậy, sớm]
+- headword: dơ
+  frequency_level: 3
+  senses:
+    - sense_key: dirty
+      pos: adjective
+      definitions:
+        vi: (Miền Nam) Dính bụi đất, không sạch; miền Bắc nói “bẩn”.
+        zh: （南方）沾了灰尘或污垢，不干净，北方说“bẩn”。
+        en: (Southern) Marked with dust or grime, not clean; the North says “bẩn”.
+      equivalents: {zh: [脏], en: [dirty]}
+      examples:
+        - vi: Tay con dơ quá, đi rửa rồi mới được ăn.
+          zh: 你的手太脏了，洗了才能吃。
+          en: Your hands are so dirty. Go wash them before you eat.
+  relations:
+    collocation: [đồ dơ]
+    synonym: [bẩn]
+    antonym: [sạch]
+- headword: đồ dơ
+  frequency_level: 4
+  senses:
+    - sense_key: dirty_clothes
+      pos: phrase
+      definitions:
+        vi: (Miền Nam) Quần áo đã mặc, cần đem giặt.
+        zh: （南方）穿过以后需要洗的衣物。
+        en: (Southern) Things that have been worn and need washing.
+      equivalents: {zh: [脏衣服], en: [dirty clothes, laundry]}
+      examples:
+        - vi: Đồ dơ thì bỏ vô máy giặt, đừng quăng lên giường.
+          zh: 脏衣服放进洗衣机，别往床上扔。
+          en: Put your dirty clothes in the washer instead of throwing them on the bed.
+  relations:
+    related: [đồ, dơ, giặt]

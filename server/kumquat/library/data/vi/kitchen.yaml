@@ -1408,7 +1408,7 @@
           zh: 我一紧张手就出汗。
           en: My hands sweat when I get nervous.
   relations:
-    related: [đổ, nóng]
+    related: [đổ, nóng, mồ hôi]
 - headword: mùi vị
   frequency_level: 3
   senses:
@@ -2238,3 +2238,129 @@
           en: My mother eats no meat on the first and fifteenth of the lunar month.
   relations:
     related: [ăn, chay]
+- headword: dứa
+  frequency_level: 3
+  senses:
+    - sense_key: pineapple
+      pos: noun
+      classifier: quả
+      definitions:
+        vi: (Miền Bắc) Quả nhiệt đới vỏ có nhiều mắt, ruột vàng, vị chua ngọt; miền Nam gọi là “thơm” hoặc “khóm”.
+        zh: （北方）外皮有许多果眼、果肉黄色、味道酸甜的热带水果，南方叫“thơm”或“khóm”。
+        en: (Northern) A tropical fruit with spiky skin and sweet, tart yellow flesh; called “thơm” or “khóm” in the South.
+      equivalents: {zh: [菠萝], en: [pineapple]}
+      examples:
+        - vi: Ăn nhiều dứa quá nên tôi bị rát lưỡi.
+          zh: 菠萝吃多了，我的舌头有点儿刺痛。
+          en: I ate so much pineapple that my tongue stings.
+  relations:
+    collocation: [gọt dứa]
+    synonym: [thơm]
+    related: [hoa quả, xoài]
+- headword: dưa chuột
+  frequency_level: 3
+  senses:
+    - sense_key: cucumber
+      pos: noun
+      classifier: quả
+      definitions:
+        vi: (Miền Bắc) Quả dài, vỏ xanh, giòn và nhiều nước, thường ăn sống; miền Nam gọi là “dưa leo”.
+        zh: （北方）绿皮、脆而多汁的长条形瓜，多生吃，南方叫“dưa leo”。
+        en: (Northern) A long, crisp, watery green vegetable, usually eaten raw; called “dưa leo” in the South.
+      equivalents: {zh: [黄瓜], en: [cucumber]}
+      examples:
+        - vi: Bánh mì của cháu cô cho nhiều dưa chuột nhé.
+          zh: 阿姨，我的法棍里请多放点儿黄瓜。
+          en: Could you put extra cucumber in my banh mi?
+  relations:
+    collocation: [dưa chuột muối]
+    related: [rau, cà chua, dưa hấu]
+- headword: bắp
+  frequency_level: 3
+  senses:
+    - sense_key: corn
+      pos: noun
+      classifier: trái
+      definitions:
+        vi: (Miền Nam) Cây lương thực có hạt vàng hoặc trắng mọc quanh lõi; miền Bắc gọi là “ngô”.
+        zh: （南方）黄色或白色籽粒长在棒子上的粮食作物，北方叫“ngô”。
+        en: (Southern) A grain crop with yellow or white kernels on a cob; called “ngô” in the North.
+      equivalents: {zh: [玉米], en: [corn, maize]}
+      examples:
+        - vi: Má mới luộc nồi bắp, con ăn liền cho nóng.
+          zh: 妈刚煮了一锅玉米，你快趁热吃。
+          en: I've just boiled a pot of corn, dear. Have some while it's hot.
+    - sense_key: ears_of_corn
+      pos: classifier
+      definitions:
+        vi: Dùng để đếm ngô còn nguyên cả lõi.
+        zh: 用来数整个的玉米棒子。
+        en: Counts whole cobs of corn.
+      equivalents: {zh: [根], en: [ear]}
+      examples:
+        - vi: Bác nướng cho cháu hai bắp ngô nhé.
+          zh: 大伯，给我烤两根玉米吧。
+          en: Could you grill me two ears of corn?
+    - sense_key: muscle
+      pos: noun
+      definitions:
+        vi: Khối thịt chắc, phình ở giữa, ở tay chân người hoặc chân gia súc.
+        zh: 人的四肢或牲畜腿上中间鼓起的结实肉块。
+        en: The firm, bulging flesh of a person's limb or an animal's leg.
+      equivalents: {zh: [肌肉, 腱子], en: [muscle, shank]}
+      examples:
+        - vi: Thịt bò nhúng lẩu thì mua phần bắp là ngon nhất.
+          zh: 涮火锅的牛肉，买腱子最好吃。
+          en: The shank is the best cut of beef to buy for hot pot.
+  relations:
+    collocation: [bắp rang]
+    synonym: [ngô]
+- headword: gọt dứa
+  frequency_level: 5
+  senses:
+    - sense_key: peel_pineapple
+      pos: phrase
+      definitions:
+        vi: Dùng dao bỏ vỏ và mắt của quả dứa.
+        zh: 用刀去掉菠萝的皮和果眼。
+        en: To cut the skin and eyes off a pineapple.
+      equivalents: {zh: [削菠萝], en: [peel a pineapple]}
+      examples:
+        - vi: Chị gọt dứa sẵn hộ em nhé, nhà em không có dao sắc.
+          zh: 麻烦帮我把菠萝削好，我家的刀都不快。
+          en: Could you peel the pineapple for me? I don't have a sharp knife at home.
+  relations:
+    related: [dứa, dao]
+- headword: dưa chuột muối
+  frequency_level: 5
+  senses:
+    - sense_key: pickled_cucumber
+      pos: phrase
+      definitions:
+        vi: Dưa chuột ngâm nước muối hoặc giấm cho chua.
+        zh: 用盐水或醋泡酸的黄瓜。
+        en: Cucumber soured in brine or vinegar.
+      equivalents: {zh: [酸黄瓜, 腌黄瓜], en: [pickle]}
+      examples:
+        - vi: Thịt nướng ăn kèm dưa chuột muối cho đỡ ngán.
+          zh: 烤肉配酸黄瓜吃，可以解腻。
+          en: Have some pickles with the grilled meat to cut the richness.
+  relations:
+    related: [dưa chuột, muối]
+- headword: bắp rang
+  frequency_level: 4
+  senses:
+    - sense_key: popcorn
+      pos: phrase
+      definitions:
+        vi: (Miền Nam) Hạt bắp được làm nóng cho nở bung, dùng để ăn vặt.
+        zh: （南方）把玉米粒加热到爆开做成的零食。
+        en: (Southern) A snack of corn kernels heated until they burst.
+      equivalents: {zh: [爆米花], en: [popcorn]}
+      examples:
+        - vi: Phim chưa chiếu mà tụi nó đã ăn hết bắp rang rồi.
+          zh: 电影还没开始，他们就把爆米花吃完了。
+          en: They finished the popcorn before the movie even started.
+  relations:
+    synonym: [bỏng ngô]
+    related: [bắp]

@@ -2113,7 +2113,7 @@
           zh: 她曾经给一家时尚杂志拍过照片。
           en: She used to take photos for a fashion magazine.
   relations:
-    related: [tạp chí, quần áo]
+    related: [tạp chí, quần áo, thời trang]
 - headword: diễn viên chính
   frequency_level: 4
   senses:

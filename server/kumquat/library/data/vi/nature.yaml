@@ -1947,7 +1947,7 @@
           zh: 我房间的窗户正对着稻田。
           en: My window looks straight out onto the rice fields.
   relations:
-    related: [lúa]
+    related: [lúa, ruộng]
 - headword: động đất
   frequency_level: 4
   senses:
@@ -2323,3 +2323,228 @@
           en: A newborn tiger cub looks just like a cat.
   relations:
     related: [hổ, con]
+- headword: thỏ
+  frequency_level: 3
+  senses:
+    - sense_key: rabbit
+      pos: noun
+      classifier: con
+      definitions:
+        vi: Con vật nhỏ tai dài, đuôi ngắn, lông mềm, nhảy rất nhanh.
+        zh: 耳朵长、尾巴短、毛很软、跳得很快的小动物。
+        en: A small, furry, hopping animal with long ears and a short tail.
+      equivalents: {zh: [兔子], en: [rabbit]}
+      examples:
+        - vi: Con thỏ nhà tôi lại gặm đứt dây sạc rồi.
+          zh: 我家的兔子又把充电线咬断了。
+          en: My rabbit has chewed through the charging cable again.
+  relations:
+    collocation: [nhát như thỏ đế]
+    related: [động vật, cà rốt]
+- headword: khỉ
+  frequency_level: 3
+  senses:
+    - sense_key: monkey
+      pos: noun
+      classifier: con
+      definitions:
+        vi: Con vật leo trèo giỏi, có bàn tay cầm nắm được, thường sống theo đàn.
+        zh: 善于攀爬、能用手抓东西、多成群生活的动物。
+        en: A climbing animal with grasping hands that usually lives in groups.
+      equivalents: {zh: [猴子], en: [monkey]}
+      examples:
+        - vi: Cất kính đi, khỉ trên đảo này hay giật đồ lắm.
+          zh: 把眼镜收起来，这座岛上的猴子很爱抢东西。
+          en: Put your glasses away. The monkeys on this island love to snatch things.
+    - sense_key: mild_curse
+      pos: interjection
+      definitions:
+        vi: Tiếng rủa nhẹ khi bực mình, dùng trong lời nói suồng sã.
+        zh: 恼火时随口说的不太重的骂人话。
+        en: A mild, informal curse that shows annoyance.
+      equivalents: {zh: [见鬼], en: [darn]}
+      examples:
+        - vi: Khỉ thật, lại quên chìa khóa rồi!
+          zh: 真见鬼，又忘带钥匙了！
+          en: Darn it, I forgot my keys again!
+  relations:
+    collocation: [cầu khỉ]
+    related: [động vật, rừng]
+- headword: trái đất
+  frequency_level: 3
+  senses:
+    - sense_key: earth
+      pos: noun
+      definitions:
+        vi: Hành tinh nơi con người đang sống.
+        zh: 人类生活的这颗行星。
+        en: The planet that we live on.
+      equivalents: {zh: [地球], en: [earth]}
+      examples:
+        - vi: Trái đất quay một vòng quanh mặt trời mất một năm.
+          zh: 地球绕太阳转一圈要一年。
+          en: The earth takes a year to go around the sun.
+  relations:
+    collocation: [trái đất tròn]
+    related: [thế giới, mặt trời, mặt trăng]
+- headword: phong cảnh
+  frequency_level: 3
+  senses:
+    - sense_key: scenery
+      pos: noun
+      definitions:
+        vi: Cảnh núi sông, cây cối, làng mạc bày ra trước mắt.
+        zh: 眼前的山水、树木、村庄等景象。
+        en: The hills, water, trees and villages that can be seen in a place.
+      equivalents: {zh: [风景], en: [scenery, landscape]}
+      examples:
+        - vi: Đi tàu tuy chậm nhưng được ngắm phong cảnh dọc đường.
+          zh: 坐火车虽然慢，但是能看沿途的风景。
+          en: The train is slow, but you get to enjoy the scenery along the way.
+  relations:
+    collocation: [tranh phong cảnh]
+    synonym: [cảnh]
+    related: [thiên nhiên]
+- headword: ruộng
+  frequency_level: 3
+  senses:
+    - sense_key: field
+      pos: noun
+      classifier: thửa
+      definitions:
+        vi: Mảnh đất có bờ bao quanh, dùng để trồng lúa hoặc hoa màu.
+        zh: 四周有田埂、用来种水稻或其他庄稼的土地。
+        en: A plot with low banks around it, used for rice or other crops.
+      equivalents: {zh: [田, 田地], en: [field, paddy]}
+      examples:
+        - vi: Trời chưa sáng, bố mẹ tôi đã ra ruộng.
+          zh: 天还没亮，我父母就下田了。
+          en: My parents were out in the fields before dawn.
+  relations:
+    collocation: [ruộng lúa, ruộng bậc thang]
+    related: [lúa, nông dân, đất]
+- headword: rắn
+  frequency_level: 3
+  senses:
+    - sense_key: snake
+      pos: noun
+      classifier: con
+      definitions:
+        vi: Con vật thân dài, có vảy, không chân; một số loài có nọc độc.
+        zh: 身体细长、有鳞、没有脚的动物，有的有毒。
+        en: A long, scaly animal with no legs; some kinds are venomous.
+      equivalents: {zh: [蛇], en: [snake]}
+      examples:
+        - vi: Đừng đi vào chỗ cỏ rậm, có rắn đấy.
+          zh: 别往草深的地方走，有蛇。
+          en: Stay out of the long grass. There are snakes.
+    - sense_key: hard
+      pos: adjective
+      definitions:
+        vi: Cứng và chắc, khó làm biến dạng.
+        zh: 坚实，不容易变形。
+        en: Firm and difficult to bend or break.
+      equivalents: {zh: [硬, 坚硬], en: [hard, solid]}
+      examples:
+        - vi: Bánh để mấy hôm đã rắn như đá.
+          zh: 饼放了几天，已经硬得像石头了。
+          en: After a few days the cake had gone as hard as a rock.
+  relations:
+    collocation: [rắn độc]
+    related: [động vật, cứng]
+- headword: nhát như thỏ đế
+  frequency_level: 5
+  senses:
+    - sense_key: very_timid
+      pos: phrase
+      definitions:
+        vi: Rất hay sợ, chuyện nhỏ cũng hoảng.
+        zh: 非常容易害怕，一点儿小事就吓坏了。
+        en: Frightened by the smallest thing.
+      equivalents: {zh: [胆小如鼠], en: [timid as a mouse]}
+      examples:
+        - vi: Nó nhát như thỏ đế, không dám xem phim ma đâu.
+          zh: 他胆小如鼠，才不敢看鬼片呢。
+          en: He's such a scaredy-cat. He'd never dare watch a ghost movie.
+  relations:
+    related: [như, thỏ, sợ]
+- headword: cầu khỉ
+  frequency_level: 5
+  senses:
+    - sense_key: monkey_bridge
+      pos: phrase
+      definitions:
+        vi: Cầu rất hẹp làm bằng thân tre hoặc gỗ, bắc qua kênh rạch.
+        zh: 用竹竿或木头搭在小河上的极窄的桥。
+        en: A very narrow footbridge of bamboo or logs over a canal.
+      equivalents: {zh: [独木桥], en: [monkey bridge]}
+      examples:
+        - vi: Lần đầu đi cầu khỉ, tôi suýt rơi xuống mương.
+          zh: 第一次走独木桥，我差点儿掉进水沟里。
+          en: The first time I crossed a monkey bridge, I nearly fell into the ditch.
+  relations:
+    related: [cầu, khỉ, miền Tây]
+- headword: trái đất tròn
+  frequency_level: 5
+  senses:
+    - sense_key: small_world
+      pos: phrase
+      definitions:
+        vi: Lời nói khi tình cờ gặp lại người quen, hoặc khi tin rằng sẽ còn gặp lại.
+        zh: 意外遇到熟人，或相信以后还会再见时说的话。
+        en: Said on meeting someone again by chance, or to say that paths will cross again.
+      equivalents: {zh: [世界真小], en: [it's a small world]}
+      examples:
+        - vi: Đúng là trái đất tròn, không ngờ lại gặp cậu ở đây!
+          zh: 世界真小，没想到会在这儿碰到你！
+          en: What a small world! I never expected to run into you here!
+  relations:
+    related: [trái đất, tròn]
+- headword: tranh phong cảnh
+  frequency_level: 5
+  senses:
+    - sense_key: landscape_painting
+      pos: phrase
+      definitions:
+        vi: Bức vẽ cảnh thiên nhiên, làng quê hoặc phố phường.
+        zh: 描绘自然、乡村或街道景色的画。
+        en: A picture of natural, village or street scenery.
+      equivalents: {zh: [风景画], en: [landscape painting]}
+      examples:
+        - vi: Tường này trống quá, treo một bức tranh phong cảnh đi.
+          zh: 这面墙太空了，挂一幅风景画吧。
+          en: This wall is so bare. Let's hang a landscape on it.
+  relations:
+    related: [tranh, phong cảnh]
+- headword: ruộng bậc thang
+  frequency_level: 4
+  senses:
+    - sense_key: terraced_field
+      pos: phrase
+      definitions:
+        vi: Ruộng làm thành nhiều tầng trên sườn đồi núi.
+        zh: 在山坡上一层一层开出来的田。
+        en: Farmland cut into a hillside in steps.
+      equivalents: {zh: [梯田], en: [rice terrace, terraced field]}
+      examples:
+        - vi: Mùa lúa chín, ruộng bậc thang vàng rực cả sườn núi.
+          zh: 稻子成熟的时候，满山的梯田一片金黄。
+          en: When the rice ripens, the terraces turn the whole mountainside gold.
+  relations:
+    related: [ruộng, núi]
+- headword: rắn độc
+  frequency_level: 5
+  senses:
+    - sense_key: venomous_snake
+      pos: phrase
+      definitions:
+        vi: Loài rắn có nọc, cắn có thể gây chết người.
+        zh: 有毒液、咬人可能致命的蛇。
+        en: A snake whose bite carries poison and can kill.
+      equivalents: {zh: [毒蛇], en: [venomous snake]}
+      examples:
+        - vi: Bị rắn độc cắn thì phải đến bệnh viện ngay.
+          zh: 被毒蛇咬了必须马上去医院。
+          en: If a venomous snake bites you, get to a hospital right away.
+  relations:
+    related: [rắn, nguy hiểm]

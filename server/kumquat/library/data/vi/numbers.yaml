@@ -1860,3 +1860,31 @@
           en: My mom sent up some oranges. Take a few home with you.
   relations:
     related: [một, ít, một chút]
+- headword: linh
+  frequency_level: 3
+  senses:
+    - sense_key: zero_tens
+      pos: numeral
+      definitions:
+        vi: (Miền Bắc) Từ đọc thay cho số 0 ở hàng chục; miền Nam nói “lẻ”.
+        zh: （北方）读数时表示十位上是零，南方说“lẻ”。
+        en: (Northern) Marks an empty tens place when a number is read out; the South says “lẻ”.
+      equivalents: {zh: [零], en: [oh, and]}
+      examples:
+        - vi: Cụ tôi năm nay một trăm linh hai tuổi.
+          zh: 我太奶奶今年一百零二岁。
+          en: My great-grandmother is a hundred and two this year.
+    - sense_key: answering_prayers
+      pos: adjective
+      definitions:
+        vi: Được tin là thiêng, cầu gì được nấy.
+        zh: 被认为有神力，有求必应。
+        en: Believed to have the power to answer prayers.
+      equivalents: {zh: [灵, 灵验], en: [sacred, miraculous]}
+      examples:
+        - vi: Nghe nói ngôi đền này linh lắm.
+          zh: 听说这座庙特别灵。
+          en: They say prayers at this temple really get answered.
+  relations:
+    synonym: [lẻ]
+    related: [số, trăm]

@@ -2310,3 +2310,54 @@
           en: I hear it rains all year in Britain. Is that true?
   relations:
     related: [nước, tiếng Anh, châu Âu]
+- headword: thị trấn
+  frequency_level: 3
+  senses:
+    - sense_key: town
+      pos: noun
+      definitions:
+        vi: Nơi dân cư tập trung, có chợ và phố xá, lớn hơn làng nhưng nhỏ hơn thành phố.
+        zh: 有集市和街道、比村子大而比城市小的居民区。
+        en: A settlement with shops and streets, larger than a village and smaller than a city.
+      equivalents: {zh: [镇, 小镇], en: [town]}
+      examples:
+        - vi: Muốn rút tiền thì phải ra thị trấn, cách đây năm cây số.
+          zh: 想取钱得去镇上，离这儿五公里。
+          en: To get cash you have to go into town, five kilometers from here.
+  relations:
+    collocation: [thị trấn ven biển]
+    related: [thành phố, làng, huyện]
+- headword: công cộng
+  frequency_level: 3
+  senses:
+    - sense_key: public
+      pos: adjective
+      definitions:
+        vi: Dành cho mọi người cùng sử dụng.
+        zh: 供大家共同使用的。
+        en: Open for everyone to use.
+      equivalents: {zh: [公共], en: [public]}
+      examples:
+        - vi: Ở nơi công cộng thì nói nhỏ thôi con.
+          zh: 孩子，在公共场所说话要小声点儿。
+          en: Keep your voice down in public places, sweetie.
+  relations:
+    collocation: [nhà vệ sinh công cộng]
+    antonym: [riêng]
+    related: [chung]
+- headword: thị trấn ven biển
+  frequency_level: 5
+  senses:
+    - sense_key: seaside_town
+      pos: phrase
+      definitions:
+        vi: Thị trấn nằm sát bờ biển.
+        zh: 紧挨着海岸的小城镇。
+        en: A small town on the coast.
+      equivalents: {zh: [海滨小镇], en: [seaside town]}
+      examples:
+        - vi: Về hưu, ông bà tôi dọn đến một thị trấn ven biển.
+          zh: 退休后，我爷爷奶奶搬到了一个海滨小镇。
+          en: When they retired, my grandparents moved to a seaside town.
+  relations:
+    related: [thị trấn, biển]

@@ -2517,3 +2517,31 @@
           en: A digital scale is more accurate than a spring scale.
   relations:
     related: [độ, chính xác]
+- headword: cơ bản
+  frequency_level: 3
+  senses:
+    - sense_key: basic
+      pos: adjective
+      definitions:
+        vi: Làm nền cho những cái khác, cần có trước tiên.
+        zh: 作为基础、最先需要具备的。
+        en: Needed first, as the foundation for the rest.
+      equivalents: {zh: [基本, 基础], en: [basic, fundamental]}
+      examples:
+        - vi: Tôi mới học được vài câu chào hỏi cơ bản.
+          zh: 我才学会几句基本的问候语。
+          en: I've only learned a few basic greetings so far.
+    - sense_key: basically
+      pos: adverb
+      definitions:
+        vi: Xét ở những phần chính.
+        zh: 从主要的方面来看。
+        en: As far as the main parts go.
+      equivalents: {zh: [基本上], en: [basically]}
+      examples:
+        - vi: Nhà đã cơ bản xong, chỉ còn sơn cổng nữa thôi.
+          zh: 房子基本上完工了，就差给大门刷漆了。
+          en: The house is basically finished. There's just the gate left to paint.
+  relations:
+    collocation: [kiến thức cơ bản]
+    related: [đơn giản, chính]

@@ -1737,7 +1737,7 @@
           zh: 把您老送到家，我就完成任务了。
           en: Once I've seen you to your door, my mission is accomplished.
   relations:
-    related: [hoàn thành, trách nhiệm]
+    related: [hoàn thành, trách nhiệm, nhiệm vụ]
 - headword: thực hiện ước mơ
   frequency_level: 4
   senses:
@@ -1753,7 +1753,7 @@
           zh: 六十岁那年，她才实现了上大学的梦想。
           en: She was sixty when she fulfilled her dream of going to college.
   relations:
-    related: [thực hiện, mơ]
+    related: [thực hiện, mơ, ước mơ]
 - headword: tiến bộ rõ rệt
   frequency_level: 4
   senses:

@@ -2305,3 +2305,88 @@
           en: I bought a conical hat in Hue to take home as a gift.
   relations:
     related: [nón, lá, áo dài]
+- headword: áo len
+  frequency_level: 3
+  senses:
+    - sense_key: sweater
+      pos: noun
+      classifier: chiếc
+      definitions:
+        vi: Áo đan hoặc dệt bằng sợi len, mặc cho ấm.
+        zh: 用毛线织成的保暖上衣。
+        en: A warm top knitted from yarn.
+      equivalents: {zh: [毛衣], en: [sweater]}
+      examples:
+        - vi: Tối ở Đà Lạt lạnh đấy, con nhớ mặc thêm áo len.
+          zh: 大叻晚上挺冷的，你记得加件毛衣。
+          en: Da Lat gets cold at night, so remember to put on a sweater.
+  relations:
+    collocation: [áo len cổ lọ]
+    related: [áo, áo khoác, mùa đông]
+- headword: áo phông
+  frequency_level: 3
+  senses:
+    - sense_key: t_shirt
+      pos: noun
+      classifier: chiếc
+      definitions:
+        vi: (Miền Bắc) Áo chui đầu bằng vải mềm, co giãn, thường ngắn tay; miền Nam gọi là “áo thun”.
+        zh: （北方）柔软有弹性的套头上衣，多为短袖，南方叫“áo thun”。
+        en: (Northern) A soft, stretchy pullover top, usually with short sleeves; called “áo thun” in the South.
+      equivalents: {zh: [T恤], en: [T-shirt]}
+      examples:
+        - vi: Công ty tôi thoải mái lắm, mặc áo phông đi làm cũng được.
+          zh: 我们公司很随意，穿T恤上班也行。
+          en: My company is very relaxed. You can even wear a T-shirt to work.
+  relations:
+    collocation: [áo phông trơn]
+    related: [áo, áo sơ mi]
+- headword: thời trang
+  frequency_level: 3
+  senses:
+    - sense_key: fashion
+      pos: noun
+      definitions:
+        vi: Cách ăn mặc được ưa chuộng trong một thời kỳ; cũng chỉ ngành tạo ra các kiểu quần áo.
+        zh: 某个时期流行的穿着，也指设计服装的行业。
+        en: The styles of dress popular at a given time, or the business of creating them.
+      equivalents: {zh: [时尚, 时装], en: [fashion]}
+      examples:
+        - vi: Tôi không chạy theo thời trang, cứ thoải mái là mặc.
+          zh: 我不追求时尚，怎么舒服怎么穿。
+          en: I don't follow fashion. I wear whatever is comfortable.
+  relations:
+    collocation: [tạp chí thời trang]
+    related: [quần áo, ăn mặc]
+- headword: áo len cổ lọ
+  frequency_level: 5
+  senses:
+    - sense_key: turtleneck
+      pos: phrase
+      definitions:
+        vi: Áo len có phần cổ cao, ôm sát và gập xuống được.
+        zh: 领子高、贴着脖子、可以翻折的毛衣。
+        en: A sweater with a high, close collar that folds over.
+      equivalents: {zh: [高领毛衣], en: [turtleneck]}
+      examples:
+        - vi: Mặc áo len cổ lọ rồi thì khỏi cần quàng khăn.
+          zh: 穿了高领毛衣就不用围围巾了。
+          en: With a turtleneck on, you don't need a scarf.
+  relations:
+    related: [áo len, cổ]
+- headword: áo phông trơn
+  frequency_level: 5
+  senses:
+    - sense_key: plain_t_shirt
+      pos: phrase
+      definitions:
+        vi: Áo phông một màu, không in hình hay chữ.
+        zh: 只有一种颜色、没有图案和文字的短袖衫。
+        en: A T-shirt in one color, with no picture or lettering.
+      equivalents: {zh: [纯色T恤], en: [plain T-shirt]}
+      examples:
+        - vi: Áo phông trơn thì mặc với quần nào cũng hợp.
+          zh: 纯色T恤配什么裤子都合适。
+          en: A plain T-shirt goes with any pair of pants.
+  relations:
+    related: [áo phông]

@@ -2328,3 +2328,300 @@
           en: On the third day of Tet, the class paid their teachers a New Year visit.
   relations:
     related: [chúc, Tết]
+- headword: tháng Giêng
+  frequency_level: 3
+  senses:
+    - sense_key: first_lunar_month
+      pos: noun
+      definitions:
+        vi: Tháng đầu tiên của năm âm lịch.
+        zh: 农历一年的第一个月。
+        en: The month that opens the lunar year.
+      equivalents: {zh: [正月], en: [first lunar month]}
+      examples:
+        - vi: Suốt tháng Giêng, quanh đây làng nào cũng mở hội.
+          zh: 整个正月，这一带村村都办庙会。
+          en: All through the first lunar month, every village around here holds a festival.
+    - sense_key: january
+      pos: noun
+      definitions:
+        vi: Cách gọi khác của tháng Một dương lịch, hay gặp ở người lớn tuổi và người Việt ở nước ngoài.
+        zh: 公历一月的另一种叫法，老年人和海外越南人用得较多。
+        en: Another name for the first calendar month, common among older and overseas speakers.
+      equivalents: {zh: [一月], en: [January]}
+      examples:
+        - vi: Gia đình tôi tới Canada vào tháng Giêng năm 1995.
+          zh: 我们一家是1995年一月到加拿大的。
+          en: My family arrived in Canada in January 1995.
+  relations:
+    collocation: [rằm tháng Giêng]
+    related: [tháng Một, tháng Chạp, âm lịch, Tết]
+- headword: tháng Một
+  frequency_level: 2
+  senses:
+    - sense_key: january
+      pos: phrase
+      definitions:
+        vi: Tháng mở đầu năm dương lịch.
+        zh: 公历一年开头的那个月。
+        en: The first month of the calendar year.
+      equivalents: {zh: [一月], en: [January]}
+      examples:
+        - vi: Lên Sa Pa vào tháng Một thì nhớ mang áo thật ấm.
+          zh: 一月去沙坝的话，记得带上厚衣服。
+          en: If you go up to Sa Pa in January, remember to take really warm clothes.
+  relations:
+    related: [tháng, một, tháng Giêng, tháng Hai]
+- headword: tháng Hai
+  frequency_level: 2
+  senses:
+    - sense_key: february
+      pos: phrase
+      definitions:
+        vi: Tháng thứ hai trong năm, ngắn nhất theo dương lịch.
+        zh: 一年的第二个月，在公历中天数最少。
+        en: The second month, the shortest of the calendar year.
+      equivalents: {zh: [二月], en: [February]}
+      examples:
+        - vi: Năm nay nhuận nên tháng Hai có hai mươi chín ngày.
+          zh: 今年是闰年，所以二月有二十九天。
+          en: It's a leap year, so February has twenty-nine days.
+  relations:
+    related: [tháng, hai, tháng Một, tháng Ba]
+- headword: tháng Ba
+  frequency_level: 2
+  senses:
+    - sense_key: march
+      pos: phrase
+      definitions:
+        vi: Tháng thứ ba trong năm, đang mùa xuân ở miền Bắc.
+        zh: 一年的第三个月，越南北方正值春天。
+        en: The third month of the year, springtime in northern Vietnam.
+      equivalents: {zh: [三月], en: [March]}
+      examples:
+        - vi: Mùng tám tháng Ba anh định tặng vợ cái gì?
+          zh: 三月八号你打算送妻子什么？
+          en: What are you planning to give your wife on March eighth?
+  relations:
+    related: [tháng, ba, tháng Hai, tháng Tư]
+- headword: tháng Tư
+  frequency_level: 2
+  senses:
+    - sense_key: april
+      pos: noun
+      definitions:
+        vi: Tháng thứ tư trong năm; tên tháng này dùng “tư” thay cho “bốn”.
+        zh: 一年的第四个月，名称里用“tư”代替“bốn”。
+        en: The fourth month of the year; its name uses “tư” in place of the usual word for four.
+      equivalents: {zh: [四月], en: [April]}
+      examples:
+        - vi: Sài Gòn nóng nhất là vào tháng Tư, trước mùa mưa.
+          zh: 西贡最热的时候是雨季前的四月。
+          en: Saigon is at its hottest in April, before the rains come.
+  relations:
+    collocation: [Cá tháng Tư]
+    related: [tháng, tư, tháng Ba, tháng Năm]
+- headword: tháng Năm
+  frequency_level: 2
+  senses:
+    - sense_key: may
+      pos: phrase
+      definitions:
+        vi: Tháng thứ năm trong năm, lúc năm học sắp kết thúc.
+        zh: 一年的第五个月，越南的学年快要结束。
+        en: The fifth month of the year, when the Vietnamese school year draws to a close.
+      equivalents: {zh: [五月], en: [May]}
+      examples:
+        - vi: Cứ đến tháng Năm là hoa phượng nở đỏ sân trường.
+          zh: 每到五月，校园里就开满火红的凤凰花。
+          en: Every May the flame trees turn the schoolyard red.
+    - sense_key: passing_years
+      pos: phrase
+      definitions:
+        vi: Trong văn chương, viết thường, chỉ quãng thời gian dài trôi qua.
+        zh: 文学用语，小写，指流逝的漫长时光。
+        en: In literary use and written in lowercase, a long stretch of passing time.
+      equivalents: {zh: [岁月], en: [years]}
+      examples:
+        - vi: Tôi nhớ mãi những tháng năm sống bên bà.
+          zh: 我永远记得在奶奶身边的那些岁月。
+          en: I'll always remember the years I spent living with my grandmother.
+  relations:
+    related: [tháng, năm, tháng Tư, tháng Sáu]
+- headword: tháng Sáu
+  frequency_level: 2
+  senses:
+    - sense_key: june
+      pos: phrase
+      definitions:
+        vi: Tháng kết thúc nửa đầu của năm.
+        zh: 上半年的最后一个月。
+        en: The last month of the first half of the year.
+      equivalents: {zh: [六月], en: [June]}
+      examples:
+        - vi: Cuối tháng Sáu con tôi thi tốt nghiệp nên cả nhà không đi đâu.
+          zh: 我孩子六月底参加毕业考试，所以全家哪儿也不去。
+          en: My kid has graduation exams at the end of June, so we aren't going anywhere.
+  relations:
+    related: [tháng, sáu, tháng Năm, tháng Bảy]
+- headword: tháng Bảy
+  frequency_level: 2
+  senses:
+    - sense_key: july
+      pos: phrase
+      definitions:
+        vi: Tháng thứ bảy trong năm, giữa kỳ nghỉ hè của học sinh.
+        zh: 一年的第七个月，学生正在放暑假。
+        en: The seventh month of the year, in the middle of the school summer break.
+      equivalents: {zh: [七月], en: [July]}
+      examples:
+        - vi: Vé máy bay đi Đà Nẵng tháng Bảy đắt gần gấp đôi.
+          zh: 七月去岘港的机票贵了将近一倍。
+          en: Flights to Da Nang cost almost twice as much in July.
+  relations:
+    related: [tháng, bảy, tháng Sáu, tháng Tám]
+- headword: tháng Tám
+  frequency_level: 2
+  senses:
+    - sense_key: august
+      pos: phrase
+      definitions:
+        vi: Tháng thứ tám trong năm, lúc hè sắp chuyển sang thu.
+        zh: 一年的第八个月，在夏秋之交。
+        en: The eighth month of the year, as summer gives way to fall.
+      equivalents: {zh: [八月], en: [August]}
+      examples:
+        - vi: Em làm ở đây đến hết tháng Tám rồi đi du học.
+          zh: 我在这儿干到八月底，然后就去留学。
+          en: I'm working here through August, and then I'm going abroad to study.
+  relations:
+    related: [tháng, tám, tháng Bảy, tháng Chín]
+- headword: tháng Chín
+  frequency_level: 2
+  senses:
+    - sense_key: september
+      pos: phrase
+      definitions:
+        vi: Tháng thứ chín trong năm, khi các trường khai giảng.
+        zh: 一年的第九个月，各学校在这时开学。
+        en: The ninth month of the year, when schools reopen.
+      equivalents: {zh: [九月], en: [September]}
+      examples:
+        - vi: Dịp Quốc khánh mùng hai tháng Chín, nhà nào cũng treo cờ.
+          zh: 九月二日国庆节，家家户户都挂国旗。
+          en: Every house flies the flag for National Day on September second.
+  relations:
+    related: [tháng, chín, tháng Tám, tháng Mười]
+- headword: tháng Mười
+  frequency_level: 2
+  senses:
+    - sense_key: october
+      pos: phrase
+      definitions:
+        vi: Tháng thứ mười, mở đầu quý cuối của năm.
+        zh: 一年的第十个月，第四季度从这时开始。
+        en: The tenth month, which begins the last quarter of the year.
+      equivalents: {zh: [十月], en: [October]}
+      examples:
+        - vi: Huế tháng Mười có khi mưa cả tuần không ngớt.
+          zh: 十月的顺化，雨有时一连下一个星期。
+          en: In October it can rain in Hue for a week without letting up.
+  relations:
+    related: [tháng, mười, tháng Chín, tháng Mười Một]
+- headword: tháng Mười Một
+  frequency_level: 2
+  senses:
+    - sense_key: november
+      pos: phrase
+      definitions:
+        vi: Tháng thứ mười một trong năm, có ngày Nhà giáo Việt Nam.
+        zh: 一年的第十一个月，越南教师节在这个月。
+        en: The eleventh month of the year, in which Vietnamese Teachers' Day falls.
+      equivalents: {zh: [十一月], en: [November]}
+      examples:
+        - vi: Hai mươi tháng Mười Một này lớp mình về thăm cô nhé.
+          zh: 今年十一月二十号，咱们班回去看看老师吧。
+          en: Let's get the class together and visit our old teacher this November twentieth.
+  relations:
+    related: [tháng, mười, một, tháng Mười, tháng Mười Hai]
+- headword: tháng Mười Hai
+  frequency_level: 2
+  senses:
+    - sense_key: december
+      pos: phrase
+      definitions:
+        vi: Tháng cuối cùng của năm dương lịch.
+        zh: 公历一年的最后一个月。
+        en: The last month of the calendar year.
+      equivalents: {zh: [十二月], en: [December]}
+      examples:
+        - vi: Mới đầu tháng Mười Hai mà các quán đã bật nhạc Giáng sinh.
+          zh: 才十二月初，各家店就放起了圣诞歌。
+          en: It's only the start of December and the cafes are already playing Christmas music.
+  relations:
+    related: [tháng, mười, hai, tháng Mười Một, tháng Chạp]
+- headword: tháng Chạp
+  frequency_level: 3
+  senses:
+    - sense_key: last_lunar_month
+      pos: noun
+      definitions:
+        vi: Tháng cuối cùng của năm âm lịch, ngay trước Tết.
+        zh: 农历一年的最后一个月，过完就是春节。
+        en: The last month of the lunar year, just before Tet.
+      equivalents: {zh: [腊月], en: [twelfth lunar month]}
+      examples:
+        - vi: Hai mươi ba tháng Chạp, mẹ tôi mua cá chép để cúng ông Táo.
+          zh: 腊月二十三，我妈妈买鲤鱼来祭灶王爷。
+          en: On the twenty-third of the twelfth lunar month, my mother buys carp to offer to the Kitchen Gods.
+  relations:
+    collocation: [cuối tháng Chạp]
+    related: [tháng Giêng, tháng Mười Hai, âm lịch, Tết]
+- headword: rằm tháng Giêng
+  frequency_level: 4
+  senses:
+    - sense_key: first_full_moon
+      pos: phrase
+      definitions:
+        vi: Ngày trăng tròn đầu tiên của năm âm lịch, nhiều người đi chùa cầu an.
+        zh: 农历一年里第一个月圆的日子，很多人去寺庙祈福。
+        en: The first full-moon day of the lunar year, when many people pray at pagodas.
+      equivalents: {zh: [正月十五, 元宵节], en: [Lantern Festival]}
+      examples:
+        - vi: Rằm tháng Giêng chùa đông lắm, mình đi sớm đi.
+          zh: 正月十五庙里人特别多，咱们早点儿去吧。
+          en: The pagoda gets packed on the first full moon of the year, so let's go early.
+  relations:
+    related: [tháng Giêng, trăng rằm]
+- headword: Cá tháng Tư
+  frequency_level: 5
+  senses:
+    - sense_key: april_fools_day
+      pos: phrase
+      definitions:
+        vi: Ngày mùng một tháng Tư, khi người ta nói dối để trêu nhau.
+        zh: 四月一日，人们在这天说假话互相开玩笑。
+        en: The first of April, when people play tricks on each other.
+      equivalents: {zh: [愚人节], en: [April Fools' Day]}
+      examples:
+        - vi: Đừng tin nó, hôm nay là Cá tháng Tư đấy!
+          zh: 别信他，今天是愚人节！
+          en: Don't believe him. It's April Fools' Day!
+  relations:
+    related: [cá, tháng Tư, đùa]
+- headword: cuối tháng Chạp
+  frequency_level: 5
+  senses:
+    - sense_key: days_before_tet
+      pos: phrase
+      definitions:
+        vi: Những ngày giáp Tết, khi năm âm lịch sắp hết.
+        zh: 临近春节、农历一年快结束的那些天。
+        en: The last days before Tet.
+      equivalents: {zh: [腊月底], en: [end of the lunar year]}
+      examples:
+        - vi: Cuối tháng Chạp, bến xe chật kín người về quê.
+          zh: 腊月底，汽车站挤满了回乡的人。
+          en: In the last days of the lunar year, the bus station is packed with people heading home.
+  relations:
+    related: [cuối, tháng Chạp]

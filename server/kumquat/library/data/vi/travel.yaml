@@ -2543,7 +2543,7 @@
           zh: 课余时间他跑网约摩的赚点儿外快。
           en: Outside class he earns extra money driving for a motorbike ride app.
   relations:
-    related: [xe ôm, ứng dụng]
+    related: [xe ôm, ứng dụng, công nghệ]
 - headword: lái xe hơi
   frequency_level: 4
   senses:

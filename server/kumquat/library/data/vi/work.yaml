@@ -1557,7 +1557,7 @@
           zh: 知道我是软件工程师，亲戚们总找我修打印机。
           en: Since I'm a software engineer, my relatives keep asking me to fix their printers.
   relations:
-    related: [kỹ sư, máy tính]
+    related: [kỹ sư, máy tính, phần mềm]
 - headword: tài xế taxi
   frequency_level: 3
   senses:
@@ -2303,3 +2303,199 @@
           en: He forgot his helmet and got stopped by the traffic police.
   relations:
     related: [cảnh sát, giao thông]
+- headword: email
+  frequency_level: 3
+  senses:
+    - sense_key: message
+      pos: noun
+      classifier: cái
+      definitions:
+        vi: Thư gửi và nhận qua mạng; còn gọi là thư điện tử.
+        zh: 通过网络收发的信件。
+        en: A letter sent and received over the internet.
+      equivalents: {zh: [电子邮件, 邮件], en: [email]}
+      examples:
+        - vi: Nghỉ có hai hôm mà tôi có cả trăm email chưa đọc.
+          zh: 才休了两天假，我就有上百封邮件没看。
+          en: I was only off for two days and I have a hundred unread emails.
+    - sense_key: address
+      pos: noun
+      definitions:
+        vi: Địa chỉ dùng để nhận thư qua mạng.
+        zh: 用来接收电子邮件的地址。
+        en: The address at which someone gets electronic mail.
+      equivalents: {zh: [邮箱], en: [email address]}
+      examples:
+        - vi: Chị cho em xin email để gửi hóa đơn ạ.
+          zh: 请给我您的邮箱，我好把发票发过去。
+          en: Could I have your email address so I can send the invoice?
+  relations:
+    collocation: [gửi email]
+    related: [thư, tin nhắn, mạng]
+- headword: video
+  frequency_level: 3
+  senses:
+    - sense_key: video
+      pos: noun
+      classifier: đoạn
+      definitions:
+        vi: Hình ảnh chuyển động, thường kèm âm thanh, được ghi lại hoặc truyền đi.
+        zh: 录制或传送的活动影像，通常带有声音。
+        en: Moving pictures, usually with sound, that are recorded or streamed.
+      equivalents: {zh: [视频], en: [video]}
+      examples:
+        - vi: Món này tôi xem video trên mạng rồi làm theo thôi.
+          zh: 这道菜我就是照着网上的视频做的。
+          en: I just followed an online video to make this dish.
+  relations:
+    collocation: [quay video, gọi video]
+    related: [phim, ảnh]
+- headword: công nghệ
+  frequency_level: 3
+  senses:
+    - sense_key: technology
+      pos: noun
+      definitions:
+        vi: Các phương pháp và thiết bị đưa khoa học vào sản xuất, đời sống.
+        zh: 把科学用于生产和生活的方法与设备。
+        en: Methods and equipment that put science to practical use.
+      equivalents: {zh: [技术, 科技], en: [technology]}
+      examples:
+        - vi: Bố tôi không rành công nghệ nên cái gì cũng gọi con hỏi.
+          zh: 我爸不太懂科技产品，什么都要打电话问孩子。
+          en: My dad isn't good with technology, so he calls his kids about everything.
+  relations:
+    collocation: [công nghệ thông tin, xe ôm công nghệ]
+    related: [khoa học, máy tính, hiện đại]
+- headword: đầu bếp
+  frequency_level: 3
+  senses:
+    - sense_key: chef
+      pos: noun
+      classifier: người
+      definitions:
+        vi: Người làm nghề nấu ăn.
+        zh: 以做菜为职业的人。
+        en: A person who prepares food for a living.
+      equivalents: {zh: [厨师], en: [chef, cook]}
+      examples:
+        - vi: Từ ngày đổi đầu bếp, quán này không còn ngon như trước.
+          zh: 自从换了厨师，这家店就没以前好吃了。
+          en: This place hasn't been as good since they changed chefs.
+  relations:
+    collocation: [đầu bếp chuyên nghiệp]
+    related: [bếp, nấu, nhà hàng]
+- headword: nhiệm vụ
+  frequency_level: 3
+  senses:
+    - sense_key: task
+      pos: noun
+      definitions:
+        vi: Việc được giao và phải làm.
+        zh: 分配给某人、必须去做的事。
+        en: A piece of work that someone is given and must do.
+      equivalents: {zh: [任务], en: [task, duty]}
+      examples:
+        - vi: Vợ tôi nấu cơm, còn nhiệm vụ của tôi là rửa bát.
+          zh: 我妻子做饭，我的任务是洗碗。
+          en: My wife cooks, and my job is to do the dishes.
+  relations:
+    collocation: [hoàn thành nhiệm vụ]
+    related: [công việc, trách nhiệm]
+- headword: phần mềm
+  frequency_level: 3
+  senses:
+    - sense_key: software
+      pos: noun
+      definitions:
+        vi: Chương trình chạy trên máy tính hoặc điện thoại.
+        zh: 在电脑或手机上运行的程序。
+        en: The programs that run on a computer or phone.
+      equivalents: {zh: [软件], en: [software]}
+      examples:
+        - vi: Bạn chỉnh ảnh bằng phần mềm gì mà đẹp thế?
+          zh: 你用什么软件修的图，这么好看？
+          en: These photos look great. What software did you edit them with?
+  relations:
+    collocation: [kỹ sư phần mềm]
+    related: [ứng dụng, máy tính, công nghệ]
+- headword: gửi email
+  frequency_level: 3
+  senses:
+    - sense_key: send_email
+      pos: phrase
+      definitions:
+        vi: Chuyển thư cho ai qua mạng.
+        zh: 通过网络把信发给别人。
+        en: To write to someone by electronic mail.
+      equivalents: {zh: [发邮件], en: [send an email]}
+      examples:
+        - vi: Chết rồi, tôi gửi email mà quên đính kèm báo cáo.
+          zh: 糟了，我发邮件时忘了附上报告。
+          en: Oh no, I sent the email without attaching the report.
+  relations:
+    related: [gửi, email]
+- headword: quay video
+  frequency_level: 3
+  senses:
+    - sense_key: record_video
+      pos: phrase
+      definitions:
+        vi: Ghi lại hình ảnh chuyển động bằng điện thoại hoặc máy quay.
+        zh: 用手机或摄像机录下活动的画面。
+        en: To capture moving pictures with a phone or camera.
+      equivalents: {zh: [拍视频, 录像], en: [record a video]}
+      examples:
+        - vi: Con biết đi rồi kìa, anh quay video nhanh lên!
+          zh: 孩子会走路了，你快拍视频！
+          en: Look, the baby's walking! Quick, take a video!
+  relations:
+    related: [quay, video]
+- headword: gọi video
+  frequency_level: 3
+  senses:
+    - sense_key: video_call
+      pos: phrase
+      definitions:
+        vi: Nói chuyện qua mạng mà hai bên nhìn thấy nhau.
+        zh: 通过网络通话，双方能看见彼此。
+        en: To talk online while seeing each other on screen.
+      equivalents: {zh: [视频通话, 视频聊天], en: [video call]}
+      examples:
+        - vi: Tối nào bà cũng gọi video để được nhìn cháu.
+          zh: 奶奶每天晚上都打视频电话，就为了看看孙子。
+          en: Grandma video calls every evening just to see her grandchild.
+  relations:
+    related: [gọi, video]
+- headword: công nghệ thông tin
+  frequency_level: 4
+  senses:
+    - sense_key: information_technology
+      pos: phrase
+      definitions:
+        vi: Ngành dùng máy tính và mạng để lưu trữ, xử lý dữ liệu.
+        zh: 用计算机和网络存储、处理数据的领域。
+        en: The field that uses computers and networks to store and process data.
+      equivalents: {zh: [信息技术], en: [information technology]}
+      examples:
+        - vi: Biết tôi học công nghệ thông tin, cả xóm nhờ tôi sửa máy tính.
+          zh: 知道我学信息技术，街坊们都找我修电脑。
+          en: Since they heard I study IT, all the neighbors ask me to fix their computers.
+  relations:
+    related: [công nghệ, thông tin]
+- headword: đầu bếp chuyên nghiệp
+  frequency_level: 5
+  senses:
+    - sense_key: professional_chef
+      pos: phrase
+      definitions:
+        vi: Người nấu ăn được đào tạo bài bản và sống bằng nghề đó.
+        zh: 受过正规训练、靠做菜为生的人。
+        en: A trained cook who makes a career of it.
+      equivalents: {zh: [专业厨师], en: [professional chef]}
+      examples:
+        - vi: Anh thái hành nhanh như đầu bếp chuyên nghiệp ấy!
+          zh: 你切葱快得像专业厨师一样！
+          en: You chop scallions as fast as a professional chef!
+  relations:
+    related: [đầu bếp, nghề]

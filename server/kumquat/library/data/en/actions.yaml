@@ -3223,3 +3223,107 @@
           vi: Cái ô này là của ai vậy?
   relations:
     related: [belong, to]
+- headword: appear
+  reading: əˈpɪr
+  frequency_level: 3
+  senses:
+    - sense_key: come_into_view
+      pos: verb
+      definitions:
+        en: To start to be seen or to exist.
+        zh: 开始被看见，或开始存在。
+        vi: Bắt đầu được nhìn thấy hoặc bắt đầu có.
+      equivalents: {zh: [出现], vi: [xuất hiện, hiện ra]}
+      examples:
+        - en: Go to the counter when your number appears on the screen.
+          zh: 屏幕上出现你的号码时，就到柜台去。
+          vi: Khi số của bạn hiện trên màn hình thì hãy đến quầy.
+    - sense_key: seem
+      pos: verb
+      definitions:
+        en: To give the impression of being a certain way.
+        zh: 给人某种印象。
+        vi: Tạo cho người khác một ấn tượng nào đó.
+      equivalents: {zh: [看起来, 似乎], vi: [có vẻ, dường như]}
+      examples:
+        - en: There appears to be a mistake on our bill.
+          zh: 我们的账单似乎有个地方算错了。
+          vi: Hóa đơn của chúng tôi có vẻ bị nhầm.
+    - sense_key: take_part
+      pos: verb
+      definitions:
+        en: To take part in a movie, play or broadcast.
+        zh: 在电影、戏剧或节目中露面。
+        vi: Tham gia một bộ phim, vở kịch hay chương trình.
+      equivalents: {zh: [出演, 亮相], vi: [góp mặt, xuất hiện]}
+      examples:
+        - en: My uncle once appeared in a toothpaste commercial.
+          zh: 我叔叔曾经出演过一个牙膏广告。
+          vi: Chú tôi từng góp mặt trong một quảng cáo kem đánh răng.
+  relations:
+    collocation: [appear to be]
+    synonym: [seem, show up]
+    antonym: [disappear]
+- headword: disappear
+  reading: ˌdɪsəˈpɪr
+  frequency_level: 3
+  senses:
+    - sense_key: go_out_of_sight
+      pos: verb
+      definitions:
+        en: To become impossible to see or find.
+        zh: 变得看不见或找不到。
+        vi: Không còn nhìn thấy hoặc tìm thấy nữa.
+      equivalents: {zh: [消失, 不见], vi: [biến mất]}
+      examples:
+        - en: My brother always disappears when it's time to do the dishes.
+          zh: 一到该洗碗的时候，我弟弟就不见了。
+          vi: Cứ đến lúc rửa bát là em trai tôi biến mất.
+    - sense_key: stop_existing
+      pos: verb
+      definitions:
+        en: To stop existing.
+        zh: 不再存在。
+        vi: Không còn tồn tại.
+      equivalents: {zh: [消失], vi: [biến mất, mất đi]}
+      examples:
+        - en: Small bookstores are slowly disappearing from our town.
+          zh: 我们镇上的小书店正在慢慢消失。
+          vi: Các hiệu sách nhỏ đang dần biến mất khỏi thị trấn chúng tôi.
+  relations:
+    collocation: [disappear without a trace]
+    antonym: [appear]
+- headword: appear to be
+  reading: əˈpɪr tə ˈbi
+  frequency_level: 4
+  senses:
+    - sense_key: seem_to_be
+      pos: phrase
+      definitions:
+        en: To look a certain way, as far as one can tell.
+        zh: 从能看到的情况判断是某种样子。
+        vi: Trông như thế, xét theo những gì thấy được.
+      equivalents: {zh: [看起来, 似乎是], vi: [có vẻ, có vẻ như]}
+      examples:
+        - en: Both drivers appear to be fine.
+          zh: 两位司机看起来都没事。
+          vi: Cả hai tài xế có vẻ đều không sao.
+  relations:
+    related: [appear, be, seem]
+- headword: disappear without a trace
+  reading: ˌdɪsəˈpɪr wɪˈðaʊt ə ˈtreɪs
+  frequency_level: 5
+  senses:
+    - sense_key: vanish_completely
+      pos: phrase
+      definitions:
+        en: To be gone and leave no sign behind.
+        zh: 不见了，没有留下任何线索。
+        vi: Mất hẳn, không để lại manh mối nào.
+      equivalents: {zh: [消失得无影无踪], vi: [biến mất không dấu vết]}
+      examples:
+        - en: How can a whole suitcase disappear without a trace?
+          zh: 那么大一个行李箱，怎么会消失得无影无踪？
+          vi: Làm sao cả một chiếc va li lại biến mất không dấu vết được?
+  relations:
+    related: [disappear, without]

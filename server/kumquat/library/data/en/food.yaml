@@ -1412,7 +1412,7 @@
           zh: 寄宿家庭教会了我烤苹果派。
           vi: Gia đình chủ nhà đã dạy tôi cách nướng bánh táo.
   relations:
-    related: [apple]
+    related: [apple, pie]
 - headword: bunch of bananas
   reading: bʌntʃ əv bəˈnænəz
   frequency_level: 4
@@ -1854,7 +1854,7 @@
           zh: 在那家海鲜餐厅，螃蟹可以自己挑。
           vi: Ở nhà hàng hải sản đó, khách được tự chọn cua.
   relations:
-    related: [restaurant, sea]
+    related: [restaurant, sea, seafood]
 - headword: set menu
   reading: sɛt ˈmɛnju
   frequency_level: 4

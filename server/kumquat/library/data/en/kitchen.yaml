@@ -1796,7 +1796,7 @@
           zh: 野蘑菇看着无害，也可能要人命。
           vi: Nấm dại trông vô hại mà vẫn có thể gây chết người.
   relations:
-    related: [mushroom, forest]
+    related: [mushroom, forest, wild]
 - headword: bunch of grapes
   reading: ˈbʌntʃ əv ˈɡreɪps
   frequency_level: 4
@@ -2276,3 +2276,144 @@
           vi: Bơi xong mà có miếng dưa hấu lạnh thì không gì bằng.
   relations:
     related: [watermelon, piece]
+- headword: pineapple
+  reading: ˈpaɪˌnæpəl
+  frequency_level: 3
+  senses:
+    - sense_key: fruit
+      pos: noun
+      definitions:
+        en: A large tropical fruit with rough skin, stiff leaves on top and juicy yellow flesh.
+        zh: 外皮粗糙、顶上有硬叶、果肉黄而多汁的热带水果。
+        vi: Quả nhiệt đới vỏ sần, có chùm lá cứng ở ngọn, ruột vàng mọng nước.
+      equivalents: {zh: [菠萝, 凤梨], vi: [dứa, thơm]}
+      examples:
+        - en: Do you really like pineapple on pizza?
+          zh: 你真的喜欢在比萨上放菠萝吗？
+          vi: Bạn thích ăn pizza có dứa thật à?
+  relations:
+    collocation: [pineapple juice]
+    related: [fruit, mango]
+- headword: cucumber
+  reading: ˈkjuˌkʌmbɚ
+  frequency_level: 3
+  senses:
+    - sense_key: vegetable
+      pos: noun
+      definitions:
+        en: A long green vegetable that is crisp and watery inside, usually eaten raw.
+        zh: 长条形的绿色蔬菜，又脆又多汁，多生吃。
+        vi: Loại quả dài màu xanh, ruột giòn và nhiều nước, thường ăn sống.
+      equivalents: {zh: [黄瓜], vi: [dưa chuột, dưa leo]}
+      examples:
+        - en: Could you slice a cucumber for the salad?
+          zh: 你能切一根黄瓜拌沙拉吗？
+          vi: Bạn thái giúp một quả dưa chuột để làm xa lát nhé?
+  relations:
+    collocation: [cool as a cucumber]
+    related: [vegetable, salad, tomato]
+- headword: kumquat
+  reading: ˈkʌmˌkwɑt
+  frequency_level: 5
+  senses:
+    - sense_key: fruit
+      pos: noun
+      definitions:
+        en: An orange citrus fruit about the size of a large grape, with sweet, edible peel and sour flesh.
+        zh: 像大葡萄那么大的橙色柑橘类水果，皮甜可以吃，果肉酸。
+        vi: Quả họ cam, cỡ quả nho to, vỏ ngọt ăn được, ruột chua.
+      equivalents: {zh: [金橘], vi: [quất, tắc]}
+      examples:
+        - en: Eat the kumquat whole. The skin is the sweetest part.
+          zh: 金橘要整个吃，皮才是最甜的。
+          vi: Ăn nguyên cả quả quất đi, vỏ mới là phần ngọt nhất.
+  relations:
+    collocation: [kumquat tree]
+    related: [orange, lemon, fruit]
+- headword: seafood
+  reading: ˈsiˌfud
+  frequency_level: 3
+  senses:
+    - sense_key: food_from_sea
+      pos: noun
+      definitions:
+        en: Fish, shrimp, crabs and other sea animals that people eat.
+        zh: 供人食用的海里的鱼、虾、蟹等。
+        vi: Cá, tôm, cua và các loài ở biển dùng làm thức ăn.
+      equivalents: {zh: [海鲜], vi: [hải sản]}
+      examples:
+        - en: Is there any seafood in this soup? I'm allergic.
+          zh: 这个汤里有海鲜吗？我过敏。
+          vi: Món canh này có hải sản không? Tôi bị dị ứng.
+  relations:
+    collocation: [seafood restaurant]
+    related: [fish, shrimp]
+- headword: pie
+  reading: paɪ
+  frequency_level: 3
+  senses:
+    - sense_key: baked_dish
+      pos: noun
+      definitions:
+        en: Fruit, meat or another filling baked in a pastry crust.
+        zh: 用酥皮包着水果、肉等馅料烤成的食品。
+        vi: Món bánh có vỏ bột nướng giòn, nhân trái cây hoặc thịt.
+      equivalents: {zh: [派, 馅饼], vi: [bánh nướng có nhân]}
+      examples:
+        - en: Save some room, there's pumpkin pie for dessert.
+          zh: 留点儿肚子，甜点是南瓜派。
+          vi: Để dành bụng nhé, còn bánh bí đỏ tráng miệng đấy.
+  relations:
+    collocation: [apple pie]
+    related: [cake, bake, dessert]
+- headword: pineapple juice
+  reading: ˈpaɪˌnæpəl ˌdʒus
+  frequency_level: 4
+  senses:
+    - sense_key: drink
+      pos: phrase
+      definitions:
+        en: A sweet, tangy drink pressed from pineapples.
+        zh: 用菠萝榨成的酸甜饮料。
+        vi: Thức uống chua ngọt ép từ quả dứa.
+      equivalents: {zh: [菠萝汁], vi: [nước ép dứa]}
+      examples:
+        - en: One pineapple juice, please, with no added sugar.
+          zh: 请来一杯菠萝汁，不要另外加糖。
+          vi: Cho tôi một ly nước ép dứa, đừng thêm đường nhé.
+  relations:
+    related: [pineapple, juice]
+- headword: cool as a cucumber
+  reading: ˈkul əz ə ˈkjuˌkʌmbɚ
+  frequency_level: 5
+  senses:
+    - sense_key: very_calm
+      pos: phrase
+      definitions:
+        en: Completely calm when others would be nervous.
+        zh: 在别人会紧张的时候一点儿也不慌。
+        vi: Hoàn toàn bình tĩnh trong lúc người khác dễ lo lắng.
+      equivalents: {zh: [镇定自若], vi: [tỉnh bơ, bình thản]}
+      examples:
+        - en: I was shaking before the exam, but she was as cool as a cucumber.
+          zh: 考试前我紧张得发抖，她却镇定自若。
+          vi: Trước giờ thi tôi run bần bật, còn cô ấy thì cứ tỉnh bơ.
+  relations:
+    related: [cool, cucumber, calm]
+- headword: kumquat tree
+  reading: ˈkʌmˌkwɑt ˌtri
+  frequency_level: 5
+  senses:
+    - sense_key: tree
+      pos: phrase
+      definitions:
+        en: The small evergreen that kumquats grow on, often kept in a pot.
+        zh: 结金橘的常绿小树，常种在盆里。
+        vi: Cây nhỏ xanh quanh năm cho quả quất, hay trồng trong chậu.
+      equivalents: {zh: [金橘树], vi: [cây quất]}
+      examples:
+        - en: Every Tet, Dad brings a kumquat tree home on the back of his motorcycle.
+          zh: 每年春节，爸爸都用摩托车载一棵金橘树回家。
+          vi: Tết nào bố cũng chở một cây quất về nhà bằng xe máy.
+  relations:
+    related: [kumquat, tree]

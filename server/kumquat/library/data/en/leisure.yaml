@@ -1752,7 +1752,7 @@
         - en: The new restaurant opened with a lion dance.
           zh: 新餐厅开业时请来了舞狮队。
           vi: Nhà hàng mới khai trương bằng một màn múa lân.
-  relations: {related: [dance]}
+  relations: {related: [dance, lion]}
 - headword: sing along
   reading: sɪŋ əˈlɔŋ
   frequency_level: 4
@@ -1864,7 +1864,7 @@
         - en: It's always freezing in that movie theater.
           zh: 那家电影院里总是冷得要命。
           vi: Trong rạp chiếu phim đó lúc nào cũng lạnh cóng.
-  relations: {related: [movie]}
+  relations: {related: [movie, theater]}
 - headword: film festival
   reading: ˈfɪlm ˌfɛstəvəl
   frequency_level: 4
@@ -2003,7 +2003,7 @@
         - en: Pop three balloons and you win a prize.
           zh: 打破三个气球就能得奖。
           vi: Làm nổ ba quả bóng là bạn trúng thưởng.
-  relations: {related: [win]}
+  relations: {related: [win, prize]}
 - headword: lose weight
   reading: luz ˈweɪt
   frequency_level: 3
@@ -2642,3 +2642,61 @@
           vi: Chị ấy làm diễn viên lồng tiếng cho phim hoạt hình.
   relations:
     related: [voice, actor]
+- headword: theater
+  reading: ˈθiətɚ
+  frequency_level: 3
+  senses:
+    - sense_key: playhouse
+      pos: noun
+      definitions:
+        en: A building with a stage where plays and shows are performed; spelled “theatre” in Britain.
+        zh: 有舞台、供演出戏剧等节目的建筑；英式拼法是“theatre”。
+        vi: Tòa nhà có sân khấu để diễn kịch, ca múa; ở Anh viết là “theatre”.
+      equivalents: {zh: [剧院, 剧场], vi: [nhà hát]}
+      examples:
+        - en: The play starts at eight, so let's meet outside the theater at seven thirty.
+          zh: 话剧八点开始，咱们七点半在剧院门口见吧。
+          vi: Tám giờ vở kịch bắt đầu, bảy rưỡi mình gặp nhau trước nhà hát nhé.
+    - sense_key: cinema
+      pos: noun
+      definitions:
+        en: In American English, a place where movies are shown.
+        zh: 美式英语里指放映电影的场所。
+        vi: Trong tiếng Anh Mỹ, chỉ nơi chiếu phim cho khán giả.
+      equivalents: {zh: [电影院], vi: [rạp, rạp chiếu phim]}
+      examples:
+        - en: Is that movie still in theaters?
+          zh: 那部电影还在电影院上映吗？
+          vi: Phim đó còn chiếu ở rạp không?
+    - sense_key: drama
+      pos: noun
+      definitions:
+        en: The art or work of writing and performing plays.
+        zh: 编写和表演舞台剧的艺术或工作。
+        vi: Nghệ thuật hoặc nghề viết và diễn kịch.
+      equivalents: {zh: [戏剧], vi: [sân khấu, kịch]}
+      examples:
+        - en: He studied theater before he went into television.
+          zh: 他进电视圈以前学的是戏剧。
+          vi: Anh ấy học ngành sân khấu trước khi chuyển sang truyền hình.
+  relations:
+    collocation: [movie theater]
+    related: [play, actor, show]
+- headword: prize
+  reading: praɪz
+  frequency_level: 3
+  senses:
+    - sense_key: award
+      pos: noun
+      definitions:
+        en: Something given to the winner of a game or competition.
+        zh: 发给比赛或游戏获胜者的东西或荣誉。
+        vi: Thứ trao cho người thắng trong trò chơi hay cuộc thi.
+      equivalents: {zh: [奖, 奖品], vi: [giải, giải thưởng]}
+      examples:
+        - en: First prize is a trip for two to Singapore.
+          zh: 一等奖是新加坡双人游。
+          vi: Giải nhất là chuyến du lịch Singapore cho hai người.
+  relations:
+    collocation: [win a prize]
+    related: [win, gift]

@@ -2105,7 +2105,7 @@
           zh: 猴子是野生动物，不是宠物。
           vi: Khỉ là động vật hoang dã chứ không phải thú cưng.
   relations:
-    related: [animal, nature]
+    related: [animal, nature, wild]
 - headword: walk the dog
   reading: wɔk ðə ˈdɔɡ
   frequency_level: 3
@@ -2405,3 +2405,271 @@
           vi: Em trai tôi sinh năm Dần.
   relations:
     related: [year, tiger]
+- headword: environment
+  reading: ɪnˈvaɪrənmənt
+  frequency_level: 3
+  senses:
+    - sense_key: natural_world
+      pos: noun
+      definitions:
+        en: The air, water and land in which people, animals and plants live.
+        zh: 人和动植物赖以生存的空气、水和土地。
+        vi: Không khí, nước và đất, nơi con người và sinh vật sống.
+      equivalents: {zh: [环境], vi: [môi trường]}
+      examples:
+        - en: All this packaging is bad for the environment.
+          zh: 这么多包装对环境不好。
+          vi: Nhiều bao bì thế này rất hại cho môi trường.
+    - sense_key: surroundings
+      pos: noun
+      definitions:
+        en: The conditions in which someone lives, works or studies.
+        zh: 生活、工作或学习时周围的条件。
+        vi: Những điều kiện xung quanh nơi một người sống, làm việc hay học tập.
+      equivalents: {zh: [环境], vi: [môi trường]}
+      examples:
+        - en: The pay isn't great, but it's a friendly work environment.
+          zh: 工资不算高，但工作环境很融洽。
+          vi: Lương không cao lắm nhưng môi trường làm việc thân thiện.
+  relations:
+    collocation: [protect the environment]
+    related: [nature, earth, environmentally friendly]
+- headword: lion
+  reading: ˈlaɪən
+  frequency_level: 3
+  senses:
+    - sense_key: animal
+      pos: noun
+      definitions:
+        en: A large, golden-brown wild cat, mainly of Africa; the male has a mane.
+        zh: 主要生活在非洲的黄褐色大型猫科动物，雄性有鬃毛。
+        vi: Thú lớn họ mèo, lông vàng nâu, sống chủ yếu ở châu Phi; con đực có bờm.
+      equivalents: {zh: [狮子], vi: [sư tử]}
+      examples:
+        - en: We could hear the lions roaring from across the zoo.
+          zh: 我们在动物园的另一头都能听见狮子吼。
+          vi: Từ đầu bên kia sở thú chúng tôi vẫn nghe thấy sư tử gầm.
+  relations:
+    collocation: [lion dance]
+    related: [tiger, animal, zoo]
+- headword: monkey
+  reading: ˈmʌŋki
+  frequency_level: 3
+  senses:
+    - sense_key: animal
+      pos: noun
+      definitions:
+        en: A tree-climbing animal with hands like a person's and usually a long tail.
+        zh: 会爬树、手像人手、多有长尾巴的动物。
+        vi: Con vật leo cây giỏi, có bàn tay giống người và thường có đuôi dài.
+      equivalents: {zh: [猴子], vi: [khỉ]}
+      examples:
+        - en: A monkey jumped down and ran off with my sandwich.
+          zh: 一只猴子跳下来，抢了我的三明治就跑。
+          vi: Một con khỉ nhảy xuống giật cái bánh kẹp của tôi rồi chạy mất.
+    - sense_key: playful_child
+      pos: noun
+      definitions:
+        en: A fond, informal word for a child who is full of mischief.
+        zh: 口语里对调皮孩子的亲昵称呼。
+        vi: Cách gọi yêu một đứa trẻ hay nghịch.
+      equivalents: {zh: [淘气鬼], vi: [khỉ con, nhóc quậy]}
+      examples:
+        - en: Get down from the table, you little monkey!
+          zh: 快从桌子上下来，你这个小淘气鬼！
+          vi: Xuống khỏi bàn ngay, đồ khỉ con!
+  relations:
+    collocation: [monkey around]
+    related: [animal, climb, zoo]
+- headword: bear
+  reading: bɛr
+  frequency_level: 3
+  senses:
+    - sense_key: animal
+      pos: noun
+      definitions:
+        en: A large, heavy wild animal with thick fur and a very short tail.
+        zh: 身体粗壮、毛很厚、尾巴很短的大型野兽。
+        vi: Thú rừng to nặng, lông dày, đuôi rất ngắn.
+      equivalents: {zh: [熊], vi: [gấu]}
+      examples:
+        - en: Don't leave food in your tent, or it will attract bears.
+          zh: 别把食物留在帐篷里，不然会把熊引来。
+          vi: Đừng để thức ăn trong lều, kẻo gấu tìm đến.
+    - sense_key: endure
+      pos: verb
+      definitions:
+        en: To accept something painful or unpleasant; often used with “can't”.
+        zh: 承受痛苦或不愉快的事，多用于否定句。
+        vi: Cố chịu điều đau đớn hay khó chịu; thường dùng ở dạng phủ định.
+      equivalents: {zh: [忍受], vi: [chịu, chịu đựng]}
+      examples:
+        - en: I can't bear this heat any longer.
+          zh: 这么热，我再也受不了了。
+          vi: Tôi không chịu nổi cái nóng này nữa.
+    - sense_key: carry_load
+      pos: verb
+      definitions:
+        en: To hold up a weight, or take on a cost or responsibility.
+        zh: 支撑重量，或担负费用、责任。
+        vi: Đỡ một sức nặng, hoặc nhận lấy chi phí hay trách nhiệm.
+      equivalents: {zh: [承受, 承担], vi: [chịu, gánh]}
+      examples:
+        - en: The ice is too thin to bear your weight.
+          zh: 冰太薄了，承受不住你的重量。
+          vi: Lớp băng mỏng quá, không chịu được sức nặng của bạn đâu.
+    - sense_key: produce
+      pos: verb
+      definitions:
+        en: To produce fruit or, in formal use, give birth to a child.
+        zh: 长出果实；正式用语中也指生孩子。
+        vi: Cho quả; trong lối nói trang trọng cũng chỉ việc sinh con.
+      equivalents: {zh: [结, 生育], vi: [ra quả, sinh]}
+      examples:
+        - en: Our mango tree took five years to bear fruit.
+          zh: 我们家的芒果树过了五年才结果。
+          vi: Cây xoài nhà tôi năm năm mới ra quả.
+  relations:
+    collocation: [teddy bear, bear with me]
+    related: [animal, forest, stand]
+- headword: rainy
+  reading: ˈreɪni
+  frequency_level: 3
+  senses:
+    - sense_key: with_much_rain
+      pos: adjective
+      definitions:
+        en: Having a lot of rain.
+        zh: 雨下得多的。
+        vi: Có mưa nhiều.
+      equivalents: {zh: [下雨的, 多雨], vi: [mưa, nhiều mưa]}
+      examples:
+        - en: It's impossible to get a taxi on a rainy evening.
+          zh: 下雨的晚上根本打不到车。
+          vi: Những tối trời mưa thì không tài nào bắt được taxi.
+  relations:
+    collocation: [rainy season]
+    antonym: [dry]
+    related: [rain, sunny, cloudy, windy]
+- headword: windy
+  reading: ˈwɪndi
+  frequency_level: 3
+  senses:
+    - sense_key: with_much_wind
+      pos: adjective
+      definitions:
+        en: With the wind blowing hard.
+        zh: 风刮得很厉害的。
+        vi: Có gió thổi mạnh.
+      equivalents: {zh: [风大, 多风], vi: [nhiều gió, lộng gió]}
+      examples:
+        - en: Hold on to your hat, it's really windy up here.
+          zh: 按住帽子，这上面风很大。
+          vi: Giữ chặt mũ nhé, trên này gió to lắm.
+  relations:
+    collocation: [windy day]
+    antonym: [calm]
+    related: [wind, storm, rainy]
+- headword: snake
+  reading: sneɪk
+  frequency_level: 3
+  senses:
+    - sense_key: animal
+      pos: noun
+      definitions:
+        en: A long, thin animal with scales and no legs.
+        zh: 身体细长、有鳞、没有脚的动物。
+        vi: Con vật mình dài, có vảy và không có chân.
+      equivalents: {zh: [蛇], vi: [rắn]}
+      examples:
+        - en: I thought it was a snake, but it was only the garden hose.
+          zh: 我以为是条蛇，原来只是浇花的水管。
+          vi: Tôi tưởng là con rắn, hóa ra chỉ là cái ống nước tưới cây.
+  relations:
+    collocation: [poisonous snake]
+    related: [animal, wild]
+- headword: monkey around
+  reading: ˈmʌŋki əˈraʊnd
+  frequency_level: 5
+  senses:
+    - sense_key: act_silly
+      pos: phrase
+      definitions:
+        en: To play in a silly way instead of doing what you should.
+        zh: 不做正事，只顾打闹玩耍。
+        vi: Đùa nghịch thay vì làm việc cần làm.
+      equivalents: {zh: [胡闹], vi: [nghịch ngợm, đùa giỡn]}
+      examples:
+        - en: Don't monkey around near the pool, or someone will get hurt.
+          zh: 别在泳池边胡闹，不然会有人受伤的。
+          vi: Đừng đùa giỡn gần bể bơi, kẻo có người bị thương đấy.
+  relations:
+    related: [monkey, around, silly]
+- headword: teddy bear
+  reading: ˈtɛdi ˌbɛr
+  frequency_level: 4
+  senses:
+    - sense_key: toy_bear
+      pos: phrase
+      definitions:
+        en: A soft toy in the shape of a bear.
+        zh: 做成熊的样子的毛绒玩具。
+        vi: Đồ chơi nhồi bông hình con gấu.
+      equivalents: {zh: [泰迪熊, 玩具熊], vi: [gấu bông]}
+      examples:
+        - en: We had to drive back to the hotel for her teddy bear.
+          zh: 我们只好开车回酒店去拿她的玩具熊。
+          vi: Chúng tôi phải lái xe quay lại khách sạn để lấy con gấu bông của bé.
+  relations:
+    related: [bear, toy]
+- headword: bear with me
+  reading: ˈbɛr wɪð mi
+  frequency_level: 4
+  senses:
+    - sense_key: please_be_patient
+      pos: phrase
+      definitions:
+        en: A polite way to ask someone to be patient with you.
+        zh: 礼貌地请对方耐心一点儿。
+        vi: Lời lịch sự xin người khác kiên nhẫn với mình.
+      equivalents: {zh: [请稍等, 请多包涵], vi: [xin chờ một chút, xin thông cảm]}
+      examples:
+        - en: It's my first day, so please bear with me.
+          zh: 今天是我第一天上班，请多包涵。
+          vi: Hôm nay là ngày đầu tôi đi làm, mong anh chị thông cảm.
+  relations:
+    related: [bear, with, wait]
+- headword: windy day
+  reading: ˈwɪndi ˈdeɪ
+  frequency_level: 4
+  senses:
+    - sense_key: day_of_wind
+      pos: phrase
+      definitions:
+        en: A day when the wind blows hard.
+        zh: 刮大风的日子。
+        vi: Hôm trời có gió mạnh.
+      equivalents: {zh: [大风天], vi: [ngày nhiều gió]}
+      examples:
+        - en: Let's save the kite for a windy day.
+          zh: 等哪天风大了，咱们再放风筝吧。
+          vi: Để hôm nào nhiều gió rồi mình hãy thả diều.
+  relations:
+    related: [windy, day]
+- headword: poisonous snake
+  reading: ˈpɔɪzənəs ˈsneɪk
+  frequency_level: 5
+  senses:
+    - sense_key: venomous_snake
+      pos: phrase
+      definitions:
+        en: A snake whose bite can make you very sick or kill you.
+        zh: 咬人后能使人中毒甚至死亡的蛇。
+        vi: Loài rắn có nọc, cắn có thể gây nguy hiểm đến tính mạng.
+      equivalents: {zh: [毒蛇], vi: [rắn độc]}
+      examples:
+        - en: The guide showed us how to recognize a poisonous snake.
+          zh: 向导教我们怎么辨认毒蛇。
+          vi: Người dẫn đường chỉ cho chúng tôi cách nhận biết rắn độc.
+  relations:
+    related: [snake, dangerous]

@@ -1773,3 +1773,60 @@
           vi: Đoàn tàu này chạy được ba trăm cây số một giờ.
   relations:
     related: [kilometer, per, hour]
+- headword: fourth
+  reading: fɔrθ
+  frequency_level: 2
+  senses:
+    - sense_key: ordinal
+      pos: numeral
+      definitions:
+        en: Coming next after the third.
+        zh: 次序排在第三之后的。
+        vi: Đứng ngay sau vị trí thứ ba.
+      equivalents: {zh: [第四], vi: [thứ tư]}
+      examples:
+        - en: That's your fourth cup of coffee today!
+          zh: 这已经是你今天的第四杯咖啡了！
+          vi: Đó là cốc cà phê thứ tư của bạn trong hôm nay rồi đấy!
+    - sense_key: fraction
+      pos: noun
+      definitions:
+        en: One of four equal parts of something.
+        zh: 平均分成四份后的一份。
+        vi: Một trong bốn phần bằng nhau.
+      equivalents: {zh: [四分之一], vi: [một phần tư]}
+      examples:
+        - en: About a fourth of our students walk to school.
+          zh: 我们大约四分之一的学生走路上学。
+          vi: Khoảng một phần tư học sinh của chúng tôi đi bộ đến trường.
+  relations:
+    collocation: [Fourth of July]
+    related: [four, quarter, third, fifth]
+- headword: fifth
+  reading: fɪfθ
+  frequency_level: 2
+  senses:
+    - sense_key: ordinal
+      pos: numeral
+      definitions:
+        en: Having four others before it in a series.
+        zh: 按顺序排，前面还有四个的。
+        vi: Ở vị trí số năm trong một dãy.
+      equivalents: {zh: [第五], vi: [thứ năm]}
+      examples:
+        - en: She finished fifth out of two hundred runners.
+          zh: 她在两百名选手中跑了第五名。
+          vi: Cô ấy về thứ năm trong số hai trăm người chạy.
+    - sense_key: fraction
+      pos: noun
+      definitions:
+        en: One of five equal parts, or twenty percent.
+        zh: 五等份中的一份，即百分之二十。
+        vi: Một trong năm phần bằng nhau, tức hai mươi phần trăm.
+      equivalents: {zh: [五分之一], vi: [một phần năm]}
+      examples:
+        - en: I got it secondhand for a fifth of the original price.
+          zh: 我买的是二手的，只花了原价的五分之一。
+          vi: Tôi mua lại đồ cũ, giá chỉ bằng một phần năm giá gốc.
+  relations:
+    related: [five, fourth]

@@ -2231,7 +2231,7 @@
         - en: On the second day of the New Year we visit relatives.
           zh: 大年初二我们去走亲戚。
           vi: Mùng hai Tết chúng tôi đi thăm họ hàng.
-  relations: {related: [visit, family]}
+  relations: {related: [visit, family, relative]}
 - headword: invite friends over
   reading: ɪnˈvaɪt frɛndz ˈoʊvɚ
   frequency_level: 4
@@ -2794,3 +2794,199 @@
           vi: Em là học sinh mới, em tự giới thiệu với cả lớp nhé?
   relations:
     related: [introduce, yourself]
+- headword: ma'am
+  reading: mæm
+  frequency_level: 3
+  senses:
+    - sense_key: polite_address
+      pos: noun
+      definitions:
+        en: A respectful way to address a woman, used without her name.
+        zh: 对女子的尊敬称呼，不和姓名连用。
+        vi: Từ gọi phụ nữ một cách kính trọng, không kèm tên.
+      equivalents: {zh: [女士, 夫人], vi: [bà, thưa bà, thưa cô]}
+      examples:
+        - en: Can I help you with those bags, ma'am?
+          zh: 女士，需要我帮您拿这些包吗？
+          vi: Thưa bà, để tôi xách giúp mấy cái túi nhé?
+  relations:
+    collocation: [yes ma'am]
+    related: [sir, Mrs, Ms]
+- headword: grandma
+  reading: ˈɡrænˌmɑ
+  frequency_level: 2
+  senses:
+    - sense_key: grandmother
+      pos: noun
+      definitions:
+        en: An informal, loving word for the mother of your father or mother.
+        zh: 口语里对爸爸或妈妈的母亲的亲切称呼。
+        vi: Cách gọi thân mật mẹ của bố hoặc của mẹ mình.
+      equivalents: {zh: [奶奶, 外婆], vi: [bà, bà nội, bà ngoại]}
+      examples:
+        - en: Nobody makes chicken soup like my grandma.
+          zh: 谁做的鸡汤都比不上我奶奶做的。
+          vi: Không ai nấu súp gà ngon bằng bà tôi.
+  relations:
+    collocation: [grandma and grandpa]
+    synonym: [grandmother]
+    related: [grandpa, mom]
+- headword: grandpa
+  reading: ˈɡrænˌpɑ
+  frequency_level: 2
+  senses:
+    - sense_key: grandfather
+      pos: noun
+      definitions:
+        en: What you call the father of your mom or dad in everyday speech.
+        zh: 日常对爸爸或妈妈的父亲的叫法。
+        vi: Từ thân mật hằng ngày để gọi bố của bố hoặc của mẹ.
+      equivalents: {zh: [爷爷, 外公], vi: [ông, ông nội, ông ngoại]}
+      examples:
+        - en: Grandpa, will you take me fishing on Saturday?
+          zh: 爷爷，星期六带我去钓鱼好不好？
+          vi: Ông ơi, thứ Bảy ông cho cháu đi câu cá nhé?
+  relations:
+    collocation: [grandma and grandpa]
+    synonym: [grandfather]
+    related: [grandma, dad]
+- headword: male
+  reading: meɪl
+  frequency_level: 3
+  senses:
+    - sense_key: of_male_sex
+      pos: adjective
+      definitions:
+        en: Being a man or boy, or an animal of the sex that fathers young.
+        zh: 属于男子的，或动物中不产卵、不生幼崽的那一性的。
+        vi: Thuộc giới đàn ông, hoặc thuộc giống không đẻ con, đẻ trứng ở động vật.
+      equivalents: {zh: [男, 雄性, 公], vi: [nam, đực, trống]}
+      examples:
+        - en: He's the only male teacher at the preschool.
+          zh: 他是这所幼儿园唯一的男老师。
+          vi: Thầy ấy là giáo viên nam duy nhất ở trường mầm non.
+    - sense_key: male_individual
+      pos: noun
+      definitions:
+        en: A male animal or, in official language, a man or boy.
+        zh: 雄性的动物；正式用语中也指男子。
+        vi: Con vật giống đực; trong văn bản hành chính cũng chỉ đàn ông.
+      equivalents: {zh: [雄性, 男性], vi: [con đực, nam giới]}
+      examples:
+        - en: You can tell the males by their bright feathers.
+          zh: 看鲜艳的羽毛就能认出哪些是雄鸟。
+          vi: Có thể nhận ra con trống nhờ bộ lông sặc sỡ.
+  relations:
+    collocation: [male or female]
+    antonym: [female]
+    related: [man, boy]
+- headword: female
+  reading: ˈfiˌmeɪl
+  frequency_level: 3
+  senses:
+    - sense_key: of_female_sex
+      pos: adjective
+      definitions:
+        en: Being a woman or girl, or an animal of the sex that has young or lays eggs.
+        zh: 属于女子的，或动物中能产卵、生幼崽的那一性的。
+        vi: Thuộc giới phụ nữ, hoặc thuộc giống đẻ con, đẻ trứng ở động vật.
+      equivalents: {zh: [女, 雌性, 母], vi: [nữ, cái, mái]}
+      examples:
+        - en: I'd prefer to see a female doctor, if possible.
+          zh: 可以的话，我想找女医生看。
+          vi: Nếu được, tôi muốn khám bác sĩ nữ.
+    - sense_key: female_individual
+      pos: noun
+      definitions:
+        en: A female animal or, in official language, a woman or girl; rude when said of a woman in conversation.
+        zh: 雌性的动物；正式用语中也指女子，日常这样称呼女性不礼貌。
+        vi: Con vật giống cái; trong văn bản hành chính cũng chỉ phụ nữ, nhưng dùng khi trò chuyện thì khiếm nhã.
+      equivalents: {zh: [雌性, 女性], vi: [con cái, nữ giới]}
+      examples:
+        - en: With mosquitoes, only the females bite.
+          zh: 蚊子只有雌的才叮人。
+          vi: Ở loài muỗi, chỉ con cái mới đốt người.
+  relations:
+    collocation: [male or female]
+    antonym: [male]
+    related: [woman, girl]
+- headword: relative
+  reading: ˈrɛlətɪv
+  frequency_level: 3
+  senses:
+    - sense_key: family_member
+      pos: noun
+      definitions:
+        en: A member of your wider family, such as an aunt or cousin.
+        zh: 和自己有血缘或婚姻关系的人。
+        vi: Người có quan hệ máu mủ hoặc hôn nhân với mình.
+      equivalents: {zh: [亲戚], vi: [họ hàng, người thân]}
+      examples:
+        - en: I met relatives at the wedding that I never knew I had.
+          zh: 我在婚礼上见到了一些从没听说过的亲戚。
+          vi: Ở đám cưới tôi gặp những người họ hàng mà trước giờ chưa hề biết.
+    - sense_key: comparative
+      pos: adjective
+      definitions:
+        en: Judged by comparing with something else.
+        zh: 跟别的事物比较而言的。
+        vi: Được xét khi so với cái khác.
+      equivalents: {zh: [相对], vi: [tương đối]}
+      examples:
+        - en: Forty seems old to a teenager, but it's all relative.
+          zh: 十几岁的孩子觉得四十岁很老，其实这都是相对的。
+          vi: Với thiếu niên thì bốn mươi là già, nhưng mọi thứ chỉ là tương đối.
+  relations:
+    collocation: [visit relatives]
+    related: [family, cousin]
+- headword: yes ma'am
+  reading: ˈjɛs ˈmæm
+  frequency_level: 4
+  senses:
+    - sense_key: respectful_yes
+      pos: phrase
+      definitions:
+        en: A respectful way to agree with a woman or accept her instruction.
+        zh: 恭敬地回答女子的问话或接受她的吩咐。
+        vi: Lời đáp lễ phép khi đồng ý hoặc nhận lời dặn của một phụ nữ.
+      equivalents: {zh: [好的, 是的], vi: [vâng thưa bà, vâng ạ]}
+      examples:
+        - en: Yes ma'am, your room is ready now.
+          zh: 是的，女士，您的房间已经准备好了。
+          vi: Vâng thưa bà, phòng của bà đã sẵn sàng rồi ạ.
+  relations:
+    related: [yes, ma'am, yes sir]
+- headword: grandma and grandpa
+  reading: ˈɡrænˌmɑ ən ˈɡrænˌpɑ
+  frequency_level: 4
+  senses:
+    - sense_key: grandparents
+      pos: phrase
+      definitions:
+        en: The two parents of your mom or dad, spoken of together.
+        zh: 对爸爸或妈妈的父母的合称。
+        vi: Cách gọi chung bố mẹ của bố hoặc của mẹ.
+      equivalents: {zh: [爷爷奶奶, 外公外婆], vi: [ông bà]}
+      examples:
+        - en: The kids are staying with Grandma and Grandpa while we're away.
+          zh: 我们不在的时候，孩子们住在爷爷奶奶家。
+          vi: Trong lúc chúng tôi đi vắng, bọn trẻ ở với ông bà.
+  relations:
+    related: [grandma, grandpa]
+- headword: male or female
+  reading: ˈmeɪl ɚ ˈfiˌmeɪl
+  frequency_level: 4
+  senses:
+    - sense_key: either_sex
+      pos: phrase
+      definitions:
+        en: Of one sex or the other; used in questions and on forms.
+        zh: 两种性别中的一种，常用于提问或表格。
+        vi: Thuộc giới này hay giới kia; hay dùng khi hỏi hoặc trong giấy tờ.
+      equivalents: {zh: [男或女, 公或母], vi: [nam hay nữ, đực hay cái]}
+      examples:
+        - en: What a cute puppy! Is it male or female?
+          zh: 好可爱的小狗！是公的还是母的？
+          vi: Con cún dễ thương quá! Đực hay cái vậy?
+  relations:
+    related: [male, female]

@@ -2831,3 +2831,83 @@
           vi: Từ Texas về, cô ấy nói đặc giọng Mỹ.
   relations:
     related: [American, pronounce]
+- headword: British
+  reading: ˈbrɪtɪʃ
+  frequency_level: 3
+  senses:
+    - sense_key: of_britain
+      pos: adjective
+      definitions:
+        en: From or connected with the United Kingdom.
+        zh: 来自英国或与英国有关的。
+        vi: Đến từ hoặc liên quan đến Vương quốc Anh.
+      equivalents: {zh: [英国的], vi: [Anh]}
+      examples:
+        - en: She was born in Scotland and has a British passport.
+          zh: 她出生在苏格兰，持英国护照。
+          vi: Cô ấy sinh ra ở Scotland và mang hộ chiếu Anh.
+    - sense_key: people
+      pos: noun
+      definitions:
+        en: After “the”, the people of the United Kingdom as a group.
+        zh: 前面加“the”，指英国的全体人民。
+        vi: Đi sau “the”, chỉ chung người dân Vương quốc Anh.
+      equivalents: {zh: [英国人], vi: [người Anh]}
+      examples:
+        - en: Is it true that the British always talk about the weather?
+          zh: 英国人真的总是聊天气吗？
+          vi: Có đúng là người Anh lúc nào cũng nói chuyện thời tiết không?
+  relations:
+    collocation: [British English]
+    related: [England, English, American]
+- headword: Japan
+  reading: dʒəˈpæn
+  frequency_level: 3
+  senses:
+    - sense_key: country
+      pos: proper_noun
+      definitions:
+        en: A country of islands in East Asia, with Tokyo as its capital.
+        zh: 东亚的岛国，首都是东京。
+        vi: Đảo quốc ở Đông Á, thủ đô là Tokyo.
+      equivalents: {zh: [日本], vi: [Nhật Bản, Nhật]}
+      examples:
+        - en: Not one train was late the whole time we were in Japan.
+          zh: 我们在日本期间，没有一趟火车晚点。
+          vi: Suốt thời gian chúng tôi ở Nhật, không có chuyến tàu nào trễ.
+  relations:
+    related: [Asia, China, country]
+- headword: France
+  reading: fræns
+  frequency_level: 3
+  senses:
+    - sense_key: country
+      pos: proper_noun
+      definitions:
+        en: A country in western Europe, with Paris as its capital.
+        zh: 西欧的国家，首都是巴黎。
+        vi: Quốc gia ở Tây Âu, có thủ đô là Paris.
+      equivalents: {zh: [法国], vi: [Pháp, nước Pháp]}
+      examples:
+        - en: We rented a car and drove around the south of France.
+          zh: 我们租了辆车，在法国南部转了一圈。
+          vi: Chúng tôi thuê xe rồi lái đi khắp miền nam nước Pháp.
+  relations:
+    related: [Europe, England, country]
+- headword: British English
+  reading: ˈbrɪtɪʃ ˈɪŋɡlɪʃ
+  frequency_level: 4
+  senses:
+    - sense_key: uk_english
+      pos: phrase
+      definitions:
+        en: English as it is spoken and written in the United Kingdom.
+        zh: 英国人说的和写的那种英语。
+        vi: Tiếng Anh theo cách nói và viết ở Vương quốc Anh.
+      equivalents: {zh: [英式英语], vi: [tiếng Anh Anh]}
+      examples:
+        - en: Did you learn American or British English at school?
+          zh: 你在学校学的是美式英语还是英式英语？
+          vi: Ở trường bạn học tiếng Anh Mỹ hay tiếng Anh Anh?
+  relations:
+    related: [British, English]

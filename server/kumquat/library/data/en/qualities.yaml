@@ -2961,3 +2961,136 @@
           vi: Cậu sẽ quý chị họ tớ cho xem, hai người có nhiều điểm chung lắm.
   relations:
     related: [in, common]
+- headword: narrow
+  reading: ˈnɛroʊ
+  frequency_level: 3
+  senses:
+    - sense_key: not_wide
+      pos: adjective
+      definitions:
+        en: Measuring only a short distance from side to side.
+        zh: 两边之间的距离小。
+        vi: Có bề ngang nhỏ.
+      equivalents: {zh: [窄, 狭窄], vi: [hẹp]}
+      examples:
+        - en: The alley is too narrow for a taxi, so we'll walk from here.
+          zh: 巷子太窄，出租车进不去，我们从这儿走过去吧。
+          vi: Ngõ hẹp quá, taxi không vào được nên mình đi bộ từ đây nhé.
+    - sense_key: barely_achieved
+      pos: adjective
+      definitions:
+        en: Achieved or decided by only a small amount.
+        zh: 差距很小，勉强做到的。
+        vi: Chỉ hơn kém nhau rất ít.
+      equivalents: {zh: [微弱, 勉强], vi: [sít sao]}
+      examples:
+        - en: It was a narrow win, by just one point.
+          zh: 这是一场险胜，只赢了一分。
+          vi: Đó là một chiến thắng sít sao, chỉ hơn đúng một điểm.
+    - sense_key: become_narrower
+      pos: verb
+      definitions:
+        en: To become or make smaller in width or range.
+        zh: 宽度或范围变小，或使它变小。
+        vi: Trở nên hoặc làm cho nhỏ lại về bề ngang hay phạm vi.
+      equivalents: {zh: [变窄, 缩小], vi: [hẹp lại, thu hẹp]}
+      examples:
+        - en: Slow down, the road narrows after the bridge.
+          zh: 开慢点儿，过了桥路就变窄了。
+          vi: Đi chậm thôi, qua cầu là đường hẹp lại đấy.
+  relations:
+    collocation: [narrow down]
+    antonym: [wide]
+    related: [thin]
+- headword: convenient
+  reading: kənˈvinjənt
+  frequency_level: 3
+  senses:
+    - sense_key: easy_to_use_or_reach
+      pos: adjective
+      definitions:
+        en: Saving time or effort because it is easy to use or get to.
+        zh: 容易使用或到达，省时省力。
+        vi: Dễ dùng hoặc dễ đến, đỡ tốn công sức và thời gian.
+      equivalents: {zh: [方便, 便利], vi: [tiện, tiện lợi, thuận tiện]}
+      examples:
+        - en: It's so convenient having a supermarket downstairs.
+          zh: 楼下就有超市，真是太方便了。
+          vi: Có siêu thị ngay dưới nhà tiện thật.
+    - sense_key: fitting_plans
+      pos: adjective
+      definitions:
+        en: Fitting well with someone's plans; said of a time or arrangement, never of the person.
+        zh: 时间或安排对某人合适；主语不能是人。
+        vi: Hợp với kế hoạch của ai; dùng cho thời gian hay cách sắp xếp, không dùng cho người.
+      equivalents: {zh: [方便, 合适], vi: [tiện]}
+      examples:
+        - en: Would Thursday morning be convenient for you?
+          zh: 星期四上午您方便吗？
+          vi: Sáng thứ Năm có tiện cho anh không?
+  relations:
+    collocation: [convenient time]
+    related: [easy, useful, convenience store]
+- headword: wild
+  reading: waɪld
+  frequency_level: 3
+  senses:
+    - sense_key: living_in_nature
+      pos: adjective
+      definitions:
+        en: Living or growing in nature, not kept by people.
+        zh: 在自然界生长、不是人养或人种的。
+        vi: Sống hoặc mọc trong tự nhiên, không do người nuôi trồng.
+      equivalents: {zh: [野生], vi: [hoang dã, dại]}
+      examples:
+        - en: We found wild strawberries growing by the trail.
+          zh: 我们在小路边发现了野草莓。
+          vi: Chúng tôi thấy dâu dại mọc bên đường mòn.
+    - sense_key: uncontrolled
+      pos: adjective
+      definitions:
+        en: Very excited and out of control.
+        zh: 非常兴奋，控制不住。
+        vi: Phấn khích đến mức không kiềm chế được.
+      equivalents: {zh: [疯狂], vi: [cuồng nhiệt]}
+      examples:
+        - en: The fans went wild when she scored.
+          zh: 她一进球，球迷都疯狂了。
+          vi: Cổ động viên reo hò cuồng nhiệt khi cô ấy ghi bàn.
+  relations:
+    collocation: [wild animal, wild mushroom]
+    related: [nature, crazy]
+- headword: narrow down
+  reading: ˈnɛroʊ ˈdaʊn
+  frequency_level: 4
+  senses:
+    - sense_key: reduce_choices
+      pos: phrase
+      definitions:
+        en: To cut the number of choices or possibilities.
+        zh: 减少可供选择的数目。
+        vi: Giảm bớt số lựa chọn hoặc khả năng.
+      equivalents: {zh: [缩小范围], vi: [thu hẹp, rút gọn]}
+      examples:
+        - en: We need to narrow down the list to three names.
+          zh: 我们得把名单缩小到三个人。
+          vi: Chúng ta cần rút danh sách xuống còn ba cái tên.
+  relations:
+    related: [narrow, down, choose]
+- headword: convenient time
+  reading: kənˈvinjənt ˈtaɪm
+  frequency_level: 4
+  senses:
+    - sense_key: suitable_moment
+      pos: phrase
+      definitions:
+        en: A moment that does not get in the way of someone's plans.
+        zh: 不影响某人其他安排的时间。
+        vi: Thời điểm không vướng vào việc khác của ai.
+      equivalents: {zh: [方便的时间], vi: [lúc thuận tiện]}
+      examples:
+        - en: If you're driving, I can call back at a more convenient time.
+          zh: 您要是在开车，我可以等您方便的时候再打。
+          vi: Nếu anh đang lái xe, tôi sẽ gọi lại vào lúc thuận tiện hơn.
+  relations:
+    related: [convenient, time]

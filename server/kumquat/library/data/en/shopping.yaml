@@ -1332,7 +1332,7 @@
         - en: There's an ice rink inside the shopping mall.
           zh: 购物中心里有一个溜冰场。
           vi: Trong trung tâm thương mại có sân trượt băng.
-  relations: {related: [shopping]}
+  relations: {related: [shopping, mall]}
 - headword: price tag
   reading: ˈpraɪs tæɡ
   frequency_level: 4
@@ -2228,3 +2228,120 @@
           vi: Ở đây đến người bán trái cây cũng nhận ví điện tử.
   relations:
     related: [wallet, pay]
+- headword: shorts
+  reading: ʃɔrts
+  frequency_level: 3
+  senses:
+    - sense_key: short_pants
+      pos: noun
+      definitions:
+        en: Pants that end at or above the knee; always plural.
+        zh: 长度不过膝盖的裤子；总是用复数。
+        vi: Loại quần chỉ dài đến đầu gối hoặc ngắn hơn; luôn ở dạng số nhiều.
+      equivalents: {zh: [短裤], vi: [quần soóc, quần đùi]}
+      examples:
+        - en: You can't go into the temple wearing shorts.
+          zh: 穿短裤不能进寺庙。
+          vi: Mặc quần soóc thì không được vào chùa.
+  relations:
+    collocation: [pair of shorts]
+    related: [pants, T-shirt, short]
+- headword: scarf
+  reading: skɑrf
+  frequency_level: 3
+  senses:
+    - sense_key: neck_or_head_cloth
+      pos: noun
+      definitions:
+        en: A piece of cloth worn around the neck or over the hair, for warmth or style.
+        zh: 围在脖子上或包在头上、用来保暖或装饰的织物。
+        vi: Tấm vải hoặc len quấn quanh cổ hay trùm đầu để giữ ấm, làm đẹp.
+      equivalents: {zh: [围巾, 头巾], vi: [khăn quàng, khăn]}
+      examples:
+        - en: He pulled his scarf up over his nose to keep out the cold.
+          zh: 他把围巾拉到鼻子上挡寒。
+          vi: Anh ấy kéo khăn quàng lên che mũi cho đỡ lạnh.
+  relations:
+    collocation: [silk scarf]
+    related: [hat, glove, neck]
+- headword: belt
+  reading: bɛlt
+  frequency_level: 3
+  senses:
+    - sense_key: waist_strap
+      pos: noun
+      definitions:
+        en: A strip of leather or cloth worn around the waist.
+        zh: 系在腰上的皮的或布的带子。
+        vi: Dải da hoặc vải đeo quanh eo.
+      equivalents: {zh: [腰带, 皮带], vi: [thắt lưng, dây nịt]}
+      examples:
+        - en: These pants won't stay up without a belt.
+          zh: 这条裤子不系皮带就往下掉。
+          vi: Cái quần này không đeo thắt lưng là tụt.
+    - sense_key: moving_band
+      pos: noun
+      definitions:
+        en: A moving loop that carries things along or turns part of a machine.
+        zh: 用来运送物品或带动机器的环形带子。
+        vi: Vòng dây chuyển động để đưa đồ vật đi hoặc kéo bộ phận của máy.
+      equivalents: {zh: [传送带, 传动带], vi: [băng chuyền, dây curoa]}
+      examples:
+        - en: Please put your suitcase on the belt.
+          zh: 请把行李箱放到传送带上。
+          vi: Xin đặt va li lên băng chuyền.
+  relations:
+    collocation: [seat belt]
+    related: [pants, jeans]
+- headword: mall
+  reading: mɔl
+  frequency_level: 3
+  senses:
+    - sense_key: shopping_center
+      pos: noun
+      definitions:
+        en: A large building with many stores and restaurants inside.
+        zh: 里面有很多商店和餐厅的大型建筑。
+        vi: Tòa nhà lớn có nhiều cửa hàng và quán ăn bên trong.
+      equivalents: {zh: [商场, 购物中心], vi: [trung tâm thương mại]}
+      examples:
+        - en: On hot days we go to the mall just for the air conditioning.
+          zh: 天热的时候，我们去商场就是为了吹空调。
+          vi: Hôm nào nóng, chúng tôi vào trung tâm thương mại chỉ để hưởng máy lạnh.
+  relations:
+    collocation: [shopping mall]
+    related: [store, supermarket]
+- headword: pair of shorts
+  reading: ˈpɛr əv ˈʃɔrts
+  frequency_level: 4
+  senses:
+    - sense_key: one_garment
+      pos: phrase
+      definitions:
+        en: One item of short pants; the way that shorts are counted.
+        zh: 一件短的裤装；英语数短裤时要这样说。
+        vi: Một chiếc quần ngắn; đây là cách đếm loại quần này trong tiếng Anh.
+      equivalents: {zh: [一条短裤], vi: [chiếc quần soóc]}
+      examples:
+        - en: Pack an extra pair of shorts in case you get wet.
+          zh: 多带一条短裤，万一弄湿了可以换。
+          vi: Mang thêm một chiếc quần soóc phòng khi bị ướt.
+  relations:
+    related: [pair, shorts]
+- headword: silk scarf
+  reading: ˈsɪlk ˈskɑrf
+  frequency_level: 5
+  senses:
+    - sense_key: scarf_of_silk
+      pos: phrase
+      definitions:
+        en: A light, smooth scarf woven from silk.
+        zh: 用丝绸做的又轻又滑的围巾。
+        vi: Khăn quàng mỏng nhẹ, mềm mịn, dệt bằng tơ tằm.
+      equivalents: {zh: [丝巾], vi: [khăn lụa]}
+      examples:
+        - en: I brought my mom a silk scarf from Hoi An.
+          zh: 我从会安给妈妈带了一条丝巾。
+          vi: Tôi mua một chiếc khăn lụa ở Hội An về tặng mẹ.
+  relations:
+    related: [scarf]

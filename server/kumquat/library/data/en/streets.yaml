@@ -2106,7 +2106,7 @@
           zh: 为了保护环境，这个市场用芭蕉叶包蔬菜。
           vi: Để bảo vệ môi trường, khu chợ này gói rau bằng lá chuối.
   relations:
-    related: [protect, nature]
+    related: [protect, nature, environment]
 - headword: avoid the crowds
   reading: əˈvɔɪd ðə ˈkraʊdz
   frequency_level: 4

@@ -1968,7 +1968,7 @@
           zh: 每年美国独立日我们都在湖边看烟花。
           vi: Quốc khánh Mỹ năm nào chúng tôi cũng xem pháo hoa bên hồ.
   relations:
-    related: [July, holiday]
+    related: [July, holiday, fourth]
 - headword: end of August
   reading: ɛnd əv ˈɔɡəst
   frequency_level: 4
@@ -2291,7 +2291,7 @@
           zh: 雨季里衣服要好几天才能干。
           vi: Mùa mưa, quần áo phơi mấy ngày mới khô.
   relations:
-    related: [rain, season]
+    related: [rain, season, rainy]
 - headword: old age
   reading: oʊld ˈeɪdʒ
   frequency_level: 3
@@ -2380,3 +2380,60 @@
           vi: Giáng sinh vui vẻ! Món quà nhỏ này là của bạn.
   relations:
     related: [Christmas]
+- headword: calendar
+  reading: ˈkæləndɚ
+  frequency_level: 3
+  senses:
+    - sense_key: chart_of_dates
+      pos: noun
+      definitions:
+        en: A set of pages that shows the days, weeks and months of a year.
+        zh: 印着一年的月份、星期和日期的册子或表。
+        vi: Bảng hoặc tập giấy ghi ngày, tuần, tháng trong năm.
+      equivalents: {zh: [日历], vi: [lịch]}
+      examples:
+        - en: She circled her birthday on the kitchen calendar.
+          zh: 她在厨房的日历上把自己的生日圈了出来。
+          vi: Cô bé khoanh ngày sinh nhật mình trên tờ lịch trong bếp.
+    - sense_key: schedule
+      pos: noun
+      definitions:
+        en: A record of what you plan to do on each day.
+        zh: 记录每天要做什么事的安排表。
+        vi: Bản ghi những việc định làm trong từng ngày.
+      equivalents: {zh: [日程, 日程表], vi: [lịch, lịch làm việc]}
+      examples:
+        - en: Let me check my calendar and get back to you.
+          zh: 我先看看日程再答复你。
+          vi: Để tôi xem lại lịch rồi báo bạn sau.
+    - sense_key: date_system
+      pos: noun
+      definitions:
+        en: A system for dividing time into years, months and days.
+        zh: 把时间分成年、月、日的方法。
+        vi: Hệ thống chia thời gian thành năm, tháng, ngày.
+      equivalents: {zh: [历法], vi: [lịch]}
+      examples:
+        - en: Ethiopia uses a calendar with thirteen months.
+          zh: 埃塞俄比亚用的历法有十三个月。
+          vi: Ethiopia dùng một loại lịch có mười ba tháng.
+  relations:
+    collocation: [lunar calendar]
+    related: [date, month, schedule]
+- headword: lunar calendar
+  reading: ˈlunɚ ˈkæləndɚ
+  frequency_level: 4
+  senses:
+    - sense_key: moon_calendar
+      pos: phrase
+      definitions:
+        en: A system of dates whose months follow the phases of the moon.
+        zh: 按月亮的圆缺来定月份的历法。
+        vi: Cách tính ngày tháng dựa theo chu kỳ tròn khuyết của mặt trăng.
+      equivalents: {zh: [农历, 阴历], vi: [âm lịch]}
+      examples:
+        - en: My mother only knows her birthday by the lunar calendar.
+          zh: 我妈妈只知道自己的农历生日。
+          vi: Mẹ tôi chỉ biết ngày sinh của mình theo âm lịch.
+  relations:
+    related: [calendar, moon]

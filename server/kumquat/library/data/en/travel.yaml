@@ -2282,7 +2282,7 @@
         - en: Please fasten your seat belt for landing.
           zh: 飞机即将降落，请系好安全带。
           vi: Máy bay sắp hạ cánh, xin thắt dây an toàn.
-  relations: {related: [seat]}
+  relations: {related: [seat, belt]}
 - headword: get on the bus
   reading: ɡɛt ɑn ðə ˈbʌs
   frequency_level: 3

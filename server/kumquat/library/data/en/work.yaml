@@ -2566,3 +2566,38 @@
           vi: Nhiều công nhân mỗi năm chỉ về quê một lần.
   relations:
     related: [factory, worker]
+- headword: laptop
+  reading: ˈlæpˌtɑp
+  frequency_level: 3
+  senses:
+    - sense_key: portable_computer
+      pos: noun
+      definitions:
+        en: A computer that folds shut and is light enough to carry around.
+        zh: 可以合上、方便随身携带的电脑。
+        vi: Loại máy tính gập lại được, gọn nhẹ để mang theo.
+      equivalents: {zh: [笔记本电脑], vi: [máy tính xách tay, laptop]}
+      examples:
+        - en: I spilled tea on my laptop and now it won't start.
+          zh: 我把茶洒在笔记本电脑上，现在开不了机了。
+          vi: Tôi làm đổ trà lên laptop, giờ máy không lên nữa.
+  relations:
+    collocation: [laptop charger]
+    related: [computer, screen]
+- headword: laptop charger
+  reading: ˈlæpˌtɑp ˌtʃɑrdʒɚ
+  frequency_level: 4
+  senses:
+    - sense_key: power_adapter
+      pos: phrase
+      definitions:
+        en: The cable and adapter that power a portable computer.
+        zh: 给笔记本电脑供电的线和适配器。
+        vi: Bộ dây và cục nguồn cấp điện cho máy tính xách tay.
+      equivalents: {zh: [电脑充电器], vi: [sạc laptop]}
+      examples:
+        - en: Did anyone find a laptop charger in the meeting room?
+          zh: 有人在会议室捡到一个电脑充电器吗？
+          vi: Có ai thấy cái sạc laptop trong phòng họp không?
+  relations:
+    related: [laptop, charge]

@@ -2602,6 +2602,17 @@
         - en: I have forty essays to grade this weekend.
           zh: 这个周末我有四十篇作文要批改。
           vi: Cuối tuần này tôi phải chấm bốn mươi bài luận.
+    - sense_key: quality
+      pos: noun
+      definitions:
+        en: A rank that shows the quality of a product or material.
+        zh: 按质量给产品或材料分出的级别。
+        vi: Bậc xếp theo chất lượng của sản phẩm hoặc vật liệu.
+      equivalents: {zh: [等级], vi: [loại, hạng]}
+      examples:
+        - en: The top grade of tea costs three times as much as the regular kind.
+          zh: 最高等级的茶叶，价钱是普通茶的三倍。
+          vi: Trà loại ngon nhất đắt gấp ba loại thường.
   relations:
     collocation: [get good grades]
     related: [class, test, level]
@@ -2745,7 +2756,7 @@
       equivalents: {zh: [失败, 没能], vi: [thất bại]}
       examples:
         - en: His first business failed, but he tried again.
-          zh: 他第一次创业失败了，但他又从头再来。
+          zh: 他第一次创业失败了，但后来又试了一次。
           vi: Lần kinh doanh đầu tiên thất bại nhưng anh ấy đã làm lại.
     - sense_key: stop_working
       pos: verb
@@ -2843,7 +2854,7 @@
       equivalents: {zh: [难发音, 拗口], vi: [khó phát âm]}
       examples:
         - en: I find the word "sixth" really hard to pronounce.
-          zh: 我觉得英语里“第六”这个词特别难发音。
+          zh: 我觉得“sixth”这个词的音特别难发。
           vi: Tôi thấy từ "sixth" rất khó phát âm.
   relations:
     related: [hard, pronounce]

@@ -2379,7 +2379,7 @@
       definitions:
         en: A small decoration that sticks to the door of a refrigerator.
         zh: 能吸在冰箱门上的小装饰品。
-        vi: Vật trang trí nhỏ hít được vào cửa tủ lạnh.
+        vi: Vật trang trí nhỏ có nam châm để gắn lên cửa tủ lạnh.
       equivalents: {zh: [冰箱贴], vi: [nam châm tủ lạnh]}
       examples:
         - en: She brings back a refrigerator magnet from every trip.

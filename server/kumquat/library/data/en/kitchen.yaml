@@ -2252,7 +2252,7 @@
         en: A pear that has become soft and sweet enough to eat.
         zh: 已经变软变甜、可以吃的梨。
         vi: Quả lê đã mềm và ngọt, ăn được rồi.
-      equivalents: {zh: [熟梨], vi: [lê chín]}
+      equivalents: {zh: [熟透的梨], vi: [lê chín]}
       examples:
         - en: A ripe pear goes really well with this cheese.
           zh: 熟透的梨配这种奶酪特别好吃。

@@ -2290,7 +2290,7 @@
       examples:
         - en: It's ten degrees colder up in the mountains.
           zh: 山上的气温要低十度。
-          vi: Trên núi lạnh hơn mười độ.
+          vi: Nhiệt độ trên núi thấp hơn ở đây mười độ.
     - sense_key: qualification
       pos: noun
       definitions:
@@ -2367,7 +2367,7 @@
       examples:
         - en: Unlike most cats, tigers love to swim.
           zh: 和大多数猫科动物不同，老虎很爱游泳。
-          vi: Khác với phần lớn họ mèo, hổ rất thích bơi.
+          vi: Khác với phần lớn các loài họ mèo, hổ rất thích bơi.
   relations:
     collocation: [Year of the Tiger]
     related: [cat, zoo]
@@ -2383,9 +2383,9 @@
         vi: Thỏ được nuôi trong nhà để làm bạn.
       equivalents: {zh: [宠物兔], vi: [thỏ cảnh]}
       examples:
-        - en: Our pet rabbit chewed through my phone cable.
-          zh: 我们家的宠物兔把我的手机线咬断了。
-          vi: Con thỏ cảnh nhà tôi gặm đứt dây sạc điện thoại rồi.
+        - en: Who's going to feed your pet rabbit while you're at camp?
+          zh: 你去夏令营的时候，谁来喂你的宠物兔？
+          vi: Cậu đi trại hè thì ai cho con thỏ cảnh của cậu ăn?
   relations:
     related: [pet, rabbit]
 - headword: Year of the Tiger
@@ -2395,7 +2395,7 @@
     - sense_key: zodiac_year
       pos: phrase
       definitions:
-        en: The third year in the twelve-year cycle of the lunar calendar.
+        en: The third year in the twelve-year cycle of the Chinese and Vietnamese zodiac.
         zh: 农历十二生肖中的第三个年份。
         vi: Năm thứ ba trong chu kỳ mười hai con giáp.
       equivalents: {zh: [虎年], vi: [năm Dần]}
@@ -2429,7 +2429,7 @@
       equivalents: {zh: [环境], vi: [môi trường]}
       examples:
         - en: The pay isn't great, but it's a friendly work environment.
-          zh: 工资不算高，但工作环境很融洽。
+          zh: 工资不算高，但工作环境不错，大家都很友好。
           vi: Lương không cao lắm nhưng môi trường làm việc thân thiện.
   relations:
     collocation: [protect the environment]

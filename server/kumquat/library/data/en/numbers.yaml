@@ -1787,7 +1787,7 @@
       examples:
         - en: That's your fourth cup of coffee today!
           zh: 这已经是你今天的第四杯咖啡了！
-          vi: Đó là cốc cà phê thứ tư của bạn trong hôm nay rồi đấy!
+          vi: Hôm nay bạn uống đến cốc cà phê thứ tư rồi đấy!
     - sense_key: fraction
       pos: noun
       definitions:

@@ -2329,7 +2329,7 @@
           vi: Được, sáu giờ mình gặp nhau ở ngoài ga nhé.
         - en: Call me when you get home, OK?
           zh: 到家给我打个电话，好吗？
-          vi: Về đến nhà thì gọi cho mẹ, được không?
+          vi: Về đến nhà thì gọi cho tớ, được không?
     - sense_key: well
       pos: adjective
       definitions:
@@ -2573,6 +2573,17 @@
         - en: This old watch is very dear to me.
           zh: 这块旧手表对我来说非常珍贵。
           vi: Chiếc đồng hồ cũ này rất quý giá đối với tôi.
+    - sense_key: term_of_affection
+      pos: noun
+      definitions:
+        en: A warm way to address someone you love or someone much younger.
+        zh: 对所爱的人或晚辈的亲切称呼。
+        vi: Từ gọi âu yếm người mình yêu quý hoặc người ít tuổi hơn nhiều.
+      equivalents: {zh: [亲爱的], vi: [cưng, mình]}
+      examples:
+        - en: Don't wait up for me, dear. I'll be home late.
+          zh: 亲爱的，你先睡吧，我要晚点儿回家。
+          vi: Mình cứ ngủ trước đi nhé, anh về muộn đấy.
     - sense_key: mild_dismay
       pos: interjection
       definitions:
@@ -2581,7 +2592,7 @@
         vi: Thường đi sau "oh", tỏ ý hơi lo hoặc thương cảm.
       equivalents: {zh: [哎呀], vi: [ôi chao, trời ơi]}
       examples:
-        - en: Oh dear, you're completely wet!
+        - en: Oh dear, you're soaking wet!
           zh: 哎呀，你全身都湿透了！
           vi: Trời ơi, cháu ướt hết cả rồi!
   relations:
@@ -2653,6 +2664,17 @@
         - en: I'd like a single room for two nights.
           zh: 我要一个单人间，住两晚。
           vi: Tôi muốn thuê một phòng đơn trong hai đêm.
+    - sense_key: song
+      pos: noun
+      definitions:
+        en: A song that is released by itself rather than on an album.
+        zh: 不随专辑、单独发行的一首歌。
+        vi: Bài hát được phát hành riêng, không theo album.
+      equivalents: {zh: [单曲], vi: [đĩa đơn]}
+      examples:
+        - en: Her new single comes out on Friday.
+          zh: 她的新单曲星期五发行。
+          vi: Đĩa đơn mới của cô ấy sẽ ra mắt vào thứ Sáu.
   relations:
     collocation: [single parent, single mother]
     antonym: [married]
@@ -2671,7 +2693,7 @@
       examples:
         - en: Do I have to be a member to use the pool?
           zh: 必须是会员才能用游泳池吗？
-          vi: Có phải là hội viên mới được dùng bể bơi không?
+          vi: Phải là hội viên thì mới được dùng bể bơi à?
   relations:
     collocation: [family member, team member]
     related: [club, group, join]
@@ -2684,10 +2706,10 @@
       definitions:
         en: The titles used together before the family name of a husband and wife.
         zh: 放在姓前面、合称一对夫妻的尊称。
-        vi: Cách gọi chung hai vợ chồng, đặt trước họ của họ.
+        vi: Cách gọi chung hai vợ chồng, đặt trước họ chung của hai người.
       equivalents: {zh: [夫妇], vi: [ông bà, vợ chồng]}
       examples:
-        - en: The invitation was addressed to Mr and Mrs Clark.
+        - en: The invitation was addressed to Mr. and Mrs. Clark.
           zh: 请柬是写给克拉克夫妇的。
           vi: Thiệp mời đề gửi ông bà Clark.
   relations:
@@ -2704,7 +2726,7 @@
         vi: Lời mở đầu thư trang trọng gửi một phụ nữ, theo sau là họ của người đó.
       equivalents: {zh: [尊敬的女士], vi: [kính gửi bà]}
       examples:
-        - en: Dear Ms Patel, thank you for your application.
+        - en: Dear Ms. Patel, thank you for your application.
           zh: 尊敬的帕特尔女士：感谢您的申请。
           vi: Kính gửi bà Patel, cảm ơn bà đã nộp hồ sơ.
   relations:
@@ -2721,7 +2743,7 @@
         vi: Lời đáp kính trọng trước mệnh lệnh hay câu hỏi của một người đàn ông.
       equivalents: {zh: [是的先生, 遵命], vi: [vâng thưa ông]}
       examples:
-        - en: Yes sir, I'll bring your bags up right away.
+        - en: Yes, sir, I'll bring your bags up right away.
           zh: 好的，先生，我马上把您的行李送上去。
           vi: Vâng thưa ông, tôi sẽ mang hành lý lên ngay.
   relations:
@@ -2858,7 +2880,7 @@
       pos: adjective
       definitions:
         en: Being a man or boy, or an animal of the sex that fathers young.
-        zh: 属于男子的，或动物中不产卵、不生幼崽的那一性的。
+        zh: 指人是男性，或动物属于不产卵、不生幼崽的性别。
         vi: Thuộc giới đàn ông, hoặc thuộc giống không đẻ con, đẻ trứng ở động vật.
       equivalents: {zh: [男, 雄性, 公], vi: [nam, đực, trống]}
       examples:
@@ -2888,13 +2910,13 @@
       pos: adjective
       definitions:
         en: Being a woman or girl, or an animal of the sex that has young or lays eggs.
-        zh: 属于女子的，或动物中能产卵、生幼崽的那一性的。
+        zh: 指人是女性，或动物属于能产卵、生幼崽的性别。
         vi: Thuộc giới phụ nữ, hoặc thuộc giống đẻ con, đẻ trứng ở động vật.
       equivalents: {zh: [女, 雌性, 母], vi: [nữ, cái, mái]}
       examples:
         - en: I'd prefer to see a female doctor, if possible.
           zh: 可以的话，我想找女医生看。
-          vi: Nếu được, tôi muốn khám bác sĩ nữ.
+          vi: Nếu được, tôi muốn được bác sĩ nữ khám.
     - sense_key: female_individual
       pos: noun
       definitions:
@@ -2951,7 +2973,7 @@
         vi: Lời đáp lễ phép khi đồng ý hoặc nhận lời dặn của một phụ nữ.
       equivalents: {zh: [好的, 是的], vi: [vâng thưa bà, vâng ạ]}
       examples:
-        - en: Yes ma'am, your room is ready now.
+        - en: Yes, ma'am, your room is ready now.
           zh: 是的，女士，您的房间已经准备好了。
           vi: Vâng thưa bà, phòng của bà đã sẵn sàng rồi ạ.
   relations:

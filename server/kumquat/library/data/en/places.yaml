@@ -2827,7 +2827,7 @@
       equivalents: {zh: [美国口音], vi: [giọng Mỹ]}
       examples:
         - en: She came back from Texas with an American accent.
-          zh: 她从得克萨斯回来，带上了一口美国口音。
+          zh: 她从得克萨斯回来后，说话带上了美国口音。
           vi: Từ Texas về, cô ấy nói đặc giọng Mỹ.
   relations:
     related: [American, pronounce]

@@ -2923,7 +2923,7 @@
       equivalents: {zh: [吵闹的邻居], vi: [hàng xóm ồn ào]}
       examples:
         - en: Our noisy neighbors sing karaoke until two in the morning.
-          zh: 我们的邻居很吵，唱歌能唱到凌晨两点。
+          zh: 我们的邻居很吵，唱卡拉OK能唱到凌晨两点。
           vi: Hàng xóm nhà tôi ồn lắm, hát karaoke đến tận hai giờ sáng.
   relations:
     related: [noisy, neighbor]
@@ -3057,6 +3057,17 @@
         - en: The fans went wild when she scored.
           zh: 她一进球，球迷都疯狂了。
           vi: Cổ động viên reo hò cuồng nhiệt khi cô ấy ghi bàn.
+    - sense_key: natural_habitat
+      pos: noun
+      definitions:
+        en: After “the”, natural places where animals live free of people.
+        zh: 前面加“the”，指动物不受人控制、自由生活的自然环境。
+        vi: Đi sau “the”, chỉ môi trường nơi muông thú sống tự do, không do người nuôi.
+      equivalents: {zh: [野外], vi: [tự nhiên, nơi hoang dã]}
+      examples:
+        - en: Have you ever seen an elephant in the wild?
+          zh: 你在野外见过大象吗？
+          vi: Bạn đã bao giờ thấy voi ngoài tự nhiên chưa?
   relations:
     collocation: [wild animal, wild mushroom]
     related: [nature, crazy]
@@ -3073,7 +3084,7 @@
       equivalents: {zh: [缩小范围], vi: [thu hẹp, rút gọn]}
       examples:
         - en: We need to narrow down the list to three names.
-          zh: 我们得把名单缩小到三个人。
+          zh: 我们得把名单缩减到三个人。
           vi: Chúng ta cần rút danh sách xuống còn ba cái tên.
   relations:
     related: [narrow, down, choose]

@@ -2149,7 +2149,7 @@
       pos: adjective
       definitions:
         en: Having the color made by mixing red and blue.
-        zh: 红色和蓝色混合而成的颜色的。
+        zh: 像红和蓝调在一起的那种颜色。
         vi: Có màu tạo ra khi pha đỏ với xanh dương.
       equivalents: {zh: [紫色, 紫], vi: [tím]}
       examples:
@@ -2319,7 +2319,7 @@
       pos: phrase
       definitions:
         en: One item of short pants; the way that shorts are counted.
-        zh: 一件短的裤装；英语数短裤时要这样说。
+        zh: 指单独的一条短裤；英语数短裤时要这样说。
         vi: Một chiếc quần ngắn; đây là cách đếm loại quần này trong tiếng Anh.
       equivalents: {zh: [一条短裤], vi: [chiếc quần soóc]}
       examples:

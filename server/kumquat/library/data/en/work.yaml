@@ -2509,8 +2509,8 @@
       equivalents: {zh: [律师], vi: [luật sư]}
       examples:
         - en: Don't sign anything until you've talked to a lawyer.
-          zh: 跟律师谈过之前，什么都别签。
-          vi: Đừng ký gì cho đến khi anh nói chuyện với luật sư.
+          zh: 在咨询律师之前，什么都别签。
+          vi: Chưa hỏi luật sư thì anh đừng ký gì cả.
   relations:
     collocation: [hire a lawyer]
     related: [law, contract]
@@ -2528,7 +2528,7 @@
       examples:
         - en: Half the town works at the shoe factory.
           zh: 镇上一半的人都在那家鞋厂上班。
-          vi: Một nửa thị trấn làm việc ở nhà máy giày.
+          vi: Một nửa dân thị trấn làm việc ở nhà máy giày.
   relations:
     collocation: [factory worker]
     related: [machine, product]

@@ -2515,6 +2515,17 @@
         - vi: Đây là bài hát của cố nhạc sĩ Trịnh Công Sơn.
           zh: 这是已故音乐家郑公山的歌。
           en: This is a song by the late composer Trinh Cong Son.
+    - sense_key: great_grandparent
+      pos: noun
+      definitions:
+        vi: (Miền Nam, miền Trung) Người sinh ra ông hoặc bà của mình; miền Bắc gọi là “cụ”.
+        zh: （南方、中部）祖父母或外祖父母的父母，北方叫“cụ”。
+        en: (Southern, Central) A parent of one of your grandparents; called “cụ” in the North.
+      equivalents: {zh: [曾祖父, 曾祖母], en: [great-grandparent]}
+      examples:
+        - vi: Bà cố tôi chín mươi lăm tuổi rồi mà còn minh mẫn lắm.
+          zh: 我太奶奶九十五岁了，头脑还很清楚。
+          en: My great-grandmother is ninety-five and still very sharp.
   relations:
     collocation: [cố lên]
     synonym: [cố gắng]
@@ -2570,9 +2581,9 @@
     - sense_key: on_behalf
       pos: preposition
       definitions:
-        vi: Đứng sau động từ, cho biết làm thay hoặc làm giúp ai; miền Nam hay nói giùm.
-        zh: 放在动词后面，表示替别人做。
-        en: After a verb, says that it is done as a favor for someone.
+        vi: (Miền Bắc) Đứng sau động từ, cho biết làm thay hoặc làm giúp ai; miền Nam nói “giùm”.
+        zh: （北方）放在动词后面，表示替别人做，南方说“giùm”。
+        en: (Northern) After a verb, says that it is done as a favor for someone; the South says “giùm”.
       equivalents: {zh: [替, 帮], en: [for, on behalf of]}
       examples:
         - vi: Cầm hộ tớ cái túi một lát.

@@ -2307,6 +2307,17 @@
         - vi: Sáng nay lớp em có hai tiết toán liền.
           zh: 今天上午我们班连着上两节数学课。
           en: We have two periods of math in a row this morning.
+    - sense_key: secrete
+      pos: verb
+      definitions:
+        vi: Nói về cơ thể hoặc cây cối, tạo ra và đưa chất lỏng ra ngoài.
+        zh: 身体或植物产生并排出液体。
+        en: To make and release a liquid, as a body or a plant does.
+      equivalents: {zh: [分泌], en: [secrete, produce]}
+      examples:
+        - vi: Trời nóng là da mặt tôi tiết nhiều dầu hơn.
+          zh: 天一热，我脸上分泌的油脂就更多了。
+          en: My face produces more oil in hot weather.
     - sense_key: animal_blood
       pos: noun
       definitions:

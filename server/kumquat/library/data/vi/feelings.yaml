@@ -2368,7 +2368,7 @@
       examples:
         - vi: Nghe tin con đỗ đại học, mẹ mừng đến phát khóc.
           zh: 听说孩子考上了大学，妈妈高兴得哭了。
-          en: She was so glad to hear her son got into college that she cried.
+          en: His mother was so glad to hear he got into college that she cried.
     - sense_key: celebrate
       pos: verb
       definitions:
@@ -2390,13 +2390,13 @@
     - sense_key: give_lucky_money
       pos: phrase
       definitions:
-        vi: Tặng tiền lấy may cho trẻ em hoặc người già vào dịp Tết.
-        zh: 过年时给孩子或老人钱，表示祝福。
-        en: To give children or elders money for luck at the Lunar New Year.
+        vi: Tặng tiền lấy may cho trẻ em hoặc người già vào dịp Tết; miền Nam nói “lì xì”.
+        zh: 过年时给孩子或老人钱，表示祝福，南方说“lì xì”。
+        en: To give children or elders money for luck at the Lunar New Year; the South says “lì xì”.
       equivalents: {zh: [给压岁钱], en: [give lucky money]}
       examples:
         - vi: Sáng mùng một, ông bà mừng tuổi cho từng đứa cháu.
-          zh: 大年初一早上，爷爷奶奶给每个孙子孙女压岁钱。
+          zh: 大年初一早上，爷爷奶奶给每个孙子孙女发压岁钱。
           en: On New Year's morning the grandparents give each grandchild lucky money.
   relations:
     related: [mừng, tuổi, Tết]

@@ -2218,7 +2218,7 @@
       pos: phrase
       definitions:
         vi: Phần thịt của con gà dùng làm thức ăn.
-        zh: 作为食物的鸡的肉。
+        zh: 鸡身上供人食用的肉。
         en: The meat of a chicken as food.
       equivalents: {zh: [鸡肉], en: [chicken]}
       examples:

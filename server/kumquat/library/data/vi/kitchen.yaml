@@ -2212,7 +2212,7 @@
     - sense_key: steamed_pear
       pos: phrase
       definitions:
-        vi: Món lê chưng với đường kết tinh, hay dùng để dịu cơn ho.
+        vi: Món lê chưng với đường kết tinh, hay dùng để làm dịu cơn ho.
         zh: 梨加冰糖蒸成的甜品，常用来缓解咳嗽。
         en: Pear cooked over steam with sugar crystals, a home remedy for coughs.
       equivalents: {zh: [冰糖蒸梨], en: [steamed pear with rock sugar]}
@@ -2269,7 +2269,7 @@
         en: (Northern) A long, crisp, watery green vegetable, usually eaten raw; called “dưa leo” in the South.
       equivalents: {zh: [黄瓜], en: [cucumber]}
       examples:
-        - vi: Bánh mì của cháu cô cho nhiều dưa chuột nhé.
+        - vi: Cô cho nhiều dưa chuột vào bánh mì của cháu nhé.
           zh: 阿姨，我的法棍里请多放点儿黄瓜。
           en: Could you put extra cucumber in my banh mi?
   relations:
@@ -2293,9 +2293,9 @@
     - sense_key: ears_of_corn
       pos: classifier
       definitions:
-        vi: Dùng để đếm ngô còn nguyên cả lõi.
-        zh: 用来数整个的玉米棒子。
-        en: Counts whole cobs of corn.
+        vi: (Miền Bắc) Dùng để đếm ngô còn nguyên cả lõi.
+        zh: （北方）用来数整个的玉米棒子。
+        en: (Northern) Counts whole cobs of corn.
       equivalents: {zh: [根], en: [ear]}
       examples:
         - vi: Bác nướng cho cháu hai bắp ngô nhé.
@@ -2321,9 +2321,9 @@
     - sense_key: peel_pineapple
       pos: phrase
       definitions:
-        vi: Dùng dao bỏ vỏ và mắt của quả dứa.
-        zh: 用刀去掉菠萝的皮和果眼。
-        en: To cut the skin and eyes off a pineapple.
+        vi: (Miền Bắc) Dùng dao bỏ vỏ và mắt của quả dứa.
+        zh: （北方）用刀去掉菠萝的皮和果眼。
+        en: (Northern) To cut the skin and eyes off a pineapple.
       equivalents: {zh: [削菠萝], en: [peel a pineapple]}
       examples:
         - vi: Chị gọt dứa sẵn hộ em nhé, nhà em không có dao sắc.
@@ -2337,9 +2337,9 @@
     - sense_key: pickled_cucumber
       pos: phrase
       definitions:
-        vi: Dưa chuột ngâm nước muối hoặc giấm cho chua.
-        zh: 用盐水或醋泡酸的黄瓜。
-        en: Cucumber soured in brine or vinegar.
+        vi: (Miền Bắc) Dưa chuột ngâm nước muối hoặc giấm cho chua.
+        zh: （北方）用盐水或醋泡酸的黄瓜。
+        en: (Northern) Cucumber soured in brine or vinegar.
       equivalents: {zh: [酸黄瓜, 腌黄瓜], en: [pickle]}
       examples:
         - vi: Thịt nướng ăn kèm dưa chuột muối cho đỡ ngán.

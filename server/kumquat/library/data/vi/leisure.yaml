@@ -2027,9 +2027,9 @@
         en: A weekly or monthly publication with articles and pictures.
       equivalents: {zh: [杂志], en: [magazine, journal]}
       examples:
-        - vi: Trong lúc chờ cắt tóc, tôi đọc hết cả cuốn tạp chí.
-          zh: 等理发的时候，我把一整本杂志都看完了。
-          en: I read a whole magazine while waiting for my haircut.
+        - vi: Truyện ngắn của em gái tôi vừa được đăng trên tạp chí.
+          zh: 我妹妹的短篇小说刚在杂志上发表了。
+          en: My younger sister's short story has just been published in a magazine.
   relations:
     collocation: [tạp chí thời trang]
     related: [báo, sách]

@@ -2248,9 +2248,9 @@
       pos: noun
       classifier: con
       definitions:
-        vi: Thú dữ lớn họ mèo, lông vàng có vằn đen; miền Nam gọi là cọp.
-        zh: 毛黄色、有黑色条纹的大型猫科猛兽。
-        en: A large wild cat with orange fur and black stripes.
+        vi: Thú dữ lớn họ mèo, lông vàng có vằn đen; miền Nam gọi là “cọp”.
+        zh: 毛黄色、有黑色条纹的大型猫科猛兽，南方叫“cọp”。
+        en: A large wild cat with orange fur and black stripes; called “cọp” in the South.
       equivalents: {zh: [老虎], en: [tiger]}
       examples:
         - vi: Trời nóng quá nên con hổ trong sở thú chỉ nằm ngủ.
@@ -2270,9 +2270,9 @@
         en: To travel from the Earth to the moon.
       equivalents: {zh: [登月], en: [go to the moon]}
       examples:
-        - vi: Hồi bé tôi mơ được bay lên mặt trăng.
-          zh: 小时候我梦想能飞上月球。
-          en: As a child I dreamed of flying to the moon.
+        - vi: Tàu vũ trụ lên mặt trăng mất khoảng ba ngày.
+          zh: 宇宙飞船飞到月球大约要三天。
+          en: It takes a spacecraft about three days to go to the moon.
   relations:
     related: [lên, mặt trăng]
 - headword: bảo vệ thiên nhiên

@@ -2443,7 +2443,7 @@
       equivalents: {zh: [单身], en: [single, unmarried]}
       examples:
         - vi: Anh đã lập gia đình hay vẫn còn độc thân?
-          zh: 你成家了还是仍然单身？
+          zh: 你是已经成家了，还是单身？
           en: Are you married or still single?
   relations:
     collocation: [sống độc thân]

@@ -2241,9 +2241,9 @@
         en: The country on the southern half of the Korean Peninsula.
       equivalents: {zh: [韩国], en: [South Korea, Korea]}
       examples:
-        - vi: Tối nào mẹ tôi cũng xem phim Hàn Quốc.
-          zh: 我妈妈每天晚上都看韩剧。
-          en: My mother watches Korean dramas every evening.
+        - vi: Chị đi Hàn Quốc thì mua giúp em ít mỹ phẩm nhé.
+          zh: 你去韩国的话，帮我买点儿化妆品吧。
+          en: If you go to Korea, could you pick up some cosmetics for me?
   relations:
     related: [châu Á, Nhật Bản]
 - headword: vẻ bên ngoài

@@ -2138,9 +2138,9 @@
       pos: noun
       classifier: đôi
       definitions:
-        vi: (Miền Bắc) Đồ dệt mềm đi vào bàn chân; miền Nam gọi là vớ.
-        zh: （北方）穿在脚上的柔软织物。
-        en: (Northern) A soft knitted covering for the foot.
+        vi: (Miền Bắc) Đồ dệt mềm đi vào bàn chân; miền Nam gọi là “vớ”.
+        zh: （北方）穿在脚上的柔软织物，南方叫“vớ”。
+        en: (Northern) A soft knitted covering for the foot; called “vớ” in the South.
       equivalents: {zh: [袜子], en: [sock]}
       examples:
         - vi: Sao con đi mỗi chân một chiếc tất khác màu thế?
@@ -2380,9 +2380,9 @@
     - sense_key: plain_t_shirt
       pos: phrase
       definitions:
-        vi: Áo phông một màu, không in hình hay chữ.
-        zh: 只有一种颜色、没有图案和文字的短袖衫。
-        en: A T-shirt in one color, with no picture or lettering.
+        vi: (Miền Bắc) Áo phông một màu, không in hình hay chữ.
+        zh: （北方）只有一种颜色、没有图案和文字的短袖衫。
+        en: (Northern) A T-shirt in one color, with no picture or lettering.
       equivalents: {zh: [纯色T恤], en: [plain T-shirt]}
       examples:
         - vi: Áo phông trơn thì mặc với quần nào cũng hợp.

@@ -2466,6 +2466,17 @@
         - vi: Vô nhà uống miếng nước đã con.
           zh: 孩子，先进屋喝口水吧。
           en: Come in and have a drink of water first, dear.
+    - sense_key: into
+      pos: preposition
+      definitions:
+        vi: (Miền Nam, miền Trung) Đứng sau động từ, chỉ hướng từ ngoài đến bên trong.
+        zh: （南方、中部）放在动词后面，表示由外到里的方向。
+        en: (Southern, Central) After a verb, shows movement toward the inside.
+      equivalents: {zh: [进, 入], en: [into, in]}
+      examples:
+        - vi: Cất điện thoại vô túi đi, coi chừng bị giật.
+          zh: 把手机收进口袋里，小心被抢。
+          en: Put your phone in your pocket, or it might get snatched.
     - sense_key: without
       pos: particle
       definitions:

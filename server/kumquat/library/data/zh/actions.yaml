@@ -3084,10 +3084,22 @@
           reading: Shéi dòngguo wǒ zhuō shang de wénjiàn?
           vi: Ai động vào tài liệu trên bàn tôi thế?
           en: Who touched the papers on my desk?
+    - sense_key: put_to_use
+      pos: verb
+      definitions:
+        zh: 使用手、脑子或工具，开始做事。
+        vi: Dùng đến tay, đầu óc hoặc dụng cụ để bắt đầu làm việc gì.
+        en: To put the hands, the mind or a tool to work.
+      equivalents: {vi: [dùng, động], en: [use]}
+      examples:
+        - zh: 客人还没到，先别动筷子。
+          reading: Kèrén hái méi dào, xiān bié dòng kuàizi.
+          vi: Khách chưa đến, khoan hãy động đũa.
+          en: The guests aren't here yet, so don't pick up your chopsticks.
     - sense_key: have_strength
       pos: verb
       definitions:
-        zh: 放在“动词加得或不”后面，表示有没有力气做到。
+        zh: 跟在动词和“得”或“不”的后面，表示有没有力气做到。
         vi: Đứng sau động từ và 得 hoặc 不, cho biết có đủ sức làm hay không.
         en: After a verb and 得 or 不, says whether one has the strength to do it.
       equivalents: {vi: [nổi], en: [manage to]}
@@ -3134,6 +3146,18 @@
           reading: Zuótiān xià dàyǔ, Chángchéng méi qùchéng.
           vi: Hôm qua mưa to nên không đi Trường Thành được.
           en: It poured yesterday, so we never made it to the Great Wall.
+    - sense_key: tenth
+      pos: classifier
+      definitions:
+        zh: 十分之一，用来说比例。
+        vi: Một trong mười phần bằng nhau, dùng để nói tỷ lệ.
+        en: One part in ten, used to state a proportion.
+      equivalents: {vi: [phần mười], en: [tenth, ten percent]}
+      examples:
+        - zh: 今年的房租比去年涨了两成。
+          reading: Jīnnián de fángzū bǐ qùnián zhǎngle liǎng chéng.
+          vi: Tiền thuê nhà năm nay tăng hai mươi phần trăm so với năm ngoái.
+          en: The rent is twenty percent higher than last year.
     - sense_key: all_right
       pos: interjection
       definitions:
@@ -3179,6 +3203,18 @@
           reading: Māma yī ge rén bǎ wǒmen sān ge yǎngdà.
           vi: Một mình mẹ nuôi ba chị em tôi khôn lớn.
           en: Mom brought up the three of us on her own.
+    - sense_key: form_habit
+      pos: verb
+      definitions:
+        zh: 慢慢形成某种习惯，常说“养成”。
+        vi: Dần dần tạo được một thói quen; thường nói 养成.
+        en: To build up a habit over time, usually as 养成.
+      equivalents: {vi: [hình thành, rèn], en: [form, develop]}
+      examples:
+        - zh: 这个爱熬夜的毛病是上大学时养成的。
+          reading: Zhège ài áoyè de máobìng shì shàng dàxué shí yǎngchéng de.
+          vi: Cái tật thức khuya này hình thành từ hồi tôi học đại học.
+          en: I developed this bad habit of staying up late in college.
     - sense_key: recuperate
       pos: verb
       definitions:

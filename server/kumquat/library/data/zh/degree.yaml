@@ -1695,6 +1695,18 @@
           reading: Zhè shuāng xié yǒudiǎn jǐn, yǒu dà yī hào de ma?
           vi: Đôi này hơi chật, có cỡ lớn hơn một số không?
           en: These shoes are a bit tight. Do you have the next size up?
+    - sense_key: have_some
+      pos: verb
+      definitions:
+        zh: 有少量的某种东西或一些事情。
+        vi: Có một lượng nhỏ thứ gì đó hoặc một vài việc.
+        en: To have a small amount of something.
+      equivalents: {vi: [có chút, có một ít], en: [have some, have a little]}
+      examples:
+        - zh: 我下午有点事，咱们改天再约吧。
+          reading: Wǒ xiàwǔ yǒu diǎn shì, zánmen gǎitiān zài yuē ba.
+          vi: Chiều nay tôi có chút việc, mình hẹn hôm khác nhé.
+          en: I have something to do this afternoon. Let's meet another day.
   relations:
     synonym: [有点儿]
     related: [一点, 稍微]
@@ -1728,6 +1740,18 @@
           reading: Nǐ chángchang, zhège cài yīdiǎn dōu bù là.
           vi: Bạn nếm thử đi, món này không cay chút nào.
           en: Try it. This dish isn't spicy at all.
+    - sense_key: one_point
+      pos: noun
+      definitions:
+        zh: 意见或情况中的一个方面。
+        vi: Một khía cạnh của ý kiến hoặc sự việc.
+        en: A single aspect of an opinion or a situation.
+      equivalents: {vi: [điểm, một điểm], en: [point]}
+      examples:
+        - zh: 别的都好说，只有这一点我不能同意。
+          reading: Bié de dōu hǎoshuō, zhǐyǒu zhè yī diǎn wǒ bù néng tóngyì.
+          vi: Những cái khác đều dễ bàn, riêng điểm này thì tôi không đồng ý được.
+          en: I'm flexible on the rest, but I can't agree on this one point.
     - sense_key: one_oclock
       pos: noun
       definitions:
@@ -1786,6 +1810,18 @@
           reading: Zhèlǐ dōngtiān jí shǎo xiàxuě.
           vi: Mùa đông ở đây cực kỳ hiếm khi có tuyết.
           en: It's extremely rare for it to snow here in winter.
+    - sense_key: pole
+      pos: noun
+      definitions:
+        zh: 地球的南北两端，或磁铁、电池的两头。
+        vi: Một trong hai đầu của trái đất, nam châm hoặc pin.
+        en: Either end of the earth, a magnet or a battery.
+      equivalents: {vi: [cực], en: [pole, terminal]}
+      examples:
+        - zh: 电池装反了，正极应该朝上。
+          reading: Diànchí zhuāngfǎn le, zhèngjí yīnggāi cháo shàng.
+          vi: Lắp pin ngược rồi, cực dương phải quay lên trên.
+          en: The battery is in backward. The positive terminal should face up.
   relations:
     collocation: [好喝极了]
     synonym: [非常, 十分]

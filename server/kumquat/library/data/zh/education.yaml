@@ -2605,7 +2605,7 @@
         - zh: “四”和“十”的发音我总是分不清。
           reading: “Sì” hé “shí” de fāyīn wǒ zǒngshì fēn bu qīng.
           vi: Tôi cứ lẫn cách phát âm của số bốn và số mười trong tiếng Trung.
-          en: I can never tell the pronunciation of "four" from "ten" in Chinese.
+          en: I always mix up the pronunciation of "four" and "ten" in Chinese.
     - sense_key: pronounce
       pos: verb
       definitions:
@@ -2697,7 +2697,7 @@
       classifier: 块
       definitions:
         zh: 教室里用粉笔在上面写字的大板子。
-        vi: Tấm lớn trong lớp học để viết phấn lên.
+        vi: Tấm phẳng lớn treo trong lớp học để viết bằng phấn.
         en: A large dark surface in a classroom for writing on with chalk.
       equivalents: {vi: [bảng, bảng đen], en: [blackboard]}
       examples:
@@ -2879,7 +2879,7 @@
     - sense_key: close_textbook
       pos: phrase
       definitions:
-        zh: 把打开的课本关起来。
+        zh: 把打开的课本合拢。
         vi: Gập cuốn sách học đang mở lại.
         en: To shut a schoolbook that is lying open.
       equivalents: {vi: [gấp sách lại], en: [close the textbook]}
@@ -2986,7 +2986,7 @@
       examples:
         - zh: 我爸看电视只看体育频道。
           reading: Wǒ bà kàn diànshì zhǐ kàn tǐyù píndào.
-          vi: Bố tôi xem ti vi chỉ xem kênh thể thao.
+          vi: Bố tôi bật ti vi lên là chỉ xem kênh thể thao.
           en: The only thing my dad watches on TV is the sports channel.
     - sense_key: physical_education
       pos: noun
@@ -3040,10 +3040,10 @@
         en: The passage or dialogue that a textbook lesson is built on.
       equivalents: {vi: [bài khóa, bài đọc], en: [text]}
       examples:
-        - zh: 这篇课文生词太多，我看了三遍才懂。
-          reading: Zhè piān kèwén shēngcí tài duō, wǒ kànle sān biàn cái dǒng.
-          vi: Bài khóa này nhiều từ mới quá, tôi đọc ba lần mới hiểu.
-          en: This text has so many new words that I had to read it three times to understand it.
+        - zh: 今天的课文讲的是怎么在饭馆点菜。
+          reading: Jīntiān de kèwén jiǎng de shì zěnme zài fànguǎn diǎn cài.
+          vi: Bài khóa hôm nay nói về cách gọi món ở nhà hàng.
+          en: Today's text is about how to order in a restaurant.
   relations:
     collocation: [背课文]
     related: [课本, 生词, 课]
@@ -3156,10 +3156,10 @@
         en: The solution to a question or exercise.
       equivalents: {vi: [đáp án, câu trả lời], en: [answer]}
       examples:
-        - zh: 先自己做，做完再看答案。
-          reading: Xiān zìjǐ zuò, zuòwán zài kàn dá'àn.
-          vi: Tự làm trước đã, làm xong hẵng xem đáp án.
-          en: Do it yourself first, and look at the answers when you've finished.
+        - zh: 这道题咱俩的答案怎么不一样？
+          reading: Zhè dào tí zán liǎ de dá'àn zěnme bù yīyàng?
+          vi: Sao bài này đáp án của hai đứa mình lại khác nhau nhỉ?
+          en: How come you and I got different answers to this question?
   relations:
     collocation: [正确答案, 标准答案, 找到答案]
     related: [问题, 回答]
@@ -3260,10 +3260,10 @@
         en: To study the language of another country.
       equivalents: {vi: [học ngoại ngữ], en: [learn a foreign language]}
       examples:
-        - zh: 学外语不能怕说错。
-          reading: Xué wàiyǔ bù néng pà shuōcuò.
-          vi: Học ngoại ngữ thì đừng sợ nói sai.
-          en: You can't be afraid of mistakes when you learn a foreign language.
+        - zh: 有了翻译软件，还有必要学外语吗？
+          reading: Yǒule fānyì ruǎnjiàn, hái yǒu bìyào xué wàiyǔ ma?
+          vi: Có phần mềm dịch rồi thì còn cần học ngoại ngữ nữa không?
+          en: Now that we have translation apps, do we still need to learn foreign languages?
   relations:
     related: [学, 外语]
 - headword: 男生宿舍

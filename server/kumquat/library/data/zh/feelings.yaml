@@ -2832,6 +2832,18 @@
           reading: Zhè fèn wénjiàn hěn jí, jīntiān bìxū jì chuqu.
           vi: Tài liệu này gấp lắm, hôm nay phải gửi đi.
           en: This document is urgent and has to go out today.
+    - sense_key: lose_temper
+      pos: verb
+      definitions:
+        zh: 一下子生气，发脾气。
+        vi: Bỗng trở nên tức giận, gắt gỏng.
+        en: To become angry all at once.
+      equivalents: {vi: [cáu, nổi nóng], en: [get angry]}
+      examples:
+        - zh: 我就开个玩笑，你怎么急了？
+          reading: Wǒ jiù kāi ge wánxiào, nǐ zěnme jí le?
+          vi: Tớ chỉ đùa thôi mà, sao cậu lại cáu?
+          en: I was only joking. Why are you getting angry?
     - sense_key: rapid
       pos: adjective
       definitions:

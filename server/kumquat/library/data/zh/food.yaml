@@ -2305,7 +2305,7 @@
         - zh: 橙子不好剥，还是用刀切吧。
           reading: Chéngzi bù hǎo bāo, háishi yòng dāo qiē ba.
           vi: Cam khó bóc lắm, lấy dao bổ đi.
-          en: Oranges are hard to peel. Just cut it with a knife.
+          en: Oranges are hard to peel. Just cut them with a knife.
   relations:
     collocation: [橙子皮]
     related: [橘子, 水果]

@@ -2180,7 +2180,7 @@
       classifier: 把
       definitions:
         zh: 一头有几个尖齿、用来扎起食物的餐具。
-        vi: Dụng cụ ăn có mấy răng nhọn ở đầu để xiên thức ăn.
+        vi: Dụng cụ ăn có mấy răng nhọn ở đầu để xiên thức ăn; miền Bắc gọi là “dĩa”, miền Nam gọi là “nĩa”.
         en: An eating utensil with prongs for picking up food.
       equivalents: {vi: [nĩa, dĩa], en: [fork]}
       examples:

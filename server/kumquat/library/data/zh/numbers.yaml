@@ -1957,7 +1957,7 @@
       reading: Shí yī
       definitions:
         zh: 十月一日，中国的国庆节。
-        vi: Ngày 1 tháng 10, ngày lễ lập quốc của Trung Quốc.
+        vi: Ngày 1 tháng 10, ngày kỷ niệm thành lập nước của Trung Quốc.
         en: October 1, the national holiday of China.
       equivalents: {vi: [Quốc khánh Trung Quốc], en: [National Day]}
       examples:

@@ -2662,10 +2662,10 @@
         en: How tall or short a person is.
       equivalents: {vi: [vóc dáng, chiều cao], en: [height, stature]}
       examples:
-        - zh: 半年没见，你个子又长高了！
-          reading: Bàn nián méi jiàn, nǐ gèzi yòu zhǎnggāo le!
-          vi: Nửa năm không gặp, cháu lại cao lên rồi!
-          en: You've grown taller again in the six months since I saw you!
+        - zh: 你个子高，帮我把上面的箱子拿下来吧。
+          reading: Nǐ gèzi gāo, bāng wǒ bǎ shàngmiàn de xiāngzi ná xialai ba.
+          vi: Cậu cao, lấy giúp tớ cái thùng trên kia xuống với.
+          en: You're tall. Could you get that box down for me?
   relations:
     collocation: [个子矮]
     related: [高, 矮, 身体]

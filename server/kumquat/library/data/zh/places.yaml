@@ -2652,10 +2652,10 @@
         en: The country in the south of the Korean Peninsula, whose capital is Seoul.
       equivalents: {vi: [Hàn Quốc], en: [South Korea]}
       examples:
-        - zh: 从青岛飞韩国只要一个多小时。
-          reading: Cóng Qīngdǎo fēi Hánguó zhǐ yào yī ge duō xiǎoshí.
-          vi: Bay từ Thanh Đảo sang Hàn Quốc chỉ mất hơn một tiếng.
-          en: It takes only a little over an hour to fly from Qingdao to South Korea.
+        - zh: 我室友是韩国人，顿顿都离不开泡菜。
+          reading: Wǒ shìyǒu shì Hánguórén, dùndùn dōu lí bu kāi pàocài.
+          vi: Bạn cùng phòng của tôi là người Hàn Quốc, bữa nào cũng phải có kim chi.
+          en: My roommate is from South Korea and has to have kimchi with every meal.
   relations:
     related: [亚洲, 日本, 国家]
 - headword: 法国

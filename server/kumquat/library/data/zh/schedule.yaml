@@ -2015,7 +2015,7 @@
     - sense_key: coming
       pos: adjective
       definitions:
-        zh: 马上就要到来的一段时间的。
+        zh: 指从现在起即将到来的一段时间。
         vi: Thuộc khoảng thời gian ngay sau lúc này.
         en: Of the period that starts now.
       equivalents: {vi: [tới, sắp tới], en: [next, coming]}

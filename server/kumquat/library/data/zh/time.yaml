@@ -2873,7 +2873,7 @@
       examples:
         - zh: 寺里的这口钟有五百年的历史了。
           reading: Sì li de zhè kǒu zhōng yǒu wǔbǎi nián de lìshǐ le.
-          vi: Quả chuông này trong chùa đã có năm trăm năm tuổi.
+          vi: Quả chuông này của chùa đã năm trăm năm tuổi.
           en: This temple bell is five hundred years old.
   relations:
     collocation: [点钟, 一刻钟]
@@ -2978,8 +2978,8 @@
       examples:
         - zh: 五月结婚的人多，酒店得早点儿订。
           reading: Wǔyuè jiéhūn de rén duō, jiǔdiàn děi zǎo diǎnr dìng.
-          vi: Tháng Năm nhiều người cưới lắm, phải đặt khách sạn sớm.
-          en: Lots of people get married in May, so you have to book the hotel early.
+          vi: Tháng Năm nhiều người cưới lắm, phải đặt nơi tổ chức tiệc sớm.
+          en: Lots of people get married in May, so you have to book the venue early.
   relations:
     collocation: [五月一日]
     related: [月, 四月, 六月]
@@ -3104,8 +3104,8 @@
       examples:
         - zh: 北京一般十一月十五号来暖气。
           reading: Běijīng yībān shíyīyuè shíwǔ hào lái nuǎnqì.
-          vi: Bắc Kinh thường bắt đầu cấp sưởi vào ngày 15 tháng Mười Một.
-          en: In Beijing the heating is usually turned on around November 15.
+          vi: Bắc Kinh thường bắt đầu bật hệ thống sưởi vào ngày 15 tháng Mười Một.
+          en: In Beijing the heating usually starts on November 15.
   relations:
     collocation: [十一月下旬]
     related: [月, 十月, 十二月]

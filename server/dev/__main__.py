@@ -46,6 +46,10 @@ def serve_api(context: typer.Context) -> None:
     # Accept addresses at the reserved domain .test.
     email_validator.TEST_ENVIRONMENT = True
     configure_logging(logging.WARNING)
+    # Ctrl-C sends SIGINT from both the terminal and concurrently, and uvicorn logs a traceback.
+    logging.getLogger("uvicorn.error").addFilter(
+        lambda record: "KeyboardInterrupt" not in record.getMessage()
+    )
     serve_app(create_dev_app(settings))
 
 

@@ -1,14 +1,11 @@
 import { createContext, useContext } from "react";
-import { useColorScheme } from "react-native";
 
-import { type ColorScheme, type Palette, PALETTES, type ThemePreference } from "@/src/lib/themes";
+import { type ColorScheme, type Palette, PALETTES } from "@/src/lib/themes";
 
-export const ThemeContext = createContext<ThemePreference>("system");
+export const ThemeContext = createContext<ColorScheme>("light");
 
 export function useActiveColorScheme(): ColorScheme {
-  const preference = useContext(ThemeContext);
-  const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
-  return preference === "system" ? systemScheme : preference;
+  return useContext(ThemeContext);
 }
 
 export function usePalette(): Palette {

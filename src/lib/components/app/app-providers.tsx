@@ -1,6 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { type PropsWithChildren, useEffect, useState } from "react";
 import { I18nextProvider } from "react-i18next";
+import { useColorScheme } from "react-native";
 
 import { type Services, ServicesContext, useServices } from "@/src/lib/contexts/services-context";
 import { ThemeContext } from "@/src/lib/contexts/theme-context";
@@ -31,6 +32,8 @@ export function AppProviders({ services, children }: Props) {
 function ThemeProvider({ children }: PropsWithChildren) {
   const { themePreference } = useThemePreference();
   const { setNativeTheme } = useServices();
+  const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const colorScheme = themePreference === "system" ? systemScheme : themePreference;
   useEffect(() => setNativeTheme(themePreference), [setNativeTheme, themePreference]);
-  return <ThemeContext value={themePreference}>{children}</ThemeContext>;
+  return <ThemeContext value={colorScheme}>{children}</ThemeContext>;
 }

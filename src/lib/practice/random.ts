@@ -1,26 +1,25 @@
 /** Returns a number in [0, 1), like `Math.random`. */
 export type Random = () => number;
 
-/** Draws up to `count` distinct items, each with a probability proportional to its positive integer weight. */
+/** Draws up to `count` distinct items, each with a probability proportional to its positive weight. */
 export function sampleItems<Item>(
   items: readonly Item[],
   count: number,
   random: Random,
   getWeight: (item: Item) => number = () => 1,
 ): Item[] {
-  const weights = items.map(getWeight);
-  let totalWeight = weights.reduce((total, weight) => total + weight, 0);
+  const maxWeight = items.reduce((weight, item) => Math.max(weight, getWeight(item)), 0);
+  const remainingItems = [...items];
 
   const sample: Item[] = [];
-  while (sample.length < Math.min(count, items.length)) {
-    let offset = random() * totalWeight;
-    const index = weights.findIndex((weight) => {
-      offset -= weight;
-      return offset < 0;
-    });
-    sample.push(...items.slice(index, index + 1));
-    totalWeight -= weights[index] ?? 0;
-    weights[index] = 0;
+  while (sample.length < count && remainingItems.length > 0) {
+    // Rejection sampling: a draw then costs no scan of the weights.
+    const index = Math.floor(random() * remainingItems.length);
+    const item = remainingItems[index] as Item;
+    if (random() * maxWeight < getWeight(item)) {
+      sample.push(item);
+      remainingItems.splice(index, 1);
+    }
   }
   return sample;
 }

@@ -25,9 +25,11 @@ function buildIndex(...snapshots) {
 }
 
 it("is kept when an unsaved entry is cached", () => {
-  const index = buildIndex(createSnapshot([]), createSnapshot([LEAVE]));
+  const snapshot = createSnapshot([LEAVE]);
+  const index = buildIndex(snapshot);
+  const entrySummaries = new Map(snapshot.entrySummaries).set(LEFT.id, LEFT);
 
-  expect(updateCardStateIndex(index, createSnapshot([LEAVE], [LEAVE, LEFT]))).toBe(index);
+  expect(updateCardStateIndex(index, { ...snapshot, entrySummaries })).toBe(index);
 });
 
 it("adds a saved word without rebuilding its base", () => {

@@ -18,6 +18,8 @@ export type CardStateIndex = {
   savedWords: AccountSnapshot["savedWords"];
   base: EntryIndex;
   additions: EntryIndex;
+  /** Whether the entry of some saved word is not on the device yet. */
+  hasMissingEntries: boolean;
 };
 
 /** Above this many additions, `base` is rebuilt. */
@@ -29,29 +31,30 @@ export const EMPTY_CARD_STATE_INDEX: CardStateIndex = {
   savedWords: new Map(),
   base: EMPTY_ENTRY_INDEX,
   additions: EMPTY_ENTRY_INDEX,
+  hasMissingEntries: false,
 };
 
-/** Returns `index` itself if no word's mark has changed, so that no paragraph renders again. */
+/** Returns `index` itself if the saved words are unchanged, so that a lookup costs no scan of them. */
 export function updateCardStateIndex(
   index: CardStateIndex,
   { savedWords, entrySummaries }: Pick<AccountSnapshot, "savedWords" | "entrySummaries">,
 ): CardStateIndex {
-  const words = Array.from(savedWords.values());
-  const addedEntries = words
-    .filter(({ entryId }) => !index.base.entryIds.has(entryId))
-    .flatMap(({ entryId }) => entrySummaries.get(entryId) ?? []);
-
-  if (addedEntries.length > MAX_ADDITION_COUNT) {
-    const entries = words.flatMap(({ entryId }) => entrySummaries.get(entryId) ?? []);
-    return { savedWords, base: indexEntries(entries), additions: EMPTY_ENTRY_INDEX };
+  if (savedWords === index.savedWords && !index.hasMissingEntries) {
+    return index;
   }
-  const isCurrent =
-    savedWords.size === index.savedWords.size &&
-    addedEntries.every(({ id }) => index.additions.entryIds.has(id)) &&
-    words.every(({ entryId, card }) => card.state === index.savedWords.get(entryId)?.card.state);
-  return isCurrent
-    ? index
-    : { savedWords, base: index.base, additions: indexEntries(addedEntries) };
+  const findEntries = (entryIds: string[]) =>
+    entryIds.flatMap((entryId) => entrySummaries.get(entryId) ?? []);
+  const savedIds = Array.from(savedWords.keys());
+  const addedIds = savedIds.filter((entryId) => !index.base.entryIds.has(entryId));
+  const addedEntries = findEntries(addedIds);
+  const isBaseOutdated = addedEntries.length > MAX_ADDITION_COUNT;
+
+  return {
+    savedWords,
+    base: isBaseOutdated ? indexEntries(findEntries(savedIds)) : index.base,
+    additions: isBaseOutdated ? EMPTY_ENTRY_INDEX : indexEntries(addedEntries),
+    hasMissingEntries: addedEntries.length < addedIds.length,
+  };
 }
 
 /** Returns undefined if `word` is no form of a saved word. */

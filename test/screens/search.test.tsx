@@ -146,6 +146,7 @@ describe("Search", () => {
   it.each([
     ["yin2 hang2", "银行"],
     ["duong", "đường"],
+    ["con đường", "đường"],
   ])("finds %s in the cache under the offline banner", async (query, expectedHeadword) => {
     await renderApp({ server: createServerWithSavedWords(), isOnline: false });
 

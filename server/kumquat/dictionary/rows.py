@@ -14,7 +14,7 @@ Row = dict[str, Any]
 
 # Part of every checksum. Increase it when the same content gives other rows (search keys,
 # glosses), so that the next import writes them again.
-ROW_FORMAT_VERSION = 2
+ROW_FORMAT_VERSION = 3
 
 _ENTRY_ID_NAMESPACE = UUID("6f1c0f0e-5b0b-4a55-9c53-1d6b0a7d3e21")
 _MAX_GLOSS_TERMS = 4

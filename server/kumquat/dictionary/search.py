@@ -1,14 +1,16 @@
 from collections.abc import Iterable
+from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from kumquat.dictionary.candidates import load_candidates
+from kumquat.dictionary.candidates import MAX_RESULT_COUNT, load_candidates
 from kumquat.dictionary.schemas import SearchItem, SearchResults
 from kumquat.languages.language import Language
 from kumquat.languages.query import (
     Candidate,
     MatchKind,
     get_pinyin_keys,
+    get_query_variants,
     normalize_text,
     rank_candidates,
 )
@@ -25,21 +27,28 @@ def search_entries(
 ) -> SearchResults:
     """Search the entries of `lang`, or of all languages if it is None."""
     langs = [lang] if lang else list(Language)
-    candidates = load_candidates(session, query=query, langs=langs, target_lang=target_lang)
-    items = []
-    for candidate, match in rank_candidates(candidates, text=query, target_lang=target_lang):
-        entry = candidates[candidate]
-        item = SearchItem(
-            id=entry.id,
-            headword=entry.headword,
-            lang=entry.lang,
-            reading=entry.reading,
-            gloss=entry.get_gloss(native_lang, target_lang),
-            match=match,
-        )
-        items.append(item)
-    can_generate = can_be_headword(query, lang) and not _spells_any_headword(query, candidates)
-    return SearchResults(items=items, can_generate=can_generate)
+    candidates_by_variant = {
+        variant: load_candidates(session, query=variant, langs=langs, target_lang=target_lang)
+        for variant in get_query_variants(query)
+    }
+    items_by_id: dict[UUID, SearchItem] = {}
+    for variant, candidates in candidates_by_variant.items():
+        for candidate, match in rank_candidates(candidates, text=variant, target_lang=target_lang):
+            entry = candidates[candidate]
+            item = SearchItem(
+                id=entry.id,
+                headword=entry.headword,
+                lang=entry.lang,
+                reading=entry.reading,
+                gloss=entry.get_gloss(native_lang, target_lang),
+                match=match,
+            )
+            items_by_id.setdefault(entry.id, item)
+    is_known_word = _spells_any_headword(query, candidates_by_variant[query])
+    return SearchResults(
+        items=list(items_by_id.values())[:MAX_RESULT_COUNT],
+        can_generate=not is_known_word and can_be_headword(query, lang),
+    )
 
 
 def _spells_any_headword(query: str, candidates: Iterable[Candidate]) -> bool:

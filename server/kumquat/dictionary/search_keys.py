@@ -106,6 +106,7 @@ def _build_english_groups(content: EntryContent) -> Iterator[_KeyGroup]:
         *english.get_contractions(headword_key, content.parts_of_speech),
     ]
     keys = [normalize_text(form) for form in forms]
+    keys += [english.convert_to_british(key) for key in keys]
     yield _KeyGroup(keys, MatchKind.SPELLING, is_written_form=True, is_primary=False)
     plain_keys = [
         *english.get_unpunctuated_forms(content.headword),
@@ -129,7 +130,7 @@ def _get_equivalent_keys(term: str, lang: Language) -> list[str]:
         case Language.VI:
             return vietnamese.get_spelling_variants(key)
         case Language.EN:
-            return [key]
+            return [key, english.convert_to_british(key)]
 
 
 def _build_equivalent_groups(content: EntryContent) -> Iterator[_KeyGroup]:

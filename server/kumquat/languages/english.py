@@ -1,7 +1,7 @@
 """English word forms, and words in sentences."""
 
 import re
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from functools import lru_cache
 from importlib import import_module
 from types import ModuleType
@@ -52,6 +52,23 @@ _COMMON_CONTRACTIONS = (
     "won't wouldn't shouldn't mustn't I'm you're we're they're I've you've we've they've "
     "I'll you'll he'll she'll it'll we'll they'll I'd you'd he'd she'd we'd they'd"
 )
+_BRITISH_SPELLING_RULES = {
+    r"\b(behavi|col|fav|flav|harb|hon|hum|lab|neighb|od|rum)or(?!ous|a[dtr])": r"\1our",
+    r"\b(cent|fib|theat|(?:centi|kilo|milli)?(?:lit|met))er(?=s?\b)": r"\1re",
+    r"(?<=\w{3}[iy])z(?=(e|ed|ing|ation)s?\b)": "s",
+    r"\b(def|lic|off)ense(?=s?\b)": r"\1ence",
+    r"\b(cancel|label|model|travel)(?=(ed|ing|ers?)\b)": r"\1l",
+    r"\b(catalog|dialog)(?=s?\b)": r"\1ue",
+    r"\bairplane": "aeroplane",
+    r"\bgray": "grey",
+    r"\bjewelry": "jewellery",
+    r"\bmath\b": "maths",
+    r"\bmom(?=(s|my)?\b)": "mum",
+    r"\bpajama": "pyjama",
+    r"\bpractic(?=e|ing)": "practis",
+    r"\bprogram(?=s?\b)": "programme",
+    r"\btire(?=s?\b)": "tyre",
+}
 _IPA_TEXT = re.compile("[a-zæðŋɑɒɔəɚɛɜɝɡɪɹɾʃʊʌʒʔθˈˌː\u0329 ]+")
 _IPA_VOWEL = re.compile("[aeɔ]ɪ|[ao]ʊ|[aeiouæɑɒɔəɚɛɜɝɪʊʌ]")
 
@@ -128,6 +145,11 @@ def get_contractions(normalized_text: str, parts_of_speech: Collection[PartOfSpe
     ]
 
 
+def convert_to_british(normalized_text: str) -> str:
+    """Return the British spelling of an American text: favourite colours."""
+    return _apply_rules(_BRITISH_SPELLING_RULES, normalized_text)
+
+
 def get_unpunctuated_forms(headword: str) -> list[str]:
     """Return `headword` without apostrophes and hyphens, unless that is a word (she'll, shell)."""
     form = normalize_text(re.sub("['-]", "", headword))
@@ -158,8 +180,8 @@ def is_ipa_with_stress(reading: str) -> bool:
     )
 
 
-def _expand_contractions(normalized_text: str) -> str:
-    for pattern, replacement in _CONTRACTION_RULES.items():
+def _apply_rules(replacements_by_pattern: Mapping[str, str], normalized_text: str) -> str:
+    for pattern, replacement in replacements_by_pattern.items():
         normalized_text = re.sub(pattern, replacement, normalized_text)
     return normalized_text
 
@@ -177,8 +199,9 @@ def contains_any_form(
 ) -> bool:
     """Tell whether `sentence` has one of the normalized `forms`. A phrasal verb may be split."""
     normalized_sentence = normalize_text(sentence)
+    expanded_sentence = _apply_rules(_CONTRACTION_RULES, normalized_sentence)
     return any(
         _contains_form(variant, form, may_split=is_separable(parts_of_speech))
-        for variant in (normalized_sentence, _expand_contractions(normalized_sentence))
+        for variant in (normalized_sentence, expanded_sentence)
         for form in forms
     )

@@ -1,7 +1,7 @@
 """The query side of search: normalization, keys, language detection and ranking.
 
 The app has a port of this module for offline search, and both are tested against
-test/cases/query-keys.json. Knowledge of words therefore belongs in the stored keys, not here.
+test/cases/query-*.json. Knowledge of words therefore belongs in the stored keys, not here.
 """
 
 import re
@@ -29,6 +29,11 @@ _SPACE_BETWEEN_HAN_CHARACTERS = re.compile(f"({HAN_CHARACTER.pattern}) (?={HAN_C
 _COMBINING_MARK = re.compile("[\u0300-\u036f]")
 # In NFD: đ, the five tone marks, the circumflex, the breve and the horn.
 _VIETNAMESE_DIACRITIC = re.compile("[đ\u0300\u0301\u0303\u0309\u0323\u0302\u0306\u031b]")
+# The infinitive marker, the articles and the common Vietnamese classifiers, which learners type
+# before a word. The classifiers are also listed without their diacritics.
+_LEADING_MARKER = re.compile(
+    "(?:to|an?|the|con|c[áa]i|chi[ếe]c|qu[ảa]|tr[áa]i|quy[ểe]n|cu[ốo]n) (.+)"
+)
 
 _PINYIN_U_WITH_COLON = re.compile("([ln])u:(?=[a-z1-5])")
 _PINYIN_TONE_DIGITS = str.maketrans("\u0304\u0301\u030c\u0300" + "0", "12345")
@@ -113,6 +118,12 @@ def get_query_keys(text: str) -> list[str]:
     pinyin_keys = get_pinyin_keys(typed_key)
     keys = [typed_key, *pinyin_keys[:1], remove_diacritics(typed_key), *pinyin_keys[1:]]
     return [key for key in dict.fromkeys(keys) if key]
+
+
+def get_query_variants(text: str) -> list[str]:
+    """Return the queries to list the results of: "to eat" gives itself and then "eat"."""
+    match = _LEADING_MARKER.fullmatch(normalize_text(text))
+    return [text, match[1]] if match else [text]
 
 
 def detect_language(text: str) -> Language:

@@ -108,6 +108,17 @@ def test_equivalents_in_both_other_languages_follow_the_word(client, query, expe
     assert search_headwords(client, query)[:3] == expected_headwords
 
 
+@pytest.mark.parametrize(("query", "word"), [("the bank", "bank"), ("con đường", "đường")])
+def test_leading_article_or_classifier_finds_the_word_after_it(client, query, word):
+    assert search_headwords(client, query) == search_headwords(client, word)
+
+
+def test_british_spelling_finds_the_american_headword(client, database):
+    store_english_entries(database, [build_english_entry("color")])
+
+    assert search_headwords(client, "colours") == ["color"]
+
+
 def test_tie_goes_to_the_target_language_of_the_learner(sign_in):
     client = sign_in("other@example.com", native_lang="en", target_lang="vi")
 

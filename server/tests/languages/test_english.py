@@ -1,6 +1,7 @@
 import pytest
 
 from kumquat.languages.english import (
+    convert_to_british,
     get_contractions,
     get_inflections,
     get_possessives,
@@ -60,3 +61,27 @@ def test_possessives_include_that_of_an_irregular_plural():
 )
 def test_ipa_needs_stress_on_a_word_of_several_syllables(reading, expected):
     assert is_ipa_with_stress(reading) is expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_spelling"),
+    [
+        ("favorite colors", "favourite colours"),
+        ("neighborhood", "neighbourhood"),
+        ("city center", "city centre"),
+        ("kilometers", "kilometres"),
+        ("apologized", "apologised"),
+        ("driver s license", "driver s licence"),
+        ("traveling", "travelling"),
+        ("practicing math", "practising maths"),
+    ],
+)
+def test_american_spelling_converts_to_british(text, expected_spelling):
+    assert convert_to_british(text) == expected_spelling
+
+
+@pytest.mark.parametrize(
+    "text", ["doctor", "laboratory", "letter", "prize", "moment", "tired", "practical"]
+)
+def test_spelling_that_both_varieties_share_is_unchanged(text):
+    assert convert_to_british(text) == text

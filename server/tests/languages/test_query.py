@@ -10,6 +10,7 @@ from kumquat.languages.query import (
     MatchKind,
     detect_language,
     get_query_keys,
+    get_query_variants,
     normalize_text,
     rank_candidates,
     remove_diacritics,
@@ -29,6 +30,11 @@ def test_query_keys_match_the_shared_cases(case):
 @pytest.mark.parametrize("case", CASES)
 def test_detected_language_matches_the_shared_cases(case):
     assert detect_language(case["query"]) == case["expectedLang"]
+
+
+@pytest.mark.parametrize("case", load_cases("query-variants.json"))
+def test_query_variants_match_the_shared_cases(case):
+    assert get_query_variants(case["query"]) == case["expectedVariants"]
 
 
 @given(texts)

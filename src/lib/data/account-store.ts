@@ -8,6 +8,7 @@ import { ChangeQueue } from "./change-queue";
 import type { Change } from "./changes";
 import { EntryCache } from "./entry-cache";
 import type { EntrySummary } from "./entry-summary";
+import type { KeyPrefixIndex } from "./key-prefix-index";
 import { type KeyValueStorage, RecordStorage } from "./record-storage";
 import { ServerReplica } from "./server-replica";
 
@@ -17,6 +18,7 @@ export const MAX_UNPINNED_ENTRY_COUNT = 500;
 export type AccountSnapshot = AccountState & {
   /** By entry id. */
   entrySummaries: ReadonlyMap<string, EntrySummary>;
+  keyPrefixIndex: KeyPrefixIndex;
 };
 
 /**
@@ -37,7 +39,7 @@ export class AccountStore {
     private readonly entryCache: EntryCache,
     private readonly recordStorages: RecordStorage[],
   ) {
-    this.snapshot = { ...this.applyQueue(), entrySummaries: entryCache.summaries };
+    this.snapshot = this.buildSnapshot(this.applyQueue());
   }
 
   static async load(storage: KeyValueStorage, signInProfile: Profile): Promise<AccountStore> {
@@ -136,8 +138,13 @@ export class AccountStore {
     return applyChanges(this.replica.state, this.queue.listChanges());
   }
 
+  private buildSnapshot(state: AccountState): AccountSnapshot {
+    const { summaries, keyPrefixIndex } = this.entryCache;
+    return { ...state, entrySummaries: summaries, keyPrefixIndex };
+  }
+
   private publishSnapshot(state: AccountState): void {
-    this.snapshot = { ...state, entrySummaries: this.entryCache.summaries };
+    this.snapshot = this.buildSnapshot(state);
     this.listeners.forEach((listener) => listener());
   }
 }

@@ -2,6 +2,7 @@ import type { Entry } from "@/src/lib/api/generated";
 import { vEntry } from "@/src/lib/api/generated/valibot.gen";
 
 import { type EntrySummary, entrySummarySchema, summarizeEntry } from "./entry-summary";
+import { KeyPrefixIndex } from "./key-prefix-index";
 import { PagedRecords } from "./paged-records";
 import type { RecordStorage } from "./record-storage";
 
@@ -9,12 +10,16 @@ const ENTRY_KEY_PREFIX = "entry/";
 
 /** Dictionary entries on the device. Summaries stay in memory; whole entries are read on demand. */
 export class EntryCache {
+  readonly keyPrefixIndex = new KeyPrefixIndex();
+
   private constructor(
     private readonly records: RecordStorage,
     private readonly summaryRecords: PagedRecords<EntrySummary>,
     /** By entry id. Replaced, never mutated. */
     public summaries: ReadonlyMap<string, EntrySummary>,
-  ) {}
+  ) {
+    summaries.forEach((summary) => this.keyPrefixIndex.addEntry(summary));
+  }
 
   static async load(records: RecordStorage): Promise<EntryCache> {
     const summaryRecords = new PagedRecords(records, "summaries/", entrySummarySchema);
@@ -48,7 +53,10 @@ export class EntryCache {
     await this.summaryRecords.putItems(newSummaries);
 
     const summaries = new Map(this.summaries);
-    newSummaries.forEach((summary) => summaries.set(summary.id, summary));
+    for (const summary of newSummaries) {
+      summaries.set(summary.id, summary);
+      this.keyPrefixIndex.addEntry(summary);
+    }
     this.summaries = summaries;
   }
 

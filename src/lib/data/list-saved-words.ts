@@ -1,5 +1,4 @@
 import type { CardState, SavedWord } from "@/src/lib/api/generated";
-import { createKeyPrefixFilter } from "@/src/lib/text-processing/key-prefix-filter";
 import { getQueryKeys } from "@/src/lib/text-processing/query-keys";
 
 import type { AccountSnapshot } from "./account-store";
@@ -33,13 +32,19 @@ export function sortListedWords(listedWords: ListedWord[], order: WordOrder): Li
 }
 
 /** `filter.text` matches as a search does: by pinyin, without diacritics, or by an equivalent. */
-export function filterListedWords(listedWords: ListedWord[], filter: WordFilter): ListedWord[] {
+export function filterListedWords(
+  listedWords: ListedWord[],
+  filter: WordFilter,
+  { entrySummaries, keyPrefixIndex }: AccountSnapshot,
+): ListedWord[] {
   const hasText = filter.text.trim() !== "";
-  const matchesText = createKeyPrefixFilter(getQueryKeys(filter.text));
+  const textMatches = new Set(
+    keyPrefixIndex.findEntries(entrySummaries, getQueryKeys(filter.text)),
+  );
   return listedWords.filter(
     ({ word, summary }) =>
       (filter.state === "all" || word.card.state === filter.state) &&
-      (!hasText || matchesText(summary)),
+      (!hasText || textMatches.has(summary)),
   );
 }
 

@@ -4,7 +4,8 @@ import { useMemo } from "react";
 import { getApiErrorCode } from "@/src/lib/api/errors";
 import type { Language } from "@/src/lib/api/generated";
 import { useAccount } from "@/src/lib/contexts/account-context";
-import { findWrittenForm } from "@/src/lib/text-processing/written-forms";
+import { normalizeText } from "@/src/lib/text-processing/query-keys";
+import { indexWrittenForms } from "@/src/lib/text-processing/written-forms";
 
 import { createEntryQuery, type PendingResult } from "./use-entry";
 
@@ -15,10 +16,11 @@ export type ResolvedWord =
 export function useResolvedWord(text: string, lang: Language): ResolvedWord {
   const { api, store } = useAccount();
   const queryClient = useQueryClient();
-  const cachedEntry = useMemo(
-    () => findWrittenForm(store.getSnapshot().entrySummaries.values(), text, lang),
-    [store, text, lang],
-  );
+  const cachedEntry = useMemo(() => {
+    const { entrySummaries, keyPrefixIndex } = store.getSnapshot();
+    const candidates = keyPrefixIndex.findEntries(entrySummaries, [normalizeText(text)]);
+    return indexWrittenForms(candidates, lang)(text);
+  }, [store, text, lang]);
   // A cached form may be an uncached headword: "left" has an entry besides that of leave.
   const isCachedHeadword = cachedEntry?.headword === text;
 

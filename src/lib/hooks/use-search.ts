@@ -5,6 +5,7 @@ import { useDeferredValue, useEffect, useMemo } from "react";
 import type { Language } from "@/src/lib/api/generated";
 import { useAccount } from "@/src/lib/contexts/account-context";
 import { describeEntry, type EntryDescription } from "@/src/lib/data/entry-summary";
+import { getQueryKeys, getQueryVariants } from "@/src/lib/text-processing/query-keys";
 import { rankEntries } from "@/src/lib/text-processing/rank-entries";
 
 import { useAccountSnapshot } from "./use-account-snapshot";
@@ -81,16 +82,18 @@ export function useSearch(query: string, lang: Language | undefined): Search {
 
 function useCachedMatches(query: string, lang: Language | undefined): EntryDescription[] {
   const pair = useLanguagePair();
-  const { entrySummaries } = useAccountSnapshot();
+  const { entrySummaries, keyPrefixIndex } = useAccountSnapshot();
   const deferredQuery = useDeferredValue(query);
-  return useMemo(
-    () =>
-      rankEntries(entrySummaries.values(), deferredQuery, pair.targetLang)
-        .filter((summary) => lang === undefined || summary.lang === lang)
-        .slice(0, MAX_RESULT_COUNT)
-        .map((summary) => describeEntry(summary, pair)),
-    [entrySummaries, deferredQuery, lang, pair],
-  );
+  return useMemo(() => {
+    const matches = getQueryVariants(deferredQuery).flatMap((variant) => {
+      const candidates = keyPrefixIndex.findEntries(entrySummaries, getQueryKeys(variant));
+      return rankEntries(candidates, variant, pair.targetLang);
+    });
+    return Array.from(new Set(matches))
+      .filter((summary) => lang === undefined || summary.lang === lang)
+      .slice(0, MAX_RESULT_COUNT)
+      .map((summary) => describeEntry(summary, pair));
+  }, [entrySummaries, keyPrefixIndex, deferredQuery, lang, pair]);
 }
 
 function mergeItems(

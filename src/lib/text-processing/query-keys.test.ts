@@ -1,8 +1,9 @@
 import fc from "fast-check";
 
 import cases from "@/test/cases/query-keys.json";
+import variantCases from "@/test/cases/query-variants.json";
 
-import { detectLanguage, getQueryKeys, normalizeText } from "./query-keys";
+import { detectLanguage, getQueryKeys, getQueryVariants, normalizeText } from "./query-keys";
 
 describe.each(cases)("$name", ({ query, expectedKeys, expectedLang }) => {
   it("has the same keys as on the server", () => {
@@ -13,6 +14,13 @@ describe.each(cases)("$name", ({ query, expectedKeys, expectedLang }) => {
     expect(detectLanguage(query)).toBe(expectedLang);
   });
 });
+
+it.each(variantCases)(
+  "$query has the same variants as on the server",
+  ({ query, expectedVariants }) => {
+    expect(getQueryVariants(query)).toEqual(expectedVariants);
+  },
+);
 
 it("normalizeText is idempotent", () => {
   fc.assert(

@@ -1,6 +1,6 @@
 import type { Language } from "@/src/lib/api/generated";
 
-// The server has the same rules in kumquat/languages/query.py. Both pass test/cases/query-keys.json.
+// The server has the same rules in kumquat/languages/query.py. Both pass test/cases/query-*.json.
 const HAN_CHARACTER = /[\u3007\u3400-\u4DBF\u4E00-\u9FFF\u{20000}-\u{323AF}]/u;
 const SPACES_BETWEEN_HAN_CHARACTERS = new RegExp(
   `(${HAN_CHARACTER.source}) (?=${HAN_CHARACTER.source})`,
@@ -17,6 +17,10 @@ const VIETNAMESE_DIACRITIC = /[\u0300\u0301\u0303\u0309\u0323\u0302\u0306\u031B�
 const LOOK_ALIKES =
   "\u00D0\u00F0\u0251\u0261\u02BC⺟⺠⻁⻄⻅⻆⻉⻋⻓⻔⻘⻙⻚⻛⻜⻝⻢⻣⻤⻥⻦⻧⻨⻩⻬⻮⻰⻳";
 const LOOK_ALIKE_REPLACEMENTS = "Đđag'母民虎西见角贝车长门青韦页风飞食马骨鬼鱼鸟卤麦黄齐齿龙龟";
+
+// The infinitive marker, the articles and the common Vietnamese classifiers, which learners type
+// before a word. The classifiers are also listed without their diacritics.
+const LEADING_MARKER = /^(?:to|an?|the|con|c[áa]i|chi[ếe]c|qu[ảa]|tr[áa]i|quy[ểe]n|cu[ốo]n) (.+)/;
 
 /** The marks of tones 1 to 4, and the other way to number the neutral tone. */
 const PINYIN_TONE_SPELLINGS = "\u0304\u0301\u030C\u03000";
@@ -70,6 +74,12 @@ export function getQueryKeys(text: string): string[] {
   const [tonedPinyinKey = "", tonelessPinyinKey = ""] = getPinyinKeys(typedKey);
   const keys = new Set([typedKey, tonedPinyinKey, removeDiacritics(typedKey), tonelessPinyinKey]);
   return [...keys].filter((key) => key !== "");
+}
+
+/** Returns the queries to list the results of: "to eat" gives itself and then "eat". */
+export function getQueryVariants(text: string): string[] {
+  const unmarkedText = LEADING_MARKER.exec(normalizeText(text))?.[1];
+  return unmarkedText === undefined ? [text] : [text, unmarkedText];
 }
 
 export function detectLanguage(text: string): Language {

@@ -1,6 +1,5 @@
 import type { Entry, Language, SearchKey } from "@/src/lib/api/generated";
 
-import { createKeyPrefixFilter } from "./key-prefix-filter";
 import { detectLanguage, getQueryKeys } from "./query-keys";
 
 type SearchableEntry = Pick<Entry, "headword" | "lang" | "searchKeys">;
@@ -12,7 +11,7 @@ const TIERS = { headword: 0, spelling: 1, equivalent: 2, derivedKey: 3, prefix: 
 
 /** Returns the entries that match `query`, in the order of the server's `rank_candidates`. */
 export function rankEntries<EntryType extends SearchableEntry>(
-  entries: Iterable<EntryType>,
+  entries: EntryType[],
   query: string,
   targetLang: Language,
 ): EntryType[] {
@@ -44,7 +43,7 @@ export function rankEntries<EntryType extends SearchableEntry>(
   }
 
   const matches: { entry: EntryType; rank: Rank }[] = [];
-  for (const entry of Array.from(entries).filter(createKeyPrefixFilter(queryKeys))) {
+  for (const entry of entries) {
     const rank = rankEntry(entry);
     if (rank) {
       matches.push({ entry, rank });

@@ -1,6 +1,5 @@
 import type { Entry, Language } from "@/src/lib/api/generated";
 
-import { createKeyPrefixFilter } from "./key-prefix-filter";
 import { normalizeText } from "./query-keys";
 
 type IndexableEntry = Pick<Entry, "headword" | "lang" | "searchKeys">;
@@ -36,15 +35,4 @@ export function indexWrittenForms<EntryType extends IndexableEntry>(
 
   return (text, textKey = normalizeText(text)) =>
     entriesByHeadword.get(text) ?? entriesByKey.get(textKey);
-}
-
-/** Finds one word as `indexWrittenForms` does, without the cost of indexing every entry. */
-export function findWrittenForm<EntryType extends IndexableEntry>(
-  entries: Iterable<EntryType>,
-  text: string,
-  lang: Language,
-): EntryType | undefined {
-  const textKey = normalizeText(text);
-  const candidates = Array.from(entries).filter(createKeyPrefixFilter([textKey]));
-  return indexWrittenForms(candidates, lang)(text, textKey);
 }

@@ -54,8 +54,8 @@ function FilterableWordList() {
     [snapshot, order],
   );
   const listedWords = useMemo(
-    () => filterListedWords(sortedWords, deferredFilter),
-    [sortedWords, deferredFilter],
+    () => filterListedWords(sortedWords, deferredFilter, snapshot),
+    [sortedWords, deferredFilter, snapshot],
   );
 
   return (

@@ -52,6 +52,16 @@ it("gives a wrapped word a box on each line", () => {
   expect(frames["银行"]).toEqual([createFrame(70, 0, 10, 10), createFrame(0, 20, 10, 10)]);
 });
 
+it("joins a word that is hyphenated at the end of a line", () => {
+  const frames = getFramesByWord(
+    "en",
+    createLine("she opened the big dictio-", createFrame(0, 0, 260, 20)),
+    createLine("nary", createFrame(0, 30, 40, 20)),
+  );
+
+  expect(frames.dictionary.map((frame) => frame.top)).toEqual([0, 30]);
+});
+
 it("keeps the short lines of a list apart", () => {
   const lines = ["cá", "nhân"].map((text) => createLine(text, createFrame(0, 0, 40, 10)));
 

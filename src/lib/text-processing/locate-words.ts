@@ -34,6 +34,8 @@ type IndexedLine = { frame: Frame | undefined; elements: (TextElement & Segment)
 const MIN_WRAPPED_LINE_WIDTH = 16;
 const MIN_WRAPPED_LINE_FRACTION = 0.7;
 
+const HYPHENATED_LINE_BREAK = /^[a-z]-[a-z]/;
+
 /** Returns the text of a recognition result, and its words with their positions in the image. */
 export function locateWords({ blocks }: TextRecognitionResult, lang: Language): PhotoText {
   const joinedBlocks = blocks.map(joinBlock);
@@ -59,7 +61,11 @@ function joinBlock(block: TextBlock): { blockText: string; lines: IndexedLine[] 
   for (const line of block.lines) {
     const elements: IndexedLine["elements"] = [];
     for (const element of listPositionedElements(line)) {
-      blockText += getSeparator(blockText, element.text);
+      const isHyphenated =
+        elements.length === 0 && HYPHENATED_LINE_BREAK.test(blockText.slice(-2) + element.text);
+      blockText = isHyphenated
+        ? blockText.slice(0, -1)
+        : blockText + getSeparator(blockText, element.text);
       elements.push({ ...element, startIndex: blockText.length });
       blockText += element.text;
     }

@@ -114,6 +114,15 @@ describe("Review", () => {
     expect(server.account.savedWords.get(BANK_ZH.id).card).toEqual(savedWord.card);
   });
 
+  it("hides the answer of a card that an undo brings back", async () => {
+    await renderReview(createSavedWord(BANK_ZH), createSavedWord(LONG_ZH));
+    await rateCard(/^Good/);
+
+    await pressButton("Undo last rating");
+
+    expect(screen.getByRole("button", { name: "Show answer" })).toBeOnTheScreen();
+  });
+
   it("skips a card whose entry is unreadable", async () => {
     const { server, services, restartApp } = await renderReview(
       createSavedWord(BANK_ZH),

@@ -22,11 +22,7 @@ export default function ReviewRoute() {
       {currentWord ? (
         <>
           <StepProgress completedCount={ratings.length} totalCount={ratings.length + dueCount} />
-          <ReviewCard
-            key={currentWord.id}
-            word={currentWord}
-            onRate={(rating) => rateWord(currentWord, rating)}
-          />
+          <ReviewCard word={currentWord} onRate={(rating) => rateWord(currentWord, rating)} />
         </>
       ) : (
         <ReviewSummary ratings={ratings} />

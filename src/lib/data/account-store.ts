@@ -72,11 +72,15 @@ export class AccountStore {
     return () => this.listeners.delete(listener);
   };
 
-  /** Stores `change`, then shows it. Rejects with `StorageWriteError` if it cannot be stored. */
-  enqueueChange(change: Change): Promise<void> {
+  /**
+   * Stores `change`, then shows it. Rejects with `StorageWriteError` if it cannot be stored. State
+   * that `onStored` sets is rendered together with the change.
+   */
+  enqueueChange(change: Change, onStored?: () => void): Promise<void> {
     return this.queueMutex.runExclusive(async () => {
       await this.writeWithEviction(() => this.queue.appendChange(change));
       this.publishSnapshot(applyChanges(this.snapshot, [change]));
+      onStored?.();
     });
   }
 

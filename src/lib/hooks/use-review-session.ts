@@ -38,8 +38,8 @@ export function useReviewSession(): ReviewSession {
     }
     isWritingRef.current = true;
     store
-      .enqueueChange(change)
-      .then(() => setReviews(newReviews), showError)
+      .enqueueChange(change, () => setReviews(newReviews))
+      .catch(showError)
       .finally(() => {
         isWritingRef.current = false;
       });

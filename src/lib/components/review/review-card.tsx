@@ -24,8 +24,13 @@ type Props = { word: SavedWord; onRate: (rating: Rating) => void };
 export function ReviewCard({ word, onRate }: Props) {
   const { t } = useTranslation();
   const { data: entry } = useCachedEntry(word.entryId);
-  const [isRevealed, setIsRevealed] = useState(false);
-  const revealAnswer = () => setIsRevealed(true);
+  const [revealedWordId, setRevealedWordId] = useState<string>();
+  const isRevealed = revealedWordId === word.id;
+  const revealAnswer = () => setRevealedWordId(word.id);
+  // A card that returns after an undo shows its front again.
+  if (revealedWordId !== undefined && !isRevealed) {
+    setRevealedWordId(undefined);
+  }
 
   return (
     <>

@@ -10,7 +10,7 @@ import { useReviewSession } from "@/src/lib/hooks/use-review-session";
 
 export default function ReviewRoute() {
   const { t } = useTranslation();
-  const { currentWord, dueCount, ratings, rateWord, undoLastRating } = useReviewSession();
+  const { currentWord, nextWord, dueCount, ratings, rateWord, undoLastRating } = useReviewSession();
 
   return (
     <Screen>
@@ -22,7 +22,11 @@ export default function ReviewRoute() {
       {currentWord ? (
         <>
           <StepProgress completedCount={ratings.length} totalCount={ratings.length + dueCount} />
-          <ReviewCard word={currentWord} onRate={(rating) => rateWord(currentWord, rating)} />
+          <ReviewCard
+            word={currentWord}
+            nextWord={nextWord}
+            onRate={(rating) => rateWord(currentWord, rating)}
+          />
         </>
       ) : (
         <ReviewSummary ratings={ratings} />

@@ -21,7 +21,7 @@ export function StepProgress({ completedCount, totalCount }: Props) {
       <View style={styles.bar}>
         <ProgressBar fraction={completedCount / totalCount} />
       </View>
-      <Text variant="caption" color="secondaryText">
+      <Text variant="caption" color="secondaryText" style={styles.count}>
         {completedCount} / {totalCount}
       </Text>
     </View>
@@ -36,4 +36,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN + 4,
   },
   bar: { flex: 1 },
+  // With proportional digits, each step would resize the bar.
+  count: { fontVariant: ["tabular-nums"] },
 });

@@ -22,6 +22,7 @@ export function useCachedEntry(entryId: string): UseQueryResult<Entry | null> {
     queryKey: ["cachedEntry", entryId],
     queryFn: async () => (await store.readEntries([entryId]))[0] ?? null,
     networkMode: "always",
+    staleTime: (query) => (query.state.data ? ENTRY_STALE_TIME_MS : 0),
     gcTime: 0,
   });
 }

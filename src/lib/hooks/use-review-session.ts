@@ -15,6 +15,8 @@ import { useShowError } from "./use-error-message";
 type ReviewSession = {
   /** Undefined when no card is due. */
   currentWord: SavedWord | undefined;
+  /** The word whose card is due after that of `currentWord`. */
+  nextWord: SavedWord | undefined;
   dueCount: number;
   /** The ratings given since the screen opened, oldest first. */
   ratings: Rating[];
@@ -70,8 +72,8 @@ export function useReviewSession(): ReviewSession {
 function describeQueue(
   { savedWords, entrySummaries }: Pick<AccountSnapshot, "savedWords" | "entrySummaries">,
   now: Date,
-): Pick<ReviewSession, "currentWord" | "dueCount"> {
-  const { dueCount, earliestWord } = summarizeDueCards(savedWords, now);
+): Pick<ReviewSession, "currentWord" | "nextWord" | "dueCount"> {
+  const { dueCount, earliestWord, secondEarliestWord } = summarizeDueCards(savedWords, now);
   if (earliestWord && !entrySummaries.has(earliestWord.entryId)) {
     // A card whose entry is unreadable waits until a sync restores it, and blocks no other card.
     const readableWords = new Map(
@@ -79,5 +81,9 @@ function describeQueue(
     );
     return describeQueue({ savedWords: readableWords, entrySummaries }, now);
   }
-  return { currentWord: dueCount > 0 ? earliestWord : undefined, dueCount };
+  return {
+    currentWord: dueCount > 0 ? earliestWord : undefined,
+    nextWord: secondEarliestWord,
+    dueCount,
+  };
 }

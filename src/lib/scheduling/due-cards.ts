@@ -9,6 +9,7 @@ type DueSummary = {
   dueCount: number;
   /** The word whose card has the earliest due time, whether or not it is due yet. */
   earliestWord: SavedWord | undefined;
+  secondEarliestWord: SavedWord | undefined;
 };
 
 /** `dueCount` counts the cards that are due at or before `instant`. */
@@ -17,16 +18,23 @@ export function summarizeDueCards(savedWords: SavedWords, instant: Date): DueSum
   const limit = instant.toISOString();
   let dueCount = 0;
   let earliestWord: SavedWord | undefined;
+  let secondEarliestWord: SavedWord | undefined;
 
   savedWords.forEach((word) => {
     if (word.card.dueAt <= limit) {
       dueCount += 1;
     }
-    if (earliestWord === undefined || word.card.dueAt < earliestWord.card.dueAt) {
+    if (secondEarliestWord && word.card.dueAt >= secondEarliestWord.card.dueAt) {
+      return;
+    }
+    if (earliestWord && word.card.dueAt >= earliestWord.card.dueAt) {
+      secondEarliestWord = word;
+    } else {
+      secondEarliestWord = earliestWord;
       earliestWord = word;
     }
   });
-  return { dueCount, earliestWord };
+  return { dueCount, earliestWord, secondEarliestWord };
 }
 
 /** Counts the cards that are due on each of the consecutive `dates`. Overdue cards count for the first. */

@@ -19,9 +19,9 @@ import { getHeadwordUtterance } from "@/src/lib/text-processing/utterance";
 
 import { RatingButtons } from "./rating-buttons";
 
-type Props = { word: SavedWord; onRate: (rating: Rating) => void };
+type Props = { word: SavedWord; nextWord: SavedWord | undefined; onRate: (rating: Rating) => void };
 
-export function ReviewCard({ word, onRate }: Props) {
+export function ReviewCard({ word, nextWord, onRate }: Props) {
   const { t } = useTranslation();
   const { data: entry } = useCachedEntry(word.entryId);
   const [revealedWordId, setRevealedWordId] = useState<string>();
@@ -31,6 +31,8 @@ export function ReviewCard({ word, onRate }: Props) {
   if (revealedWordId !== undefined && !isRevealed) {
     setRevealedWordId(undefined);
   }
+  // The next entry is read while the answer shows, so that a rating shows no empty card.
+  useCachedEntry(isRevealed && nextWord ? nextWord.entryId : word.entryId);
 
   return (
     <>

@@ -30,16 +30,11 @@ export function CalendarDay({ date, label, reviewCount, isToday }: Props) {
         isToday && { borderWidth: 2, borderColor: palette.text },
       ]}
     >
-      <Text
-        variant="caption"
-        color={color}
-        isBold={shade !== undefined}
-        maxFontSizeMultiplier={1.3}
-      >
+      <Text variant="caption" color={color} isBold={shade !== undefined}>
         {new Date(date).getUTCDate()}
       </Text>
       {shade && (
-        <Text color={color} maxFontSizeMultiplier={1.3} style={styles.count}>
+        <Text color={color} style={styles.count}>
           ×{reviewCount}
         </Text>
       )}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import type { SavedWord } from "@/src/lib/api/generated";
 import { SectionTitle } from "@/src/lib/components/section-title";
 import { Surface } from "@/src/lib/components/surface";
-import { Text } from "@/src/lib/components/text";
+import { LimitedTextScale, Text } from "@/src/lib/components/text";
 import { usePalette } from "@/src/lib/contexts/theme-context";
 import { useLocalDateFormats } from "@/src/lib/hooks/use-local-date-formats";
 import { countDueCardsByDay } from "@/src/lib/scheduling/due-cards";
@@ -31,39 +31,35 @@ export const DueForecastChart = memo(function DueForecastChart({
   return (
     <Surface>
       <SectionTitle>{t("progress.forecast")}</SectionTitle>
-      <View style={styles.columns}>
-        {days.map(({ date, dueCount }) => (
-          <View
-            key={date}
-            accessible
-            role="img"
-            aria-label={t("progress.dueOnDay", { day: formatDate(date), dueCount })}
-            style={styles.column}
-          >
-            <Text variant="caption" isCentered maxFontSizeMultiplier={1.2}>
-              {dueCount}
-            </Text>
+      <LimitedTextScale>
+        <View style={styles.columns}>
+          {days.map(({ date, dueCount }) => (
             <View
-              style={[
-                styles.bar,
-                {
-                  height: Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * dueCount) / maxDueCount),
-                  backgroundColor: dueCount > 0 ? palette.accent : palette.separator,
-                },
-              ]}
-            />
-            <Text
-              variant="caption"
-              color="secondaryText"
-              isBold={date === today}
-              isCentered
-              maxFontSizeMultiplier={1.3}
+              key={date}
+              accessible
+              role="img"
+              aria-label={t("progress.dueOnDay", { day: formatDate(date), dueCount })}
+              style={styles.column}
             >
-              {formatWeekday(date)}
-            </Text>
-          </View>
-        ))}
-      </View>
+              <Text variant="caption" isCentered maxFontSizeMultiplier={1.2}>
+                {dueCount}
+              </Text>
+              <View
+                style={[
+                  styles.bar,
+                  {
+                    height: Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * dueCount) / maxDueCount),
+                    backgroundColor: dueCount > 0 ? palette.accent : palette.separator,
+                  },
+                ]}
+              />
+              <Text variant="caption" color="secondaryText" isBold={date === today} isCentered>
+                {formatWeekday(date)}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </LimitedTextScale>
     </Surface>
   );
 });

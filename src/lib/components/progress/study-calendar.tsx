@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AnnouncedText } from "@/src/lib/components/announced-text";
 import { IconButton } from "@/src/lib/components/icon-button";
 import { Surface } from "@/src/lib/components/surface";
-import { Text } from "@/src/lib/components/text";
+import { LimitedTextScale, Text } from "@/src/lib/components/text";
 import { useLocalDateFormats } from "@/src/lib/hooks/use-local-date-formats";
 import { addLocalMonths, getLocalMonth, listMonthWeeks } from "@/src/lib/scheduling/calendar-month";
 import type { LocalDate } from "@/src/lib/scheduling/local-date";
@@ -45,29 +45,31 @@ export const StudyCalendar = memo(function StudyCalendar({ reviewCounts, today }
           onPress={monthOffset < 0 ? () => setMonthOffset(monthOffset + 1) : undefined}
         />
       </View>
-      <View aria-hidden style={styles.week}>
-        {weeks[0]?.map((date, dayIndex) => (
-          <Text
-            key={dayIndex}
-            variant="caption"
-            color="secondaryText"
-            isCentered
-            maxFontSizeMultiplier={1.3}
-            style={styles.cell}
-          >
-            {formatWeekday(date)}
-          </Text>
-        ))}
-      </View>
-      {weeks.map((week, weekIndex) => (
-        <View key={weekIndex} style={styles.week}>
-          {week.map((date, dayIndex) => (
-            <View key={dayIndex} style={styles.cell}>
-              {getLocalMonth(date) === month && renderDay(date)}
-            </View>
+      <LimitedTextScale>
+        <View aria-hidden style={styles.week}>
+          {weeks[0]?.map((date, dayIndex) => (
+            <Text
+              key={dayIndex}
+              variant="caption"
+              color="secondaryText"
+              isCentered
+
+              style={styles.cell}
+            >
+              {formatWeekday(date)}
+            </Text>
           ))}
         </View>
-      ))}
+        {weeks.map((week, weekIndex) => (
+          <View key={weekIndex} style={styles.week}>
+            {week.map((date, dayIndex) => (
+              <View key={dayIndex} style={styles.cell}>
+                {getLocalMonth(date) === month && renderDay(date)}
+              </View>
+            ))}
+          </View>
+        ))}
+      </LimitedTextScale>
     </Surface>
   );
 });

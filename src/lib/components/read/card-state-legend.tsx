@@ -19,12 +19,7 @@ export function CardStateLegend() {
   return (
     <View style={styles.legend}>
       {CARD_STATES.map((state) => (
-        <Text
-          key={state}
-          variant="caption"
-          color={CARD_STATE_TINTS[state]}
-          maxFontSizeMultiplier={1.3}
-        >
+        <Text key={state} variant="caption" color={CARD_STATE_TINTS[state]}>
           {CARD_STATE_SYMBOLS[state]} {t(`cardStates.${state}`)}
         </Text>
       ))}

@@ -52,8 +52,6 @@ def test_each_starter_entry_is_listed_under_each_of_its_spellings(library, candi
 @pytest.mark.parametrize(
     ("query", "target_lang", "expected_headword"),
     [
-        ("go", Language.ZH, "去"),
-        ("go", Language.VI, "đi"),
         ("I", Language.ZH, "我"),
         ("me", Language.ZH, "我"),
         ("ten", Language.VI, "mười"),
@@ -63,9 +61,19 @@ def test_each_starter_entry_is_listed_under_each_of_its_spellings(library, candi
         ("這裏", Language.EN, "here"),
     ],
 )
-def test_translation_is_among_the_first_four_results(
+def test_translation_is_among_the_first_three_results(
     candidates_by_key, query, target_lang, expected_headword
 ):
     results = search_exact_matches(candidates_by_key, query, target_lang)
 
-    assert (target_lang, expected_headword) in results[:4]
+    assert (target_lang, expected_headword) in results[:3]
+
+
+@pytest.mark.parametrize("translation", [(Language.ZH, "去"), (Language.VI, "đi")])
+def test_translation_directly_follows_the_words_that_the_query_spells(
+    candidates_by_key, translation
+):
+    results = search_exact_matches(candidates_by_key, "go", target_lang=translation[0])
+
+    spellings = [(Language.EN, "go"), (Language.VI, "gõ"), (Language.VI, "gỗ")]
+    assert results[:4] == [*spellings, translation]

@@ -8,6 +8,10 @@ export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole("button", { name, exact: true });
 }
 
+export function getTab(page: Page, name: string) {
+  return page.getByRole("tab", { name, exact: true });
+}
+
 /** Screens under the top one stay in the document, so this skips their text. */
 export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
@@ -30,7 +34,7 @@ export async function signIn(page: Page, email: string) {
 }
 
 export async function openTab(page: Page, name: string) {
-  await page.getByRole("tab", { name, exact: true }).click();
+  await getTab(page, name).click();
 }
 
 /** Searches from Home and opens the result with `headword`. */

@@ -1,7 +1,7 @@
 """The query side of search: normalization, keys, language detection and ranking.
 
 The app has a port of this module for offline search, and both are tested against
-test/cases/query-*.json. Knowledge of words therefore belongs in the stored keys, not here.
+test/cases/query-*.json. An entry's spellings therefore belong in the stored keys, not here.
 """
 
 import re

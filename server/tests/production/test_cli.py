@@ -40,7 +40,7 @@ def test_incomplete_audio_settings_are_refused(run_command):
         ("KUMQUAT_BROKER_URL", "user:hunter2@127.0.0.1:6379"),
     ],
 )
-def test_malformed_address_is_refused_without_being_printed(run_command, name, value):
+def test_malformed_url_is_refused_without_being_printed(run_command, name, value):
     [line] = run_command("migrate", **{name: value}).stderr.splitlines()
 
     assert line.startswith(f"{name}: ")

@@ -9,6 +9,7 @@ from tests.helpers import (
     build_review,
     call_concurrently,
     count_rows,
+    get_changes,
     get_error,
     load_rows,
     save_word,
@@ -157,4 +158,4 @@ def test_batch_holds_up_to_20000_ids(client, entry_id, id_count, expected_status
 def test_deletion_with_an_empty_changed_at_takes_the_server_time(client, card, entry_id, clock):
     client.delete(f"/saved-words/{entry_id}?changedAt=").raise_for_status()
 
-    assert client.get("/sync").json()["savedWords"][0]["deletedAt"] == clock.format_time()
+    assert get_changes(client)["savedWords"][0]["deletedAt"] == clock.format_time()
